@@ -1,0 +1,100 @@
+const { defineConfig } = require('eslint/config');
+
+// Top to bottom. A folder imports only from the rows below its own.
+const LAYERS = [
+  ['screens', 'navigation'],
+  ['components'],
+  ['hooks'],
+  ['state', 'theme'],
+  ['actions'],
+  ['db', 'kv', 'device'],
+  ['core'],
+];
+
+const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
+
+const noImportFromAbove = LAYERS.slice(1).map((folders, index) => ({
+  target: inSrc(folders),
+  from: inSrc(LAYERS.slice(0, index + 1).flat()),
+}));
+
+const wholePackages = ['date-fns', '@expo/vector-icons'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import by subpath: the root pulls the whole package into the app.',
+}));
+
+const forbidImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { paths: wholePackages, patterns }],
+});
+
+module.exports = defineConfig([
+  require('eslint-config-expo/flat'),
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/'] },
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['test/**', '**/*.test.*'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      ...forbidImports(),
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...noImportFromAbove,
+            { target: inSrc(['screens', 'components']), from: inSrc(['db', 'kv', 'actions']) },
+            {
+              target: ['./index.ts', './App.tsx', './src'],
+              from: ['./dev', './test', './scripts'],
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{core,db,kv,actions}/**/*.ts'],
+    ignores: ['**/*.test.*'],
+    rules: forbidImports({
+      regex: '^@?(react|expo|zustand)',
+      message: 'This layer also runs with no React tree and no phone.',
+    }),
+  },
+  {
+    files: ['src/{screens,navigation,components,hooks,state}/**/*.{ts,tsx}'],
+    rules: forbidImports({
+      regex: '^(drizzle-orm|@react-native-async-storage|expo-(?!linear-gradient|status-bar|font))',
+      message: 'Storage and phone capabilities come through the services.',
+    }),
+  },
+  {
+    // React Navigation's getComponent loads a screen on first use, through require.
+    files: ['src/navigation/*.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+]);
