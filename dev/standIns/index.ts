@@ -1,0 +1,46 @@
+import { createClock, type ClockStandIn } from './clock';
+import { createFlags, type FlagsStandIn } from './flags';
+import { createLifecycle, type LifecycleStandIn } from './lifecycle';
+import { createSqlite, type SqliteStandIn } from './sqlite';
+import type { Services } from '../../src/actions/services';
+import { createChanges } from '../../src/core/changes';
+import type { Locale } from '../../src/core/locale';
+
+const BRITISH: Locale = { firstWeekday: 1, dayFirst: true, uses24HourClock: true, region: 'GB' };
+
+/** The services, with the handles that let a test or the preview play the phone's part. */
+export type Phone = Services & {
+  sqlite: SqliteStandIn;
+  flags: FlagsStandIn;
+  clock: ClockStandIn;
+  lifecycle: LifecycleStandIn;
+};
+
+export type PhoneOptions = {
+  now?: string;
+  zone?: string;
+  locale?: Partial<Locale>;
+  database?: Uint8Array;
+};
+
+/** Unless told otherwise, it is 09:41 on Wednesday 16 September 2026 in London. */
+export async function createPhone({
+  now = '2026-09-16T09:41+01:00',
+  zone = 'Europe/London',
+  locale,
+  database,
+}: PhoneOptions = {}): Promise<Phone> {
+  const sqlite = await createSqlite(database);
+  return {
+    sqlite,
+    db: sqlite.db,
+    flags: createFlags(),
+    changes: createChanges(),
+    clock: createClock(now, zone),
+    readLocale: () => ({ ...BRITISH, ...locale }),
+    lifecycle: createLifecycle(),
+    haptics: { tick: async () => {} },
+    systemUi: { hideSplash: () => {}, matchTheme: async () => {} },
+    logError: (error) => console.error(error),
+  };
+}

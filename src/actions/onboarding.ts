@@ -1,0 +1,19 @@
+import type { Services } from './services';
+import { readClock } from '../core/clock';
+import { monthOf } from '../core/days';
+import type { Target } from '../core/records';
+import { updateSettings } from '../db/settings';
+import { saveTarget } from '../db/targets';
+import { writeFlag } from '../kv/flags';
+
+export function completeOnboarding(
+  { db, flags, clock, logError }: Services,
+  target: Target | null,
+): void {
+  const month = monthOf(readClock(clock).today);
+  db.transaction((tx) => {
+    updateSettings(tx, { mode: 'manual' });
+    if (target) saveTarget(tx, { month, target, carryForward: true }, month);
+  });
+  writeFlag(flags, 'onboarded', true).catch(logError);
+}

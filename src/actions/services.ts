@@ -1,0 +1,22 @@
+import type { Changes } from '../core/changes';
+import type { Clock } from '../core/clock';
+import type { Locale } from '../core/locale';
+import type { Database } from '../db/database';
+import type { Haptics } from '../device/haptics';
+import type { Lifecycle } from '../device/lifecycle';
+import type { SystemUi } from '../device/systemUi';
+import type { FlagStore } from '../kv/flags';
+
+/** Everything outside the app's own code. The entry point builds it and hands it in. */
+export type Services = {
+  db: Database;
+  flags: FlagStore;
+  changes: Changes;
+  clock: Clock;
+  readLocale: () => Locale;
+  lifecycle: Lifecycle;
+  haptics: Haptics;
+  systemUi: SystemUi;
+  /** Writes to the phone's own log. Nothing is sent anywhere. */
+  logError: (error: unknown) => void;
+};

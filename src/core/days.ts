@@ -1,0 +1,58 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { getDay } from 'date-fns/getDay';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A date on the wall calendar, `YYYY-MM-DD`. It has no zone, and it sorts as text. */
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+/** 0 is Sunday, 6 is Saturday. */
+export type Weekday = number;
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function yearOf(dayOrMonth: Day | Month): string {
+  return dayOrMonth.slice(0, 4);
+}
+
+export function dayOfMonth(day: Day): number {
+  return Number(day.slice(8));
+}
+
+export function dayIn(month: Month, number: number): Day {
+  return `${month}-${String(number).padStart(2, '0')}`;
+}
+
+export function weekdayOf(day: Day): Weekday {
+  return getDay(parseISO(day));
+}
+
+export function shiftDay(day: Day, count: number): Day {
+  return lightFormat(addDays(parseISO(day), count), 'yyyy-MM-dd');
+}
+
+export function shiftMonth(month: Month, count: number): Month {
+  return lightFormat(addMonths(parseISO(month), count), 'yyyy-MM');
+}
+
+/** Both ends included. */
+export function monthsBetween(first: Month, last: Month): Month[] {
+  const months: Month[] = [];
+  for (let month = first; month <= last; month = shiftMonth(month, 1)) months.push(month);
+  return months;
+}
+
+/** Makes one Date for the month, not one a day: the phone's engine has no JIT. */
+export function datesOf(month: Month): { date: Day; weekday: Weekday }[] {
+  const first = parseISO(month);
+  const firstWeekday = getDay(first);
+  return Array.from({ length: getDaysInMonth(first) }, (_, index) => ({
+    date: dayIn(month, index + 1),
+    weekday: (firstWeekday + index) % 7,
+  }));
+}

@@ -1,0 +1,11 @@
+import type { Weekday } from './days';
+
+/** The phone's regional habits. Lanyard's words, month names included, are English. */
+export type Locale = {
+  firstWeekday: Weekday;
+  /** "16 September" rather than "September 16". */
+  dayFirst: boolean;
+  uses24HourClock: boolean;
+  /** An ISO 3166 country code. */
+  region: string | null;
+};

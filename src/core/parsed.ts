@@ -1,0 +1,21 @@
+/** What a user typed: its clean value, or the fix in words. */
+export type Parsed<Value> =
+  { ok: true; value: Value; error?: never } | { ok: false; value?: never; error: string };
+
+export function valid<Value>(value: Value): Parsed<Value> {
+  return { ok: true, value };
+}
+
+export function invalid(error: string): Parsed<never> {
+  return { ok: false, error };
+}
+
+export function parseWholeNumber(
+  text: string,
+  range: { min: number; max: number },
+  error: string,
+): Parsed<number> {
+  const value = Number(text);
+  const fits = /^\d+$/.test(text.trim()) && value >= range.min && value <= range.max;
+  return fits ? valid(value) : invalid(error);
+}

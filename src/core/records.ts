@@ -1,0 +1,36 @@
+import type { Day, Month, Weekday } from './days';
+
+export type Status = 'office' | 'wfh' | 'leave';
+
+export type DayEntry = {
+  date: Day;
+  status: Status;
+  source: 'manual' | 'auto';
+  note: string | null;
+  createdAt: string;
+  updatedAt: string;
+};
+
+/** A plan for `leave` is booked leave. */
+export type Plan = { date: Day; plannedStatus: 'office' | 'leave'; createdAt: string };
+
+export type Holiday = { date: Day; name: string };
+
+export type Target = { type: 'days' | 'percent'; value: number };
+
+export type Settings = {
+  mode: 'manual' | 'auto';
+  weekendDays: Weekday[];
+  theme: 'system' | 'light' | 'dark';
+};
+
+/** All that decides one month's figures. */
+export type MonthRecords = {
+  month: Month;
+  weekendDays: Weekday[];
+  entries: DayEntry[];
+  plans: Plan[];
+  holidays: Holiday[];
+  /** The month's own target, or the one that it inherits. */
+  target: Target | null;
+};

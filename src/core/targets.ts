@@ -1,0 +1,55 @@
+import { shiftMonth, type Month } from './days';
+import { invalid, parseWholeNumber, valid, type Parsed } from './parsed';
+import type { Target } from './records';
+import { monthName } from './wording/dates';
+
+export function requiredDays(target: Target, workingDays: number, leave: number): number {
+  if (target.type === 'days') return Math.min(target.value, workingDays);
+  // Whole hundredths of a percent: in floating point, 28% of 25 is a little over 7.
+  const hundredths = Math.round(target.value * 100);
+  return Math.ceil((hundredths * (workingDays - leave)) / 10_000);
+}
+
+/** A target as it stands in a form. */
+export type TargetDraft = { type: Target['type']; text: string };
+
+function parsePercent(text: string): Parsed<number> {
+  const match = /^(\d+)(?:[.,](\d*))?\s*%?$/.exec(text.trim());
+  const [, whole, decimals = ''] = match ?? [];
+  const value = Number(`${whole}.${decimals}`);
+  if (!match || value < 1 || value > 100) return invalid('Enter a percentage from 1 to 100.');
+  return decimals.length > 2 ? invalid('Use at most two decimals.') : valid(value);
+}
+
+export function parseTarget(
+  { type, text }: TargetDraft,
+  { month, workingDays }: { month: Month; workingDays: number },
+): Parsed<Target> {
+  const daysError = `Enter 1 to ${workingDays}, ${monthName(month)}’s working days.`;
+  const amount =
+    type === 'percent'
+      ? parsePercent(text)
+      : parseWholeNumber(text, { min: 1, max: workingDays }, daysError);
+  return amount.ok ? valid({ type, value: amount.value }) : amount;
+}
+
+/** The draft after a press of − or +: a day, or five percent, kept within the valid range. */
+export function stepTarget(
+  draft: TargetDraft,
+  direction: 1 | -1,
+  workingDays: number,
+): TargetDraft {
+  const [step, max] = draft.type === 'days' ? [1, workingDays] : [5, 100];
+  const current = parseInt(draft.text, 10) || 0;
+  const steps = direction > 0 ? Math.floor(current / step) + 1 : Math.ceil(current / step) - 1;
+  return { type: draft.type, text: String(Math.max(1, Math.min(max, steps * step))) };
+}
+
+/** A null target removes the month's target. */
+export type TargetChange = { month: Month; target: Target | null; carryForward: boolean };
+
+/** The month that must keep the target it has now, so that the change stops short of it. */
+export function monthToShield(change: TargetChange, thisMonth: Month): Month | null {
+  const carries = change.carryForward && change.month >= thisMonth;
+  return carries ? null : shiftMonth(change.month, 1);
+}

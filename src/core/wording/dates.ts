@@ -1,0 +1,39 @@
+import type { Day as WeekdayIndex, Month as MonthIndex } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+
+import { dayOfMonth, weekdayOf, yearOf, type Day, type Month, type Weekday } from '../days';
+import type { Locale } from '../locale';
+import { weekOrder } from '../weeks';
+
+type Width = 'wide' | 'abbreviated' | 'narrow';
+
+export function weekdayName(weekday: Weekday, width: Width = 'wide'): string {
+  return enUS.localize.day(weekday as WeekdayIndex, { width });
+}
+
+export function monthName(dayOrMonth: Day | Month, width: Width = 'wide'): string {
+  return enUS.localize.month((Number(dayOrMonth.slice(5, 7)) - 1) as MonthIndex, { width });
+}
+
+/** "September 2026" */
+export function monthTitle(month: Month): string {
+  return `${monthName(month)} ${yearOf(month)}`;
+}
+
+/** "16 September" or "September 16" */
+export function dayAndMonth(day: Day, locale: Locale, width: Width = 'wide'): string {
+  const month = monthName(day, width);
+  return locale.dayFirst ? `${dayOfMonth(day)} ${month}` : `${month} ${dayOfMonth(day)}`;
+}
+
+/** "Wednesday 16 September" or "Wednesday, September 16" */
+export function dayTitle(day: Day, locale: Locale, width: Width = 'wide'): string {
+  const separator = locale.dayFirst ? ' ' : ', ';
+  return weekdayName(weekdayOf(day), width) + separator + dayAndMonth(day, locale, width);
+}
+
+/** "Sat, Sun" */
+export function weekdayList(weekdays: Weekday[], locale: Locale): string {
+  const ordered = weekOrder(locale.firstWeekday).filter((weekday) => weekdays.includes(weekday));
+  return ordered.map((weekday) => weekdayName(weekday, 'abbreviated')).join(', ') || 'None';
+}

@@ -1,0 +1,36 @@
+import { gte } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { firstEntryDate } from './entries';
+import { pastWeekends } from './schema';
+import { readSettings, updateSettings } from './settings';
+import { monthOf, monthsBetween, shiftMonth, yearOf, type Month, type Weekday } from '../core/days';
+import { whyNotWeekend } from '../core/logging';
+import { Refusal } from '../core/refusal';
+
+// From January of the first entry's year, so that quarter and year reports stand too.
+function keepWeekendBefore(db: Database, from: Month): void {
+  const firstEntry = firstEntryDate(db);
+  if (firstEntry === null || monthOf(firstEntry) >= from) return;
+
+  const { weekendDays } = readSettings(db);
+  for (const month of monthsBetween(`${yearOf(firstEntry)}-01`, shiftMonth(from, -1))) {
+    db.insert(pastWeekends).values({ month, weekendDays }).onConflictDoNothing().run();
+  }
+}
+
+/** Changes the weekend from the given month on, or for all months when that is null. */
+export function changeWeekend(db: Database, weekendDays: Weekday[], from: Month | null): void {
+  const reason = whyNotWeekend(weekendDays);
+  if (reason) throw new Refusal(reason);
+
+  db.transaction((tx) => {
+    if (from === null) {
+      tx.delete(pastWeekends).run();
+    } else {
+      tx.delete(pastWeekends).where(gte(pastWeekends.month, from)).run();
+      keepWeekendBefore(tx, from);
+    }
+    updateSettings(tx, { weekendDays });
+  });
+}

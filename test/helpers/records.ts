@@ -1,0 +1,62 @@
+import * as fc from 'fast-check';
+
+import { entryOn, planOn } from '../../dev/sample/attendance';
+import { datesOf, dayIn, shiftMonth } from '../../src/core/days';
+import type { MonthRecords, Status } from '../../src/core/records';
+
+export { entryOn, planOn };
+
+export function entriesOn(month: string, days: number[], status: Status) {
+  return days.map((day) => entryOn(dayIn(month, day), status));
+}
+
+/** Monday to Friday. */
+export function weekdaysOf(month: string) {
+  return datesOf(month)
+    .filter(({ weekday }) => weekday % 6 !== 0)
+    .map(({ date }) => date);
+}
+
+export function monthWith(month: string, records: Partial<MonthRecords> = {}): MonthRecords {
+  return {
+    month,
+    weekendDays: [0, 6],
+    entries: [],
+    plans: [],
+    holidays: [],
+    target: null,
+    ...records,
+  };
+}
+
+export const anyMonth = fc
+  .integer({ min: 0, max: 240 })
+  .map((count) => shiftMonth('2015-01', count));
+
+export function anyDayIn(month: string) {
+  return fc.constantFrom(...datesOf(month).map(({ date }) => date));
+}
+
+const anyTarget = fc.oneof(
+  fc.constant(null),
+  fc.integer({ min: 1, max: 31 }).map((value) => ({ type: 'days', value })),
+  fc.integer({ min: 100, max: 10_000 }).map((value) => ({ type: 'percent', value: value / 100 })),
+);
+
+/** Any rows at all, even entries and plans that share a date, as a merged backup could leave. */
+export function anyRecordsIn(month: string) {
+  const someDates = fc.subarray(datesOf(month).map(({ date }) => date));
+  const rows = (kinds, make) =>
+    someDates.chain((dates) =>
+      fc.tuple(...dates.map((date) => fc.constantFrom(...kinds).map((kind) => make(date, kind)))),
+    );
+
+  return fc.record({
+    month: fc.constant(month),
+    weekendDays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 }),
+    entries: rows(['office', 'wfh', 'leave'], entryOn),
+    plans: rows(['office', 'leave'], planOn),
+    holidays: rows(['Holiday'], (date, name) => ({ date, name })),
+    target: anyTarget,
+  });
+}
