@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import App from './App';
+import type { Services } from './src/actions/services';
+import { createChanges } from './src/core/changes';
+import { phoneClock } from './src/device/clock';
+import { phoneHaptics } from './src/device/haptics';
+import { phoneLifecycle } from './src/device/lifecycle';
+import { readPhoneLocale } from './src/device/locale';
+import { connectDatabase } from './src/device/sqlite';
+import { phoneSystemUi } from './src/device/systemUi';
+
+const services: Services = {
+  db: connectDatabase(),
+  flags: AsyncStorage,
+  changes: createChanges(),
+  clock: phoneClock,
+  readLocale: readPhoneLocale,
+  lifecycle: phoneLifecycle,
+  haptics: phoneHaptics,
+  systemUi: phoneSystemUi,
+  logError: (error) => console.error(error),
+};
+
+preventAutoHideAsync().catch(services.logError);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Link, type Action } from './Link';
+import { Text } from './Text';
+import type { Hue } from '../../theme/palette';
+import { RADIUS } from '../../theme/tokens';
+import { usePalette } from '../../theme/useTheme';
+
+export type BannerProps = {
+  icon: IconName;
+  hue: Hue;
+  title: string;
+  detail?: string;
+  action?: Action;
+};
+
+export function Banner({ icon, hue, title, detail, action }: BannerProps): ReactElement {
+  const { tint, graphic } = usePalette()[hue];
+  const edge = `${graphic}4d`;
+  return (
+    <View style={[styles.banner, { backgroundColor: tint, borderColor: edge }]}>
+      <Icon name={icon} size={18} tone={hue} />
+      <View accessible style={styles.words}>
+        <Text tone={hue} strong>
+          {title}
+        </Text>
+        {detail !== undefined && <Text tone={hue}>{detail}</Text>}
+      </View>
+      {action && <Link {...action} tone={hue} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  words: { flex: 1, paddingVertical: 9 },
+});

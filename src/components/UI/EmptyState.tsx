@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import type { Action } from './Link';
+import { Text } from './Text';
+import type { Hue } from '../../theme/palette';
+import { dashed } from '../../theme/tokens';
+import { usePalette } from '../../theme/useTheme';
+
+type Props = { icon: IconName; message: string; hue?: Hue; action?: Action };
+
+export function EmptyState({ icon, message, hue = 'primary', action }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <View style={[styles.circle, dashed(usePalette()[hue].graphic)]}>
+        <Icon name={icon} size={28} tone={hue} />
+      </View>
+      <Text variant="row" centered>
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: 24 },
+  circle: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 32,
+  },
+  action: { paddingHorizontal: 24 },
+});

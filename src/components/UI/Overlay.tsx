@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Snackbar } from './Snackbar';
+import { themedStyles } from '../../theme/useTheme';
+
+type Props = { place: 'flex-end' | 'center'; onClose: () => void; children: ReactNode };
+
+/**
+ * The scrim under a sheet or a dialog. The system's modal holds focus and takes Android's back
+ * button. Show one at a time: iOS can strand the lower of two that close together.
+ */
+export function Overlay({ place, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animation}
+      onRequestClose={() => onClose()}
+    >
+      <Pressable aria-hidden accessible={false} onPress={() => onClose()} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View
+          onAccessibilityEscape={() => onClose()}
+          style={[styles.layer, { justifyContent: place, paddingTop: top + 12 }]}
+        >
+          <Snackbar />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+    layer: { flex: 1, pointerEvents: 'box-none' },
+  }),
+);

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconChip } from './IconChip';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { Toggle } from './Toggle';
+import type { Hue } from '../../theme/palette';
+
+type Content = { label: string; hint?: string; icon?: IconName; hue?: Hue };
+
+/** One line of a Group. Its children stand at the end. */
+export function Row({
+  label,
+  hint,
+  icon,
+  hue = 'primary',
+  children,
+}: Content & { children?: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon && <IconChip icon={icon} hue={hue} />}
+      <View style={styles.words}>
+        <Text variant="row" tone={hue === 'danger' ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {hint !== undefined && (
+          <Text variant="caption" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+type LinkProps = Content & { value?: string; onPress: () => void };
+
+export function LinkRow({ value, onPress, ...content }: LinkProps): ReactElement {
+  const spoken = [content.label, value, content.hint].filter(Boolean).join(', ');
+  return (
+    <Tappable aria-label={spoken} onPress={() => onPress()}>
+      <Row {...content}>
+        {value !== undefined && (
+          <Text tone="muted" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {content.hue !== 'danger' && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </Row>
+    </Tappable>
+  );
+}
+
+type SwitchProps = Content & { value: boolean; onChange: (value: boolean) => void };
+
+export function SwitchRow({ value, onChange, ...content }: SwitchProps): ReactElement {
+  return (
+    <Row {...content}>
+      <Toggle label={content.label} value={value} onChange={onChange} />
+    </Row>
+  );
+}
+
+type CheckProps = Content & { role: 'checkbox' | 'radio'; checked: boolean; onPress: () => void };
+
+const MARKS = {
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+} as const;
+
+export function CheckRow({ role, checked, onPress, ...content }: CheckProps): ReactElement {
+  return (
+    <Tappable
+      role={role}
+      aria-label={content.label}
+      accessibilityHint={content.hint}
+      aria-checked={checked}
+      onPress={() => onPress()}
+    >
+      <Row {...content}>
+        <Icon
+          name={MARKS[role][checked ? 'on' : 'off']}
+          size={24}
+          tone={checked ? 'primary' : 'muted'}
+        />
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+  },
+  words: { flex: 1, paddingVertical: 8 },
+  value: { maxWidth: '38%', textAlign: 'right' },
+});

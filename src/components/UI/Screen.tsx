@@ -1,0 +1,111 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from './Banner';
+import { IconButton } from './IconButton';
+import { Scroller } from './Scroller';
+import { Snackbar } from './Snackbar';
+import { Text } from './Text';
+import type { ReadState } from '../../state/base/liveView';
+import { GUTTER, tabBarHeight } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
+
+type Props = {
+  /** Without one there is no header, and the content starts under the status bar. */
+  title?: string;
+  headerAction?: ReactNode;
+  /** The store behind the screen, so that a failed read shows with Retry. */
+  source?: ReadState;
+  /** Pinned above the tab bar or the keyboard. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself: a list, a map, an editor. */
+  fixed?: boolean;
+  children?: ReactNode;
+};
+
+/** The frame of every screen: safe areas, header, keyboard, read errors and the snackbar. */
+export function Screen({
+  title,
+  headerAction,
+  source,
+  footer,
+  fixed,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+
+  const clearance = isTab ? tabBarHeight(insets.bottom) + 4 : insets.bottom + 8;
+  const bodyClearance = footer ? 0 : clearance;
+
+  return (
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      {title !== undefined && (
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          {!isTab && (
+            <View style={styles.back}>
+              <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
+            </View>
+          )}
+          <Text variant="screenTitle" role="heading" tight style={styles.fill}>
+            {title}
+          </Text>
+          {headerAction}
+        </View>
+      )}
+      {source?.readFailed && (
+        <View style={[styles.readError, title === undefined && { marginTop: insets.top }]}>
+          <Banner
+            icon="warning"
+            hue="danger"
+            title="Couldn’t read your records."
+            action={{ label: 'Retry', onPress: source.reload }}
+          />
+        </View>
+      )}
+      <View style={styles.fill}>
+        {fixed ? (
+          <View style={[styles.fill, { paddingBottom: bodyClearance }]}>{children}</View>
+        ) : (
+          <Scroller contentStyle={[styles.content, { paddingBottom: bodyClearance + 8 }]}>
+            {children}
+          </Scroller>
+        )}
+        <View style={[styles.snackbar, { bottom: bodyClearance }]}>
+          {isFocused && <Snackbar />}
+        </View>
+      </View>
+      {footer ? <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: palette.background },
+    fill: { flex: 1 },
+    header: {
+      minHeight: 56,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 4,
+      paddingHorizontal: GUTTER,
+    },
+    back: { marginLeft: -12 },
+    readError: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+    content: { gap: 12, paddingHorizontal: GUTTER },
+    snackbar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+    footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+  }),
+);

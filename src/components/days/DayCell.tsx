@@ -1,0 +1,65 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dayLook, todayLook } from './dayLooks';
+import type { CalendarDay } from '../../core/calendar';
+import { dayOfMonth } from '../../core/days';
+import { dayTitle } from '../../core/wording/dates';
+import { dayStatusText } from '../../core/wording/days';
+import { useLocale } from '../../state/locale';
+import { inkOf } from '../../theme/palette';
+import { RADIUS } from '../../theme/tokens';
+import { usePalette } from '../../theme/useTheme';
+import { Icon } from '../UI/Icon';
+import { Tappable } from '../UI/Tappable';
+import { Text } from '../UI/Text';
+
+type Props = { day: CalendarDay; isToday: boolean; onPress: (day: CalendarDay) => void };
+
+export const DayCell = memo(function DayCell({ day, isToday, onPress }: Props): ReactElement {
+  const palette = usePalette();
+  const locale = useLocale();
+  const look = isToday
+    ? todayLook(day.kind, day.entry?.status, palette)
+    : dayLook(day.kind, palette);
+  const hasNote = Boolean(day.entry?.note);
+  const spoken = [
+    dayTitle(day.date, locale),
+    isToday && 'today',
+    dayStatusText(day, isToday),
+    hasNote && 'has a note',
+  ];
+
+  return (
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onPress(day)}
+      style={styles.slot}
+    >
+      <View style={[styles.cell, look.box]}>
+        <Text tone={look.tone} strong={day.kind !== 'weekend'} tight>
+          {dayOfMonth(day.date)}
+        </Text>
+        <View style={styles.icon}>
+          {look.icon && <Icon name={look.icon} size={15} tone={look.tone} />}
+        </View>
+        {hasNote && (
+          <View style={[styles.noteDot, { backgroundColor: inkOf(palette, look.tone) }]} />
+        )}
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { flex: 1 },
+  cell: {
+    minHeight: 50,
+    margin: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+  },
+  icon: { height: 16 },
+  noteDot: { position: 'absolute', top: 5, right: 5, width: 4, height: 4, borderRadius: 2 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import type { Weekday } from '../../core/days';
+import { toggleWeekday, weekOrder } from '../../core/weeks';
+import { weekdayName } from '../../core/wording/dates';
+import { useLocale } from '../../state/locale';
+import { Group } from '../UI/Group';
+import { CheckRow } from '../UI/Row';
+
+type Props = { chosen: Weekday[]; onChange: (chosen: Weekday[]) => void };
+
+export function WeekdayChecklist({ chosen, onChange }: Props): ReactElement {
+  const { firstWeekday } = useLocale();
+  return (
+    <Group>
+      {weekOrder(firstWeekday).map((weekday) => (
+        <CheckRow
+          key={weekday}
+          role="checkbox"
+          label={weekdayName(weekday)}
+          checked={chosen.includes(weekday)}
+          onPress={() => onChange(toggleWeekday(chosen, weekday))}
+        />
+      ))}
+    </Group>
+  );
+}

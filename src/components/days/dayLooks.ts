@@ -1,0 +1,57 @@
+import type { ViewStyle } from 'react-native';
+
+import type { DayKind } from '../../core/calendar';
+import type { Status } from '../../core/records';
+import type { Hue, Palette, Tone } from '../../theme/palette';
+import { dashed } from '../../theme/tokens';
+import type { IconName } from '../UI/Icon';
+
+export const STATUSES: Status[] = ['office', 'wfh', 'leave'];
+
+export const STATUS_LOOKS: Record<Status, { icon: IconName; hue: Hue }> = {
+  office: { icon: 'business', hue: 'primary' },
+  wfh: { icon: 'home', hue: 'teal' },
+  leave: { icon: 'airplane', hue: 'accent' },
+};
+
+type DayLook = { box: ViewStyle; tone: Tone; icon?: IconName };
+
+/** Every kind that means something has an icon, so that colour is never the only sign. */
+export function dayLook(kind: DayKind, palette: Palette): DayLook {
+  const edged = { borderWidth: 1, borderColor: palette.border };
+  const resting = { backgroundColor: palette.background };
+  switch (kind) {
+    case 'planned':
+      return { box: dashed(palette.primary.graphic), tone: 'primary', icon: 'business-outline' };
+    case 'bookedLeave':
+      return { box: dashed(palette.accent.graphic), tone: 'accent', icon: 'airplane-outline' };
+    case 'unlogged':
+      return { box: edged, tone: 'warning', icon: 'help-circle-outline' };
+    case 'open':
+      return { box: edged, tone: 'text' };
+    case 'weekend':
+      return { box: resting, tone: 'muted' };
+    case 'holiday':
+      return { box: resting, tone: 'muted', icon: 'flag' };
+    default: {
+      const { icon, hue } = STATUS_LOOKS[kind];
+      return { box: { backgroundColor: palette[hue].tint }, tone: hue, icon };
+    }
+  }
+}
+
+/** Today is filled once it is logged, and outlined until then. */
+export function todayLook(kind: DayKind, status: Status | undefined, palette: Palette): DayLook {
+  const look = dayLook(kind, palette);
+  if (status) {
+    return {
+      ...look,
+      box: { backgroundColor: palette[STATUS_LOOKS[status].hue].ink },
+      tone: 'onFill',
+    };
+  }
+  return {
+    ...look,
+    box: { ...look.box, borderWidth: 2, borderStyle: 'solid', borderColor: palette.text },
+  };
+}

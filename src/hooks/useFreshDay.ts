@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+
+import { readClock } from '../core/clock';
+import { useServices } from '../state/base/defineStore';
+
+const MINUTE_MS = 60_000;
+
+/** Has every view read again when the day changes, and when the app returns to the foreground. */
+export function useFreshDay(): void {
+  const { clock, changes, lifecycle } = useServices();
+
+  useEffect(() => {
+    let shownDay = readClock(clock).today;
+    let timer: ReturnType<typeof setTimeout>;
+
+    function refresh(): void {
+      shownDay = readClock(clock).today;
+      changes.announceAll();
+    }
+
+    // Looking on each minute catches midnight, and also a zone or clock that changes under us.
+    function watch(): void {
+      clearTimeout(timer);
+      timer = setTimeout(watch, MINUTE_MS - (clock.now().getTime() % MINUTE_MS));
+      if (readClock(clock).today !== shownDay) refresh();
+    }
+
+    watch();
+    const stopListening = lifecycle.onForeground(() => {
+      refresh();
+      watch();
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, [clock, changes, lifecycle]);
+}

@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { readClock } from '../core/clock';
+import type { Day } from '../core/days';
+import { useServices } from '../state/base/defineStore';
+
+/** Calls back when the app was left on one day and is opened again on another. */
+export function useReturnOnNewDay(onReturn: () => void): void {
+  const { clock, lifecycle } = useServices();
+  const returned = useEffectEvent(onReturn);
+
+  useEffect(() => {
+    let leftOn: Day | null = null;
+    const stops = [
+      lifecycle.onBackground(() => {
+        leftOn = readClock(clock).today;
+      }),
+      lifecycle.onForeground(() => {
+        if (leftOn !== null && leftOn !== readClock(clock).today) returned();
+        leftOn = null;
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [clock, lifecycle]);
+}

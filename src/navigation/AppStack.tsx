@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AppTabs } from './AppTabs';
+import type { StackRoutes } from './routes';
+import { CrashBoundary } from '../components/CrashBoundary';
+import { useFreshDay } from '../hooks/useFreshDay';
+import { useSession } from '../state/session';
+import { themedStyles } from '../theme/useTheme';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function AppStack(): ReactElement {
+  const { phase } = useSession();
+  useFreshDay();
+
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      >
+        {phase === 'onboarding' ? (
+          <Stack.Screen
+            name="Onboarding"
+            getComponent={() => require('../screens/Onboarding').default}
+          />
+        ) : (
+          <>
+            <Stack.Screen name="Tabs" component={AppTabs} />
+            <Stack.Screen
+              name="Targets"
+              getComponent={() => require('../screens/Targets').default}
+            />
+            <Stack.Screen
+              name="Weekend"
+              getComponent={() => require('../screens/Weekend').default}
+            />
+            <Stack.Screen
+              name="Privacy"
+              getComponent={() => require('../screens/Privacy').default}
+            />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const useNavigationTheme = themedStyles((palette): Theme => ({
+  ...DefaultTheme,
+  dark: palette.isDark,
+  colors: { ...DefaultTheme.colors, background: palette.background },
+}));

@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Month } from '../core/days';
+
+export type TabRoutes = {
+  Today: undefined;
+  Calendar: { month: Month } | undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Targets: { thisMonthOnly: boolean } | undefined;
+  Weekend: undefined;
+  Privacy: undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+// React Navigation's way of typing useNavigation everywhere.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dayLook } from '../../../components/days/dayLooks';
+import { Icon } from '../../../components/UI/Icon';
+import { Text } from '../../../components/UI/Text';
+import type { DayKind } from '../../../core/calendar';
+import { KIND_NAMES } from '../../../core/wording/days';
+import { themedStyles, usePalette } from '../../../theme/useTheme';
+
+const KINDS: DayKind[] = ['office', 'wfh', 'leave', 'planned', 'unlogged', 'weekend'];
+
+export const Legend = memo(function Legend(): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {KINDS.map((kind) => {
+        const { box, icon, tone } = dayLook(kind, palette);
+        return (
+          <View key={kind} style={styles.item}>
+            <View style={[styles.swatch, box]}>
+              {icon && <Icon name={icon} size={13} tone={tone} />}
+            </View>
+            <Text variant="caption" tone="muted">
+              {KIND_NAMES[kind]}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      rowGap: 8,
+      marginTop: 8,
+      paddingHorizontal: 4,
+      paddingTop: 10,
+      paddingBottom: 2,
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
+    },
+    item: { minWidth: '33%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 4 },
+    swatch: {
+      width: 22,
+      height: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 6,
+    },
+  }),
+);

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { TargetPips } from '../../../components/targets/TargetPips';
+import { Card } from '../../../components/UI/Card';
+import { Counts } from '../../../components/UI/Counts';
+import { monthOf, type Day } from '../../../core/days';
+import type { MonthFigures } from '../../../core/figures';
+import { progressOf } from '../../../core/progress';
+import { officeDaysText } from '../../../core/wording/amounts';
+import { monthName } from '../../../core/wording/dates';
+
+export function MonthSummary({
+  figures,
+  today,
+}: {
+  figures: MonthFigures;
+  today: Day;
+}): ReactElement {
+  const title = figures.month === monthOf(today) ? 'Month so far' : monthName(figures.month);
+  return (
+    <Card title={title} aside={officeDaysText(figures)}>
+      {figures.result && <TargetPips progress={progressOf(figures)} />}
+      <Counts
+        counts={[
+          { label: 'Office', value: figures.office, tone: 'primary' },
+          { label: 'WFH', value: figures.wfh, tone: 'teal' },
+          { label: 'Leave', value: figures.leave, tone: 'accent' },
+          { label: 'Planned', value: figures.plannedOffice, tone: 'primary' },
+          { label: 'Not logged', value: figures.unlogged, tone: 'warning' },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { BadgeHero } from './components/BadgeHero';
+import { FirstTarget } from './components/FirstTarget';
+import { Banner } from '../../components/UI/Banner';
+import { Button } from '../../components/UI/Button';
+import { Heading } from '../../components/UI/Heading';
+import { Remark } from '../../components/UI/Remark';
+import { Screen } from '../../components/UI/Screen';
+import { parseTarget, type TargetDraft } from '../../core/targets';
+import { useSession } from '../../state/session';
+import { useToday } from '../../state/today';
+
+export default function OnboardingScreen(): ReactElement {
+  const { finishOnboarding } = useSession();
+  const source = useToday();
+  const [draft, setDraft] = useState<TargetDraft | null>(null);
+  const [error, setError] = useState<string>();
+  if (!source.view) return <Screen source={source} />;
+  const { figures } = source.view;
+
+  function edit(next: TargetDraft | null): void {
+    setDraft(next);
+    setError(undefined);
+  }
+
+  function start(): void {
+    const target = draft && parseTarget(draft, figures);
+    if (target?.error) setError(target.error);
+    else finishOnboarding(target?.value ?? null);
+  }
+
+  return (
+    <Screen source={source} footer={<Button label="Get started" onPress={start} />}>
+      <BadgeHero onSkip={() => finishOnboarding(null)} />
+      <Heading title="How you log days" />
+      <Banner
+        icon="hand-left"
+        hue="primary"
+        title="Manual"
+        detail="One tap a day. No location needed."
+      />
+      <FirstTarget draft={draft} onChange={edit} error={error} />
+      <Remark icon="shield-checkmark" text="No account. Your data stays on this phone." />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/UI/Card';
+import { Screen } from '../../components/UI/Screen';
+import { Text } from '../../components/UI/Text';
+
+const STATEMENT = [
+  {
+    title: 'All data is local',
+    text: 'Lanyard keeps your records on this phone. It has no account, no server and no analytics, and sends nothing personal to anyone.',
+  },
+  {
+    title: 'Your phone’s own backup',
+    text: 'An iPhone’s iCloud or computer backup includes your records. On Android they are kept out of Google’s cloud backup.',
+  },
+];
+
+export default function PrivacyScreen(): ReactElement {
+  return (
+    <Screen title="Privacy">
+      {STATEMENT.map(({ title, text }) => (
+        <Card key={title} title={title}>
+          <Text tone="muted">{text}</Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

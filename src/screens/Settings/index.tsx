@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { TargetRow } from './components/TargetRow';
+import { ThemeRow } from './components/ThemeRow';
+import { Banner } from '../../components/UI/Banner';
+import { Group } from '../../components/UI/Group';
+import { LinkRow } from '../../components/UI/Row';
+import { Screen } from '../../components/UI/Screen';
+import { weekdayList } from '../../core/wording/dates';
+import { useLocale } from '../../state/locale';
+import { useSettings } from '../../state/settings';
+
+export default function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const source = useSettings();
+  const settings = source.view;
+  if (!settings) return <Screen title="Settings" source={source} />;
+
+  return (
+    <Screen title="Settings" source={source}>
+      <Group caption="Tracking">
+        <LinkRow
+          icon="calendar-clear"
+          label="Weekend days"
+          value={weekdayList(settings.weekendDays, locale)}
+          onPress={() => navigation.navigate('Weekend')}
+        />
+      </Group>
+      <Group caption="Targets">
+        <TargetRow />
+      </Group>
+      <Group caption="Appearance">
+        <ThemeRow theme={settings.theme} onChange={source.setTheme} />
+      </Group>
+      <Banner
+        icon="shield-checkmark"
+        hue="success"
+        title="All your data stays on this phone"
+        detail="No account, no server, no analytics."
+        action={{ label: 'Privacy', onPress: () => navigation.navigate('Privacy') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { TargetForm } from './components/TargetForm';
+import { Screen } from '../../components/UI/Screen';
+import type { StackProps } from '../../navigation/routes';
+import { useTargets } from '../../state/targets';
+
+export default function TargetsScreen({ route }: StackProps<'Targets'>): ReactElement {
+  const source = useTargets();
+  const { view, showMonth } = source;
+
+  // The next visit starts on this month again.
+  useEffect(() => () => showMonth(null), [showMonth]);
+
+  if (!view) return <Screen title="Targets" source={source} />;
+  return (
+    <TargetForm
+      key={view.records.month}
+      view={view}
+      thisMonthOnly={route.params?.thisMonthOnly ?? false}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../../components/UI/Icon';
+import { Tappable } from '../../../components/UI/Tappable';
+import { Text } from '../../../components/UI/Text';
+import { adviceFor } from '../../../core/advice';
+import type { MonthFigures } from '../../../core/figures';
+import { dashed, RADIUS } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
+
+export function AdviceLines({ figures }: { figures: MonthFigures }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { headline, detail, nextStep } = adviceFor(figures);
+
+  function takeStep(): void {
+    if (nextStep?.leadsTo === 'calendar') {
+      navigation.navigate('Tabs', { screen: 'Calendar', params: { month: figures.month } });
+    } else {
+      navigation.navigate('Targets', { thisMonthOnly: nextStep?.leadsTo === 'thisMonthsTarget' });
+    }
+  }
+
+  return (
+    <>
+      <Text tone="muted" centered>
+        <Text strong>{headline}</Text> · {detail}
+      </Text>
+      {nextStep && (
+        <Tappable aria-label={nextStep.label} onPress={takeStep} style={styles.step}>
+          <Icon
+            name={nextStep.leadsTo === 'calendar' ? 'calendar-outline' : 'disc-outline'}
+            size={18}
+            tone="primary"
+          />
+          <Text tone="primary" style={styles.label}>
+            {nextStep.label}
+          </Text>
+          <Icon name="chevron-forward" size={16} tone="primary" />
+        </Tappable>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    step: {
+      ...dashed(palette.primary.graphic),
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 8,
+      paddingHorizontal: 10,
+      paddingVertical: 6,
+      borderRadius: RADIUS.field,
+    },
+    label: { flex: 1 },
+  }),
+);

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { StatusButtons } from '../../../components/days/StatusButtons';
+import { Remark } from '../../../components/UI/Remark';
+import type { CalendarDay } from '../../../core/calendar';
+import { WEEKEND_MESSAGE } from '../../../core/logging';
+import { useDayEdits } from '../../../state/dayEdits';
+
+export function LogButtons({ today }: { today: CalendarDay }): ReactElement {
+  const { logToday } = useDayEdits();
+  const isWeekend = today.kind === 'weekend';
+  return (
+    <>
+      {isWeekend && <Remark icon="moon" text={WEEKEND_MESSAGE} centered />}
+      <StatusButtons current={today.entry?.status} onPick={logToday} disabled={isWeekend} />
+    </>
+  );
+}

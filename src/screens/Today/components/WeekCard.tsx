@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DaySheet } from '../../../components/days/DaySheet';
+import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
+import { WeekRow } from '../../../components/days/WeekRow';
+import { Card } from '../../../components/UI/Card';
+import type { CalendarDay } from '../../../core/calendar';
+import type { Day } from '../../../core/days';
+import { useOpenDay } from '../../../hooks/useOpenDay';
+
+export function WeekCard({ week, today }: { week: CalendarDay[]; today: Day }): ReactElement {
+  const sheet = useOpenDay(week);
+  return (
+    <Card style={styles.card}>
+      <WeekdayHeadings />
+      <WeekRow days={week} today={today} onPress={sheet.open} />
+      {sheet.day && <DaySheet day={sheet.day} today={today} onClose={sheet.close} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, padding: 10, paddingTop: 8 } });

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { BadgeCard } from './components/BadgeCard';
+import { LogButtons } from './components/LogButtons';
+import { StatusBanner } from './components/StatusBanner';
+import { WeekCard } from './components/WeekCard';
+import { Screen } from '../../components/UI/Screen';
+import { dayTitle } from '../../core/wording/dates';
+import { useLocale } from '../../state/locale';
+import { useToday } from '../../state/today';
+
+export default function TodayScreen(): ReactElement {
+  const locale = useLocale();
+  const source = useToday();
+  if (!source.view) return <Screen title="Today" source={source} />;
+
+  const { today, week, figures } = source.view;
+  return (
+    <Screen
+      title={dayTitle(today.date, locale)}
+      source={source}
+      footer={<LogButtons today={today} />}
+    >
+      <StatusBanner today={today} />
+      <BadgeCard figures={figures} />
+      <WeekCard week={week} today={today.date} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Topic } from '../../core/changes';
+import { snackbarStore } from '../snackbar';
+import type { StoreTools } from './defineStore';
+
+type Tools = Pick<StoreTools<unknown>, 'services' | 'storeOf'>;
+
+/** Writes, then has the topic's views read again. A failure gets a snackbar and returns false. */
+export function write({ services, storeOf }: Tools, topic: Topic, work: () => void): boolean {
+  try {
+    work();
+  } catch (error) {
+    storeOf(snackbarStore).getState().showFailure(error, 'Couldn’t save. Nothing was changed.');
+    return false;
+  }
+  services.changes.announce(topic);
+  return true;
+}

@@ -1,0 +1,47 @@
+import { launch } from '../actions/launch';
+import { completeOnboarding } from '../actions/onboarding';
+import { readClock } from '../core/clock';
+import type { Target } from '../core/records';
+import { Refusal } from '../core/refusal';
+import { writeFlag } from '../kv/flags';
+import { defineStore } from './base/defineStore';
+import { write } from './base/write';
+
+const UNREADABLE = 'Your records could not be opened. They are unchanged.';
+
+type SessionState = {
+  phase: 'starting' | 'onboarding' | 'ready';
+  /** Why the app could not start. */
+  failure: string | null;
+  lastTab: string | null;
+  start: () => Promise<void>;
+  finishOnboarding: (target: Target | null) => void;
+  rememberTab: (name: string) => void;
+};
+
+export const useSession = defineStore<SessionState>((tools) => {
+  const { services, set } = tools;
+
+  return {
+    phase: 'starting',
+    failure: null,
+    lastTab: null,
+    async start() {
+      try {
+        const { onboarded, lastTab } = await launch(services);
+        set({ phase: onboarded ? 'ready' : 'onboarding', lastTab, failure: null });
+      } catch (error) {
+        services.logError(error);
+        set({ failure: error instanceof Refusal ? error.message : UNREADABLE });
+      }
+    },
+    finishOnboarding(target) {
+      const saved = write(tools, 'settings', () => completeOnboarding(services, target));
+      if (saved) set({ phase: 'ready' });
+    },
+    rememberTab(name) {
+      const day = readClock(services.clock).today;
+      writeFlag(services.flags, 'lastTab', { name, day }).catch(services.logError);
+    },
+  };
+});

@@ -1,0 +1,33 @@
+import { readClock } from '../core/clock';
+import { monthOf, type Month, type Weekday } from '../core/days';
+import { firstEntryDate } from '../db/entries';
+import { readSettings } from '../db/settings';
+import { changeWeekend } from '../db/weekends';
+import { defineStore } from './base/defineStore';
+import { liveView, type LiveView } from './base/liveView';
+import { write } from './base/write';
+
+export type Reach = 'fromThisMonth' | 'allMonths';
+
+type WeekendState = LiveView<{ weekendDays: Weekday[]; hasEarlierEntries: boolean }> & {
+  save: (weekendDays: Weekday[], reach: Reach) => boolean;
+};
+
+export const useWeekend = defineStore<WeekendState>((tools) => {
+  const { db, clock } = tools.services;
+  const thisMonth = (): Month => monthOf(readClock(clock).today);
+
+  return {
+    ...liveView(tools, ['attendance', 'settings'], () => {
+      const firstEntry = firstEntryDate(db);
+      return {
+        weekendDays: readSettings(db).weekendDays,
+        hasEarlierEntries: firstEntry !== null && monthOf(firstEntry) < thisMonth(),
+      };
+    }),
+    save(weekendDays, reach) {
+      const from = reach === 'allMonths' ? null : thisMonth();
+      return write(tools, 'settings', () => changeWeekend(db, weekendDays, from));
+    },
+  };
+});

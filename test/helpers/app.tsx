@@ -1,0 +1,51 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { phoneWith } from './phone';
+import App from '../../App';
+import type { Stored } from '../../dev/sample';
+import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
+import { createChanges } from '../../src/core/changes';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+export async function launch(phone: Phone) {
+  await render(<App services={phone} />);
+  await wait(0);
+  return phone;
+}
+
+/** The app's very first launch. */
+export async function install(options?: PhoneOptions) {
+  return launch(await createPhone(options));
+}
+
+/** Opens the app on a phone that is past onboarding and holds the given rows. */
+export async function openApp(stored: Stored = {}, options?: PhoneOptions) {
+  return launch(await phoneWith(stored, options));
+}
+
+/** Ends the app's process. What the phone stores stays. */
+export async function kill(phone: Phone) {
+  await screen.unmount();
+  jest.clearAllTimers();
+  phone.lifecycle.kill();
+  phone.changes = createChanges();
+}
+
+export async function relaunch(phone: Phone) {
+  await kill(phone);
+  await launch(phone);
+}
+
+export async function wait(milliseconds: number) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Puts the app in the background, where timers stand still, and returns at the given time. */
+export async function awayUntil(phone: Phone, instant: string) {
+  await act(() => phone.lifecycle.leave());
+  phone.clock.setTime(instant);
+  await act(() => phone.lifecycle.comeBack());
+  await wait(0);
+}

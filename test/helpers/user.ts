@@ -1,0 +1,53 @@
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+type Name = string | RegExp;
+
+const CONTROL = /^(button|tab|radio|checkbox|switch)$/;
+
+/** What a finger can reach: the open sheet or dialog if there is one, else the screen. */
+function inReach() {
+  const overlay = screen.queryByTestId('overlay');
+  return overlay ? within(overlay) : screen;
+}
+
+export function controls(name: Name) {
+  return inReach()
+    .queryAllByLabelText(name)
+    .filter(({ props }) => CONTROL.test(props.role));
+}
+
+/** The one control with that spoken name. A control with no role is not found. */
+export function control(name: Name) {
+  const found = controls(name);
+  if (found.length === 1) return found[0];
+  const names = controls(/./).map(({ props }) => props.accessibilityLabel);
+  throw new Error(`${found.length} controls are named ${name}. In reach:\n${names.join('\n')}`);
+}
+
+export async function tap(...names: Name[]) {
+  for (const name of names) await userEvent.press(control(name));
+}
+
+export async function type(label: Name, text: string) {
+  await fireEvent.changeText(inReach().getByLabelText(label), text);
+}
+
+export async function swipeMonth(translationX: number) {
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('month-swipe'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX, velocityX: 0 },
+    ]),
+  );
+}
+
+export function text(words: Name) {
+  return screen.queryByText(words);
+}
+
+export function labelled(name: Name) {
+  return screen.queryByLabelText(name);
+}
