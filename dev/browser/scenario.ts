@@ -1,0 +1,15 @@
+import { SAMPLE, store } from '../sample';
+import { createPhone, type Phone } from '../standIns';
+
+/** Builds the phone that the preview's address asks for. docs/development.md lists the options. */
+export async function phoneFor(query: URLSearchParams): Promise<Phone> {
+  const file = query.get('database');
+  if (file)
+    return createPhone({ database: await (await fetch(`/${encodeURIComponent(file)}`)).bytes() });
+
+  const phone = await createPhone({ now: query.get('now') ?? undefined });
+  const data = query.get('data') ?? 'sample';
+  if (data === 'sample') store(phone, SAMPLE);
+  if (data === 'empty') store(phone, {});
+  return phone;
+}

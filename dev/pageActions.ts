@@ -1,0 +1,24 @@
+import type { Locator, Page } from 'playwright-core';
+
+export type Step = (page: Page) => Promise<unknown>;
+
+/** The control with that spoken name. The last match is the one in a sheet, when one is open. */
+function control(page: Page, name: string | RegExp): Locator {
+  const roles = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
+  return roles
+    .map((role) => page.getByRole(role, { name, exact: true }))
+    .reduce((either, other) => either.or(other))
+    .last();
+}
+
+export function tap(name: string | RegExp): Step {
+  return (page) => control(page, name).click();
+}
+
+export function type(label: string, text: string): Step {
+  return (page) => page.getByLabel(label, { exact: true }).last().fill(text);
+}
+
+export async function perform(page: Page, steps: Step[]): Promise<void> {
+  for (const step of steps) await step(page);
+}

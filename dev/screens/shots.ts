@@ -1,0 +1,32 @@
+import { tap, type, type Step } from '../pageActions';
+
+export type Shot = { name: string; query?: string; steps?: Step[] };
+
+const EMPTY = 'data=empty';
+const RING = /^September: /;
+
+export const SHOTS: Shot[] = [
+  { name: 'onboarding', query: 'data=fresh' },
+  {
+    name: 'onboarding-error',
+    query: 'data=fresh',
+    steps: [tap('Other'), type('Office days', '25'), tap('Get started')],
+  },
+  { name: 'today' },
+  { name: 'today-empty', query: EMPTY },
+  { name: 'today-undo', steps: [tap('WFH')] },
+  { name: 'today-weekend', query: 'now=2026-08-29T09:00Z' },
+  { name: 'calendar', steps: [tap('Calendar')] },
+  { name: 'calendar-empty', query: EMPTY, steps: [tap('Calendar'), tap('Previous month')] },
+  { name: 'calendar-past-day', steps: [tap('Calendar'), tap(/^Monday 7 September/)] },
+  { name: 'calendar-future-day', steps: [tap('Calendar'), tap(/^Wednesday 23 September/)] },
+  { name: 'targets', steps: [tap(RING)] },
+  { name: 'targets-error', query: EMPTY, steps: [tap(RING), type('Office days', '25')] },
+  { name: 'settings', steps: [tap('Settings')] },
+  { name: 'settings-theme', steps: [tap('Settings'), tap(/^Theme/)] },
+  {
+    name: 'settings-weekend',
+    steps: [tap('Settings'), tap(/^Weekend days/), tap('Friday'), tap('Save weekend')],
+  },
+  { name: 'settings-privacy', steps: [tap('Settings'), tap('Privacy')] },
+];
