@@ -7,9 +7,11 @@ import App from './App';
 import type { Services } from './src/actions/services';
 import { createChanges } from './src/core/changes';
 import { phoneClock } from './src/device/clock';
+import { phoneFiles } from './src/device/files';
 import { phoneHaptics } from './src/device/haptics';
 import { phoneLifecycle } from './src/device/lifecycle';
 import { readPhoneLocale } from './src/device/locale';
+import { phonePrinter } from './src/device/printer';
 import { connectDatabase } from './src/device/sqlite';
 import { phoneSystemUi } from './src/device/systemUi';
 
@@ -22,6 +24,8 @@ const services: Services = {
   lifecycle: phoneLifecycle,
   haptics: phoneHaptics,
   systemUi: phoneSystemUi,
+  printer: phonePrinter,
+  files: phoneFiles,
   logError: (error) => console.error(error),
 };
 

@@ -4,7 +4,7 @@ const project = (os) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts-core|fast-check|pure-rand))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts-core|entities|fast-check|pure-rand))',
   ],
 });
 

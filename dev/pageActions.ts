@@ -22,3 +22,11 @@ export function type(label: string, text: string): Step {
 export async function perform(page: Page, steps: Step[]): Promise<void> {
   for (const step of steps) await step(page);
 }
+
+export function scrollTo(text: string): Step {
+  return (page) =>
+    page
+      .getByText(text)
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}

@@ -9,7 +9,9 @@ export async function servePreview(): Promise<string> {
   if (!process.argv.includes('--reuse')) {
     execSync('expo export dev/browser --platform web', { stdio: ['ignore', 'ignore', 'inherit'] });
   }
-  const server = createServer(sirv('dev/browser/dist')).listen(0, '127.0.0.1').unref();
+  const server = createServer(sirv('dev/browser/dist', { dev: true }))
+    .listen(0, '127.0.0.1')
+    .unref();
   await once(server, 'listening');
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }

@@ -1,4 +1,4 @@
-import { tap, type, type Step } from '../pageActions';
+import { scrollTo, tap, type, type Step } from '../pageActions';
 
 export type Shot = { name: string; query?: string; steps?: Step[] };
 
@@ -29,4 +29,17 @@ export const SHOTS: Shot[] = [
     steps: [tap('Settings'), tap(/^Weekend days/), tap('Friday'), tap('Save weekend')],
   },
   { name: 'settings-privacy', steps: [tap('Settings'), tap('Privacy')] },
+  { name: 'insights', steps: [tap('Insights')] },
+  { name: 'insights-foot', steps: [tap('Insights'), scrollTo('Work patterns')] },
+  { name: 'insights-empty', query: EMPTY, steps: [tap('Insights')] },
+  { name: 'insights-one-entry', query: EMPTY, steps: [tap('Office'), tap('Insights')] },
+  { name: 'insights-zeros', query: 'now=2027-06-16T09:00Z', steps: [tap('Insights')] },
+  {
+    name: 'insights-year',
+    query: 'now=2026-12-16T09:00Z',
+    steps: [tap('Insights'), tap('Year'), scrollTo('Office days per month')],
+  },
+  { name: 'report', steps: [tap('Insights'), tap('Export PDF')] },
+  { name: 'report-quarter', steps: [tap('Insights'), tap('Quarter'), tap('Export PDF')] },
+  { name: 'report-empty', query: EMPTY, steps: [tap('Insights'), tap('Export PDF')] },
 ];

@@ -1,4 +1,5 @@
 import { createClock, type ClockStandIn } from './clock';
+import { createFiles, createPrinter, type FilesStandIn } from './files';
 import { createFlags, type FlagsStandIn } from './flags';
 import { createLifecycle, type LifecycleStandIn } from './lifecycle';
 import { createSqlite, type SqliteStandIn } from './sqlite';
@@ -14,6 +15,7 @@ export type Phone = Services & {
   flags: FlagsStandIn;
   clock: ClockStandIn;
   lifecycle: LifecycleStandIn;
+  files: FilesStandIn;
 };
 
 export type PhoneOptions = {
@@ -31,6 +33,7 @@ export async function createPhone({
   database,
 }: PhoneOptions = {}): Promise<Phone> {
   const sqlite = await createSqlite(database);
+  const files = createFiles();
   return {
     sqlite,
     db: sqlite.db,
@@ -39,6 +42,8 @@ export async function createPhone({
     clock: createClock(now, zone),
     readLocale: () => ({ ...BRITISH, ...locale }),
     lifecycle: createLifecycle(),
+    files,
+    printer: createPrinter(files),
     haptics: { tick: async () => {} },
     systemUi: { hideSplash: () => {}, matchTheme: async () => {} },
     logError: (error) => console.error(error),

@@ -24,10 +24,12 @@ async function launchFromFlags({ flags, clock, logError }: Services): Promise<La
 
 /** Opens the records and works out where the app starts. */
 export async function launch(services: Services): Promise<Launch> {
-  const { db, flags, logError } = services;
+  const { db, flags, files, logError } = services;
   prepareDatabase(db);
   const hasRecords = hasSettings(db) || firstEntryDate(db) !== null;
   const { onboarded, lastTab } = await launchFromFlags(services);
   writeFlag(flags, 'schemaVersion', SCHEMA_VERSION).catch(logError);
+  // Not right after sharing: the receiving app may read its file later.
+  files.clearCache().catch(logError);
   return { onboarded: onboarded || hasRecords, lastTab };
 }

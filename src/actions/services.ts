@@ -2,8 +2,10 @@ import type { Changes } from '../core/changes';
 import type { Clock } from '../core/clock';
 import type { Locale } from '../core/locale';
 import type { Database } from '../db/database';
+import type { Files } from '../device/files';
 import type { Haptics } from '../device/haptics';
 import type { Lifecycle } from '../device/lifecycle';
+import type { Printer } from '../device/printer';
 import type { SystemUi } from '../device/systemUi';
 import type { FlagStore } from '../kv/flags';
 
@@ -17,6 +19,8 @@ export type Services = {
   lifecycle: Lifecycle;
   haptics: Haptics;
   systemUi: SystemUi;
+  printer: Printer;
+  files: Files;
   /** Writes to the phone's own log. Nothing is sent anywhere. */
   logError: (error: unknown) => void;
 };

@@ -1,6 +1,6 @@
 import type { CalendarDay } from './calendar';
 import type { Day, Weekday } from './days';
-import { invalid, valid, type Parsed } from './parsed';
+import { parseOptionalText, type Parsed } from './parsed';
 
 export const WEEKEND_MESSAGE = 'Weekend – not logged';
 const NOTE_LIMIT = 500;
@@ -27,7 +27,5 @@ export function whyNotWeekend(weekendDays: Weekday[]): string | null {
 }
 
 export function parseDayNote(text: string): Parsed<string | null> {
-  const note = text.trim();
-  if (note.length > NOTE_LIMIT) return invalid(`Keep the note to ${NOTE_LIMIT} characters.`);
-  return valid(note || null);
+  return parseOptionalText(text, 'note', NOTE_LIMIT);
 }

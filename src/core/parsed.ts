@@ -19,3 +19,18 @@ export function parseWholeNumber(
   const fits = /^\d+$/.test(text.trim()) && value >= range.min && value <= range.max;
   return fits ? valid(value) : invalid(error);
 }
+
+/** The most characters in a name, a title or a label. */
+const LINE_LIMIT = 120;
+
+/** Trims the text. Nothing typed is null. */
+export function parseOptionalText(
+  text: string,
+  what: string,
+  limit = LINE_LIMIT,
+): Parsed<string | null> {
+  const trimmed = text.trim();
+  return trimmed.length > limit
+    ? invalid(`Keep the ${what} to ${limit} characters.`)
+    : valid(trimmed || null);
+}

@@ -21,6 +21,7 @@ export type Target = { type: 'days' | 'percent'; value: number };
 export type Settings = {
   mode: 'manual' | 'auto';
   weekendDays: Weekday[];
+  reportName: string | null;
   theme: 'system' | 'light' | 'dark';
 };
 

@@ -39,5 +39,6 @@ export const settings = sqliteTable('settings', {
   id: integer().primaryKey(),
   mode: text({ enum: ['manual', 'auto'] }).notNull(),
   weekendDays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
+  reportName: text(),
   theme: text({ enum: ['system', 'light', 'dark'] }).notNull(),
 });

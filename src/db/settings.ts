@@ -2,7 +2,12 @@ import type { Database } from './database';
 import { settings } from './schema';
 import type { Settings } from '../core/records';
 
-export const DEFAULT_SETTINGS: Settings = { mode: 'manual', weekendDays: [0, 6], theme: 'system' };
+export const DEFAULT_SETTINGS: Settings = {
+  mode: 'manual',
+  weekendDays: [0, 6],
+  reportName: null,
+  theme: 'system',
+};
 
 export function hasSettings(db: Database): boolean {
   return db.select({ id: settings.id }).from(settings).get() !== undefined;

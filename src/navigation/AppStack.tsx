@@ -37,6 +37,7 @@ export function AppStack(): ReactElement {
               name="Weekend"
               getComponent={() => require('../screens/Weekend').default}
             />
+            <Stack.Screen name="Report" getComponent={() => require('../screens/Report').default} />
             <Stack.Screen
               name="Privacy"
               getComponent={() => require('../screens/Privacy').default}

@@ -12,6 +12,7 @@ import { usePalette } from '../theme/useTheme';
 const ICONS: Record<keyof TabRoutes, TabIcons> = {
   Today: { on: 'id-card', off: 'id-card-outline' },
   Calendar: { on: 'calendar', off: 'calendar-outline' },
+  Insights: { on: 'stats-chart', off: 'stats-chart-outline' },
   Settings: { on: 'settings', off: 'settings-outline' },
 };
 
@@ -28,8 +29,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <LinearGradient
-      colors={[`${background}00`, `${background}f2`, background]}
-      locations={[0, 0.2, 1]}
+      colors={[`${background}00`, background]}
+      locations={[0, 0.2]}
       style={[styles.bar, { height, paddingBottom: insets.bottom }]}
     >
       <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>

@@ -2,10 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Month } from '../core/days';
+import type { Period } from '../core/periods';
 
 export type TabRoutes = {
   Today: undefined;
   Calendar: { month: Month } | undefined;
+  Insights: undefined;
   Settings: undefined;
 };
 
@@ -14,6 +16,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Targets: { thisMonthOnly: boolean } | undefined;
   Weekend: undefined;
+  Report: Period;
   Privacy: undefined;
 };
 

@@ -4,12 +4,12 @@ import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
 
-type SettingsState = LiveView<Settings> & { setTheme: (theme: Settings['theme']) => boolean };
+type SettingsState = LiveView<Settings> & { update: (change: Partial<Settings>) => boolean };
 
 export const useSettings = defineStore<SettingsState>((tools) => {
   const { db } = tools.services;
   return {
     ...liveView(tools, ['settings'], () => readSettings(db)),
-    setTheme: (theme) => write(tools, 'settings', () => updateSettings(db, { theme })),
+    update: (change) => write(tools, 'settings', () => updateSettings(db, change)),
   };
 });

@@ -17,6 +17,7 @@ export const TYPE = {
 export const RADIUS = { chip: 8, field: 12, button: 16, card: 20, sheet: 24, pill: 999 };
 
 export const GUTTER = 20;
+export const CARD_PADDING = 16;
 export const TOUCH_TARGET = 44;
 
 /** How far text may grow where its box can't: in a day cell, a ring or the tab bar. */

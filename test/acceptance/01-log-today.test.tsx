@@ -1,5 +1,5 @@
 import { install } from '../helpers/app';
-import { control, tap } from '../helpers/user';
+import { control, labelled, tap } from '../helpers/user';
 
 test('tapping Office on a fresh install marks today as office in the Calendar', async () => {
   await install();
@@ -7,4 +7,12 @@ test('tapping Office on a fresh install marks today as office in the Calendar', 
   await tap('Skip', 'Office', 'Calendar');
 
   expect(control('Wednesday 16 September, today, Office')).toBeOnTheScreen();
+});
+
+test('tapping Office on a fresh install shows 1 office day in Insights', async () => {
+  await install();
+
+  await tap('Skip', 'Office', 'Insights');
+
+  expect(labelled('Office 1 day, WFH 0 days, Leave 0 days')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Heading } from './Heading';
-import { RADIUS } from '../../theme/tokens';
+import { CARD_PADDING, RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
 type Props = ViewProps & { title?: string; aside?: ReactNode };
@@ -21,7 +21,7 @@ const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     card: {
       gap: 12,
-      padding: 16,
+      padding: CARD_PADDING,
       borderRadius: RADIUS.card,
       backgroundColor: palette.surface,
       boxShadow: palette.shadow,

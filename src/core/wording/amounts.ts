@@ -19,3 +19,8 @@ export function officeDaysText({ office, result }: Figures): string {
     ? `${result.office} of ${countOf(result.required, 'office day')}`
     : countOf(office, 'office day');
 }
+
+/** "a, b and c" */
+export function listText(words: string[]): string {
+  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+}

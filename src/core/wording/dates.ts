@@ -1,6 +1,7 @@
 import type { Day as WeekdayIndex, Month as MonthIndex } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 
+import type { Time } from '../clock';
 import { dayOfMonth, weekdayOf, yearOf, type Day, type Month, type Weekday } from '../days';
 import type { Locale } from '../locale';
 import { weekOrder } from '../weeks';
@@ -36,4 +37,16 @@ export function dayTitle(day: Day, locale: Locale, width: Width = 'wide'): strin
 export function weekdayList(weekdays: Weekday[], locale: Locale): string {
   const ordered = weekOrder(locale.firstWeekday).filter((weekday) => weekdays.includes(weekday));
   return ordered.map((weekday) => weekdayName(weekday, 'abbreviated')).join(', ') || 'None';
+}
+
+/** "16 September 2026" or "September 16, 2026" */
+export function fullDate(day: Day, locale: Locale, width: Width = 'wide'): string {
+  return dayAndMonth(day, locale, width) + (locale.dayFirst ? ' ' : ', ') + yearOf(day);
+}
+
+/** "16:05" or "4:05 PM" */
+export function timeText(time: Time, locale: Locale): string {
+  if (locale.uses24HourClock) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }

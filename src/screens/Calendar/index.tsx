@@ -6,6 +6,7 @@ import { MonthSummary } from './components/MonthSummary';
 import { Button } from '../../components/UI/Button';
 import { Screen } from '../../components/UI/Screen';
 import { monthOf } from '../../core/days';
+import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
 import type { TabRoutes } from '../../navigation/routes';
 import { useCalendar } from '../../state/calendar';
 
@@ -14,6 +15,7 @@ export default function CalendarScreen({
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
   const source = useCalendar();
   const { view, showMonth } = source;
+  usePausedOffScreen(source);
 
   useEffect(() => {
     if (params) showMonth(params.month);

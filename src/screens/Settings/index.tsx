@@ -32,7 +32,7 @@ export default function SettingsScreen(): ReactElement {
         <TargetRow />
       </Group>
       <Group caption="Appearance">
-        <ThemeRow theme={settings.theme} onChange={source.setTheme} />
+        <ThemeRow theme={settings.theme} onChange={(theme) => source.update({ theme })} />
       </Group>
       <Banner
         icon="shield-checkmark"

@@ -1,7 +1,12 @@
 import type { Services } from '../../actions/services';
 import type { Topic } from '../../core/changes';
 
-export type ReadState = { readFailed: boolean; reload: () => void };
+export type ReadState = {
+  readFailed: boolean;
+  reload: () => void;
+  /** A paused view lets changes pass, and catches up when the pause ends. */
+  setPaused: (paused: boolean) => void;
+};
 
 /** What a screen shows. The view is null only until a first read succeeds. */
 export type LiveView<View> = ReadState & { view: View | null };
@@ -14,7 +19,11 @@ export function liveView<View>(
   topics: Topic[],
   read: () => View,
 ): LiveView<View> {
+  let isPaused = false;
+  let isStale = false;
+
   function tryRead(): { view?: View; readFailed: boolean } {
+    isStale = false;
     try {
       return { view: read(), readFailed: false };
     } catch (error) {
@@ -23,7 +32,22 @@ export function liveView<View>(
     }
   }
 
-  const reload = (): void => set(tryRead());
-  services.changes.subscribe(topics, reload);
-  return { view: null, ...tryRead(), reload };
+  function catchUp(): void {
+    if (isStale && !isPaused) set(tryRead());
+  }
+
+  services.changes.subscribe(topics, () => {
+    isStale = true;
+    catchUp();
+  });
+
+  return {
+    view: null,
+    ...tryRead(),
+    reload: () => set(tryRead()),
+    setPaused(paused) {
+      isPaused = paused;
+      catchUp();
+    },
+  };
 }

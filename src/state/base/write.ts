@@ -15,3 +15,18 @@ export function write({ services, storeOf }: Tools, topic: Topic, work: () => vo
   services.changes.announce(topic);
   return true;
 }
+
+/** Runs work that waits on the phone. A failure gets a snackbar and returns false. */
+export async function attempt(
+  { storeOf }: Tools,
+  failure: string,
+  work: () => Promise<unknown>,
+): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    storeOf(snackbarStore).getState().showFailure(error, failure);
+    return false;
+  }
+}

@@ -1,0 +1,38 @@
+import type { Services } from './services';
+import { readClock } from '../core/clock';
+import { monthFigures, periodFigures } from '../core/figures';
+import { monthsOf, periodKey, type Period } from '../core/periods';
+import type { Report } from '../core/report/content';
+import { reportHtml } from '../core/report/html';
+import { paperFor } from '../core/report/paper';
+import { firstEntryDate } from '../db/entries';
+import { readMonth } from '../db/months';
+import { readSettings } from '../db/settings';
+
+export function readReport({ db, clock }: Services, period: Period): Report {
+  const { today } = readClock(clock);
+  const months = monthsOf(period).map((month) => monthFigures(readMonth(db, month), today));
+  return { period, today, figures: periodFigures(months, today), firstEntry: firstEntryDate(db) };
+}
+
+export function buildReportHtml(services: Services, period: Period, withNotes: boolean): string {
+  const locale = services.readLocale();
+  return reportHtml(readReport(services, period), {
+    name: readSettings(services.db).reportName,
+    withNotes,
+    madeAt: readClock(services.clock).time,
+    locale,
+    cssPaper: services.printer.needsCssPaper ? paperFor(locale.region) : null,
+  });
+}
+
+export async function shareReport(
+  services: Services,
+  period: Period,
+  withNotes: boolean,
+): Promise<void> {
+  const { printer, files, readLocale } = services;
+  const html = buildReportHtml(services, period, withNotes);
+  const printed = await printer.print(html, paperFor(readLocale().region));
+  await files.share(await files.rename(printed, `lanyard-${periodKey(period)}.pdf`), 'pdf');
+}

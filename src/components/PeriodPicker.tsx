@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { monthOf, type Day } from '../core/days';
+import { lastMonthOf, retypePeriod, shiftPeriod, type Period } from '../core/periods';
+import { Choices } from './UI/Choices';
+import { Pager } from './UI/Pager';
+import { periodTitle } from '../core/wording/periods';
+
+const TYPES = [
+  { value: 'month', label: 'Month' },
+  { value: 'quarter', label: 'Quarter' },
+  { value: 'year', label: 'Year' },
+] as const;
+
+type Props = { period: Period; today: Day; onChange: (period: Period) => void };
+
+export function PeriodPicker({ period, today, onChange }: Props): ReactElement {
+  const thisMonth = monthOf(today);
+  return (
+    <View>
+      <Choices
+        label="Period"
+        options={TYPES}
+        value={period.type}
+        onChange={(type) => onChange(retypePeriod(period, type, thisMonth))}
+      />
+      <Pager
+        title={periodTitle(period)}
+        unit={period.type}
+        atEnd={lastMonthOf(period) >= thisMonth}
+        onStep={(direction) => onChange(shiftPeriod(period, direction))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Weekday } from './days';
+import type { PeriodFigures } from './figures';
+import type { TrendPoint } from './insights';
+import { weekOrder } from './weeks';
+import { listText, percentText } from './wording/amounts';
+import { weekdayName } from './wording/dates';
+import { periodTitle } from './wording/periods';
+
+type WeekdayHabit = { weekday: Weekday; office: number; worked: number };
+
+/** For each weekday that was worked at all, how often it was an office day. */
+export function weekdayHabits({ months }: PeriodFigures, firstWeekday: Weekday): WeekdayHabit[] {
+  const worked = months
+    .flatMap(({ days }) => days)
+    .filter(({ kind }) => kind === 'office' || kind === 'wfh');
+  return weekOrder(firstWeekday)
+    .map((weekday) => {
+      const days = worked.filter((day) => day.weekday === weekday);
+      return {
+        weekday,
+        office: days.filter(({ kind }) => kind === 'office').length,
+        worked: days.length,
+      };
+    })
+    .filter((habit) => habit.worked > 0);
+}
+
+/** A weekday is usual when more than half of them were office days, and at least two. */
+export function habitsText(habits: WeekdayHabit[]): string {
+  const usual = habits.filter(({ office, worked }) => office >= 2 && office * 2 > worked);
+  if (usual.length === 0) return 'No weekday is a usual office day in this period.';
+  return `Usually in the office on ${listText(usual.map(({ weekday }) => `${weekdayName(weekday)}s`))}.`;
+}
+
+/** Compares shares of days worked, which is fair to a period that is still running. */
+export function changeText(trend: TrendPoint[]): string {
+  const now = trend.at(-1)?.figures.workedPct ?? null;
+  if (now === null) return 'No days worked in this period.';
+
+  const share = `${percentText(now)} of days worked were in the office`;
+  const earlier = trend.at(-2);
+  const before = earlier?.figures.workedPct ?? null;
+  if (!earlier || before === null) return `${share}. The period before has none to compare.`;
+  if (now === before) return `${share}, the same as in ${periodTitle(earlier.period)}.`;
+  return `${share}, ${now > before ? 'up' : 'down'} from ${percentText(before)} in ${periodTitle(earlier.period)}.`;
+}

@@ -1,0 +1,108 @@
+// What a report says. The preview and the PDF both show these, so they can't disagree.
+import { leaveShortfall } from '../advice';
+import type { CalendarDay, DayKind } from '../calendar';
+import type { Day } from '../days';
+import type { Figures, MonthFigures, PeriodFigures } from '../figures';
+import type { Locale } from '../locale';
+import type { Period } from '../periods';
+import { countOf, percentText } from '../wording/amounts';
+import { fullDate, monthName } from '../wording/dates';
+
+export type Report = { period: Period; figures: PeriodFigures; firstEntry: Day | null; today: Day };
+
+const VERDICTS = { met: 'Met', inProgress: 'In progress', notMet: 'Not met' };
+
+const STATUSES: Record<DayKind, string> = {
+  office: 'Office',
+  wfh: 'Work from home',
+  leave: 'Leave',
+  bookedLeave: 'Leave',
+  planned: 'Planned office (not counted)',
+  open: 'Still to come',
+  unlogged: 'Not logged',
+  weekend: 'Weekend',
+  holiday: 'Holiday',
+};
+
+export function verdictText({ result }: Figures): string {
+  return result ? VERDICTS[result.verdict] : 'No target';
+}
+
+export function statusText({ kind, holiday }: CalendarDay): string {
+  return holiday ? `${STATUSES[kind]} (${holiday.name})` : STATUSES[kind];
+}
+
+function isLeave({ kind }: CalendarDay): boolean {
+  return kind === 'leave' || kind === 'bookedLeave';
+}
+
+export function sourceText(day: CalendarDay): string {
+  if (day.entry) return day.entry.source === 'auto' ? 'Auto' : 'Manual';
+  return isLeave(day) ? 'Booked' : '–';
+}
+
+export function workedShareText({ workedPct, office, daysWorked }: Figures): string {
+  if (workedPct === null) return 'No days worked';
+  return `${percentText(workedPct)} of days worked (${office} of ${daysWorked})`;
+}
+
+export function formulaLines({ office, workingDays, leave, officePct }: Figures): string[] {
+  const words = 'Office days divided by working days not on leave';
+  if (officePct === null) return [`${words}.`, 'This period has no such days.'];
+  return [`${words}:`, `${office} ÷ (${workingDays} − ${leave}) × 100, to one decimal place.`];
+}
+
+function basisOf({ target, countedDays, workingDays }: MonthFigures): string {
+  if (target?.type === 'percent') return ` (${target.value}% of ${countedDays}, rounded up)`;
+  return target && target.value > workingDays ? ' (capped at the working days)' : '';
+}
+
+/** The sentences under the verdict. */
+export function targetLines({ period, figures }: Report): string[] {
+  const { result, months } = figures;
+  if (!result) return ['No target was set for this period.'];
+
+  const targeted = months.filter((month) => month.result);
+  const basis = period.type === 'month' ? targeted.map(basisOf).join('') : '';
+  const lines = [`${result.office} of ${countOf(result.required, 'required office day')}${basis}.`];
+  if (targeted.length < months.length) lines.push('Only the months that have a target count.');
+  if (result.verdict === 'inProgress') {
+    const daysLeft = targeted.reduce((sum, month) => sum + month.daysLeft, 0);
+    lines.push(`${result.stillNeeded} more needed, ${countOf(daysLeft, 'working day')} left.`);
+  }
+  for (const month of targeted) {
+    const shortfall = leaveShortfall(month);
+    if (shortfall) lines.push(`${shortfall} in ${monthName(month.month)}.`);
+  }
+  return lines;
+}
+
+function allDays({ figures }: Report): CalendarDay[] {
+  return figures.months.flatMap(({ days }) => days);
+}
+
+export function hasEntries(report: Report): boolean {
+  return allDays(report).some((day) => day.entry);
+}
+
+/** Working days and holidays since the records begin, and any leave that the totals count. */
+export function listedDays(report: Report): CalendarDay[] {
+  const from = hasEntries(report) ? report.firstEntry : null;
+  return allDays(report).filter(
+    (day) => isLeave(day) || (from !== null && day.date >= from && day.kind !== 'weekend'),
+  );
+}
+
+/** Null unless the period starts before the first entry. */
+export function recordsBeginText(report: Report, locale: Locale): string | null {
+  const { firstEntry } = report;
+  if (firstEntry === null) return null;
+  const earlier = allDays(report).filter((day) => day.date < firstEntry);
+  if (earlier.length === 0) return null;
+
+  const begin = `Records begin on ${fullDate(firstEntry, locale)}.`;
+  const unlogged = earlier.filter((day) => day.kind === 'unlogged').length;
+  return unlogged === 0
+    ? begin
+    : `${begin} “Not logged” includes ${countOf(unlogged, 'working day')} before that.`;
+}

@@ -1,0 +1,20 @@
+import { printToFileAsync } from 'expo-print';
+
+import { phonePrinter } from './printer';
+import { paperFor } from '../core/report/paper';
+
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///a.pdf' })),
+}));
+
+test('the paper, the margins and a fixed text size go to the printer', async () => {
+  await expect(phonePrinter.print('<p>', paperFor('GB'))).resolves.toBe('file:///a.pdf');
+
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>',
+    width: 595,
+    height: 842,
+    margins: { top: 40, right: 40, bottom: 40, left: 40 },
+    textZoom: 100,
+  });
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/UI/Card';
+import { Divider } from '../../../components/UI/Divider';
+import { Meter } from '../../../components/UI/Meter';
+import { Text } from '../../../components/UI/Text';
+import type { Insights } from '../../../core/insights';
+import { changeText, habitsText, weekdayHabits } from '../../../core/patterns';
+import { weekdayName } from '../../../core/wording/dates';
+import { useLocale } from '../../../state/locale';
+
+export function Patterns({ insights }: { insights: Insights }): ReactElement {
+  const habits = weekdayHabits(insights.figures, useLocale().firstWeekday);
+  return (
+    <Card title="Work patterns">
+      <Text>{habitsText(habits)}</Text>
+      {habits.length > 0 && (
+        <View style={styles.week}>
+          {habits.map(({ weekday, office, worked }) => (
+            <View
+              key={weekday}
+              accessible
+              aria-label={`${weekdayName(weekday)}: office on ${office} of ${worked} worked`}
+              style={styles.day}
+            >
+              <Text variant="caption" strong centered tight>
+                {weekdayName(weekday, 'abbreviated')}
+              </Text>
+              <Meter part={office} whole={worked} hue="primary" />
+              <Text variant="caption" tone="muted" centered tight>
+                {office}/{worked}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      <Divider />
+      <Text>{changeText(insights.trend)}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', gap: 8 },
+  day: { flex: 1, maxWidth: 72, gap: 4 },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
+
+import { STATUS_LOOKS, STATUSES } from '../../../components/days/dayLooks';
+import { Card } from '../../../components/UI/Card';
+import { IconChip } from '../../../components/UI/IconChip';
+import { Text } from '../../../components/UI/Text';
+import type { Figures } from '../../../core/figures';
+import { countOf } from '../../../core/wording/amounts';
+import { KIND_NAMES } from '../../../core/wording/days';
+import { usePalette } from '../../../theme/useTheme';
+
+export function StatusPie({ figures }: { figures: Figures }): ReactElement {
+  const palette = usePalette();
+  const total = figures.daysWorked + figures.leave;
+  const slices = STATUSES.filter((status) => figures[status] > 0).map((status) => ({
+    value: figures[status],
+    color: palette[STATUS_LOOKS[status].hue].graphic,
+  }));
+  const summary = STATUSES.map(
+    (status) => `${KIND_NAMES[status]} ${countOf(figures[status], 'day')}`,
+  ).join(', ');
+
+  const middle = (): ReactElement => (
+    <View>
+      <Text variant="stat" centered tight>
+        {total}
+      </Text>
+      <Text variant="caption" tone="muted" centered tight>
+        {total === 1 ? 'day' : 'days'}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Card accessible role="img" aria-label={summary} style={styles.card}>
+      <PieChart
+        data={total > 0 ? slices : [{ value: 1, color: palette.sunken }]}
+        donut
+        radius={52}
+        innerRadius={35}
+        innerCircleColor={palette.surface}
+        strokeWidth={slices.length > 1 ? 2 : 0}
+        strokeColor={palette.surface}
+        centerLabelComponent={middle}
+      />
+      <View style={styles.legend}>
+        {STATUSES.map((status) => (
+          <View key={status} style={styles.line}>
+            <IconChip {...STATUS_LOOKS[status]} />
+            <Text style={styles.name}>{KIND_NAMES[status]}</Text>
+            <Text strong>{countOf(figures[status], 'day')}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 12,
+  },
+  legend: { flexGrow: 1, gap: 4 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexGrow: 1 },
+});

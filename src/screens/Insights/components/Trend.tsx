@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { LineChart } from 'react-native-gifted-charts';
+
+import { BARE_PLOT, ChartFrame } from '../../../components/charts/ChartFrame';
+import { Card } from '../../../components/UI/Card';
+import { Text } from '../../../components/UI/Text';
+import type { TrendPoint } from '../../../core/insights';
+import { percentText } from '../../../core/wording/amounts';
+import { monthName } from '../../../core/wording/dates';
+import { periodTick, periodTitle } from '../../../core/wording/periods';
+import { useCardWidth } from '../../../hooks/useCardWidth';
+import { usePalette } from '../../../theme/useTheme';
+
+const TITLE = 'Office percentage';
+
+function lateStartText([first]: TrendPoint[]): string | null {
+  const from = first?.figures.months[0]?.month;
+  if (!first || !from || from === first.period.first) return null;
+  return `Here, ${periodTitle(first.period)} counts from ${monthName(from)}, when your records begin.`;
+}
+
+export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
+  const { graphic } = usePalette().primary;
+  const width = useCardWidth();
+  const slot = width / points.length;
+  const running = points.find(({ isRunning }) => isRunning);
+  const lateStart = lateStartText(points);
+
+  const percents = points.map(({ figures }) => figures.officePct);
+  const spoken = points.map(
+    ({ period, figures, isRunning }) =>
+      `${periodTitle(period)} ${percentText(figures.officePct)}${isRunning ? ' so far' : ''}`,
+  );
+  const ticks = points.map(({ period, figures, isRunning }) => ({
+    label: periodTick(period),
+    value: percentText(figures.officePct),
+    isCurrent: isRunning,
+  }));
+  // A period spent wholly on leave has no percentage, so the line breaks there.
+  const segments = points.slice(1).map(({ isRunning }, index) => ({
+    startIndex: index,
+    endIndex: index + 1,
+    color: percents.slice(index, index + 2).includes(null) ? 'transparent' : graphic,
+    strokeDashArray: isRunning ? [4, 4] : undefined,
+  }));
+
+  return (
+    <Card title={TITLE} aside={running && `${periodTick(running.period)} in progress`}>
+      <ChartFrame summary={`${TITLE}: ${spoken.join(', ')}`} ticks={ticks}>
+        <LineChart
+          {...BARE_PLOT}
+          data={percents.map((value) => ({ value: value ?? 0, hideDataPoint: value === null }))}
+          lineSegments={segments}
+          width={width}
+          maxValue={Math.max(10, ...percents.map((value) => value ?? 0))}
+          spacing={slot}
+          initialSpacing={slot / 2}
+          color={graphic}
+          thickness={2.5}
+          overflowBottom={6}
+          dataPointsColor={graphic}
+          dataPointsRadius={4.5}
+        />
+      </ChartFrame>
+      {lateStart && (
+        <Text variant="caption" tone="muted">
+          {lateStart}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { MonthBars } from './components/MonthBars';
+import { Patterns } from './components/Patterns';
+import { StatTiles } from './components/StatTiles';
+import { StatusPie } from './components/StatusPie';
+import { Trend } from './components/Trend';
+import { PeriodPicker } from '../../components/PeriodPicker';
+import { Button } from '../../components/UI/Button';
+import { EmptyState } from '../../components/UI/EmptyState';
+import { Screen } from '../../components/UI/Screen';
+import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import { useInsights } from '../../state/insights';
+
+export default function InsightsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const source = useInsights();
+  usePausedOffScreen(source);
+  if (!source.view) return <Screen title="Insights" source={source} />;
+
+  const { today, period, insights } = source.view;
+  const exportButton = (
+    <Button
+      label="Export PDF"
+      icon="share-outline"
+      look="dashed"
+      small
+      onPress={() => navigation.navigate('Report', period)}
+    />
+  );
+
+  if (!insights) {
+    const action = {
+      label: 'Go to Today',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Today' }),
+    };
+    return (
+      <Screen title="Insights" source={source} headerAction={exportButton}>
+        <EmptyState
+          icon="stats-chart-outline"
+          message="No entries yet – log your first day on Today."
+          action={action}
+        />
+      </Screen>
+    );
+  }
+
+  const { figures, bars, trend } = insights;
+  return (
+    <Screen title="Insights" source={source} headerAction={exportButton}>
+      <PeriodPicker period={period} today={today} onChange={source.showPeriod} />
+      {bars.length === 0 ? (
+        <EmptyState icon="hourglass-outline" message="Your records begin after this period." />
+      ) : (
+        <>
+          <StatTiles figures={figures} type={period.type} />
+          <StatusPie figures={figures} />
+          <MonthBars months={bars} today={today} />
+          <Trend points={trend} />
+          <Patterns insights={insights} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+
+import { DayList } from './components/DayList';
+import { Summary } from './components/Summary';
+import { PeriodPicker } from '../../components/PeriodPicker';
+import { Button } from '../../components/UI/Button';
+import { Field } from '../../components/UI/Field';
+import { Group } from '../../components/UI/Group';
+import { SwitchRow } from '../../components/UI/Row';
+import { Screen } from '../../components/UI/Screen';
+import { parseOptionalText } from '../../core/parsed';
+import { periodKey } from '../../core/periods';
+import { listedDays } from '../../core/report/content';
+import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import type { StackProps } from '../../navigation/routes';
+import { useReport } from '../../state/report';
+import { useSettings } from '../../state/settings';
+
+export default function ReportScreen({ route }: StackProps<'Report'>): ReactElement {
+  const source = useReport();
+  const settings = useSettings();
+  const { view: report, showPeriod } = source;
+  const [nameText, setNameText] = useState(settings.view?.reportName ?? '');
+  const [withNotes, setWithNotes] = useState(false);
+
+  useLayoutEffect(() => showPeriod(route.params), [showPeriod, route.params]);
+  usePausedOffScreen(source);
+  if (!report) return <Screen title="Report" source={source} />;
+
+  const { period, today } = report;
+  const name = parseOptionalText(nameText, 'name');
+  const saveName = (): boolean => name.ok && settings.update({ reportName: name.value });
+
+  function exportPdf(): void {
+    if (saveName()) void source.share(period, withNotes);
+  }
+
+  return (
+    <Screen
+      title="Report"
+      source={source}
+      footer={
+        <Button label="Export" icon="share-outline" busy={source.isSharing} onPress={exportPdf} />
+      }
+    >
+      <PeriodPicker period={period} today={today} onChange={showPeriod} />
+      <Summary report={report} />
+      <Field
+        label="Name on the report"
+        placeholder="Optional"
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        value={nameText}
+        onChangeText={setNameText}
+        onEndEditing={saveName}
+        error={name.error}
+      />
+      <Group>
+        <SwitchRow
+          icon="document-text"
+          label="Include day notes"
+          hint="Off, they stay private."
+          value={withNotes}
+          onChange={setWithNotes}
+        />
+      </Group>
+      <DayList key={periodKey(period)} days={listedDays(report)} withNotes={withNotes} />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { SAMPLE } from '../../dev/sample';
+import { openApp } from '../helpers/app';
+import { text } from '../helpers/user';
+
+function mockTooEarly() {
+  throw new Error('Loaded before Today was on screen.');
+}
+
+jest.mock('react-native-gifted-charts', () => mockTooEarly());
+jest.mock('../../src/core/report/html', () => mockTooEarly());
+
+test('Today appears without the heavy code and data of other screens', async () => {
+  await openApp(SAMPLE);
+
+  expect(text('Wednesday 16 September')).toBeOnTheScreen();
+});
