@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const ICONS = './src/assets/icons';
 
+const mapsKey: string | undefined = process.env.GOOGLE_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: 'Lanyard',
   slug: 'lanyard',
@@ -26,7 +28,24 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  extra: { hasMapsKey: Boolean(mapsKey) },
   plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Lanyard uses your location to place your office and to see whether you are there. It stays on this phone.',
+        locationAlwaysAndWhenInUsePermission:
+          'Auto mode logs an office day when you arrive, even while Lanyard is closed. Your location is never stored or sent.',
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: false,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     [
       'expo-splash-screen',
       {

@@ -4,16 +4,22 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import App from './App';
+import { handleEnter } from './src/actions/detectArrival';
 import type { Services } from './src/actions/services';
 import { createChanges } from './src/core/changes';
 import { phoneClock } from './src/device/clock';
 import { phoneFiles } from './src/device/files';
+import { defineArrivalTask, phoneGeofence } from './src/device/geofence';
 import { phoneHaptics } from './src/device/haptics';
 import { phoneLifecycle } from './src/device/lifecycle';
 import { readPhoneLocale } from './src/device/locale';
+import { phoneLocator } from './src/device/location';
+import { phoneNetwork } from './src/device/network';
+import { bundledPlaceSearch } from './src/device/placeSearch';
 import { phonePrinter } from './src/device/printer';
 import { connectDatabase } from './src/device/sqlite';
 import { phoneSystemUi } from './src/device/systemUi';
+import { phoneViews } from './src/device/views';
 
 const services: Services = {
   db: connectDatabase(),
@@ -24,10 +30,17 @@ const services: Services = {
   lifecycle: phoneLifecycle,
   haptics: phoneHaptics,
   systemUi: phoneSystemUi,
+  places: bundledPlaceSearch,
+  network: phoneNetwork,
+  geofence: phoneGeofence,
+  locator: phoneLocator,
   printer: phonePrinter,
   files: phoneFiles,
   logError: (error) => console.error(error),
 };
 
+const views = phoneViews();
+
+defineArrivalTask((enter) => handleEnter(services, enter));
 preventAutoHideAsync().catch(services.logError);
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { services, views }));

@@ -2,11 +2,12 @@ import { registerRootComponent } from 'expo';
 
 import { phoneFor } from './scenario';
 import App from '../../App';
+import { STAND_IN_VIEWS } from '../standIns/views';
 
 async function main(): Promise<void> {
   const phone = await phoneFor(new URLSearchParams(window.location.search));
   performance.mark('launch');
-  registerRootComponent(() => <App services={phone} />);
+  registerRootComponent(() => <App services={phone} views={STAND_IN_VIEWS} />);
 }
 
 void main();

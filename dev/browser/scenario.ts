@@ -1,4 +1,4 @@
-import { SAMPLE, store } from '../sample';
+import { OFFICE, SAMPLE, store } from '../sample';
 import { createPhone, type Phone } from '../standIns';
 
 /** Builds the phone that the preview's address asks for. docs/development.md lists the options. */
@@ -11,5 +11,10 @@ export async function phoneFor(query: URLSearchParams): Promise<Phone> {
   const data = query.get('data') ?? 'sample';
   if (data === 'sample') store(phone, SAMPLE);
   if (data === 'empty') store(phone, {});
+  if (data === 'arrived' || data === 'revoked') {
+    store(phone, { settings: { mode: 'auto' }, offices: [OFFICE] });
+    phone.locator.fix = { ...OFFICE, accuracyM: 20 };
+    phone.locator.permission = data === 'arrived' ? 'granted' : 'whileInUse';
+  }
   return phone;
 }

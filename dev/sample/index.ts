@@ -31,6 +31,8 @@ export function store({ db }: Phone, { settings = {}, ...rows }: Stored): void {
   });
 }
 
+export const OFFICE = { id: 'office', name: 'Head office', lat: 53.481, lon: -2.237, radiusM: 200 };
+
 /** A year of use, up to 16 September 2026. */
 export const SAMPLE: Stored = {
   entries: [
@@ -46,6 +48,7 @@ export const SAMPLE: Stored = {
     { month: '2025-10', type: 'days', value: 8 },
     { month: '2026-04', type: 'percent', value: 50 },
   ],
+  offices: [OFFICE],
   holidays: [{ date: '2026-12-25', name: 'Christmas Day' }],
 };
 

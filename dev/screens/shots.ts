@@ -42,4 +42,14 @@ export const SHOTS: Shot[] = [
   { name: 'report', steps: [tap('Insights'), tap('Export PDF')] },
   { name: 'report-quarter', steps: [tap('Insights'), tap('Quarter'), tap('Export PDF')] },
   { name: 'report-empty', query: EMPTY, steps: [tap('Insights'), tap('Export PDF')] },
+  { name: 'auto-arrived', query: 'data=arrived' },
+  { name: 'auto-revoked', query: 'data=revoked' },
+  { name: 'auto-mode', query: EMPTY, steps: [tap('Settings'), tap(/^Mode/)] },
+  { name: 'auto-setup', steps: [tap('Settings'), tap(/^Mode/), tap('Auto')] },
+  { name: 'office', steps: [tap('Settings'), tap(/^Office location/)] },
+  {
+    name: 'office-search',
+    query: EMPTY,
+    steps: [tap('Settings'), tap(/^Office location/), type('Search', 'springf')],
+  },
 ];

@@ -2,10 +2,17 @@ import { createClock, type ClockStandIn } from './clock';
 import { createFiles, createPrinter, type FilesStandIn } from './files';
 import { createFlags, type FlagsStandIn } from './flags';
 import { createLifecycle, type LifecycleStandIn } from './lifecycle';
+import {
+  createGeofence,
+  createLocator,
+  type GeofenceStandIn,
+  type LocatorStandIn,
+} from './location';
 import { createSqlite, type SqliteStandIn } from './sqlite';
 import type { Services } from '../../src/actions/services';
 import { createChanges } from '../../src/core/changes';
 import type { Locale } from '../../src/core/locale';
+import { bundledPlaceSearch } from '../../src/device/placeSearch';
 
 const BRITISH: Locale = { firstWeekday: 1, dayFirst: true, uses24HourClock: true, region: 'GB' };
 
@@ -15,6 +22,8 @@ export type Phone = Services & {
   flags: FlagsStandIn;
   clock: ClockStandIn;
   lifecycle: LifecycleStandIn;
+  geofence: GeofenceStandIn;
+  locator: LocatorStandIn;
   files: FilesStandIn;
 };
 
@@ -33,19 +42,25 @@ export async function createPhone({
   database,
 }: PhoneOptions = {}): Promise<Phone> {
   const sqlite = await createSqlite(database);
+  const clock = createClock(now, zone);
+  const locator = createLocator(clock);
   const files = createFiles();
   return {
     sqlite,
     db: sqlite.db,
     flags: createFlags(),
     changes: createChanges(),
-    clock: createClock(now, zone),
+    clock,
     readLocale: () => ({ ...BRITISH, ...locale }),
     lifecycle: createLifecycle(),
     files,
     printer: createPrinter(files),
+    locator,
+    geofence: createGeofence(locator),
+    network: { isOnline: async () => true, onChange: () => () => {} },
+    places: bundledPlaceSearch,
     haptics: { tick: async () => {} },
-    systemUi: { hideSplash: () => {}, matchTheme: async () => {} },
+    systemUi: { hideSplash: () => {}, matchTheme: async () => {}, openSettings: async () => {} },
     logError: (error) => console.error(error),
   };
 }

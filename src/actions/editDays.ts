@@ -5,6 +5,7 @@ import type { Status } from '../core/records';
 import type { Database } from '../db/database';
 import { clearDays, readDayRows, restoreDayRows } from '../db/dayRows';
 import { addEntry, amendEntry } from '../db/entries';
+import { markOverruled } from '../db/overruledDays';
 import { setPlan } from '../db/plans';
 
 export type Undo = () => void;
@@ -15,7 +16,13 @@ function undoable(
   edit: (tx: Database, now: Moment) => void,
 ): Undo {
   const before = readDayRows(db, [date]);
-  db.transaction((tx) => edit(tx, readClock(clock)));
+  const automatic = before.entries
+    .filter(({ source }) => source === 'auto')
+    .map((entry) => entry.date);
+  db.transaction((tx) => {
+    edit(tx, readClock(clock));
+    markOverruled(tx, automatic);
+  });
   return () => restoreDayRows(db, before);
 }
 

@@ -3,8 +3,12 @@ import type { Clock } from '../core/clock';
 import type { Locale } from '../core/locale';
 import type { Database } from '../db/database';
 import type { Files } from '../device/files';
+import type { Geofence } from '../device/geofence';
 import type { Haptics } from '../device/haptics';
 import type { Lifecycle } from '../device/lifecycle';
+import type { Locator } from '../device/location';
+import type { Network } from '../device/network';
+import type { PlaceSearch } from '../device/placeSearch';
 import type { Printer } from '../device/printer';
 import type { SystemUi } from '../device/systemUi';
 import type { FlagStore } from '../kv/flags';
@@ -19,6 +23,10 @@ export type Services = {
   lifecycle: Lifecycle;
   haptics: Haptics;
   systemUi: SystemUi;
+  places: PlaceSearch;
+  network: Network;
+  geofence: Geofence;
+  locator: Locator;
   printer: Printer;
   files: Files;
   /** Writes to the phone's own log. Nothing is sent anywhere. */

@@ -1,4 +1,4 @@
-export type Topic = 'attendance' | 'settings';
+export type Topic = 'attendance' | 'settings' | 'auto';
 
 /** How the stores hear that what they show is out of date, whoever wrote it. */
 export type Changes = {

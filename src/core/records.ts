@@ -35,3 +35,11 @@ export type MonthRecords = {
   /** The month's own target, or the one that it inherits. */
   target: Target | null;
 };
+
+export type OfficeLocation = {
+  id: string;
+  name: string;
+  lat: number;
+  lon: number;
+  radiusM: number;
+};

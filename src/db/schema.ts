@@ -42,3 +42,19 @@ export const settings = sqliteTable('settings', {
   reportName: text(),
   theme: text({ enum: ['system', 'light', 'dark'] }).notNull(),
 });
+
+export const offices = sqliteTable('offices', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+  radiusM: integer().notNull(),
+});
+
+/** Days whose automatic entry the user changed or deleted. Auto mode leaves them alone. */
+export const overruledDays = sqliteTable('overruledDays', { date: text().primaryKey() });
+
+export const memos = sqliteTable('memos', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }).notNull(),
+});

@@ -38,6 +38,11 @@ export function AppStack(): ReactElement {
               getComponent={() => require('../screens/Weekend').default}
             />
             <Stack.Screen name="Report" getComponent={() => require('../screens/Report').default} />
+            <Stack.Screen name="Office" getComponent={() => require('../screens/Office').default} />
+            <Stack.Screen
+              name="AutoSetup"
+              getComponent={() => require('../screens/AutoSetup').default}
+            />
             <Stack.Screen
               name="Privacy"
               getComponent={() => require('../screens/Privacy').default}

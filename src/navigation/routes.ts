@@ -17,6 +17,8 @@ export type StackRoutes = {
   Targets: { thisMonthOnly: boolean } | undefined;
   Weekend: undefined;
   Report: Period;
+  Office: undefined;
+  AutoSetup: undefined;
   Privacy: undefined;
 };
 

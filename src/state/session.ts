@@ -1,7 +1,7 @@
 import { launch } from '../actions/launch';
 import { completeOnboarding } from '../actions/onboarding';
 import { readClock } from '../core/clock';
-import type { Target } from '../core/records';
+import type { Settings, Target } from '../core/records';
 import { Refusal } from '../core/refusal';
 import { writeFlag } from '../kv/flags';
 import { defineStore } from './base/defineStore';
@@ -9,13 +9,18 @@ import { write } from './base/write';
 
 const UNREADABLE = 'Your records could not be opened. They are unchanged.';
 
+type Destination = 'Office';
+
 type SessionState = {
   phase: 'starting' | 'onboarding' | 'ready';
   /** Why the app could not start. */
   failure: string | null;
   lastTab: string | null;
+  /** A screen to open as soon as the tabs are up. */
+  destination: Destination | null;
   start: () => Promise<void>;
-  finishOnboarding: (target: Target | null) => void;
+  finishOnboarding: (mode: Settings['mode'], target: Target | null) => void;
+  setDestination: (destination: Destination | null) => void;
   rememberTab: (name: string) => void;
 };
 
@@ -26,6 +31,8 @@ export const useSession = defineStore<SessionState>((tools) => {
     phase: 'starting',
     failure: null,
     lastTab: null,
+    destination: null,
+    setDestination: (destination) => set({ destination }),
     async start() {
       try {
         const { onboarded, lastTab } = await launch(services);
@@ -35,9 +42,10 @@ export const useSession = defineStore<SessionState>((tools) => {
         set({ failure: error instanceof Refusal ? error.message : UNREADABLE });
       }
     },
-    finishOnboarding(target) {
+    finishOnboarding(mode, target) {
       const saved = write(tools, 'settings', () => completeOnboarding(services, target));
-      if (saved) set({ phase: 'ready' });
+      // Auto needs an office and permission, so the app starts in Manual and leads there.
+      if (saved) set({ phase: 'ready', destination: mode === 'auto' ? 'Office' : null });
     },
     rememberTab(name) {
       const day = readClock(services.clock).today;

@@ -4,13 +4,14 @@ import { phoneWith } from './phone';
 import App from '../../App';
 import type { Stored } from '../../dev/sample';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
+import { STAND_IN_VIEWS } from '../../dev/standIns/views';
 import { createChanges } from '../../src/core/changes';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-export async function launch(phone: Phone) {
-  await render(<App services={phone} />);
+export async function launch(phone: Phone, views = {}) {
+  await render(<App services={phone} views={{ ...STAND_IN_VIEWS, ...views }} />);
   await wait(0);
   return phone;
 }

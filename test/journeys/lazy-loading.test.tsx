@@ -8,6 +8,7 @@ function mockTooEarly() {
 
 jest.mock('react-native-gifted-charts', () => mockTooEarly());
 jest.mock('../../src/core/report/html', () => mockTooEarly());
+jest.mock('../../src/assets/data/places.json', () => mockTooEarly());
 
 test('Today appears without the heavy code and data of other screens', async () => {
   await openApp(SAMPLE);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Link, type Action } from './Link';
 import { Text } from './Text';
 import type { Hue } from '../../theme/palette';
@@ -14,9 +15,10 @@ export type BannerProps = {
   title: string;
   detail?: string;
   action?: Action;
+  onDismiss?: () => void;
 };
 
-export function Banner({ icon, hue, title, detail, action }: BannerProps): ReactElement {
+export function Banner({ icon, hue, title, detail, action, onDismiss }: BannerProps): ReactElement {
   const { tint, graphic } = usePalette()[hue];
   const edge = `${graphic}4d`;
   return (
@@ -29,6 +31,11 @@ export function Banner({ icon, hue, title, detail, action }: BannerProps): React
         {detail !== undefined && <Text tone={hue}>{detail}</Text>}
       </View>
       {action && <Link {...action} tone={hue} />}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="close" label={`Dismiss: ${title}`} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -42,5 +49,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.field,
   },
+  dismiss: { marginHorizontal: -10 },
   words: { flex: 1, paddingVertical: 9 },
 });

@@ -22,6 +22,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   const [noteText, setNoteText] = useState(storedNote ?? '');
   const [isNoteStranded, setNoteStranded] = useState(false);
 
+  const status = dayStatusText(day, day.date === today);
   const note = parseDayNote(noteText);
   const canLog = day.entry !== undefined || whyNotLog(day, today) === null;
   const canPlan = day.date > today && day.kind !== 'planned' && whyNotPlan(day, today) === null;
@@ -31,8 +32,8 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
     if (saved) onClose();
   }
 
-  function log(status: Status): void {
-    closeIf(note.ok && edits.log(day.date, status, note.value));
+  function log(picked: Status): void {
+    closeIf(note.ok && edits.log(day.date, picked, note.value));
   }
 
   // Closing keeps what was typed. If it can't be kept, the sheet stays and offers to discard it.
@@ -48,7 +49,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={dayTitle(day.date, locale)}
-      subtitle={dayStatusText(day, day.date === today)}
+      subtitle={day.entry?.source === 'auto' ? `${status} · detected automatically` : status}
       onClose={close}
     >
       {canLog && (

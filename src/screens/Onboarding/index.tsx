@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { BadgeHero } from './components/BadgeHero';
 import { FirstTarget } from './components/FirstTarget';
-import { Banner } from '../../components/UI/Banner';
+import { ModeChoice } from '../../components/ModeChoice';
 import { Button } from '../../components/UI/Button';
 import { Heading } from '../../components/UI/Heading';
 import { Remark } from '../../components/UI/Remark';
 import { Screen } from '../../components/UI/Screen';
+import type { Settings } from '../../core/records';
 import { parseTarget, type TargetDraft } from '../../core/targets';
 import { useSession } from '../../state/session';
 import { useToday } from '../../state/today';
@@ -14,6 +15,7 @@ import { useToday } from '../../state/today';
 export default function OnboardingScreen(): ReactElement {
   const { finishOnboarding } = useSession();
   const source = useToday();
+  const [mode, setMode] = useState<Settings['mode']>('manual');
   const [draft, setDraft] = useState<TargetDraft | null>(null);
   const [error, setError] = useState<string>();
   if (!source.view) return <Screen source={source} />;
@@ -27,19 +29,14 @@ export default function OnboardingScreen(): ReactElement {
   function start(): void {
     const target = draft && parseTarget(draft, figures);
     if (target?.error) setError(target.error);
-    else finishOnboarding(target?.value ?? null);
+    else finishOnboarding(mode, target?.value ?? null);
   }
 
   return (
     <Screen source={source} footer={<Button label="Get started" onPress={start} />}>
-      <BadgeHero onSkip={() => finishOnboarding(null)} />
-      <Heading title="How you log days" />
-      <Banner
-        icon="hand-left"
-        hue="primary"
-        title="Manual"
-        detail="One tap a day. No location needed."
-      />
+      <BadgeHero onSkip={() => finishOnboarding('manual', null)} />
+      <Heading title="How do you want to log days?" />
+      <ModeChoice value={mode} onChange={setMode} />
       <FirstTarget draft={draft} onChange={edit} error={error} />
       <Remark icon="shield-checkmark" text="No account. Your data stays on this phone." />
     </Screen>

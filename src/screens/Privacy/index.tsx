@@ -10,6 +10,10 @@ const STATEMENT = [
     text: 'Lanyard keeps your records on this phone. It has no account, no server and no analytics, and sends nothing personal to anyone.',
   },
   {
+    title: 'Location is optional',
+    text: 'Only your office’s pin is stored, never your own position. While the office map is open, Apple or Google sends its tiles and so sees the area that you look at.',
+  },
+  {
     title: 'Your phone’s own backup',
     text: 'An iPhone’s iCloud or computer backup includes your records. On Android they are kept out of Google’s cloud backup.',
   },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
 import { Banner } from '../../components/UI/Banner';
@@ -8,12 +9,14 @@ import { Group } from '../../components/UI/Group';
 import { LinkRow } from '../../components/UI/Row';
 import { Screen } from '../../components/UI/Screen';
 import { weekdayList } from '../../core/wording/dates';
+import { useAutoMode } from '../../state/autoMode';
 import { useLocale } from '../../state/locale';
 import { useSettings } from '../../state/settings';
 
 export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
+  const office = useAutoMode().view?.office;
   const source = useSettings();
   const settings = source.view;
   if (!settings) return <Screen title="Settings" source={source} />;
@@ -21,6 +24,13 @@ export default function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" source={source}>
       <Group caption="Tracking">
+        <ModeRow mode={settings.mode} />
+        <LinkRow
+          icon="location"
+          label="Office location"
+          value={office?.name ?? 'Not set'}
+          onPress={() => navigation.navigate('Office')}
+        />
         <LinkRow
           icon="calendar-clear"
           label="Weekend days"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AutoNoticeBanner } from './components/AutoNoticeBanner';
 import { BadgeCard } from './components/BadgeCard';
 import { LogButtons } from './components/LogButtons';
 import { StatusBanner } from './components/StatusBanner';
@@ -21,6 +22,7 @@ export default function TodayScreen(): ReactElement {
       source={source}
       footer={<LogButtons today={today} />}
     >
+      <AutoNoticeBanner />
       <StatusBanner today={today} />
       <BadgeCard figures={figures} />
       <WeekCard week={week} today={today.date} />

@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/Banner';
 import type { CalendarDay, DayKind } from '../../../core/calendar';
+import { detectionText } from '../../../core/wording/detection';
+import { useAutoMode } from '../../../state/autoMode';
+import { useLocale } from '../../../state/locale';
 
-const BANNERS: Record<Exclude<DayKind, 'weekend'>, BannerProps> = {
+const BANNERS: Record<DayKind, BannerProps> = {
   office: { ...STATUS_LOOKS.office, title: 'Office today' },
   wfh: { ...STATUS_LOOKS.wfh, title: 'Working from home today' },
   leave: { ...STATUS_LOOKS.leave, title: 'On leave today' },
@@ -12,10 +15,25 @@ const BANNERS: Record<Exclude<DayKind, 'weekend'>, BannerProps> = {
   planned: { icon: 'business-outline', hue: 'slate', title: 'Office planned · not logged yet' },
   open: { icon: 'time-outline', hue: 'slate', title: 'Not logged yet' },
   unlogged: { icon: 'time-outline', hue: 'slate', title: 'Not logged yet' },
+  weekend: { icon: 'moon', hue: 'slate', title: 'Day off' },
   holiday: { icon: 'flag', hue: 'slate', title: 'Holiday today' },
 };
 
 export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | null {
-  if (today.kind === 'weekend') return null;
-  return <Banner {...BANNERS[today.kind]} detail={today.holiday?.name} />;
+  const locale = useLocale();
+  const auto = useAutoMode().view;
+  const detail = auto?.isOn
+    ? detectionText(today, auto.lastDetection, auto.lastArrival, locale)
+    : undefined;
+  // The log buttons already say that it is the weekend.
+  if (today.kind === 'weekend' && !detail && !today.holiday) return null;
+
+  const { title, ...look } = BANNERS[today.kind];
+  return (
+    <Banner
+      {...look}
+      title={today.holiday ? `${title} · ${today.holiday.name}` : title}
+      detail={detail}
+    />
+  );
 }

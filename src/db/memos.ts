@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { memos } from './schema';
+import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
+
+/** What the app notes for itself between launches. It belongs to this phone, not to a backup. */
+type Memos = {
+  autoNotice: AutoNotice;
+  lastDetection: Detection;
+  lastArrival: Arrival;
+};
+
+export function readMemo<Key extends keyof Memos>(db: Database, key: Key): Memos[Key] | null {
+  const row = db.select().from(memos).where(eq(memos.key, key)).get();
+  return row ? (row.value as Memos[Key]) : null;
+}
+
+export function writeMemo<Key extends keyof Memos>(
+  db: Database,
+  key: Key,
+  value: Memos[Key] | null,
+): void {
+  if (value === null) db.delete(memos).where(eq(memos.key, key)).run();
+  else
+    db.insert(memos)
+      .values({ key, value })
+      .onConflictDoUpdate({ target: memos.key, set: { value } })
+      .run();
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { PinPicker } from './PinPicker';
+import { RadiusCard } from './RadiusCard';
+import { Button } from '../../../components/UI/Button';
+import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
+import { Field } from '../../../components/UI/Field';
+import { FieldError } from '../../../components/UI/FieldError';
+import { Screen } from '../../../components/UI/Screen';
+import type { Point } from '../../../core/auto/coordinates';
+import { RADIUS_M } from '../../../core/auto/detection';
+import { parseOptionalText } from '../../../core/parsed';
+import { useAutoMode, type AutoView } from '../../../state/autoMode';
+
+const DEFAULT_NAME = 'Office';
+
+export function OfficeForm({ view: { office, isOn } }: { view: AutoView }): ReactElement {
+  const navigation = useNavigation();
+  const auto = useAutoMode();
+  const [pin, setPin] = useState<Point | null>(office);
+  const [radiusM, setRadiusM] = useState(office?.radiusM ?? RADIUS_M.initial);
+  const [nameText, setNameText] = useState(office?.name ?? '');
+  const [triedToSave, setTriedToSave] = useState(false);
+  const name = parseOptionalText(nameText, 'name');
+
+  function save(): void {
+    setTriedToSave(true);
+    if (!pin || !name.ok) return;
+    const saved = auto.saveOffice({
+      id: 'office',
+      name: name.value ?? DEFAULT_NAME,
+      lat: pin.lat,
+      lon: pin.lon,
+      radiusM,
+    });
+    if (!saved) return;
+    if (isOn) navigation.goBack();
+    else navigation.navigate('AutoSetup');
+  }
+
+  function remove(): void {
+    if (auto.removeOffice()) navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      <FieldError message={triedToSave && !pin ? 'Place the pin first.' : null} />
+      <Button label="Save office" onPress={save} />
+    </>
+  );
+  return (
+    <Screen title="Office Location" source={auto} footer={footer}>
+      <PinPicker pin={pin} radiusM={radiusM} onChange={setPin} />
+      <RadiusCard radiusM={radiusM} onChange={setRadiusM} />
+      <Field
+        label="Name"
+        placeholder={DEFAULT_NAME}
+        returnKeyType="done"
+        value={nameText}
+        onChangeText={setNameText}
+        error={name.error}
+      />
+      {office && (
+        <ConfirmedButton
+          label="Remove office"
+          question="Remove this office?"
+          consequence="Lanyard will use Manual mode. Your logged days stay."
+          verb="Remove"
+          onConfirm={remove}
+        />
+      )}
+    </Screen>
+  );
+}

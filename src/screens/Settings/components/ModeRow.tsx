@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ModeChoice } from '../../../components/ModeChoice';
+import { Remark } from '../../../components/UI/Remark';
+import { LinkRow } from '../../../components/UI/Row';
+import { Sheet } from '../../../components/UI/Sheet';
+import type { Settings } from '../../../core/records';
+import { useAutoMode } from '../../../state/autoMode';
+
+export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
+  const navigation = useNavigation();
+  const { view, turnOff } = useAutoMode();
+  const [isOpen, setOpen] = useState(false);
+
+  function choose(next: Settings['mode']): void {
+    setOpen(false);
+    if (next === 'manual') turnOff();
+    else if (mode === 'manual') navigation.navigate(view?.office ? 'AutoSetup' : 'Office');
+  }
+
+  return (
+    <>
+      <LinkRow
+        icon="navigate"
+        label="Mode"
+        value={mode === 'auto' ? 'Auto' : 'Manual'}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Tracking mode" onClose={() => setOpen(false)}>
+          <ModeChoice value={mode} onChange={choose} />
+          {!view?.office && <Remark icon="location" text="Auto starts with placing your office." />}
+        </Sheet>
+      )}
+    </>
+  );
+}

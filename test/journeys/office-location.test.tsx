@@ -1,0 +1,95 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launch, wait } from '../helpers/app';
+import { AT_THE_OFFICE, AUTO } from '../helpers/auto';
+import { phoneWith, rowsOf } from '../helpers/phone';
+import { fakePlaceSearch } from '../helpers/placeSearch';
+import { control, labelled, tap, text, type } from '../helpers/user';
+
+async function openOffice({ stored = {}, views = {}, online = true } = {}) {
+  const phone = await phoneWith(stored);
+  phone.places = fakePlaceSearch;
+  phone.network.isOnline = async () => online;
+  await launch(phone, views);
+  await tap('Settings', /^Office location/);
+  return phone;
+}
+
+test('a search result places the pin and asks for it to be adjusted', async () => {
+  await openOffice();
+
+  await type('Search', 'lon');
+  await tap('London, Canada');
+
+  expect(text('Pin at 42.98300, -81.23300')).toBeOnTheScreen();
+  expect(
+    text('This is the centre of London. Long-press the map on your office.'),
+  ).toBeOnTheScreen();
+});
+
+test('offline, search says so and still lists the stored places', async () => {
+  await openOffice({ online: false });
+
+  await type('Search', 'lon');
+
+  expect(text('Search unavailable offline')).toBeOnTheScreen();
+  expect(control('London, Canada')).toBeOnTheScreen();
+});
+
+test('with no map, pasted coordinates save an office with a 200 m radius', async () => {
+  const phone = await openOffice({ views: { OfficeMap: null }, online: false });
+
+  await type('Search', '48,137; 11,575');
+  await tap(/^Place the pin here/);
+  await type('Name', ' Munich ');
+  await tap('Save office');
+
+  expect(rowsOf(phone, 'offices')).toMatchObject([
+    { name: 'Munich', lat: 48.137, lon: 11.575, radiusM: 200 },
+  ]);
+});
+
+test('saving with no pin says what is missing', async () => {
+  await openOffice();
+
+  await tap('Save office');
+
+  expect(text('Place the pin first.')).toBeOnTheScreen();
+});
+
+test('an office saved while sitting in it logs today', async () => {
+  const phone = await openOffice();
+  phone.locator.fix = AT_THE_OFFICE;
+
+  await tap('Use my current location', 'Save office', 'Continue');
+
+  expect(text('Office today')).toBeOnTheScreen();
+});
+
+test('a position that never comes ends in a message', async () => {
+  await openOffice();
+
+  await tap('Use my current location');
+  await wait(20_000);
+
+  expect(text('Couldn’t find your position. Check that location is on.')).toBeOnTheScreen();
+});
+
+test('moving the office moves the geofence', async () => {
+  const phone = await openOffice({ stored: AUTO });
+
+  await fireEvent(screen.getByTestId('map'), 'longPress');
+  await fireEvent(labelled('Radius in metres'), 'valueChange', 450);
+  await tap('Save office');
+
+  expect(phone.geofence.region).toMatchObject({ lat: 53.4794, radiusM: 450 });
+});
+
+test('removing the office stops the geofence and returns to Manual', async () => {
+  const phone = await openOffice({ stored: AUTO });
+
+  await tap('Remove office', 'Remove');
+
+  expect(phone.geofence.region).toBeNull();
+  expect(control('Mode, Manual')).toBeOnTheScreen();
+});
