@@ -22,7 +22,9 @@ const config: ExpoConfig = {
       monochromeImage: `${ICONS}/monochrome.png`,
       backgroundColor: '#2a5cd6',
     },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -45,6 +47,11 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: false,
       },
     ],
+    [
+      'expo-notifications',
+      { icon: `${ICONS}/notification.png`, color: '#2a5cd6', enableRemoteNotifications: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     [
       'expo-splash-screen',

@@ -7,7 +7,9 @@ import App from './App';
 import { handleEnter } from './src/actions/detectArrival';
 import type { Services } from './src/actions/services';
 import { createChanges } from './src/core/changes';
+import { phoneClipboard } from './src/device/clipboard';
 import { phoneClock } from './src/device/clock';
+import { phoneCrypto } from './src/device/crypto';
 import { phoneFiles } from './src/device/files';
 import { defineArrivalTask, phoneGeofence } from './src/device/geofence';
 import { phoneHaptics } from './src/device/haptics';
@@ -15,8 +17,11 @@ import { phoneLifecycle } from './src/device/lifecycle';
 import { readPhoneLocale } from './src/device/locale';
 import { phoneLocator } from './src/device/location';
 import { phoneNetwork } from './src/device/network';
+import { phoneNotifier } from './src/device/notifications';
 import { bundledPlaceSearch } from './src/device/placeSearch';
 import { phonePrinter } from './src/device/printer';
+import { phoneScreenGuard } from './src/device/screenGuard';
+import { phoneSecureStore } from './src/device/secureStore';
 import { connectDatabase } from './src/device/sqlite';
 import { phoneSystemUi } from './src/device/systemUi';
 import { phoneViews } from './src/device/views';
@@ -30,6 +35,11 @@ const services: Services = {
   lifecycle: phoneLifecycle,
   haptics: phoneHaptics,
   systemUi: phoneSystemUi,
+  screenGuard: phoneScreenGuard,
+  clipboard: phoneClipboard,
+  crypto: phoneCrypto,
+  secureStore: phoneSecureStore,
+  notifier: phoneNotifier,
   places: bundledPlaceSearch,
   network: phoneNetwork,
   geofence: phoneGeofence,

@@ -30,3 +30,7 @@ export function scrollTo(text: string): Step {
       .last()
       .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
+
+export function waitUntilGone(text: string): Step {
+  return (page) => page.getByText(text).waitFor({ state: 'detached' });
+}

@@ -24,6 +24,7 @@ assert.deepEqual(permissions.sort(), [
   'ACCESS_FINE_LOCATION',
   'INTERNET',
   'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
 ]);
 assert.equal(manifest.application[0]?.$['android:allowBackup'], 'false');

@@ -55,6 +55,7 @@ const ICONS = [
   },
   { name: 'adaptive', size: 1024, picture: badge(ON_BLUE, 800, 0.6) },
   { name: 'monochrome', size: 1024, picture: whiteStencil(badge(STENCIL, 190, 0.56)) },
+  { name: 'notification', size: 96, picture: whiteStencil(badge(STENCIL, 190, 1.15)) },
   { name: 'splash', size: 1024, picture: badge(ON_PAPER, 190, 1) },
 ];
 

@@ -1,4 +1,5 @@
-import { OFFICE, SAMPLE, store } from '../sample';
+import { OFFICE, SAMPLE } from '../sample';
+import { store } from '../sample/store';
 import { createPhone, type Phone } from '../standIns';
 
 /** Builds the phone that the preview's address asks for. docs/development.md lists the options. */

@@ -1,35 +1,6 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import { entryOn, historyUpTo, planOn } from './attendance';
-import { readClock } from '../../src/core/clock';
-import { monthOf, shiftMonth } from '../../src/core/days';
-import type { Settings } from '../../src/core/records';
-import { prepareDatabase } from '../../src/db/database';
-import * as tables from '../../src/db/schema';
-import { updateSettings } from '../../src/db/settings';
-import type { Phone } from '../standIns';
-
-type Tables = Omit<typeof tables, 'settings'>;
-
-export type Stored = { settings?: Partial<Settings> } & {
-  [Name in keyof Tables]?: Tables[Name]['$inferInsert'][];
-};
-
-/** Puts rows straight into the tables, as a phone that has been in use would hold them. */
-export function store({ db }: Phone, { settings = {}, ...rows }: Stored): void {
-  prepareDatabase(db);
-  db.transaction((tx) => {
-    updateSettings(tx, settings);
-    for (const [name, table] of Object.entries<SQLiteTable>({ ...tables })) {
-      const list = rows[name as keyof Tables] ?? [];
-      for (let start = 0; start < list.length; start += 500) {
-        tx.insert(table)
-          .values(list.slice(start, start + 500))
-          .run();
-      }
-    }
-  });
-}
+import type { Stored } from './store';
+import { focusAt, noteOn, reminderAt } from './tools';
 
 export const OFFICE = { id: 'office', name: 'Head office', lat: 53.481, lon: -2.237, radiusM: 200 };
 
@@ -49,13 +20,31 @@ export const SAMPLE: Stored = {
     { month: '2026-04', type: 'percent', value: 50 },
   ],
   offices: [OFFICE],
+  settings: { coffeeLimit: 4 },
+  notes: [
+    noteOn('2026-09-15', 'Planning day', {
+      bodyHtml: '<p>Book the <b>large</b> room.</p>',
+      linkedDate: '2026-09-22',
+    }),
+    noteOn('2026-08-20', 'Questions for the quarterly review of the hybrid working policy', {
+      bodyHtml:
+        '<ul><li>Do client visits count as office days?</li><li>Is the target pro rata in a month with training?</li></ul>',
+    }),
+  ],
+  reminders: [
+    reminderAt('2026-09-18T16:00', 'Send the timesheet', 'weekly'),
+    { ...reminderAt('2026-09-01T08:30', 'Book a desk', 'weekdays'), enabled: false },
+    reminderAt('2026-09-09T12:00', 'Renew the rail pass'),
+  ],
+  salaryReminders: [{ payday: 26, time: '09:00', shiftWeekend: true, enabled: true }],
+  coffeeDays: [3, 5, 1, 0, 2, 3, 2].map((count, index) => ({
+    date: `2026-09-${10 + index}`,
+    count,
+  })),
+  focusSessions: [
+    focusAt('2026-09-16T08:02Z'),
+    focusAt('2026-09-15T13:10Z', { plannedMin: 50, actualSec: 3000 }),
+    focusAt('2026-09-15T09:30Z', { state: 'stopped', actualSec: 720 }),
+  ],
   holidays: [{ date: '2026-12-25', name: 'Christmas Day' }],
 };
-
-export function longHistory({ clock }: Phone, months: number): Stored {
-  const { today } = readClock(clock);
-  return {
-    entries: historyUpTo(today, months),
-    targets: [{ month: shiftMonth(monthOf(today), -months), type: 'percent', value: 50 }],
-  };
-}

@@ -5,6 +5,15 @@ export type Shot = { name: string; query?: string; steps?: Step[] };
 const EMPTY = 'data=empty';
 const RING = /^September: /;
 
+const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
+const SET_PIN = [type('New PIN', '1234'), type('Repeat the PIN', '1234'), tap('Save PIN')];
+const addSecret = (label: string): Step[] => [
+  tap('Add a secret'),
+  type('Label', label),
+  type('Value', '4821#'),
+  tap('Save secret'),
+];
+
 export const SHOTS: Shot[] = [
   { name: 'onboarding', query: 'data=fresh' },
   {
@@ -51,5 +60,45 @@ export const SHOTS: Shot[] = [
     name: 'office-search',
     query: EMPTY,
     steps: [tap('Settings'), tap(/^Office location/), type('Search', 'springf')],
+  },
+  { name: 'tools', steps: [tap('Tools')] },
+  { name: 'tools-empty', query: EMPTY, steps: [tap('Tools')] },
+  ...['Notes', 'Reminders', 'Coffee', 'Focus Timer', 'Salary Reminder'].flatMap((title) => {
+    const name = `tools-${title.toLowerCase().replace(' ', '-')}`;
+    return [
+      { name, steps: tool(title) },
+      { name: `${name}-empty`, query: EMPTY, steps: tool(title) },
+    ];
+  }),
+  { name: 'tools-note', steps: [...tool('Notes'), tap(/^Planning day/)] },
+  { name: 'tools-note-in-calendar', steps: [tap('Calendar'), tap(/^Tuesday 22 September/)] },
+  { name: 'tools-reminder-error', steps: [...tool('Reminders'), tap('New'), tap('Save reminder')] },
+  { name: 'tools-focus-running', steps: [...tool('Focus Timer'), tap('Start')] },
+  { name: 'tools-secrets-new-pin', steps: tool('Secrets') },
+  { name: 'tools-secrets-empty', steps: [...tool('Secrets'), ...SET_PIN] },
+  {
+    name: 'tools-secrets',
+    steps: [
+      ...tool('Secrets'),
+      ...SET_PIN,
+      ...addSecret('Door'),
+      ...addSecret('Locker'),
+      tap('Door, hidden'),
+    ],
+  },
+  {
+    name: 'tools-secrets-edit',
+    steps: [...tool('Secrets'), ...SET_PIN, ...addSecret('Door'), tap('Edit Door')],
+  },
+  {
+    name: 'tools-secrets-locked',
+    steps: [
+      ...tool('Secrets'),
+      ...SET_PIN,
+      tap('Back'),
+      ...tool('Secrets'),
+      type('PIN', '9999'),
+      tap('Unlock'),
+    ],
   },
 ];

@@ -1,4 +1,6 @@
+import { createClipboard, type ClipboardStandIn } from './clipboard';
 import { createClock, type ClockStandIn } from './clock';
+import { webCrypto } from './crypto';
 import { createFiles, createPrinter, type FilesStandIn } from './files';
 import { createFlags, type FlagsStandIn } from './flags';
 import { createLifecycle, type LifecycleStandIn } from './lifecycle';
@@ -8,6 +10,8 @@ import {
   type GeofenceStandIn,
   type LocatorStandIn,
 } from './location';
+import { createNotifier, type NotifierStandIn } from './notifications';
+import { createSecureStore, type SecureStoreStandIn } from './secureStore';
 import { createSqlite, type SqliteStandIn } from './sqlite';
 import type { Services } from '../../src/actions/services';
 import { createChanges } from '../../src/core/changes';
@@ -22,6 +26,9 @@ export type Phone = Services & {
   flags: FlagsStandIn;
   clock: ClockStandIn;
   lifecycle: LifecycleStandIn;
+  clipboard: ClipboardStandIn;
+  secureStore: SecureStoreStandIn;
+  notifier: NotifierStandIn;
   geofence: GeofenceStandIn;
   locator: LocatorStandIn;
   files: FilesStandIn;
@@ -59,6 +66,11 @@ export async function createPhone({
     geofence: createGeofence(locator),
     network: { isOnline: async () => true, onChange: () => () => {} },
     places: bundledPlaceSearch,
+    notifier: createNotifier(clock),
+    secureStore: createSecureStore(),
+    crypto: webCrypto,
+    clipboard: createClipboard(),
+    screenGuard: { raise: async () => {}, lower: async () => {} },
     haptics: { tick: async () => {} },
     systemUi: { hideSplash: () => {}, matchTheme: async () => {}, openSettings: async () => {} },
     logError: (error) => console.error(error),

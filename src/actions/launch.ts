@@ -1,9 +1,12 @@
 import type { Services } from './services';
 import { readClock } from '../core/clock';
+import { stopped } from '../core/tools/focus';
 import { prepareDatabase, SCHEMA_VERSION } from '../db/database';
 import { firstEntryDate } from '../db/entries';
+import { openFocusSession, putFocusSession } from '../db/focus';
 import { hasSettings } from '../db/settings';
 import { readFlag, writeFlag } from '../kv/flags';
+import { claimVault } from './secrets/vault';
 
 type Launch = { onboarded: boolean; lastTab: string | null };
 
@@ -24,12 +27,18 @@ async function launchFromFlags({ flags, clock, logError }: Services): Promise<La
 
 /** Opens the records and works out where the app starts. */
 export async function launch(services: Services): Promise<Launch> {
-  const { db, flags, files, logError } = services;
+  const { db, flags, files, clock, logError } = services;
   prepareDatabase(db);
+
+  // A session that is open now was cut short when the app was killed.
+  const session = openFocusSession(db);
+  if (session) putFocusSession(db, stopped(session, clock.now()));
+
   const hasRecords = hasSettings(db) || firstEntryDate(db) !== null;
   const { onboarded, lastTab } = await launchFromFlags(services);
   writeFlag(flags, 'schemaVersion', SCHEMA_VERSION).catch(logError);
   // Not right after sharing: the receiving app may read its file later.
   files.clearCache().catch(logError);
+  claimVault(services).catch(logError);
   return { onboarded: onboarded || hasRecords, lastTab };
 }

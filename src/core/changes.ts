@@ -1,4 +1,17 @@
-export type Topic = 'attendance' | 'settings' | 'auto';
+export type Topic =
+  | 'attendance'
+  | 'settings'
+  | 'auto'
+  | 'notes'
+  | 'reminders'
+  | 'salary'
+  | 'secrets'
+  | 'coffee'
+  | 'focus'
+  // Which reminders have a notification pending.
+  | 'scheduling'
+  // The clock has reached a new minute.
+  | 'minute';
 
 /** How the stores hear that what they show is out of date, whoever wrote it. */
 export type Changes = {

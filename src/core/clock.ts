@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Day } from './days';
 
 export type Clock = {
@@ -41,4 +43,28 @@ export function readClock(clock: Clock): Moment {
   const now = clock.now();
   const { day, time } = wallClockAt(now, clock.timeZone());
   return { today: day, time, timestamp: now.toISOString() };
+}
+
+/** `YYYY-MM-DDTHH:mm` on the wall clock. It has no zone, and it sorts as text. */
+export type WallTime = string;
+
+export function wallTime(day: Day, time: Time): WallTime {
+  return `${day}T${time}`;
+}
+
+export function splitWallTime(at: WallTime): { day: Day; time: Time } {
+  return { day: at.slice(0, 10), time: at.slice(11) };
+}
+
+/** A time that the clocks repeat gives its first instant, and one they skip comes an hour later. */
+export function instantOf(at: WallTime, timeZone: string): number {
+  const offsetAt = (instant: number): number => {
+    const { day, time } = wallClockAt(new Date(instant), timeZone);
+    return Date.parse(`${wallTime(day, time)}:00Z`) - instant;
+  };
+  const asUtc = Date.parse(`${at}:00Z`);
+  const before = offsetAt(asUtc - millisecondsInDay);
+  const after = offsetAt(asUtc + millisecondsInDay);
+  const holds = (offset: number): boolean => offsetAt(asUtc - offset) === offset;
+  return asUtc - (before !== after && !holds(before) && holds(after) ? after : before);
 }

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDay } from 'date-fns/getDay';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -55,4 +56,18 @@ export function datesOf(month: Month): { date: Day; weekday: Weekday }[] {
     date: dayIn(month, index + 1),
     weekday: (firstWeekday + index) % 7,
   }));
+}
+
+/** That day of the month, or a shorter month's last day. */
+export function dayOrLastIn(month: Month, number: number): Day {
+  return dayIn(month, Math.min(number, getDaysInMonth(parseISO(month))));
+}
+
+export function daysFromTo(from: Day, to: Day): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** That many days in a row. */
+export function daysFrom(first: Day, count: number): Day[] {
+  return Array.from({ length: count }, (_, index) => shiftDay(first, index));
 }

@@ -34,3 +34,9 @@ export function parseOptionalText(
     ? invalid(`Keep the ${what} to ${limit} characters.`)
     : valid(trimmed || null);
 }
+
+export function parseRequiredText(text: string, what: string): Parsed<string> {
+  const parsed = parseOptionalText(text, what);
+  if (!parsed.ok) return parsed;
+  return parsed.value === null ? invalid(`Enter a ${what}.`) : valid(parsed.value);
+}

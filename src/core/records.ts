@@ -22,6 +22,7 @@ export type Settings = {
   mode: 'manual' | 'auto';
   weekendDays: Weekday[];
   reportName: string | null;
+  coffeeLimit: number | null;
   theme: 'system' | 'light' | 'dark';
 };
 
@@ -43,3 +44,41 @@ export type OfficeLocation = {
   lon: number;
   radiusM: number;
 };
+
+export type Note = {
+  id: string;
+  title: string;
+  bodyHtml: string;
+  linkedDate: Day | null;
+  createdAt: string;
+  updatedAt: string;
+};
+
+export type Reminder = {
+  id: string;
+  title: string;
+  at: string;
+  repeat: 'none' | 'daily' | 'weekdays' | 'weekly' | 'monthly';
+  enabled: boolean;
+};
+
+export type SalaryReminder = {
+  payday: number;
+  time: string;
+  shiftWeekend: boolean;
+  enabled: boolean;
+};
+
+export type CoffeeDay = { date: Day; count: number };
+
+export type FocusSession = {
+  id: string;
+  startedAt: string;
+  plannedMin: number;
+  actualSec: number;
+  state: 'running' | 'paused' | 'done' | 'stopped';
+  pausedAt: string | null;
+  pausedMs: number;
+};
+
+export type OpenSecret = { id: string; label: string; value: string };

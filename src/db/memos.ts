@@ -9,6 +9,9 @@ type Memos = {
   autoNotice: AutoNotice;
   lastDetection: Detection;
   lastArrival: Arrival;
+  /** Whatever an earlier install left in the secure store has been removed. */
+  ownsVault: true;
+  clipboardDeadline: number;
 };
 
 export function readMemo<Key extends keyof Memos>(db: Database, key: Key): Memos[Key] | null {

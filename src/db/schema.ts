@@ -1,4 +1,4 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Weekday } from '../core/days';
 
@@ -40,6 +40,7 @@ export const settings = sqliteTable('settings', {
   mode: text({ enum: ['manual', 'auto'] }).notNull(),
   weekendDays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
   reportName: text(),
+  coffeeLimit: integer(),
   theme: text({ enum: ['system', 'light', 'dark'] }).notNull(),
 });
 
@@ -58,3 +59,70 @@ export const memos = sqliteTable('memos', {
   key: text().primaryKey(),
   value: text({ mode: 'json' }).notNull(),
 });
+
+// The long columns come last, so that reading a list row never walks through them.
+export const notes = sqliteTable(
+  'notes',
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    linkedDate: text(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    preview: text().notNull(),
+    searchText: text().notNull(),
+    bodyHtml: text().notNull(),
+  },
+  (table) => [
+    index('notesByUpdate').on(table.updatedAt),
+    index('notesByDate').on(table.linkedDate),
+  ],
+);
+
+export const reminders = sqliteTable(
+  'reminders',
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    at: text().notNull(),
+    repeat: text({ enum: ['none', 'daily', 'weekdays', 'weekly', 'monthly'] }).notNull(),
+    enabled: integer({ mode: 'boolean' }).notNull(),
+    notificationId: text(),
+  },
+  (table) => [index('remindersByTime').on(table.repeat, table.at)],
+);
+
+/** One row at most. */
+export const salaryReminders = sqliteTable('salaryReminders', {
+  payday: integer().notNull(),
+  time: text().notNull(),
+  shiftWeekend: integer({ mode: 'boolean' }).notNull(),
+  enabled: integer({ mode: 'boolean' }).notNull(),
+  notificationId: text(),
+});
+
+/** A secret's value is in the secure store, under its key. */
+export const secrets = sqliteTable('secrets', {
+  id: text().primaryKey(),
+  label: text().notNull(),
+  secureKey: text().notNull(),
+});
+
+export const coffeeDays = sqliteTable('coffeeDays', {
+  date: text().primaryKey(),
+  count: integer().notNull(),
+});
+
+export const focusSessions = sqliteTable(
+  'focusSessions',
+  {
+    id: text().primaryKey(),
+    startedAt: text().notNull(),
+    plannedMin: integer().notNull(),
+    actualSec: integer().notNull(),
+    state: text({ enum: ['running', 'paused', 'done', 'stopped'] }).notNull(),
+    pausedAt: text(),
+    pausedMs: integer().notNull(),
+  },
+  (table) => [index('focusByStart').on(table.startedAt), index('focusByState').on(table.state)],
+);

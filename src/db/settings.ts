@@ -6,6 +6,7 @@ export const DEFAULT_SETTINGS: Settings = {
   mode: 'manual',
   weekendDays: [0, 6],
   reportName: null,
+  coffeeLimit: null,
   theme: 'system',
 };
 

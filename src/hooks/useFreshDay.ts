@@ -23,6 +23,7 @@ export function useFreshDay(): void {
       clearTimeout(timer);
       timer = setTimeout(watch, MINUTE_MS - (clock.now().getTime() % MINUTE_MS));
       if (readClock(clock).today !== shownDay) refresh();
+      else changes.announce('minute');
     }
 
     watch();

@@ -43,6 +43,26 @@ export function AppStack(): ReactElement {
               name="AutoSetup"
               getComponent={() => require('../screens/AutoSetup').default}
             />
+            <Stack.Screen name="Notes" getComponent={() => require('../screens/Notes').default} />
+            <Stack.Screen
+              name="Reminders"
+              getComponent={() => require('../screens/Reminders').default}
+            />
+            <Stack.Screen
+              name="Secrets"
+              getComponent={() => require('../screens/Secrets').default}
+            />
+            <Stack.Screen name="Coffee" getComponent={() => require('../screens/Coffee').default} />
+            <Stack.Screen name="Focus" getComponent={() => require('../screens/Focus').default} />
+            <Stack.Screen name="Salary" getComponent={() => require('../screens/Salary').default} />
+            <Stack.Screen
+              name="NoteEditor"
+              getComponent={() => require('../screens/NoteEditor').default}
+            />
+            <Stack.Screen
+              name="ReminderEditor"
+              getComponent={() => require('../screens/ReminderEditor').default}
+            />
             <Stack.Screen
               name="Privacy"
               getComponent={() => require('../screens/Privacy').default}

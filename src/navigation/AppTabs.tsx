@@ -23,6 +23,7 @@ export function AppTabs(): ReactElement {
         <Tab.Screen name="Today" getComponent={() => require('../screens/Today').default} />
         <Tab.Screen name="Calendar" getComponent={() => require('../screens/Calendar').default} />
         <Tab.Screen name="Insights" getComponent={() => require('../screens/Insights').default} />
+        <Tab.Screen name="Tools" getComponent={() => require('../screens/Tools').default} />
         <Tab.Screen name="Settings" getComponent={() => require('../screens/Settings').default} />
       </Tab.Navigator>
       <Upkeep />

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { TabActions } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ const ICONS: Record<keyof TabRoutes, TabIcons> = {
   Today: { on: 'id-card', off: 'id-card-outline' },
   Calendar: { on: 'calendar', off: 'calendar-outline' },
   Insights: { on: 'stats-chart', off: 'stats-chart-outline' },
+  Tools: { on: 'grid', off: 'grid-outline' },
   Settings: { on: 'settings', off: 'settings-outline' },
 };
 
@@ -25,7 +27,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { background } = usePalette();
   const height = tabBarHeight(insets.bottom);
   const current = state.routes[state.index]?.name;
-  useReturnOnNewDay(() => navigation.navigate('Today'));
+
+  // A jump leaves any screen above the tabs open, such as one that a notification just opened.
+  useReturnOnNewDay(() => navigation.dispatch(TabActions.jumpTo('Today')));
 
   return (
     <LinearGradient

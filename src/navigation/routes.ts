@@ -3,11 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Month } from '../core/days';
 import type { Period } from '../core/periods';
+import type { Reminder } from '../core/records';
 
 export type TabRoutes = {
   Today: undefined;
   Calendar: { month: Month } | undefined;
   Insights: undefined;
+  Tools: undefined;
   Settings: undefined;
 };
 
@@ -19,6 +21,14 @@ export type StackRoutes = {
   Report: Period;
   Office: undefined;
   AutoSetup: undefined;
+  Notes: undefined;
+  Reminders: undefined;
+  Secrets: undefined;
+  Coffee: undefined;
+  Focus: undefined;
+  Salary: undefined;
+  NoteEditor: { id: string };
+  ReminderEditor: Reminder | undefined;
   Privacy: undefined;
 };
 

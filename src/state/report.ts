@@ -2,19 +2,19 @@ import { readReport, shareReport } from '../actions/report';
 import type { Period } from '../core/periods';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
-import { attempt } from './base/write';
+import { attemptAlone } from './base/write';
 import type { Report } from '../core/report/content';
 
 const NOT_SHARED = 'Couldn’t export the PDF. Your records are unchanged.';
 
 type ReportState = LiveView<Report | null> & {
-  isSharing: boolean;
+  isBusy: boolean;
   showPeriod: (period: Period) => void;
-  share: (period: Period, withNotes: boolean) => Promise<void>;
+  share: (period: Period, withNotes: boolean) => Promise<boolean>;
 };
 
 export const useReport = defineStore<ReportState>((tools) => {
-  const { services, set, get } = tools;
+  const { services, get } = tools;
   let wanted: Period | null = null;
 
   return {
@@ -23,16 +23,12 @@ export const useReport = defineStore<ReportState>((tools) => {
       ['attendance', 'settings'],
       () => wanted && readReport(services, wanted),
     ),
-    isSharing: false,
+    isBusy: false,
     showPeriod(period) {
       wanted = period;
       get().reload();
     },
-    async share(period, withNotes) {
-      if (get().isSharing) return;
-      set({ isSharing: true });
-      await attempt(tools, NOT_SHARED, () => shareReport(services, period, withNotes));
-      set({ isSharing: false });
-    },
+    share: (period, withNotes) =>
+      attemptAlone(tools, NOT_SHARED, () => shareReport(services, period, withNotes)),
   };
 });

@@ -6,10 +6,11 @@ import { Refusal } from '../core/refusal';
 import { writeFlag } from '../kv/flags';
 import { defineStore } from './base/defineStore';
 import { write } from './base/write';
+import type { Alert } from '../core/notifications/alert';
 
 const UNREADABLE = 'Your records could not be opened. They are unchanged.';
 
-type Destination = 'Office';
+type Destination = 'Office' | Alert['opens'];
 
 type SessionState = {
   phase: 'starting' | 'onboarding' | 'ready';

@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { phoneWith } from './phone';
 import App from '../../App';
-import type { Stored } from '../../dev/sample';
+import type { Stored } from '../../dev/sample/store';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
 import { STAND_IN_VIEWS } from '../../dev/standIns/views';
 import { createChanges } from '../../src/core/changes';

@@ -1,5 +1,6 @@
-import { store, type Stored } from '../../dev/sample';
+import { store, type Stored } from '../../dev/sample/store';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
+import { wallClockAt } from '../../src/core/clock';
 import * as tables from '../../src/db/schema';
 
 export async function phoneWith(stored: Stored = {}, options?: PhoneOptions) {
@@ -27,4 +28,17 @@ export function breakStatements(phone: Phone, pattern: RegExp) {
 
 export function mendStatements(phone: Phone) {
   phone.sqlite.failWhen = null;
+}
+
+/** Moves the clock on, and returns each notification fired so far as "<wall time> <title>". */
+export function firedBy(phone: Phone, instant: string) {
+  phone.clock.setTime(instant);
+  return phone.notifier.delivered().map(({ alert, at }) => {
+    const { day, time } = wallClockAt(at, phone.clock.timeZone());
+    return `${day} ${time} ${alert.title}`;
+  });
+}
+
+export function databaseHolds(phone: Phone, words: string) {
+  return Buffer.from(phone.sqlite.engine.export()).includes(words);
 }

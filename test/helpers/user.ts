@@ -51,3 +51,13 @@ export function text(words: Name) {
 export function labelled(name: Name) {
   return screen.queryByLabelText(name);
 }
+
+/** Sets a date or time picker. */
+export async function pick(label: string, value: string) {
+  await tap(new RegExp(`^${label}, `));
+  await type(label, value);
+}
+
+export async function openTool(name: string) {
+  await tap('Tools', new RegExp(`^${name}, `));
+}

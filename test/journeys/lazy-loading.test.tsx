@@ -1,4 +1,3 @@
-import { SAMPLE } from '../../dev/sample';
 import { openApp } from '../helpers/app';
 import { text } from '../helpers/user';
 
@@ -8,10 +7,11 @@ function mockTooEarly() {
 
 jest.mock('react-native-gifted-charts', () => mockTooEarly());
 jest.mock('../../src/core/report/html', () => mockTooEarly());
+jest.mock('xss', () => mockTooEarly());
 jest.mock('../../src/assets/data/places.json', () => mockTooEarly());
 
 test('Today appears without the heavy code and data of other screens', async () => {
-  await openApp(SAMPLE);
+  await openApp();
 
   expect(text('Wednesday 16 September')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { longHistory, store } from '../../dev/sample';
+import { longHistory } from '../../dev/sample/longHistory';
+import { store } from '../../dev/sample/store';
 import { createPhone } from '../../dev/standIns';
 import { kill, launch } from '../helpers/app';
 import { swipeMonth, tap } from '../helpers/user';

@@ -9,9 +9,15 @@ import type { Hue } from '../../theme/palette';
 import { dashed } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
 
-type Props = { icon: IconName; message: string; hue?: Hue; action?: Action };
+type Props = { icon: IconName; message: string; detail?: string; hue?: Hue; action?: Action };
 
-export function EmptyState({ icon, message, hue = 'primary', action }: Props): ReactElement {
+export function EmptyState({
+  icon,
+  message,
+  detail,
+  hue = 'primary',
+  action,
+}: Props): ReactElement {
   return (
     <View style={styles.empty}>
       <View style={[styles.circle, dashed(usePalette()[hue].graphic)]}>
@@ -20,6 +26,11 @@ export function EmptyState({ icon, message, hue = 'primary', action }: Props): R
       <Text variant="row" centered>
         {message}
       </Text>
+      {detail !== undefined && (
+        <Text tone="muted" centered style={styles.detail}>
+          {detail}
+        </Text>
+      )}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -34,5 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 32,
   },
+  detail: { marginTop: -12 },
   action: { paddingHorizontal: 24 },
 });

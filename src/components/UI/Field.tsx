@@ -11,9 +11,10 @@ type Props = Omit<TextInputProps, 'style'> & {
   label: string;
   error?: string | null;
   unit?: string;
+  button?: ReactElement;
 };
 
-export function Field({ label, error, unit, ...input }: Props): ReactElement {
+export function Field({ label, error, unit, button, ...input }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const box = useRef<Box>(null);
@@ -45,6 +46,7 @@ export function Field({ label, error, unit, ...input }: Props): ReactElement {
             {unit}
           </Text>
         )}
+        {button}
       </View>
       <FieldError message={error} />
     </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,10 +16,13 @@ type Props = { place: 'flex-end' | 'center'; onClose: () => void; children: Reac
 export function Overlay({ place, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // A tapped notification can open another screen, which this must not cover.
+  const isFocused = useIsFocused();
   const animation = useReducedMotion() ? 'none' : 'fade';
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

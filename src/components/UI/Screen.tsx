@@ -4,8 +4,8 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from './Banner';
 import { IconButton } from './IconButton';
+import { ReadError } from './ReadError';
 import { Scroller } from './Scroller';
 import { Snackbar } from './Snackbar';
 import { Text } from './Text';
@@ -23,6 +23,7 @@ type Props = {
   footer?: ReactNode;
   /** For content that scrolls by itself: a list, a map, an editor. */
   fixed?: boolean;
+  onBack?: () => void;
   children?: ReactNode;
 };
 
@@ -33,6 +34,7 @@ export function Screen({
   source,
   footer,
   fixed,
+  onBack,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -55,7 +57,7 @@ export function Screen({
         <View style={[styles.header, { marginTop: insets.top }]}>
           {!isTab && (
             <View style={styles.back}>
-              <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
+              <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} />
             </View>
           )}
           <Text variant="screenTitle" role="heading" tight style={styles.fill}>
@@ -66,12 +68,7 @@ export function Screen({
       )}
       {source?.readFailed && (
         <View style={[styles.readError, title === undefined && { marginTop: insets.top }]}>
-          <Banner
-            icon="warning"
-            hue="danger"
-            title="Couldn’t read your records."
-            action={{ label: 'Retry', onPress: source.reload }}
-          />
+          <ReadError onRetry={source.reload} />
         </View>
       )}
       <View style={styles.fill}>

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { LinkedNotes } from './LinkedNotes';
 import { StatusButtons } from './StatusButtons';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
@@ -16,6 +18,7 @@ import { Sheet } from '../UI/Sheet';
 type Props = { day: CalendarDay; today: Day; onClose: () => void };
 
 export function DaySheet({ day, today, onClose }: Props): ReactElement {
+  const navigation = useNavigation();
   const locale = useLocale();
   const edits = useDayEdits();
   const storedNote = day.entry?.note ?? null;
@@ -37,13 +40,18 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   }
 
   // Closing keeps what was typed. If it can't be kept, the sheet stays and offers to discard it.
-  function close(): void {
+  function close(): boolean {
     const isKept =
       note.ok &&
       (note.value === storedNote ||
         (day.entry !== undefined && edits.saveNote(day.date, note.value)));
     setNoteStranded(!isKept);
     closeIf(isKept);
+    return isKept;
+  }
+
+  function openNote(id: string): void {
+    if (close()) navigation.navigate('NoteEditor', { id });
   }
 
   return (
@@ -74,6 +82,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           onPress={() => closeIf(edits.planOffice(day.date))}
         />
       )}
+      <LinkedNotes date={day.date} onOpen={openNote} />
       {(day.entry ?? day.plan) && (
         <Button
           label={day.entry ? 'Delete entry' : 'Clear plan'}

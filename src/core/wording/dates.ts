@@ -2,7 +2,15 @@ import type { Day as WeekdayIndex, Month as MonthIndex } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 
 import type { Time } from '../clock';
-import { dayOfMonth, weekdayOf, yearOf, type Day, type Month, type Weekday } from '../days';
+import {
+  dayOfMonth,
+  daysFromTo,
+  weekdayOf,
+  yearOf,
+  type Day,
+  type Month,
+  type Weekday,
+} from '../days';
 import type { Locale } from '../locale';
 import { weekOrder } from '../weeks';
 
@@ -49,4 +57,22 @@ export function timeText(time: Time, locale: Locale): string {
   if (locale.uses24HourClock) return time;
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** As short as stays clear: "today", "tomorrow", "Fri", "25 Sep", "25 Sep 2027". */
+export function nearDayText(day: Day, today: Day, locale: Locale): string {
+  const ahead = daysFromTo(today, day);
+  const word = ['yesterday', 'today', 'tomorrow'][ahead + 1];
+  if (word) return word;
+  if (ahead > 0 && ahead < 7) return weekdayName(weekdayOf(day), 'abbreviated');
+  return (yearOf(day) === yearOf(today) ? dayAndMonth : fullDate)(day, locale, 'abbreviated');
+}
+
+/** "Fri 16:00" */
+export function nearTimeText(
+  { day, time }: { day: Day; time: Time },
+  today: Day,
+  locale: Locale,
+): string {
+  return `${nearDayText(day, today, locale)} ${timeText(time, locale)}`;
 }

@@ -10,5 +10,7 @@ export function phoneViews(): NativeViews {
   const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapsKey === true;
   return {
     OfficeMap: hasMap ? lazy(() => import('./OfficeMap')) : null,
+    Picker: lazy(() => import('./Picker')),
+    Editor: lazy(() => import('./Editor')),
   };
 }

@@ -40,7 +40,7 @@ export default function ReportScreen({ route }: StackProps<'Report'>): ReactElem
       title="Report"
       source={source}
       footer={
-        <Button label="Export" icon="share-outline" busy={source.isSharing} onPress={exportPdf} />
+        <Button label="Export" icon="share-outline" busy={source.isBusy} onPress={exportPdf} />
       }
     >
       <PeriodPicker period={period} today={today} onChange={showPeriod} />

@@ -2,6 +2,8 @@ import type { Topic } from '../../core/changes';
 import { snackbarStore } from '../snackbar';
 import type { StoreTools } from './defineStore';
 
+export const NOT_SAVED = 'Couldn’t save. Nothing was changed.';
+
 type Tools = Pick<StoreTools<unknown>, 'services' | 'storeOf'>;
 
 /** Writes, then has the topic's views read again. A failure gets a snackbar and returns false. */
@@ -9,7 +11,7 @@ export function write({ services, storeOf }: Tools, topic: Topic, work: () => vo
   try {
     work();
   } catch (error) {
-    storeOf(snackbarStore).getState().showFailure(error, 'Couldn’t save. Nothing was changed.');
+    storeOf(snackbarStore).getState().showFailure(error, NOT_SAVED);
     return false;
   }
   services.changes.announce(topic);
@@ -29,4 +31,17 @@ export async function attempt(
     storeOf(snackbarStore).getState().showFailure(error, failure);
     return false;
   }
+}
+
+/** An attempt that shows as busy, and that is refused while the store's last one still runs. */
+export async function attemptAlone(
+  tools: StoreTools<{ isBusy: boolean }>,
+  failure: string,
+  work: () => Promise<unknown>,
+): Promise<boolean> {
+  if (tools.get().isBusy) return false;
+  tools.set({ isBusy: true });
+  const isDone = await attempt(tools, failure, work);
+  tools.set({ isBusy: false });
+  return isDone;
 }

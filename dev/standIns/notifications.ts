@@ -1,0 +1,95 @@
+import { wallClockAt, type Clock } from '../../src/core/clock';
+import { weekdayOf } from '../../src/core/days';
+import type { Alert, Trigger } from '../../src/core/notifications/alert';
+import type { AlertResponse, Notifier } from '../../src/device/notifications';
+
+const IOS_LIMIT = 64;
+const MINUTE_MS = 60_000;
+
+export type NotifierStandIn = Notifier & {
+  permission: 'unasked' | 'granted' | 'denied';
+  /** What the user picks when the system asks. */
+  answer: 'granted' | 'denied';
+  exact: boolean;
+  /** Everything that has fired up to the clock's time, in order. */
+  delivered: () => { alert: Alert; at: Date }[];
+  /** Taps a notification or one of its buttons. A closed app gets it at launch. */
+  respond: (alert: Alert, button?: string) => void;
+};
+
+/** Watches the wall clock as a phone does, and shares no date rules with the app's planner. */
+function firingsOf(trigger: Trigger, from: number, to: number, zone: string): number[] {
+  if (trigger.type === 'date') return trigger.at <= to ? [trigger.at] : [];
+
+  const firings: number[] = [];
+  for (let at = from - (from % MINUTE_MS) + MINUTE_MS; at <= to; at += MINUTE_MS) {
+    // Zones differ by whole quarter hours, so most minutes need no look at the wall clock.
+    if ((at / MINUTE_MS) % 15 !== Number(trigger.time.slice(3)) % 15) continue;
+    const { day, time } = wallClockAt(new Date(at), zone);
+    if (time === trigger.time && (trigger.type === 'daily' || weekdayOf(day) === trigger.weekday))
+      firings.push(at);
+  }
+  return firings;
+}
+
+export function createNotifier(clock: Clock): NotifierStandIn {
+  const pending = new Map<string, Alert>();
+  const delivered: { alert: Alert; at: Date }[] = [];
+  let firedUpTo = clock.now().getTime();
+  let listener: ((response: AlertResponse) => void) | null = null;
+  let launchResponse: AlertResponse | null = null;
+
+  /** Fires what has come due since the last look, and returns what is still pending. */
+  function stillPending(): Map<string, Alert> {
+    const now = clock.now().getTime();
+    for (const alert of pending.values()) {
+      for (const at of firingsOf(alert.trigger, firedUpTo, now, clock.timeZone())) {
+        delivered.push({ alert, at: new Date(at) });
+        if (alert.trigger.type === 'date') pending.delete(alert.id);
+      }
+    }
+    firedUpTo = now;
+    return pending;
+  }
+
+  const notifier: NotifierStandIn = {
+    permission: 'granted',
+    answer: 'granted',
+    exact: true,
+    isAllowed: async () => notifier.permission === 'granted',
+    async requestPermission() {
+      if (notifier.permission === 'unasked') notifier.permission = notifier.answer;
+    },
+    isExact: async () => notifier.exact,
+    async requestExact() {
+      notifier.exact = true;
+    },
+    pending: async () => [...stillPending().values()],
+    async schedule(alert) {
+      if (alert.trigger.type === 'date' && alert.trigger.at <= clock.now().getTime())
+        throw new Error('iOS rejects a date that has passed.');
+      if (stillPending().set(alert.id, alert).size > IOS_LIMIT) pending.clear();
+      return alert.id;
+    },
+    async cancel(id) {
+      stillPending().delete(id);
+    },
+    onResponse(next) {
+      listener = next;
+      if (launchResponse) next(launchResponse);
+      launchResponse = null;
+      return () => {
+        listener = null;
+      };
+    },
+    delivered() {
+      stillPending();
+      return [...delivered].sort((a, b) => a.at.getTime() - b.at.getTime());
+    },
+    respond(alert, button = 'default') {
+      if (listener) listener({ alert, button });
+      else launchResponse = { alert, button };
+    },
+  };
+  return notifier;
+}

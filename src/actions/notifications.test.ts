@@ -1,0 +1,122 @@
+import { syncNotifications } from './notifications';
+import { focusAt, reminderAt } from '../../dev/sample/tools';
+import { firedBy, phoneWith } from '../../test/helpers/phone';
+import { daysFrom } from '../core/days';
+import { deleteReminder } from '../db/reminders';
+
+/** Schedules once. The app then stays closed. */
+async function scheduled(stored, options?) {
+  const phone = await phoneWith(stored, options);
+  await syncNotifications(phone);
+  return phone;
+}
+
+describe('09:00 daily stays 09:00', () => {
+  const daily = () =>
+    scheduled(
+      { reminders: [reminderAt('2026-10-01T09:00', 'Plan', 'daily')] },
+      { now: '2026-10-23T12:00Z' },
+    );
+
+  test('across daylight saving', async () => {
+    expect(firedBy(await daily(), '2026-10-25T12:00Z')).toEqual([
+      '2026-10-24 09:00 Plan',
+      '2026-10-25 09:00 Plan',
+    ]);
+  });
+
+  test('across a change of zone', async () => {
+    const phone = await daily();
+
+    phone.clock.setZone('Asia/Kolkata');
+
+    expect(firedBy(phone, '2026-10-24T12:00Z')).toEqual(['2026-10-24 09:00 Plan']);
+  });
+});
+
+test('a dated reminder follows a change of zone once the app is opened', async () => {
+  const phone = await scheduled({ reminders: [reminderAt('2026-09-20T09:00', 'Call')] });
+
+  phone.clock.setZone('America/New_York');
+  await syncNotifications(phone);
+
+  expect(firedBy(phone, '2026-09-21T00:00Z')).toEqual(['2026-09-20 09:00 Call']);
+});
+
+test('monthly from 31 January gives 28 February, then 31 March', async () => {
+  const phone = await scheduled({ reminders: [reminderAt('2027-01-31T09:00', 'Rent', 'monthly')] });
+
+  expect(firedBy(phone, '2027-04-01T00:00Z')).toEqual([
+    '2027-01-31 09:00 Rent',
+    '2027-02-28 09:00 Rent',
+    '2027-03-31 09:00 Rent',
+  ]);
+});
+
+test('a weekly reminder that starts in three weeks is silent until then', async () => {
+  const phone = await scheduled({
+    reminders: [reminderAt('2026-10-07T10:00', 'Review', 'weekly')],
+  });
+
+  expect(firedBy(phone, '2026-10-15T00:00Z')).toEqual([
+    '2026-10-07 10:00 Review',
+    '2026-10-14 10:00 Review',
+  ]);
+});
+
+test('“Weekdays” follows the weekend setting', async () => {
+  const phone = await scheduled({
+    settings: { weekendDays: [5, 6] },
+    reminders: [reminderAt('2026-09-01T08:00', 'Desk', 'weekdays')],
+  });
+
+  expect(firedBy(phone, '2026-09-21T00:00Z')).toEqual([
+    '2026-09-17 08:00 Desk',
+    '2026-09-20 08:00 Desk',
+  ]);
+});
+
+test('a daily reminder never runs out', async () => {
+  const phone = await scheduled({ reminders: [reminderAt('2026-09-17T08:00', 'Desk', 'daily')] });
+
+  expect(firedBy(phone, '2026-12-26T00:00Z')).toHaveLength(100);
+});
+
+test('more reminders than iOS holds lose neither the focus timer nor the soonest', async () => {
+  const days = daysFrom('2026-09-17', 80);
+  const phone = await scheduled({
+    reminders: days.map((day) => reminderAt(`${day}T09:00`, day, 'monthly')).reverse(),
+    focusSessions: [focusAt('2026-09-16T08:40Z', { state: 'running' })],
+  });
+
+  const titles = (await phone.notifier.pending()).map(({ title }) => title);
+
+  expect(titles).toEqual(['Focus session finished', ...days.slice(0, 59)]);
+});
+
+describe('an alarm that Android is late to deliver', () => {
+  async function runningLate() {
+    const phone = await scheduled({ reminders: [reminderAt('2026-09-16T10:00', 'Call')] });
+    const stuck = await phone.notifier.pending();
+    jest.spyOn(phone.notifier, 'pending').mockResolvedValue(stuck);
+    phone.clock.setTime('2026-09-16T10:05+01:00');
+    return { phone, cancel: jest.spyOn(phone.notifier, 'cancel') };
+  }
+
+  test('is left alone', async () => {
+    const { phone, cancel } = await runningLate();
+
+    await syncNotifications(phone);
+
+    expect(cancel).not.toHaveBeenCalled();
+  });
+
+  test('is cancelled if its reminder is deleted', async () => {
+    const { phone, cancel } = await runningLate();
+
+    deleteReminder(phone.db, 'Call');
+    await syncNotifications(phone);
+
+    expect(cancel).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,55 @@
+import {
+  afterWrongTry,
+  lockedSeconds,
+  NO_TRIES,
+  withinOneLockout,
+  type Tries,
+} from '../../core/tools/secrets';
+import { listSecrets } from '../../db/secrets';
+import type { Services } from '../services';
+import { claimVault, PIN_KEY, TRIES_KEY } from './vault';
+
+type StoredPin = { salt: string; hash: string };
+
+/** `orphaned` is labels with no PIN: a phone restored from another's backup. */
+export type Gate = { state: 'unset' | 'locked' | 'orphaned'; tries: Tries };
+
+async function readJson<Value>({ secureStore }: Services, key: string): Promise<Value | null> {
+  const stored = await secureStore.get(key);
+  return stored === null ? null : (JSON.parse(stored) as Value);
+}
+
+async function readTries(services: Services): Promise<Tries> {
+  const stored = (await readJson<Tries>(services, TRIES_KEY)) ?? NO_TRIES;
+  const tries = withinOneLockout(stored, services.clock.now());
+  if (tries !== stored) await services.secureStore.set(TRIES_KEY, JSON.stringify(tries));
+  return tries;
+}
+
+/** Rejects if the secure store can't be read, which never means "no PIN yet". */
+export async function readGate(services: Services): Promise<Gate> {
+  await claimVault(services);
+  if (await readJson<StoredPin>(services, PIN_KEY))
+    return { state: 'locked', tries: await readTries(services) };
+  return { state: listSecrets(services.db).length > 0 ? 'orphaned' : 'unset', tries: NO_TRIES };
+}
+
+export async function setPin({ secureStore, crypto }: Services, pin: string): Promise<void> {
+  const salt = crypto.newSalt();
+  const stored: StoredPin = { salt, hash: await crypto.sha256(`${salt}:${pin}`) };
+  await secureStore.set(PIN_KEY, JSON.stringify(stored));
+}
+
+/** During a lockout, even the right PIN gives false. */
+export async function tryPin(services: Services, pin: string): Promise<boolean> {
+  const { secureStore, crypto, clock } = services;
+  const stored = await readJson<StoredPin>(services, PIN_KEY);
+  const tries = await readTries(services);
+  if (!stored || lockedSeconds(tries, clock.now()) > 0) return false;
+
+  // Counted before it is checked, so that killing the app wins no free try.
+  await secureStore.set(TRIES_KEY, JSON.stringify(afterWrongTry(tries, clock.now())));
+  if ((await crypto.sha256(`${stored.salt}:${pin}`)) !== stored.hash) return false;
+  await secureStore.remove(TRIES_KEY);
+  return true;
+}

@@ -1,0 +1,82 @@
+// The secure store can't list its keys. So values live in numbered slots, and a stored count of
+// the slots ever used is enough to find them all, even when the database is gone.
+import type { OpenSecret } from '../../core/records';
+import { Refusal } from '../../core/refusal';
+import { readMemo, writeMemo } from '../../db/memos';
+import { deleteAllSecrets, listSecrets, type Secret } from '../../db/secrets';
+import type { Services } from '../services';
+
+export const PIN_KEY = 'pin';
+export const TRIES_KEY = 'pin.tries';
+const SLOTS_KEY = 'secret.slots';
+
+const slotKey = (slot: number): string => `secret.${slot}`;
+
+async function slotCount({ secureStore }: Services): Promise<number> {
+  return Number(await secureStore.get(SLOTS_KEY));
+}
+
+function keysInUse({ db }: Services): Set<string> {
+  return new Set(listSecrets(db).map(({ secureKey }) => secureKey));
+}
+
+/** Deletes every value that no label points to. */
+export async function sweepVault(services: Services): Promise<void> {
+  const slots = await slotCount(services);
+  const used = keysInUse(services);
+  for (let slot = 0; slot < slots; slot += 1) {
+    if (!used.has(slotKey(slot))) await services.secureStore.remove(slotKey(slot));
+  }
+}
+
+/**
+ * The secure store can't roll back. So the values go into free slots first, `commit` then points
+ * the labels at them, and whichever slots end up unused are emptied last.
+ */
+export async function storeSecrets(
+  services: Services,
+  secrets: OpenSecret[],
+  commit: (rows: Secret[]) => void,
+): Promise<void> {
+  const { secureStore, logError } = services;
+  const used = keysInUse(services);
+  const rows: Secret[] = [];
+  let slot = 0;
+  try {
+    for (const { id, label, value } of secrets) {
+      while (used.has(slotKey(slot))) slot += 1;
+      if (slot >= (await slotCount(services))) await secureStore.set(SLOTS_KEY, String(slot + 1));
+      await secureStore.set(slotKey(slot), value);
+      used.add(slotKey(slot));
+      rows.push({ id, label, secureKey: slotKey(slot) });
+    }
+    commit(rows);
+  } finally {
+    // The outcome stands either way, and the next sweep takes what this one leaves.
+    await sweepVault(services).catch(logError);
+  }
+}
+
+export async function openSecret(
+  { secureStore }: Services,
+  { id, label, secureKey }: Secret,
+): Promise<OpenSecret> {
+  const value = await secureStore.get(secureKey);
+  if (value === null)
+    throw new Refusal(`This phone has lost the value of “${label}”. Edit or delete that secret.`);
+  return { id, label, value };
+}
+
+/** The PIN goes last, so that a failure halfway never leaves values open to a new one. */
+export async function eraseVault(services: Services): Promise<void> {
+  deleteAllSecrets(services.db);
+  await sweepVault(services);
+  for (const key of [SLOTS_KEY, TRIES_KEY, PIN_KEY]) await services.secureStore.remove(key);
+}
+
+/** The iOS keychain outlives an uninstall. A new database empties it once, before any use. */
+export async function claimVault(services: Services): Promise<void> {
+  if (readMemo(services.db, 'ownsVault')) return;
+  await eraseVault(services);
+  writeMemo(services.db, 'ownsVault', true);
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { usePhoneSettings } from '../hooks/usePhoneSettings';
+import { useNotifications } from '../state/notifications';
+import { Banner } from './UI/Banner';
+
+/** Says what keeps notifications from arriving on time, if anything does. */
+export function NotificationBanner(): ReactElement | null {
+  const { isAllowed, isExact, requestExact } = useNotifications();
+  const phoneSettings = usePhoneSettings();
+
+  if (!isAllowed)
+    return (
+      <Banner
+        icon="notifications-off"
+        hue="warning"
+        title="Notifications are off."
+        action={phoneSettings}
+      />
+    );
+  if (isExact) return null;
+  return (
+    <Banner
+      icon="alarm"
+      hue="warning"
+      title="Notifications may come late."
+      detail="Allow alarms to get them on time."
+      action={{ label: 'Allow', onPress: requestExact }}
+    />
+  );
+}

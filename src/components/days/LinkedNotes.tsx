@@ -1,0 +1,33 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+
+import type { Day } from '../../core/days';
+import { useLinkedNotes } from '../../state/linkedNotes';
+import { Group } from '../UI/Group';
+import { ReadError } from '../UI/ReadError';
+import { LinkRow } from '../UI/Row';
+
+export function LinkedNotes({
+  date,
+  onOpen,
+}: {
+  date: Day;
+  onOpen: (id: string) => void;
+}): ReactElement | null {
+  const { view: notes, readFailed, reload, showDay } = useLinkedNotes();
+  useLayoutEffect(() => showDay(date), [showDay, date]);
+
+  if (readFailed) return <ReadError onRetry={reload} />;
+  if (!notes?.length) return null;
+  return (
+    <Group caption="Linked notes">
+      {notes.map(({ id, title }) => (
+        <LinkRow
+          key={id}
+          icon="document-text"
+          label={title.trim() || 'Untitled'}
+          onPress={() => onOpen(id)}
+        />
+      ))}
+    </Group>
+  );
+}

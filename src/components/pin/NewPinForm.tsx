@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+
+import { PinField } from './PinField';
+import { parsePin } from '../../core/tools/secrets';
+import { usePin } from '../../state/pin';
+import { Button } from '../UI/Button';
+import { Card } from '../UI/Card';
+import { Text } from '../UI/Text';
+
+export function NewPinForm({ title, onDone }: { title: string; onDone: () => void }): ReactElement {
+  const { setPin, isBusy } = usePin();
+  const [first, setFirst] = useState('');
+  const [second, setSecond] = useState('');
+  const [triedToSave, setTriedToSave] = useState(false);
+  const pin = parsePin(first);
+  const differs = pin.ok && pin.value !== second.trim();
+
+  async function save(): Promise<void> {
+    setTriedToSave(true);
+    if (pin.ok && !differs && (await setPin(pin.value))) onDone();
+  }
+
+  return (
+    <Card title={title}>
+      <Text tone="muted">A forgotten PIN can only be reset by erasing all secrets.</Text>
+      <PinField
+        label="New PIN"
+        placeholder="4 to 8 digits"
+        value={first}
+        onChangeText={setFirst}
+        error={triedToSave ? pin.error : null}
+      />
+      <PinField
+        label="Repeat the PIN"
+        value={second}
+        onChangeText={setSecond}
+        onSubmitEditing={save}
+        error={triedToSave && differs ? 'The two PINs don’t match.' : null}
+      />
+      <Button label="Save PIN" busy={isBusy} onPress={save} />
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Field } from '../UI/Field';
+
+export function PinField(props: ComponentProps<typeof Field>): ReactElement {
+  return (
+    <Field
+      secureTextEntry
+      inputMode="numeric"
+      autoComplete="off"
+      importantForAutofill="no"
+      returnKeyType="done"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+
+import { NewPinForm } from './NewPinForm';
+import { UnlockForm } from './UnlockForm';
+import { NO_SECURE_STORE, usePin } from '../../state/pin';
+import { ConfirmedButton } from '../UI/ConfirmedButton';
+import { EmptyState } from '../UI/EmptyState';
+
+const RESET = {
+  question: 'Erase all secrets?',
+  consequence: 'This is the only way to set a new PIN without the old one. You can’t undo it.',
+  verb: 'Erase',
+};
+
+/** Asks for the PIN, or has one set if there is none. Every way to the secrets goes through it. */
+export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null {
+  const { gate, readGate, reset } = usePin();
+  useLayoutEffect(() => void readGate(), [readGate]);
+
+  if (gate === null) return null;
+  if (gate === 'unreadable') {
+    return (
+      <EmptyState
+        icon="warning-outline"
+        hue="danger"
+        message={NO_SECURE_STORE}
+        action={{ label: 'Retry', onPress: readGate }}
+      />
+    );
+  }
+  if (gate.state === 'unset') return <NewPinForm title="Set a PIN" onDone={onOpen} />;
+  if (gate.state === 'orphaned') {
+    return (
+      <>
+        <EmptyState
+          icon="phone-portrait-outline"
+          hue="slate"
+          message="Secrets don’t move between phones"
+          detail="Their labels came with a restore, but their values and the PIN stayed behind."
+        />
+        <ConfirmedButton label="Reset" {...RESET} onConfirm={reset} />
+      </>
+    );
+  }
+  return (
+    <>
+      <UnlockForm tries={gate.tries} onOpen={onOpen} />
+      <ConfirmedButton label="Forgot PIN?" {...RESET} onConfirm={reset} />
+    </>
+  );
+}

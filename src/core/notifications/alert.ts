@@ -1,0 +1,27 @@
+import type { Time } from '../clock';
+import type { Weekday } from '../days';
+
+export type Trigger =
+  | { type: 'date'; at: number }
+  | { type: 'daily'; time: Time }
+  | { type: 'weekly'; weekday: Weekday; time: Time };
+
+/** One pending notification. The same one always gets the same id. */
+export type Alert = {
+  id: string;
+  /** The record that it is for. */
+  owner: string;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  opens: 'Reminders' | 'Salary' | 'Focus';
+  trigger: Trigger;
+};
+
+export const NOT_SCHEDULED = 'not scheduled';
+
+export const SALARY_OWNER = 'salary';
+
+export function reminderOwner(id: string): string {
+  return `reminder:${id}`;
+}

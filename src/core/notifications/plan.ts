@@ -1,0 +1,122 @@
+import {
+  instantOf,
+  readClock,
+  splitWallTime,
+  wallTime,
+  type Clock,
+  type Moment,
+  type WallTime,
+} from '../clock';
+import { weekdayOf, type Weekday } from '../days';
+import type { FocusSession, Reminder, SalaryReminder } from '../records';
+import { reminderOwner, SALARY_OWNER, type Alert, type Trigger } from './alert';
+import { endsAt } from '../tools/focus';
+import { nextPaydays } from '../tools/payday';
+import { fitsRepeatingTrigger, nextFirings } from '../tools/reminders';
+import { countOf } from '../wording/amounts';
+
+// iOS keeps 64, and may lose them all when it is given more.
+const MOST_PENDING = 60;
+const DATES_AHEAD = 12;
+
+export type AlertSources = {
+  weekendDays: Weekday[];
+  reminders: Reminder[];
+  salary: SalaryReminder | null;
+  latestFocus: FocusSession | null;
+};
+
+/** With no `repeats`, it fires once. */
+type Firing = Omit<Alert, 'id' | 'trigger'> & { at: WallTime; repeats?: Trigger };
+
+function repeatingTrigger(at: WallTime, isDaily: boolean): Trigger {
+  const { day, time } = splitWallTime(at);
+  return isDaily ? { type: 'daily', time } : { type: 'weekly', weekday: weekdayOf(day), time };
+}
+
+function reminderFirings(reminder: Reminder, weekendDays: Weekday[], now: Moment): Firing[] {
+  if (!reminder.enabled) return [];
+  const { id, title, repeat } = reminder;
+  const content = {
+    owner: reminderOwner(id),
+    title,
+    body: 'Reminder',
+    opens: 'Reminders',
+  } as const;
+
+  if (!fitsRepeatingTrigger(reminder, weekendDays, now)) {
+    return nextFirings(reminder, weekendDays, now, DATES_AHEAD).map((at) => ({ ...content, at }));
+  }
+  const triggers = repeat === 'weekdays' ? 7 - weekendDays.length : 1;
+  return nextFirings(reminder, weekendDays, now, triggers).map((at) => ({
+    ...content,
+    at,
+    repeats: repeatingTrigger(at, repeat === 'daily'),
+  }));
+}
+
+function salaryFirings({ salary, weekendDays }: AlertSources, now: Moment): Firing[] {
+  if (!salary?.enabled) return [];
+  return nextPaydays(salary, weekendDays, now.today, DATES_AHEAD).map((day) => ({
+    owner: SALARY_OWNER,
+    title: 'Payday',
+    body: 'Your salary is due today.',
+    opens: 'Salary',
+    at: wallTime(day, salary.time),
+  }));
+}
+
+function alertFor(content: Omit<Alert, 'id' | 'trigger'>, trigger: Trigger): Alert {
+  return { id: [content.owner, ...Object.values(trigger)].join(':'), ...content, trigger };
+}
+
+function focusAlerts(session: FocusSession | null, now: Date): Alert[] {
+  const runsToItsEnd = session?.state === 'running' || session?.state === 'done';
+  if (!runsToItsEnd || endsAt(session) <= now.getTime()) return [];
+  const body = `${countOf(session.plannedMin, 'minute')} done. Time for a break.`;
+  const content = {
+    owner: 'focus',
+    title: 'Focus session finished',
+    body,
+    opens: 'Focus',
+  } as const;
+  return [alertFor(content, { type: 'date', at: endsAt(session) })];
+}
+
+/**
+ * The notifications that should be pending. When there are too many, the focus timer comes first,
+ * then every item's next firing from the soonest, then every item's second, and so on.
+ */
+export function plannedAlerts(sources: AlertSources, clock: Clock): Alert[] {
+  const now = readClock(clock);
+  const zone = clock.timeZone();
+  const focus = focusAlerts(sources.latestFocus, clock.now());
+
+  const others = [
+    ...sources.reminders.map((reminder) => reminderFirings(reminder, sources.weekendDays, now)),
+    salaryFirings(sources, now),
+  ]
+    .map((firings) => firings.filter(({ at }) => at > wallTime(now.today, now.time)))
+    .flatMap((firings) => firings.map((firing, turn) => ({ firing, turn })))
+    .sort((a, b) => a.turn - b.turn || Date.parse(a.firing.at) - Date.parse(b.firing.at))
+    .slice(0, MOST_PENDING - focus.length)
+    .map(({ firing: { at, repeats, ...content } }) =>
+      alertFor(content, repeats ?? { type: 'date', at: instantOf(at, zone) }),
+    );
+
+  return [...focus, ...others];
+}
+
+export function includesAlert(alerts: Alert[], wanted: Alert): boolean {
+  return alerts.some(
+    ({ id, title, body }) => id === wanted.id && title === wanted.title && body === wanted.body,
+  );
+}
+
+/** Android can deliver late. An overdue alert stays if the records still called for it when due. */
+export function isRunningLate(alert: Alert, sources: AlertSources, clock: Clock): boolean {
+  const { trigger } = alert;
+  if (trigger.type !== 'date' || trigger.at > clock.now().getTime()) return false;
+  const justBefore = { ...clock, now: () => new Date(trigger.at - 1) };
+  return includesAlert(plannedAlerts(sources, justBefore), alert);
+}

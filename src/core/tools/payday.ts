@@ -1,0 +1,45 @@
+import {
+  dayOrLastIn,
+  daysFromTo,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+  weekdayOf,
+  type Day,
+  type Month,
+  type Weekday,
+} from '../days';
+import { parseWholeNumber, type Parsed } from '../parsed';
+import type { SalaryReminder } from '../records';
+
+type PayRule = Pick<SalaryReminder, 'payday' | 'shiftWeekend'>;
+
+function paydayFor(month: Month, { payday, shiftWeekend }: PayRule, weekendDays: Weekday[]): Day {
+  let day = dayOrLastIn(month, payday);
+  while (shiftWeekend && weekendDays.includes(weekdayOf(day))) day = shiftDay(day, -1);
+  return day;
+}
+
+/** On payday, the first of them is today. */
+export function nextPaydays(
+  rule: PayRule,
+  weekendDays: Weekday[],
+  today: Day,
+  count: number,
+): Day[] {
+  const paydays: Day[] = [];
+  for (let month = monthOf(today); paydays.length < count; month = shiftMonth(month, 1)) {
+    const day = paydayFor(month, rule, weekendDays);
+    if (day >= today) paydays.push(day);
+  }
+  return paydays;
+}
+
+export function countdownText(payday: Day, today: Day): string {
+  const days = daysFromTo(today, payday);
+  return `Payday ${['is today', 'is tomorrow'][days] ?? `in ${days} days`}`;
+}
+
+export function parsePayday(text: string): Parsed<number> {
+  return parseWholeNumber(text, { min: 1, max: 31 }, 'Enter a day from 1 to 31.');
+}

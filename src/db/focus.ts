@@ -1,0 +1,39 @@
+import { desc, gte, inArray, sum } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { focusSessions } from './schema';
+import { instantOf, readClock, wallTime, type Clock } from '../core/clock';
+import type { FocusSession } from '../core/records';
+
+/** Running or paused. The app keeps one at most. */
+export function openFocusSession(db: Database): FocusSession | null {
+  return (
+    db
+      .select()
+      .from(focusSessions)
+      .where(inArray(focusSessions.state, ['running', 'paused']))
+      .get() ?? null
+  );
+}
+
+export function latestFocusSessions(db: Database, limit: number): FocusSession[] {
+  return db.select().from(focusSessions).orderBy(desc(focusSessions.startedAt)).limit(limit).all();
+}
+
+/** Counts the sessions that started today and have ended. */
+export function focusSecondsToday(db: Database, clock: Clock): number {
+  const midnight = new Date(instantOf(wallTime(readClock(clock).today, '00:00'), clock.timeZone()));
+  const row = db
+    .select({ seconds: sum(focusSessions.actualSec) })
+    .from(focusSessions)
+    .where(gte(focusSessions.startedAt, midnight.toISOString()))
+    .get();
+  return Number(row?.seconds ?? 0);
+}
+
+export function putFocusSession(db: Database, session: FocusSession): void {
+  db.insert(focusSessions)
+    .values(session)
+    .onConflictDoUpdate({ target: focusSessions.id, set: session })
+    .run();
+}

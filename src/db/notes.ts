@@ -1,0 +1,40 @@
+import { and, count, desc, eq, sql } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { notes } from './schema';
+import type { Day } from '../core/days';
+import { fold } from '../core/fold';
+import type { Note } from '../core/records';
+import type { IndexedNote } from '../core/tools/notes';
+
+const { id, title, preview, linkedDate, updatedAt } = notes;
+const LINE = { id, title, preview, linkedDate, updatedAt };
+
+export type NoteLine = Pick<IndexedNote, keyof typeof LINE>;
+
+/** The newest notes that hold every word of the query. `instr` has no wildcards to escape. */
+export function findNotes(db: Database, query: string, limit: number): NoteLine[] {
+  const words = fold(query).split(' ').filter(Boolean);
+  const holdsAll = and(...words.map((word) => sql`instr(${notes.searchText}, ${word}) > 0`));
+  return db.select(LINE).from(notes).where(holdsAll).orderBy(desc(updatedAt)).limit(limit).all();
+}
+
+export function notesLinkedTo(db: Database, date: Day): NoteLine[] {
+  return db.select(LINE).from(notes).where(eq(linkedDate, date)).all();
+}
+
+export function countNotes(db: Database): number {
+  return db.select({ total: count() }).from(notes).get()?.total ?? 0;
+}
+
+export function readNote(db: Database, noteId: string): Note | null {
+  return db.select().from(notes).where(eq(id, noteId)).get() ?? null;
+}
+
+export function putNote(db: Database, note: IndexedNote): void {
+  db.insert(notes).values(note).onConflictDoUpdate({ target: id, set: note }).run();
+}
+
+export function deleteNote(db: Database, noteId: string): void {
+  db.delete(notes).where(eq(id, noteId)).run();
+}

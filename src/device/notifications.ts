@@ -1,0 +1,85 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { Alert, Trigger } from '../core/notifications/alert';
+
+const CHANNEL = 'reminders';
+
+/** A tap on a notification, or on one of its buttons. */
+export type AlertResponse = { alert: Alert; button: string };
+
+export type Notifier = {
+  isAllowed: () => Promise<boolean>;
+  /** Has the system ask, if it still will. */
+  requestPermission: () => Promise<void>;
+  /** False on an Android phone that may deliver late. */
+  isExact: () => Promise<boolean>;
+  requestExact: () => Promise<unknown>;
+  pending: () => Promise<Alert[]>;
+  /** Replaces a pending one with the same id, and returns that id. */
+  schedule: (alert: Alert) => Promise<string>;
+  cancel: (id: string) => Promise<void>;
+  /** Also delivers the response that launched the app, once. */
+  onResponse: (listener: (response: AlertResponse) => void) => () => void;
+};
+
+function nativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationTriggerInput {
+  const { DATE, DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+  // iOS rejects a date that has passed by the time it is asked, and Android drops it.
+  if (trigger.type === 'date') return { type: DATE, date: Math.max(trigger.at, Date.now() + 2000) };
+
+  const time = { hour: Number(trigger.time.slice(0, 2)), minute: Number(trigger.time.slice(3)) };
+  // The phone counts weekdays from 1 for Sunday.
+  return trigger.type === 'daily'
+    ? { type: DAILY, ...time }
+    : { type: WEEKLY, weekday: trigger.weekday + 1, ...time };
+}
+
+// Each platform reports triggers in its own shape, so the alert travels whole in the data.
+function alertIn({ content }: Notifications.NotificationRequest): Alert {
+  return JSON.parse(String(content.data?.alert)) as Alert;
+}
+
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export const phoneNotifier: Notifier = {
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  async requestPermission() {
+    // Android asks only once a channel exists.
+    await ensureChannel();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+  },
+  isExact: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+  requestExact: Notifications.requestExactAlarmPermissionsAsync,
+  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn),
+  async schedule(alert) {
+    const { id, title, body, trigger } = alert;
+    await ensureChannel();
+    return Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { alert: JSON.stringify(alert) } },
+      trigger: { ...nativeTrigger(trigger), channelId: CHANNEL },
+    });
+  },
+  cancel: Notifications.cancelScheduledNotificationAsync,
+  onResponse(listener) {
+    function deliver(response: Notifications.NotificationResponse | null): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener({
+        alert: alertIn(response.notification.request),
+        button: response.actionIdentifier,
+      });
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(deliver);
+    deliver(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,13 @@
+import { wallClockAt } from '../core/clock';
+import { nearTimeText } from '../core/wording/dates';
+import { useServices } from '../state/base/defineStore';
+import { useLocale } from '../state/locale';
+
+/** Words a stored timestamp on the phone's present wall clock: "yesterday 14:10". */
+export function useWhenText(): (timestamp: string) => string {
+  const { clock } = useServices();
+  const locale = useLocale();
+  const zone = clock.timeZone();
+  const today = wallClockAt(clock.now(), zone).day;
+  return (timestamp) => nearTimeText(wallClockAt(new Date(timestamp), zone), today, locale);
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+
+import { Field } from '../../../components/UI/Field';
+import { parseCoffeeLimit } from '../../../core/tools/coffee';
+
+type Props = { limit: number | null; onChange: (limit: number | null) => void };
+
+export function LimitField({ limit, onChange }: Props): ReactElement {
+  const [text, setText] = useState(String(limit ?? ''));
+
+  function edit(next: string): void {
+    setText(next);
+    const parsed = parseCoffeeLimit(next);
+    if (parsed.ok) onChange(parsed.value);
+  }
+
+  return (
+    <Field
+      label="Daily limit"
+      unit="cups"
+      placeholder="No limit"
+      inputMode="numeric"
+      returnKeyType="done"
+      value={text}
+      onChangeText={edit}
+      error={parseCoffeeLimit(text).error}
+    />
+  );
+}

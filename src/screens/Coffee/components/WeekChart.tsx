@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { ColumnChart } from '../../../components/charts/ColumnChart';
+import { Card } from '../../../components/UI/Card';
+import { weekdayOf } from '../../../core/days';
+import type { CoffeeDay } from '../../../core/records';
+import { isOverLimit } from '../../../core/tools/coffee';
+import { weekdayName } from '../../../core/wording/dates';
+
+export function WeekChart({
+  week,
+  limit,
+}: {
+  week: CoffeeDay[];
+  limit: number | null;
+}): ReactElement {
+  const spoken = week.map(({ date, count }) => `${weekdayName(weekdayOf(date))} ${count}`);
+  return (
+    <Card title="Last 7 days" aside={limit === null ? undefined : '— Limit'}>
+      <ColumnChart
+        summary={`Cups a day: ${spoken.join(', ')}`}
+        columns={week.map(({ date, count }) => ({
+          label: weekdayName(weekdayOf(date), 'abbreviated'),
+          count,
+          line: limit,
+          hue: isOverLimit(count, limit) ? 'danger' : 'warning',
+          isCurrent: date === week.at(-1)?.date,
+        }))}
+      />
+    </Card>
+  );
+}

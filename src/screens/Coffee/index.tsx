@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LimitField } from './components/LimitField';
+import { WeekChart } from './components/WeekChart';
+import { Card } from '../../components/UI/Card';
+import { IconButton } from '../../components/UI/IconButton';
+import { Remark } from '../../components/UI/Remark';
+import { Screen } from '../../components/UI/Screen';
+import { Text } from '../../components/UI/Text';
+import { isOverLimit } from '../../core/tools/coffee';
+import { useCoffee } from '../../state/coffee';
+
+export default function CoffeeScreen(): ReactElement {
+  const coffee = useCoffee();
+  if (!coffee.view) return <Screen title="Coffee" source={coffee} />;
+
+  const { cups, week, limit } = coffee.view;
+  const isOver = isOverLimit(cups, limit);
+  const caption = cups === 1 ? 'cup today' : 'cups today';
+
+  return (
+    <Screen title="Coffee" source={coffee}>
+      <Card>
+        <View style={styles.counter}>
+          <IconButton
+            icon="remove"
+            label="Remove a cup"
+            hue="warning"
+            size={64}
+            disabled={cups === 0}
+            onPress={() => coffee.add(-1)}
+          />
+          <View
+            accessible
+            aria-label={`${cups} ${caption}`}
+            aria-live="polite"
+            style={styles.count}
+          >
+            <Text variant="hero" tone={isOver ? 'danger' : 'text'} centered tight>
+              {cups}
+            </Text>
+            <Text tone="muted" centered>
+              {caption}
+            </Text>
+          </View>
+          <IconButton
+            icon="add"
+            label="Add a cup"
+            hue="warning"
+            size={64}
+            onPress={() => coffee.add(1)}
+          />
+        </View>
+        {isOver && (
+          <Remark icon="warning" tone="danger" text={`Over your limit of ${limit}`} centered />
+        )}
+      </Card>
+      <WeekChart week={week} limit={limit} />
+      <LimitField limit={limit} onChange={coffee.setLimit} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  count: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Dial } from './Dial';
+import { NotificationBanner } from '../../../components/NotificationBanner';
+import { Button } from '../../../components/UI/Button';
+import { Card } from '../../../components/UI/Card';
+import { Remark } from '../../../components/UI/Remark';
+import { NOT_SCHEDULED } from '../../../core/notifications/alert';
+import type { FocusSession } from '../../../core/records';
+import { countdownClock, endsAt, remainingMs, shareDone } from '../../../core/tools/focus';
+import { useNow } from '../../../hooks/useNow';
+import { useWhenText } from '../../../hooks/useWhenText';
+import { useFocus } from '../../../state/focus';
+import { useNotifications } from '../../../state/notifications';
+
+/** The only part that renders each second. */
+function TickingDial({ session }: { session: FocusSession }): ReactElement {
+  const isRunning = session.state === 'running';
+  const now = useNow(isRunning);
+  return (
+    <Dial
+      state={isRunning ? 'Focusing' : 'Paused'}
+      clock={countdownClock(remainingMs(session, now))}
+      caption={`left of ${session.plannedMin} min`}
+      filled={shareDone(session, now)}
+    />
+  );
+}
+
+export function OpenSession({ session }: { session: FocusSession }): ReactElement {
+  const { pause, resume, stop } = useFocus();
+  const { isAllowed } = useNotifications();
+  const end = useWhenText()(new Date(endsAt(session)).toISOString());
+  const isRunning = session.state === 'running';
+  const ending = isAllowed ? `You’ll be notified ${end}` : `Notification ${NOT_SCHEDULED}`;
+
+  return (
+    <>
+      <NotificationBanner />
+      <Card>
+        <TickingDial session={session} />
+        <Remark
+          icon={isRunning ? 'notifications-outline' : 'pause'}
+          text={isRunning ? ending : 'A pause doesn’t count as focus'}
+          centered
+        />
+        <View style={styles.buttons}>
+          <Button
+            label="Stop"
+            icon="stop"
+            look="dashed"
+            hue="secondary"
+            onPress={stop}
+            style={styles.button}
+          />
+          <Button
+            label={isRunning ? 'Pause' : 'Resume'}
+            icon={isRunning ? 'pause' : 'play'}
+            hue="secondary"
+            onPress={isRunning ? pause : resume}
+            style={styles.button}
+          />
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateLink } from './DateLink';
+import { RichText } from './RichText';
+import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
+import { DiscardGuard } from '../../../components/UI/DiscardGuard';
+import { Field } from '../../../components/UI/Field';
+import { FieldError } from '../../../components/UI/FieldError';
+import { Screen } from '../../../components/UI/Screen';
+import { parseOptionalText } from '../../../core/parsed';
+import type { Note } from '../../../core/records';
+import { whyNotKeepBody } from '../../../core/tools/notes';
+import { useNoteEditor } from '../../../state/noteEditor';
+import { GUTTER } from '../../../theme/tokens';
+
+// The editor reports a change 50 ms after it happens.
+const LAST_CHANGE_MS = 100;
+
+/** Saves at each change, so that nothing depends on how the user leaves. */
+export function NoteForm({ opened }: { opened: Note }): ReactElement {
+  const navigation = useNavigation();
+  const { save, remove } = useNoteEditor();
+  const [note, setNote] = useState(opened);
+  const [isUnsaved, setUnsaved] = useState(false);
+  const [isDeleted, setDeleted] = useState(false);
+  const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function edit(change: Partial<Note>): void {
+    if (isDeleted) return;
+    const next = { ...note, ...change };
+    const isValid = parseOptionalText(next.title, 'title').ok && !whyNotKeepBody(next.bodyHtml);
+    setNote(next);
+    setUnsaved(!(isValid && save(next)));
+  }
+
+  function backAfterLastChange(): void {
+    clearTimeout(leaving.current);
+    leaving.current = setTimeout(navigation.goBack, LAST_CHANGE_MS);
+  }
+
+  const actions = (
+    <>
+      <DateLink date={note.linkedDate} onChange={(linkedDate) => edit({ linkedDate })} />
+      <ConfirmedButton
+        label="Delete"
+        small
+        question="Delete this note?"
+        consequence="You can’t undo this."
+        verb="Delete"
+        onConfirm={() => setDeleted(remove(note.id))}
+      />
+    </>
+  );
+  return (
+    <Screen title="Note" fixed headerAction={actions} onBack={backAfterLastChange}>
+      <View style={styles.form}>
+        <Field
+          label="Title"
+          placeholder="Untitled"
+          value={note.title}
+          onChangeText={(title) => edit({ title })}
+          error={parseOptionalText(note.title, 'title').error}
+        />
+        <FieldError message={whyNotKeepBody(note.bodyHtml)} />
+        <RichText initialHtml={opened.bodyHtml} onChange={(bodyHtml) => edit({ bodyHtml })} />
+      </View>
+      <DiscardGuard hasChanges={isUnsaved} isDone={isDeleted} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { flex: 1, gap: 8, paddingHorizontal: GUTTER } });

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/UI/Card';
+import { Tappable } from '../../../components/UI/Tappable';
+import { Text } from '../../../components/UI/Text';
+import { fullDate } from '../../../core/wording/dates';
+import { useLocale } from '../../../state/locale';
+import type { NoteLine } from '../../../state/notes';
+
+type Props = { note: NoteLine; edited: string; onPress: () => void };
+
+export function NoteCard({ note, edited, onPress }: Props): ReactElement {
+  const locale = useLocale();
+  const title = note.title.trim() || 'Untitled';
+  const link = note.linkedDate ? ` · for ${fullDate(note.linkedDate, locale, 'abbreviated')}` : '';
+
+  return (
+    <Tappable
+      aria-label={`${title}, edited ${edited}`}
+      accessibilityHint={note.preview}
+      onPress={onPress}
+    >
+      <Card style={styles.card}>
+        <Text variant="row" strong numberOfLines={2}>
+          {title}
+        </Text>
+        {note.preview !== '' && <Text numberOfLines={2}>{note.preview}</Text>}
+        <Text variant="caption" tone="muted">
+          Edited {edited}
+          {link}
+        </Text>
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 4, paddingVertical: 12 } });

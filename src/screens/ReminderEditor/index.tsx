@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/UI/Button';
+import { ConfirmedButton } from '../../components/UI/ConfirmedButton';
+import { DiscardGuard } from '../../components/UI/DiscardGuard';
+import { Field } from '../../components/UI/Field';
+import { FieldError } from '../../components/UI/FieldError';
+import { Group } from '../../components/UI/Group';
+import { PickerRow } from '../../components/UI/PickerRow';
+import { CheckRow } from '../../components/UI/Row';
+import { Screen } from '../../components/UI/Screen';
+import { readClock, splitWallTime, wallTime } from '../../core/clock';
+import { parseRequiredText } from '../../core/parsed';
+import type { Reminder } from '../../core/records';
+import { nextFullHour, REPEATS, whyNotSchedule } from '../../core/tools/reminders';
+import type { StackProps } from '../../navigation/routes';
+import { useServices } from '../../state/base/defineStore';
+import { useReminders } from '../../state/reminders';
+
+type Draft = Pick<Reminder, 'title' | 'at' | 'repeat'>;
+
+export default function ReminderEditorScreen({
+  route: { params: existing },
+}: StackProps<'ReminderEditor'>): ReactElement {
+  const { clock } = useServices();
+  const reminders = useReminders();
+  const [opened] = useState<Draft>(
+    () => existing ?? { title: '', at: nextFullHour(readClock(clock)), repeat: 'none' },
+  );
+  const [draft, setDraft] = useState(opened);
+  const [errors, setErrors] = useState<{ title?: string; time?: string | null }>({});
+  const [isDone, setDone] = useState(false);
+  const { day, time } = splitWallTime(draft.at);
+
+  function edit(change: Partial<Draft>): void {
+    setDraft({ ...draft, ...change });
+    setErrors({});
+  }
+
+  function save(): void {
+    const title = parseRequiredText(draft.title, 'title');
+    const timeError = whyNotSchedule(draft, readClock(clock));
+    setErrors({ title: title.error, time: timeError });
+    if (!title.ok || timeError) return;
+    // Giving a reminder a new time turns it on. Other edits leave the switch alone.
+    const enabled = draft.at !== existing?.at || existing.enabled;
+    setDone(reminders.save({ ...draft, id: existing?.id, title: title.value, enabled }));
+  }
+
+  return (
+    <Screen
+      title={existing ? 'Reminder' : 'New reminder'}
+      footer={<Button label="Save reminder" disabled={isDone} onPress={save} />}
+    >
+      <Field
+        label="Title"
+        autoFocus={!existing}
+        returnKeyType="done"
+        value={draft.title}
+        onChangeText={(title) => edit({ title })}
+        error={errors.title}
+      />
+      <Group>
+        <PickerRow
+          mode="date"
+          label={draft.repeat === 'none' ? 'Date' : 'Starts'}
+          value={day}
+          onChange={(picked) => edit({ at: wallTime(picked, time) })}
+        />
+        <PickerRow
+          mode="time"
+          label="Time"
+          value={time}
+          onChange={(picked) => edit({ at: wallTime(day, picked) })}
+        />
+      </Group>
+      <FieldError message={errors.time} />
+      <Group caption="Repeat">
+        {REPEATS.map(({ value, label }) => (
+          <CheckRow
+            key={value}
+            role="radio"
+            label={label}
+            checked={value === draft.repeat}
+            onPress={() => edit({ repeat: value })}
+          />
+        ))}
+      </Group>
+      {existing && (
+        <ConfirmedButton
+          label="Delete reminder"
+          question="Delete this reminder?"
+          consequence="It will not notify you again."
+          verb="Delete"
+          onConfirm={() => setDone(reminders.remove(existing.id))}
+        />
+      )}
+      <DiscardGuard hasChanges={draft !== opened} isDone={isDone} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../../components/UI/Button';
+import { Card } from '../../../components/UI/Card';
+import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
+import { DiscardGuard } from '../../../components/UI/DiscardGuard';
+import { Field } from '../../../components/UI/Field';
+import { IconButton } from '../../../components/UI/IconButton';
+import { parseRequiredText } from '../../../core/parsed';
+import { parseSecretValue } from '../../../core/tools/secrets';
+import { useSecrets } from '../../../state/secrets';
+
+/** A new secret has no id yet. */
+export type SecretDraft = { id?: string; label: string; value: string };
+
+export function SecretForm({
+  opened,
+  onDone,
+}: {
+  opened: SecretDraft;
+  onDone: () => void;
+}): ReactElement {
+  const secrets = useSecrets();
+  const [draft, setDraft] = useState(opened);
+  const [isMasked, setMasked] = useState(true);
+  const [triedToSave, setTriedToSave] = useState(false);
+  const { id } = opened;
+  const label = parseRequiredText(draft.label, 'label');
+  const value = parseSecretValue(draft.value);
+
+  async function save(): Promise<void> {
+    setTriedToSave(true);
+    if (
+      label.ok &&
+      value.ok &&
+      (await secrets.save({ id, label: label.value, value: value.value }))
+    )
+      onDone();
+  }
+
+  async function remove(secretId: string): Promise<void> {
+    if (await secrets.remove(secretId)) onDone();
+  }
+
+  return (
+    <Card title={id ? 'Edit secret' : 'New secret'}>
+      <Field
+        label="Label"
+        value={draft.label}
+        onChangeText={(text) => setDraft({ ...draft, label: text })}
+        error={triedToSave ? label.error : null}
+      />
+      <Field
+        label="Value"
+        secureTextEntry={isMasked}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        importantForAutofill="no"
+        value={draft.value}
+        onChangeText={(text) => setDraft({ ...draft, value: text })}
+        error={triedToSave ? value.error : null}
+        button={
+          <IconButton
+            icon={isMasked ? 'eye-outline' : 'eye-off-outline'}
+            label={isMasked ? 'Show the value' : 'Hide the value'}
+            onPress={() => setMasked(!isMasked)}
+          />
+        }
+      />
+      <Button label="Save secret" busy={secrets.isBusy} onPress={save} />
+      {id && (
+        <ConfirmedButton
+          label="Delete secret"
+          question="Delete this secret?"
+          consequence="You can’t undo this."
+          verb="Delete"
+          onConfirm={() => remove(id)}
+        />
+      )}
+      <DiscardGuard hasChanges={draft !== opened} />
+    </Card>
+  );
+}

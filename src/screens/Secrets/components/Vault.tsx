@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+
+import { SecretForm, type SecretDraft } from './SecretForm';
+import { SecretRow } from './SecretRow';
+import { NewPinForm } from '../../../components/pin/NewPinForm';
+import { Button } from '../../../components/UI/Button';
+import { EmptyState } from '../../../components/UI/EmptyState';
+import { Group } from '../../../components/UI/Group';
+import { useSecrets, type Secret } from '../../../state/secrets';
+import { useSnackbar } from '../../../state/snackbar';
+
+export function Vault(): ReactElement {
+  const { view: secrets, reveal } = useSecrets();
+  const { show } = useSnackbar();
+  const [task, setTask] = useState<SecretDraft | 'changePin' | null>(null);
+  const backToList = (): void => setTask(null);
+
+  // A secret whose value can't be read still opens, so that it can be retyped or deleted.
+  async function edit(secret: Secret): Promise<void> {
+    const open = (value: string): void => setTask({ id: secret.id, label: secret.label, value });
+    if (!(await reveal(secret, open))) open('');
+  }
+
+  function confirmPinChange(): void {
+    show({ message: 'PIN changed', tone: 'done' });
+    backToList();
+  }
+
+  if (task) {
+    return (
+      <>
+        {task === 'changePin' ? (
+          <NewPinForm title="Change the PIN" onDone={confirmPinChange} />
+        ) : (
+          <SecretForm opened={task} onDone={backToList} />
+        )}
+        <Button label="Cancel" look="plain" onPress={backToList} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {secrets?.length ? (
+        <Group>
+          {secrets.map((secret) => (
+            <SecretRow key={secret.id} secret={secret} onEdit={() => edit(secret)} />
+          ))}
+        </Group>
+      ) : (
+        <EmptyState
+          icon="key-outline"
+          hue="slate"
+          message="No secrets yet"
+          detail="Keep a door code or a Wi-Fi password here."
+        />
+      )}
+      <Button label="Add a secret" icon="add" onPress={() => setTask({ label: '', value: '' })} />
+      <Button label="Change PIN" look="plain" onPress={() => setTask('changePin')} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tile } from './components/Tile';
+import type { IconName } from '../../components/UI/Icon';
+import { IconButton } from '../../components/UI/IconButton';
+import { Screen } from '../../components/UI/Screen';
+import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import { useCoffee } from '../../state/coffee';
+import { useToolLines, type Tool } from '../../state/toolLines';
+import type { Hue } from '../../theme/palette';
+
+const ROWS: { tool: Tool; name: string; icon: IconName; hue: Hue }[][] = [
+  [
+    { tool: 'Notes', name: 'Notes', icon: 'document-text', hue: 'primary' },
+    { tool: 'Reminders', name: 'Reminders', icon: 'alarm', hue: 'accent' },
+  ],
+  [
+    { tool: 'Secrets', name: 'Secrets', icon: 'lock-closed', hue: 'slate' },
+    { tool: 'Coffee', name: 'Coffee', icon: 'cafe', hue: 'warning' },
+  ],
+  [
+    { tool: 'Focus', name: 'Focus Timer', icon: 'timer-outline', hue: 'secondary' },
+    { tool: 'Salary', name: 'Salary Reminder', icon: 'wallet', hue: 'success' },
+  ],
+];
+
+export default function ToolsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const coffee = useCoffee();
+  const source = useToolLines();
+  usePausedOffScreen(source);
+
+  return (
+    <Screen title="Tools" source={source}>
+      {ROWS.map((tiles, row) => (
+        <View key={row} style={styles.row}>
+          {tiles.map(({ tool, ...look }) => (
+            <Tile
+              key={tool}
+              {...look}
+              line={source.view?.[tool] ?? ''}
+              onPress={() => navigation.navigate(tool)}
+              shortcut={
+                tool === 'Coffee' && (
+                  <IconButton icon="add" label="Add a cup" onPress={() => coffee.add(1)} />
+                )
+              }
+            />
+          ))}
+        </View>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexGrow: 1, flexDirection: 'row', gap: 12 } });

@@ -1,0 +1,147 @@
+import { act } from '@testing-library/react-native';
+
+import { reminderAt } from '../../dev/sample/tools';
+import { awayUntil, kill, launch, openApp } from '../helpers/app';
+import { expectLoggedErrors, firedBy } from '../helpers/phone';
+import { labelled, openTool, pick, tap, text, type } from '../helpers/user';
+
+const TIMESHEET = reminderAt('2026-09-18T16:00', 'Timesheet');
+const NEXT_WEEK = '2026-09-23T00:00+01:00';
+
+async function openReminders(reminders = []) {
+  const phone = await openApp({ reminders });
+  await openTool('Reminders');
+  return phone;
+}
+
+async function addReminder(title: string) {
+  await tap('New');
+  await type('Title', title);
+  await tap('Save reminder');
+}
+
+test('an empty title gets an error at the field', async () => {
+  await openReminders();
+
+  await addReminder('  ');
+
+  expect(text('Enter a title.')).toBeOnTheScreen();
+});
+
+test('a one-off time in the past gets an error, and the title is kept', async () => {
+  await openReminders();
+  await tap('New');
+  await type('Title', 'Too late');
+
+  await pick('Time', '09:41');
+  await tap('Save reminder');
+
+  expect(text('Pick a time in the future.')).toBeOnTheScreen();
+  expect(labelled('Title')).toHaveDisplayValue('Too late');
+});
+
+test('going back with unsaved changes asks, and Discard leaves', async () => {
+  await openReminders();
+  await tap('New');
+  await type('Title', 'Never mind');
+
+  await tap('Back', 'Discard');
+
+  expect(text('No reminders yet')).toBeOnTheScreen();
+});
+
+test('editing replaces what was pending', async () => {
+  const phone = await openReminders([TIMESHEET]);
+  await tap(/^Timesheet, /);
+
+  await pick('Time', '17:00');
+  await tap('Save reminder');
+
+  expect(firedBy(phone, NEXT_WEEK)).toEqual(['2026-09-18 17:00 Timesheet']);
+});
+
+test('a new title reaches the pending notification', async () => {
+  const phone = await openReminders([TIMESHEET]);
+  await tap(/^Timesheet, /);
+
+  await type('Title', 'Expenses');
+  await tap('Save reminder');
+
+  expect(firedBy(phone, NEXT_WEEK)).toEqual(['2026-09-18 16:00 Expenses']);
+});
+
+test('turning a reminder off cancels it', async () => {
+  const phone = await openReminders([TIMESHEET]);
+
+  await tap('Timesheet');
+
+  expect(firedBy(phone, NEXT_WEEK)).toEqual([]);
+});
+
+describe('with notification permission denied', () => {
+  async function saveAndDeny() {
+    const phone = await openReminders();
+    Object.assign(phone.notifier, { permission: 'unasked', answer: 'denied' });
+    await addReminder('Stretch');
+    return phone;
+  }
+
+  test('a reminder is saved and marked “not scheduled”', async () => {
+    await saveAndDeny();
+
+    expect(labelled('Stretch, Next: today 10:00 · Once, not scheduled')).toBeOnTheScreen();
+    expect(text('Notifications are off.')).toBeOnTheScreen();
+  });
+
+  test('it is scheduled once permission arrives', async () => {
+    const phone = await saveAndDeny();
+
+    phone.notifier.permission = 'granted';
+    await awayUntil(phone, '2026-09-16T09:50+01:00');
+
+    expect(text('not scheduled')).toBeNull();
+    expect(firedBy(phone, NEXT_WEEK)).toEqual(['2026-09-16 10:00 Stretch']);
+  });
+});
+
+test('a reminder that the phone refuses reads “not scheduled”', async () => {
+  const phone = await openReminders();
+  jest.spyOn(phone.notifier, 'schedule').mockRejectedValue(new Error('Too many alarms'));
+  expectLoggedErrors();
+
+  await addReminder('Stretch');
+
+  expect(text('not scheduled')).toBeOnTheScreen();
+});
+
+test('a phone that may deliver late offers to allow alarms', async () => {
+  const phone = await openReminders();
+  phone.notifier.exact = false;
+  await addReminder('Stretch');
+
+  await tap('Allow');
+
+  expect(text('Notifications may come late.')).toBeNull();
+});
+
+describe('a tap on the notification opens Reminders', () => {
+  test('while the app runs', async () => {
+    const phone = await openApp({ reminders: [TIMESHEET] });
+    const [alert] = await phone.notifier.pending();
+
+    await act(() => phone.notifier.respond(alert));
+
+    expect(text('Timesheet')).toBeOnTheScreen();
+  });
+
+  test('from a cold start', async () => {
+    const phone = await openApp({ reminders: [TIMESHEET] });
+    const [alert] = await phone.notifier.pending();
+    await kill(phone);
+
+    phone.notifier.respond(alert);
+    await launch(phone);
+
+    expect(text('Timesheet')).toBeOnTheScreen();
+  });
+});
