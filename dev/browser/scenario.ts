@@ -2,8 +2,7 @@ import { OFFICE, SAMPLE } from '../sample';
 import { store } from '../sample/store';
 import { createPhone, type Phone } from '../standIns';
 
-/** Builds the phone that the preview's address asks for. docs/development.md lists the options. */
-export async function phoneFor(query: URLSearchParams): Promise<Phone> {
+async function storedPhone(query: URLSearchParams): Promise<Phone> {
   const file = query.get('database');
   if (file)
     return createPhone({ database: await (await fetch(`/${encodeURIComponent(file)}`)).bytes() });
@@ -17,5 +16,17 @@ export async function phoneFor(query: URLSearchParams): Promise<Phone> {
     phone.locator.fix = { ...OFFICE, accuracyM: 20 };
     phone.locator.permission = data === 'arrived' ? 'granted' : 'whileInUse';
   }
+  return phone;
+}
+
+/** Builds the phone that the preview's address asks for. docs/development.md lists the options. */
+export async function phoneFor(query: URLSearchParams): Promise<Phone> {
+  const phone = await storedPhone(query);
+  const { pick } = phone.files;
+  // The picker gives back whatever was shared last.
+  phone.files.pick = () => {
+    phone.files.toPick = phone.files.shared.at(-1)?.content ?? '';
+    return pick();
+  };
   return phone;
 }

@@ -101,4 +101,35 @@ export const SHOTS: Shot[] = [
       tap('Unlock'),
     ],
   },
+  { name: 'data-export', steps: [tap('Settings'), tap(/^Export data/)] },
+  {
+    name: 'data-export-secrets',
+    steps: [
+      ...tool('Secrets'),
+      ...SET_PIN,
+      ...addSecret('Door'),
+      tap('Back'),
+      tap('Settings'),
+      tap(/^Export data/),
+      tap('Export with secrets'),
+      type('PIN', '1234'),
+      tap('Unlock'),
+    ],
+  },
+  {
+    name: 'data-import',
+    steps: [
+      tap('Settings'),
+      tap(/^Export data/),
+      tap('Export'),
+      tap('Back'),
+      tap('Import data'),
+      tap('Choose a file'),
+    ],
+  },
+  {
+    name: 'data-import-refused',
+    steps: [tap('Settings'), tap('Import data'), tap('Choose a file')],
+  },
+  { name: 'data-erase', steps: [tap('Settings'), tap('Erase all data')] },
 ];

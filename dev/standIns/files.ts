@@ -2,11 +2,15 @@ import type { Paper } from '../../src/core/report/paper';
 import type { Files } from '../../src/device/files';
 import type { Printer } from '../../src/device/printer';
 
+const PICKED = 'DocumentPicker/copy';
+
 /** A printed file keeps the HTML that it was made from. */
 type CachedFile = { content: string; paper?: Paper };
 
 export type FilesStandIn = Files & {
   cache: Map<string, CachedFile>;
+  /** The text of the file that the user picks. Null cancels the picker. */
+  toPick: string | null;
   shared: (CachedFile & { name: string; kind: string })[];
 };
 
@@ -20,9 +24,24 @@ export function createFiles(): FilesStandIn {
     return file;
   }
 
-  return {
+  const files: FilesStandIn = {
     cache,
     shared,
+    toPick: null,
+    async write(name, content) {
+      cache.set(name, { content });
+      return { uri: name, size: new TextEncoder().encode(content).length };
+    },
+    async pick() {
+      if (files.toPick === null) return null;
+      const bytes = new TextEncoder().encode(files.toPick);
+      cache.set(PICKED, { content: files.toPick });
+      return {
+        size: bytes.length,
+        read: async () => bytes,
+        discard: async () => void cache.delete(PICKED),
+      };
+    },
     async rename(uri, name) {
       cache.set(name, read(uri));
       cache.delete(uri);
@@ -33,6 +52,7 @@ export function createFiles(): FilesStandIn {
     },
     clearCache: async () => cache.clear(),
   };
+  return files;
 }
 
 export function createPrinter({ cache }: FilesStandIn): Printer {

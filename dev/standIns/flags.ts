@@ -7,6 +7,9 @@ export function createFlags(): FlagsStandIn {
   return {
     stored,
     getItem: async (key) => stored.get(key) ?? null,
+    async multiRemove(keys) {
+      for (const key of keys) stored.delete(key);
+    },
     async setItem(key, value) {
       stored.set(key, value);
     },

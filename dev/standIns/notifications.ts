@@ -74,6 +74,10 @@ export function createNotifier(clock: Clock): NotifierStandIn {
     async cancel(id) {
       stillPending().delete(id);
     },
+    async clearAll() {
+      pending.clear();
+      delivered.length = 0;
+    },
     onResponse(next) {
       listener = next;
       if (launchResponse) next(launchResponse);

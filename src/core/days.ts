@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDay } from 'date-fns/getDay';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -43,9 +44,8 @@ export function shiftMonth(month: Month, count: number): Month {
 
 /** Both ends included. */
 export function monthsBetween(first: Month, last: Month): Month[] {
-  const months: Month[] = [];
-  for (let month = first; month <= last; month = shiftMonth(month, 1)) months.push(month);
-  return months;
+  const length = differenceInCalendarMonths(parseISO(last), parseISO(first)) + 1;
+  return Array.from({ length }, (_, index) => shiftMonth(first, index));
 }
 
 /** Makes one Date for the month, not one a day: the phone's engine has no JIT. */

@@ -1,30 +1,124 @@
-import type { Day, Month, Weekday } from './days';
+// Each record is defined once: the schema checks a backup, and the app uses its type. Only the
+// backup code imports the schemas, so the library is not loaded at launch.
+import * as v from 'valibot';
 
-export type Status = 'office' | 'wfh' | 'leave';
+import { RADIUS_M } from './auto/coordinates';
+import type { Month, Weekday } from './days';
+import * as field from './fields';
+import { LONGEST_FOCUS_MIN } from './tools/focus';
+import { parseSecretValue } from './tools/secrets';
 
-export type DayEntry = {
-  date: Day;
-  status: Status;
-  source: 'manual' | 'auto';
-  note: string | null;
-  createdAt: string;
-  updatedAt: string;
-};
+export const dayEntry = v.object({
+  date: field.day,
+  status: field.oneOf('office', 'wfh', 'leave'),
+  source: field.oneOf('manual', 'auto'),
+  note: field.orNull(field.text),
+  createdAt: field.timestamp,
+  updatedAt: field.timestamp,
+});
+export type DayEntry = v.InferOutput<typeof dayEntry>;
+export type Status = DayEntry['status'];
 
 /** A plan for `leave` is booked leave. */
-export type Plan = { date: Day; plannedStatus: 'office' | 'leave'; createdAt: string };
+export const plan = v.object({
+  date: field.day,
+  plannedStatus: field.oneOf('office', 'leave'),
+  createdAt: field.timestamp,
+});
+export type Plan = v.InferOutput<typeof plan>;
 
-export type Holiday = { date: Day; name: string };
+export const holiday = v.object({ date: field.day, name: field.text });
+export type Holiday = v.InferOutput<typeof holiday>;
 
-export type Target = { type: 'days' | 'percent'; value: number };
+export const pastWeekend = v.object({ month: field.month, weekendDays: field.weekend });
 
-export type Settings = {
-  mode: 'manual' | 'auto';
-  weekendDays: Weekday[];
-  reportName: string | null;
-  coffeeLimit: number | null;
-  theme: 'system' | 'light' | 'dark';
-};
+const percent = v.pipe(
+  field.between(1, 100),
+  v.check((value) => Number(value.toFixed(2)) === value, 'has more than two decimals'),
+);
+
+export const monthTarget = v.variant(
+  'type',
+  [
+    v.object({ month: field.month, type: v.literal('days'), value: field.whole(1, 31) }),
+    v.object({ month: field.month, type: v.literal('percent'), value: percent }),
+    v.object({ month: field.month, type: v.literal('none') }),
+  ],
+  'is not one of days, percent, none',
+);
+export type MonthTarget = v.InferOutput<typeof monthTarget>;
+export type Target = Omit<Exclude<MonthTarget, { type: 'none' }>, 'month'>;
+
+export const settings = v.object({
+  mode: field.oneOf('manual', 'auto'),
+  weekendDays: field.weekend,
+  coffeeLimit: field.orNull(field.whole(0)),
+  reportName: field.orNull(field.text),
+  theme: v.nullish(field.oneOf('system', 'light', 'dark'), 'system'),
+});
+export type Settings = v.InferOutput<typeof settings>;
+
+export const officeLocation = v.object({
+  id: field.text,
+  name: field.text,
+  lat: field.between(-90, 90),
+  lon: field.between(-180, 180),
+  radiusM: field.between(RADIUS_M.min, RADIUS_M.max),
+});
+export type OfficeLocation = v.InferOutput<typeof officeLocation>;
+
+export const note = v.object({
+  id: field.text,
+  title: field.text,
+  bodyHtml: field.text,
+  linkedDate: field.orNull(field.day),
+  createdAt: field.timestamp,
+  updatedAt: field.timestamp,
+});
+export type Note = v.InferOutput<typeof note>;
+
+export const reminder = v.object({
+  id: field.text,
+  title: field.text,
+  at: field.wallTime,
+  repeat: field.oneOf('none', 'daily', 'weekdays', 'weekly', 'monthly'),
+  enabled: field.flag,
+});
+export type Reminder = v.InferOutput<typeof reminder>;
+
+export const salaryReminder = v.object({
+  payday: field.whole(1, 31),
+  time: field.time,
+  shiftWeekend: field.flag,
+  enabled: field.flag,
+});
+export type SalaryReminder = v.InferOutput<typeof salaryReminder>;
+
+export const coffeeDay = v.object({ date: field.day, count: field.whole(0) });
+export type CoffeeDay = v.InferOutput<typeof coffeeDay>;
+
+export const focusSession = v.object({
+  id: field.text,
+  startedAt: field.timestamp,
+  plannedMin: field.whole(1, LONGEST_FOCUS_MIN),
+  actualSec: field.whole(0),
+  state: field.oneOf('running', 'paused', 'done', 'stopped'),
+  pausedAt: field.orNull(field.timestamp),
+  /** The pauses that have ended. It is negative if the clock was set back during one. */
+  pausedMs: v.nullish(field.whole(Number.MIN_SAFE_INTEGER), 0),
+});
+export type FocusSession = v.InferOutput<typeof focusSession>;
+
+/** A secret with its value, as it exists only in memory and in a backup that includes secrets. */
+export const openSecret = v.object({
+  id: field.text,
+  label: field.text,
+  value: v.pipe(
+    field.text,
+    v.check((value) => parseSecretValue(value).ok, 'is empty or too long'),
+  ),
+});
+export type OpenSecret = v.InferOutput<typeof openSecret>;
 
 /** All that decides one month's figures. */
 export type MonthRecords = {
@@ -36,49 +130,3 @@ export type MonthRecords = {
   /** The month's own target, or the one that it inherits. */
   target: Target | null;
 };
-
-export type OfficeLocation = {
-  id: string;
-  name: string;
-  lat: number;
-  lon: number;
-  radiusM: number;
-};
-
-export type Note = {
-  id: string;
-  title: string;
-  bodyHtml: string;
-  linkedDate: Day | null;
-  createdAt: string;
-  updatedAt: string;
-};
-
-export type Reminder = {
-  id: string;
-  title: string;
-  at: string;
-  repeat: 'none' | 'daily' | 'weekdays' | 'weekly' | 'monthly';
-  enabled: boolean;
-};
-
-export type SalaryReminder = {
-  payday: number;
-  time: string;
-  shiftWeekend: boolean;
-  enabled: boolean;
-};
-
-export type CoffeeDay = { date: Day; count: number };
-
-export type FocusSession = {
-  id: string;
-  startedAt: string;
-  plannedMin: number;
-  actualSec: number;
-  state: 'running' | 'paused' | 'done' | 'stopped';
-  pausedAt: string | null;
-  pausedMs: number;
-};
-
-export type OpenSecret = { id: string; label: string; value: string };

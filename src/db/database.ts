@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm/sql';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import MIGRATIONS from './migrations.json';
+import * as tables from './schema';
 import { Refusal } from '../core/refusal';
 
 /** A connection or a transaction. Both are synchronous: an async callback would commit early. */
@@ -40,4 +41,13 @@ export function prepareDatabase(db: Database, migrations: string[][] = MIGRATION
   migrations.forEach((statements, index) => {
     if (index >= stored) migrate(db, statements, index + 1);
   });
+}
+
+/** Empties every table, then the free pages and the journal that still hold the old bytes. */
+export function eraseDatabase(db: Database): void {
+  db.transaction((tx) => {
+    for (const table of Object.values(tables)) tx.delete(table).run();
+  });
+  db.run(sql`VACUUM`);
+  pragma(db, 'wal_checkpoint(TRUNCATE)');
 }

@@ -19,6 +19,8 @@ export type Notifier = {
   /** Replaces a pending one with the same id, and returns that id. */
   schedule: (alert: Alert) => Promise<string>;
   cancel: (id: string) => Promise<void>;
+  /** Cancels what is pending, and removes what has been delivered. */
+  clearAll: () => Promise<void>;
   /** Also delivers the response that launched the app, once. */
   onResponse: (listener: (response: AlertResponse) => void) => () => void;
 };
@@ -69,6 +71,10 @@ export const phoneNotifier: Notifier = {
     });
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
+  async clearAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
   onResponse(listener) {
     function deliver(response: Notifications.NotificationResponse | null): void {
       if (!response) return;

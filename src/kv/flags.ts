@@ -4,6 +4,7 @@ import type { Day } from '../core/days';
 export type FlagStore = {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
 };
 
 type Flags = {
@@ -27,4 +28,9 @@ export function writeFlag<Key extends keyof Flags>(
   value: Flags[Key],
 ): Promise<void> {
   return store.setItem(key, JSON.stringify(value));
+}
+
+// By name, because AsyncStorage's own clear() rejects on iOS when nothing is stored.
+export function clearFlags(store: FlagStore): Promise<void> {
+  return store.multiRemove(['onboarded', 'lastTab', 'schemaVersion'] satisfies (keyof Flags)[]);
 }

@@ -63,12 +63,19 @@ export function AppStack(): ReactElement {
               name="ReminderEditor"
               getComponent={() => require('../screens/ReminderEditor').default}
             />
+            <Stack.Screen name="Export" getComponent={() => require('../screens/Export').default} />
             <Stack.Screen
               name="Privacy"
               getComponent={() => require('../screens/Privacy').default}
             />
           </>
         )}
+        {/* Open in both phases. The key closes it when an import ends onboarding. */}
+        <Stack.Screen
+          name="Import"
+          navigationKey={phase}
+          getComponent={() => require('../screens/Import').default}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

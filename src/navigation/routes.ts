@@ -29,6 +29,8 @@ export type StackRoutes = {
   Salary: undefined;
   NoteEditor: { id: string };
   ReminderEditor: Reminder | undefined;
+  Export: undefined;
+  Import: undefined;
   Privacy: undefined;
 };
 

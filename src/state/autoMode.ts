@@ -4,7 +4,7 @@ import type { OfficeLocation } from '../core/records';
 import { readMemo } from '../db/memos';
 import { readOffice, replaceOffice } from '../db/office';
 import { readSettings } from '../db/settings';
-import { defineStore } from './base/defineStore';
+import { defineStore, type StoreDefinition } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { attempt, write } from './base/write';
 
@@ -26,7 +26,7 @@ type AutoModeState = LiveView<AutoView> & {
   removeOffice: () => boolean;
 };
 
-export const useAutoMode = defineStore<AutoModeState>((tools) => {
+export const autoModeStore: StoreDefinition<AutoModeState> = (tools) => {
   const { services } = tools;
   const { db } = services;
   const sync = (): Promise<boolean> => attempt(tools, NO_LOCATION, () => syncGeofence(services));
@@ -53,4 +53,6 @@ export const useAutoMode = defineStore<AutoModeState>((tools) => {
     saveOffice: (office) => change(() => replaceOffice(db, office)),
     removeOffice: () => change(() => removeOffice(services)),
   };
-});
+};
+
+export const useAutoMode = defineStore(autoModeStore);

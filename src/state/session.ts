@@ -4,7 +4,7 @@ import { readClock } from '../core/clock';
 import type { Settings, Target } from '../core/records';
 import { Refusal } from '../core/refusal';
 import { writeFlag } from '../kv/flags';
-import { defineStore } from './base/defineStore';
+import { defineStore, type StoreDefinition } from './base/defineStore';
 import { write } from './base/write';
 import type { Alert } from '../core/notifications/alert';
 
@@ -22,10 +22,13 @@ type SessionState = {
   start: () => Promise<void>;
   finishOnboarding: (mode: Settings['mode'], target: Target | null) => void;
   setDestination: (destination: Destination | null) => void;
+  /** For a restored backup, which brings its own settings. */
+  leaveOnboarding: () => void;
+  returnToOnboarding: () => void;
   rememberTab: (name: string) => void;
 };
 
-export const useSession = defineStore<SessionState>((tools) => {
+export const sessionStore: StoreDefinition<SessionState> = (tools) => {
   const { services, set } = tools;
 
   return {
@@ -48,9 +51,13 @@ export const useSession = defineStore<SessionState>((tools) => {
       // Auto needs an office and permission, so the app starts in Manual and leads there.
       if (saved) set({ phase: 'ready', destination: mode === 'auto' ? 'Office' : null });
     },
+    leaveOnboarding: () => set({ phase: 'ready' }),
+    returnToOnboarding: () => set({ phase: 'onboarding', lastTab: null }),
     rememberTab(name) {
       const day = readClock(services.clock).today;
       writeFlag(services.flags, 'lastTab', { name, day }).catch(services.logError);
     },
   };
-});
+};
+
+export const useSession = defineStore(sessionStore);

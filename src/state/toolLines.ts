@@ -1,13 +1,13 @@
 import type { Services } from '../actions/services';
 import { readClock, splitWallTime, wallClockAt } from '../core/clock';
 import { durationText, endsAt } from '../core/tools/focus';
-import { countdownText, nextPaydays } from '../core/tools/payday';
+import { countdownText } from '../core/tools/payday';
 import { countOf } from '../core/wording/amounts';
 import { nearTimeText, timeText } from '../core/wording/dates';
 import { cupsOn } from '../db/coffee';
 import { focusSecondsToday, openFocusSession } from '../db/focus';
 import { countNotes } from '../db/notes';
-import { readSalary } from '../db/salary';
+import { readNextPayday } from '../db/salary';
 import { listSecrets } from '../db/secrets';
 import { readSettings } from '../db/settings';
 import { defineStore } from './base/defineStore';
@@ -39,8 +39,7 @@ function focusLine({ db, clock, readLocale }: Services): string {
 
 function salaryLine({ db, clock }: Services): string {
   const { today } = readClock(clock);
-  const salary = readSalary(db);
-  const [payday] = salary ? nextPaydays(salary, readSettings(db).weekendDays, today, 1) : [];
+  const payday = readNextPayday(db, today);
   return payday ? countdownText(payday, today) : 'Set your payday';
 }
 

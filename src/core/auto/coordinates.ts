@@ -1,5 +1,7 @@
 export type Point = { lat: number; lon: number };
 
+export const RADIUS_M = { min: 100, max: 1000, initial: 200 };
+
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE = String.raw`([-−+]?)(${NUMBER})(?:°(?:\s*(${NUMBER})['′’](?:\s*(${NUMBER})["″”])?)?)?`;
 const PAIR = new RegExp(String.raw`^\(?${ANGLE}\s*([NS]?)[\s,;]+${ANGLE}\s*([EW]?)\)?$`, 'i');

@@ -6,8 +6,6 @@ import type { Day } from '../days';
 import type { OfficeLocation } from '../records';
 import type { Point } from './coordinates';
 
-export const RADIUS_M = { min: 100, max: 1000, initial: 200 };
-
 const COARSEST_M = 100;
 const OLDEST_MS = 2 * 60_000;
 

@@ -9,10 +9,11 @@ import { Remark } from '../../components/UI/Remark';
 import { Screen } from '../../components/UI/Screen';
 import type { Settings } from '../../core/records';
 import { parseTarget, type TargetDraft } from '../../core/targets';
+import type { StackProps } from '../../navigation/routes';
 import { useSession } from '../../state/session';
 import { useToday } from '../../state/today';
 
-export default function OnboardingScreen(): ReactElement {
+export default function OnboardingScreen({ navigation }: StackProps<'Onboarding'>): ReactElement {
   const { finishOnboarding } = useSession();
   const source = useToday();
   const [mode, setMode] = useState<Settings['mode']>('manual');
@@ -38,7 +39,13 @@ export default function OnboardingScreen(): ReactElement {
       <Heading title="How do you want to log days?" />
       <ModeChoice value={mode} onChange={setMode} />
       <FirstTarget draft={draft} onChange={edit} error={error} />
-      <Remark icon="shield-checkmark" text="No account. Your data stays on this phone." />
+      <Button
+        label="Restore from a backup"
+        look="plain"
+        small
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Remark centered icon="shield-checkmark" text="No account. Your data stays on this phone." />
     </Screen>
   );
 }

@@ -14,6 +14,10 @@ const STATEMENT = [
     text: 'Only your office’s pin is stored, never your own position. While the office map is open, Apple or Google sends its tiles and so sees the area that you look at.',
   },
   {
+    title: 'Secrets',
+    text: 'Their values are in the phone’s secure store, behind your PIN. An export leaves them out unless you ask for them.',
+  },
+  {
     title: 'Your phone’s own backup',
     text: 'An iPhone’s iCloud or computer backup includes your records. On Android they are kept out of Google’s cloud backup.',
   },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { EraseRow } from './components/EraseRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
@@ -43,6 +44,22 @@ export default function SettingsScreen(): ReactElement {
       </Group>
       <Group caption="Appearance">
         <ThemeRow theme={settings.theme} onChange={(theme) => source.update({ theme })} />
+      </Group>
+      <Group caption="Data">
+        <LinkRow
+          icon="share-outline"
+          hue="secondary"
+          label="Export data"
+          value="JSON"
+          onPress={() => navigation.navigate('Export')}
+        />
+        <LinkRow
+          icon="download-outline"
+          hue="secondary"
+          label="Import data"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <EraseRow />
       </Group>
       <Banner
         icon="shield-checkmark"

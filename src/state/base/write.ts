@@ -45,3 +45,8 @@ export async function attemptAlone(
   tools.set({ isBusy: false });
   return isDone;
 }
+
+/** Lets a busy state reach the screen before work that blocks the thread. */
+export function afterNextFrame(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}

@@ -8,8 +8,7 @@ import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
 import { Field } from '../../../components/UI/Field';
 import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
-import type { Point } from '../../../core/auto/coordinates';
-import { RADIUS_M } from '../../../core/auto/detection';
+import { RADIUS_M, type Point } from '../../../core/auto/coordinates';
 import { parseOptionalText } from '../../../core/parsed';
 import { useAutoMode, type AutoView } from '../../../state/autoMode';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/UI/Card';
-import { RADIUS_M } from '../../../core/auto/detection';
+import { RADIUS_M } from '../../../core/auto/coordinates';
 import { TOUCH_TARGET } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 

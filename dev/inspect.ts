@@ -1,0 +1,75 @@
+// Answers "what would the app show for this backup?" with the app's own code.
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { is } from 'valibot';
+
+import { createPhone, type Phone } from './standIns';
+import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
+import { buildReportHtml, readReport } from '../src/actions/report';
+import { day } from '../src/core/fields';
+import { parsePeriodKey, type Period } from '../src/core/periods';
+import { Refusal } from '../src/core/refusal';
+import { prepareDatabase } from '../src/db/database';
+import { readNextPayday } from '../src/db/salary';
+
+const USAGE = `Usage: npm run -s inspect -- figures|report FILE PERIOD [--today YYYY-MM-DD]
+       npm run -s inspect -- export FILE [--today YYYY-MM-DD]
+PERIOD is written 2026-09, 2026-Q3 or 2026.`;
+
+async function phoneHolding(file: string, today: string | undefined): Promise<Phone> {
+  const phone = await createPhone(
+    today
+      ? { now: `${today}T12:00Z`, zone: 'UTC' }
+      : { now: new Date().toISOString(), zone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+  );
+  // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
+  const location = path.resolve(process.env.INIT_CWD ?? '', file);
+  const { size } = await stat(location);
+  const backup = await readBackup(phone, {
+    size,
+    read: () => readFile(location),
+    discard: async () => {},
+  });
+  prepareDatabase(phone.db);
+  await importBackup(phone, { ...backup, secrets: [] }, 'replace');
+  return phone;
+}
+
+function figuresText(phone: Phone, period: Period): string {
+  const { figures, today } = readReport(phone, period);
+  const { workingDays, office, wfh, leave, plannedOffice, daysLeft, officePct, result } = figures;
+  return JSON.stringify({
+    workingDays,
+    office,
+    wfh,
+    leave,
+    plannedOffice,
+    daysLeft,
+    officePct,
+    required: result && result.required,
+    met: result && result.verdict === 'met',
+    nextPayday: readNextPayday(phone.db, today),
+  });
+}
+
+async function inspect(): Promise<string> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { today: { type: 'string' } },
+  });
+  const [command, file, key = ''] = positionals;
+  const period = parsePeriodKey(key);
+  if (!file || (values.today !== undefined && !is(day, values.today))) throw new Refusal(USAGE);
+
+  const phone = await phoneHolding(file, values.today);
+  if (command === 'export') return buildBackup(phone, false);
+  if (command === 'figures' && period) return figuresText(phone, period);
+  if (command === 'report' && period) return buildReportHtml(phone, period, false);
+  throw new Refusal(USAGE);
+}
+
+inspect().then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,74 @@
+import { backupText, MOST_BYTES, type Backup } from '../core/backup/format';
+import { merged } from '../core/backup/merge';
+import { notRecognized, parseBackup, refuseIfTooLarge } from '../core/backup/parse';
+import { readClock } from '../core/clock';
+import { Refusal } from '../core/refusal';
+import { isOpen, stopped } from '../core/tools/focus';
+import { readEverything, replaceEverything } from '../db/everything';
+import { deleteAllSecrets, listSecrets, putSecrets, type Secret } from '../db/secrets';
+import type { PickedFile } from '../device/files';
+import { readGate } from './secrets/pin';
+import { openSecret, storeSecrets } from './secrets/vault';
+import type { Services } from './services';
+
+export type ImportMode = 'merge' | 'replace';
+
+export async function buildBackup(services: Services, withSecrets: boolean): Promise<string> {
+  const { db, clock } = services;
+  const secrets = await Promise.all(
+    (withSecrets ? listSecrets(db) : []).map((secret) => openSecret(services, secret)),
+  );
+  return backupText({ exportedAt: clock.now().toISOString(), ...readEverything(db), secrets });
+}
+
+export async function shareBackup(services: Services, withSecrets: boolean): Promise<void> {
+  const { files, clock } = services;
+  const name = `lanyard-backup-${readClock(clock).today}.json`;
+  const { uri, size } = await files.write(name, await buildBackup(services, withSecrets));
+  await files.share(uri, 'json');
+  if (size > MOST_BYTES)
+    throw new Refusal('That file is over 50 MB, which is too large to import again.');
+}
+
+export async function readBackup({ logError }: Services, file: PickedFile): Promise<Backup> {
+  try {
+    refuseIfTooLarge(file.size);
+    const bytes = await file.read().catch((error: unknown) => {
+      logError(error);
+      throw notRecognized('it could not be read');
+    });
+    return parseBackup(bytes);
+  } finally {
+    await file.discard().catch(logError);
+  }
+}
+
+/** All or nothing. A file with secrets needs the caller to have passed the PIN gate. */
+export async function importBackup(
+  services: Services,
+  backup: Backup,
+  mode: ImportMode,
+): Promise<void> {
+  const { db } = services;
+  // A timer that ran during the export does not start running here.
+  const focusSessions = backup.focusSessions.map((session) =>
+    isOpen(session) ? stopped(session, new Date(backup.exportedAt)) : session,
+  );
+  const file = { ...backup, focusSessions };
+
+  const kept = mode === 'merge' ? listSecrets(db).map(({ id }) => id) : [];
+  const secrets = backup.secrets.filter(({ id }) => !kept.includes(id));
+
+  function commit(secretRows: Secret[]): void {
+    db.transaction((tx) => {
+      replaceEverything(tx, mode === 'merge' ? merged(readEverything(tx), file) : file);
+      if (mode === 'replace' && secretRows.length > 0) deleteAllSecrets(tx);
+      putSecrets(tx, secretRows);
+    });
+  }
+
+  if (secrets.length === 0) return commit([]);
+  if ((await readGate(services)).state !== 'locked')
+    throw new Refusal('Set a PIN for the secrets first.');
+  await storeSecrets(services, secrets, commit);
+}

@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+
+import * as field from '../fields';
+import * as record from '../records';
+
+export const APP = 'lanyard';
+export const VERSION = 1;
+export const MOST_BYTES = 50 * 1024 * 1024;
+
+function firstRepeat(keys: string[]): string | undefined {
+  const seen = new Set<string>();
+  for (const key of keys) {
+    if (seen.has(key)) return key;
+    seen.add(key);
+  }
+  return undefined;
+}
+
+/** A missing list is empty, and no two records in it share the key. */
+function listOf<Key extends string, Row extends Record<Key, string>>(
+  schema: v.GenericSchema<unknown, Row>,
+  key: Key,
+): v.NullishSchema<v.GenericSchema<unknown, Row[]>, readonly []> {
+  const repeatIn = (rows: Row[]): string | undefined => firstRepeat(rows.map((row) => row[key]));
+  const list = v.pipe(
+    v.array(schema, 'is not a list'),
+    v.check(
+      (rows) => repeatIn(rows) === undefined,
+      ({ input }) => `has two records for ${repeatIn(input)?.slice(0, 40)}`,
+    ),
+  );
+  return v.nullish(list, []);
+}
+
+const everything = v.object({
+  settings: record.settings,
+  entries: listOf(record.dayEntry, 'date'),
+  plans: listOf(record.plan, 'date'),
+  targets: listOf(record.monthTarget, 'month'),
+  holidays: listOf(record.holiday, 'date'),
+  pastWeekends: listOf(record.pastWeekend, 'month'),
+  overruledDays: listOf(v.object({ date: field.day }), 'date'),
+  officeLocation: field.orNull(record.officeLocation),
+  notes: listOf(record.note, 'id'),
+  reminders: listOf(record.reminder, 'id'),
+  coffeeDays: listOf(record.coffeeDay, 'date'),
+  focusSessions: listOf(record.focusSession, 'id'),
+  salaryReminder: field.orNull(record.salaryReminder),
+});
+
+/** All that the user has stored, secrets aside. */
+export type Everything = v.InferOutput<typeof everything>;
+
+export const backup = v.object({
+  exportedAt: field.timestamp,
+  ...everything.entries,
+  secrets: listOf(record.openSecret, 'id'),
+});
+
+export type Backup = v.InferOutput<typeof backup>;
+
+export function backupText({ secrets, ...rest }: Backup): string {
+  return JSON.stringify({
+    app: APP,
+    schemaVersion: VERSION,
+    ...rest,
+    secrets: secrets.length > 0 ? secrets : undefined,
+  });
+}

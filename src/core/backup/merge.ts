@@ -1,0 +1,46 @@
+import type { DayEntry } from '../records';
+import type { Everything } from './format';
+
+/** Where both hold a record, the phone's stays unless `fileWins`. */
+function union<Row>(
+  key: keyof Row,
+  phone: Row[],
+  file: Row[],
+  fileWins?: (inFile: Row, onPhone: Row) => boolean,
+): Row[] {
+  const rows = new Map(phone.map((row) => [row[key], row]));
+  for (const row of file) {
+    const onPhone = rows.get(row[key]);
+    if (!onPhone || fileWins?.(row, onPhone)) rows.set(row[key], row);
+  }
+  return [...rows.values()];
+}
+
+function isLater(a: { updatedAt: string }, b: { updatedAt: string }): boolean {
+  return a.updatedAt > b.updatedAt;
+}
+
+function entryBeats(a: DayEntry, b: DayEntry): boolean {
+  return a.source === b.source ? isLater(a, b) : a.source === 'manual';
+}
+
+export function merged(phone: Everything, file: Everything): Everything {
+  const entries = union('date', phone.entries, file.entries, entryBeats);
+  const logged = new Set(entries.map(({ date }) => date));
+
+  return {
+    settings: phone.entries.length > 0 ? phone.settings : file.settings,
+    entries,
+    plans: union('date', phone.plans, file.plans).filter(({ date }) => !logged.has(date)),
+    targets: union('month', phone.targets, file.targets),
+    holidays: union('date', phone.holidays, file.holidays),
+    pastWeekends: union('month', phone.pastWeekends, file.pastWeekends),
+    overruledDays: union('date', phone.overruledDays, file.overruledDays),
+    officeLocation: phone.officeLocation ?? file.officeLocation,
+    notes: union('id', phone.notes, file.notes, isLater),
+    reminders: union('id', phone.reminders, file.reminders),
+    coffeeDays: union('date', phone.coffeeDays, file.coffeeDays),
+    focusSessions: union('id', phone.focusSessions, file.focusSessions),
+    salaryReminder: phone.salaryReminder ?? file.salaryReminder,
+  };
+}

@@ -1,0 +1,65 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { phoneFiles } from './files';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+// The file system here is the in-memory one that Expo ships for Jest.
+async function cached(folder: string, name: string, text: string) {
+  new Directory(Paths.cache, folder).create({ idempotent: true });
+  const file = new File(Paths.cache, folder, name);
+  file.create();
+  await file.write(text);
+  return file.uri;
+}
+
+beforeEach(() => phoneFiles.clearCache());
+
+test('a second PDF with the same name replaces the first', async () => {
+  await phoneFiles.rename(await cached('Print', '1.pdf', 'old'), 'report.pdf');
+
+  const uri = await phoneFiles.rename(await cached('Print', '2.pdf', 'new'), 'report.pdf');
+
+  expect(uri).toMatch(/\/report\.pdf$/);
+  expect(await new File(uri).text()).toBe('new');
+});
+
+test('a second backup with the same name replaces the first', async () => {
+  await phoneFiles.write('backup.json', 'old');
+
+  const { uri } = await phoneFiles.write('backup.json', 'new');
+
+  expect(await new File(uri).text()).toBe('new');
+});
+
+test('clearing the cache removes exports, prints and picked copies', async () => {
+  const uris = [
+    (await phoneFiles.write('backup.json', 'a')).uri,
+    await cached('Print', '1.pdf', 'b'),
+    await cached('DocumentPicker', 'c.json', 'c'),
+  ];
+
+  await phoneFiles.clearCache();
+
+  expect(uris.filter((uri) => new File(uri).exists)).toEqual([]);
+});
+
+test('the picker takes any type of file, and gives null when cancelled', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await expect(phoneFiles.pick()).resolves.toBeNull();
+
+  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
+});
+
+test('a shared file carries its type for both platforms', async () => {
+  await phoneFiles.share('file:///report.pdf', 'pdf');
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///report.pdf', {
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+  });
+});

@@ -1,0 +1,76 @@
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+
+import { PinGate } from '../../components/pin/PinGate';
+import { Button } from '../../components/UI/Button';
+import { Card } from '../../components/UI/Card';
+import { Fact } from '../../components/UI/Fact';
+import { Screen } from '../../components/UI/Screen';
+import { Text } from '../../components/UI/Text';
+import { useBackup } from '../../state/backup';
+import { useServices } from '../../state/base/defineStore';
+
+export default function ExportScreen(): ReactElement {
+  const { lifecycle } = useServices();
+  const source = useBackup();
+  const { view: counts, reload, isBusy, share } = source;
+  const [step, setStep] = useState<'summary' | 'pin' | 'confirm'>('summary');
+  const hasSecrets = counts?.some(({ name, onPhone }) => name === 'secrets' && onPhone > 0);
+
+  useLayoutEffect(reload, [reload]);
+  // An entered PIN does not outlast a trip to the background.
+  useEffect(() => lifecycle.onBackground(() => setStep('summary')), [lifecycle]);
+
+  function shareWithSecrets(): void {
+    setStep('summary');
+    void share(true);
+  }
+
+  if (step === 'pin') {
+    return (
+      <Screen title="Export data" onBack={() => setStep('summary')}>
+        <PinGate onOpen={() => setStep('confirm')} />
+      </Screen>
+    );
+  }
+  if (step === 'confirm') {
+    return (
+      <Screen title="Export data" onBack={() => setStep('summary')}>
+        {/* Not a dialog: iOS can't open the share sheet while one is closing. */}
+        <Card title="Include your secrets?">
+          <Text tone="muted">
+            They will be readable by anyone who gets the file. Your PIN does not protect it.
+          </Text>
+          <Button label="Include secrets" hue="danger" onPress={shareWithSecrets} />
+          <Button label="Cancel" look="dashed" onPress={() => setStep('summary')} />
+        </Card>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <Button label="Export" icon="share-outline" busy={isBusy} onPress={() => share(false)} />
+      {hasSecrets && (
+        <Button
+          label="Export with secrets"
+          look="plain"
+          disabled={isBusy}
+          onPress={() => setStep('pin')}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen title="Export data" source={source} footer={footer}>
+      <Text tone="muted">
+        One JSON file holds your records and settings. Keep it somewhere safe: this phone has the
+        only other copy.
+      </Text>
+      <Card title="In the file">
+        {counts?.map(({ name, label, onPhone }) => (
+          <Fact key={name} label={label} value={name === 'secrets' ? 'Left out' : onPhone} />
+        ))}
+      </Card>
+    </Screen>
+  );
+}

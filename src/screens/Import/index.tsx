@@ -1,0 +1,83 @@
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+
+import { Comparison } from './components/Comparison';
+import { MergeOrReplace } from './components/MergeOrReplace';
+import { PinGate } from '../../components/pin/PinGate';
+import { Button } from '../../components/UI/Button';
+import { EmptyState } from '../../components/UI/EmptyState';
+import { Screen } from '../../components/UI/Screen';
+import { Text } from '../../components/UI/Text';
+import type { Backup } from '../../core/backup/format';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { StackProps } from '../../navigation/routes';
+import { useBackup, type ImportMode, type Picked } from '../../state/backup';
+
+const TITLE = 'Import data';
+
+export default function ImportScreen({ navigation }: StackProps<'Import'>): ReactElement {
+  const source = useBackup();
+  const { reload, isBusy } = source;
+  const [picked, setPicked] = useState<Picked | null>(null);
+  const [awaitingPin, setAwaitingPin] = useState<ImportMode | null>(null);
+  const [isDone, setDone] = useState(false);
+
+  useLayoutEffect(reload, [reload]);
+  useAnnouncement(picked?.refusal);
+  // An effect, because an import that ends onboarding has already closed this screen.
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  async function restore(backup: Backup, mode: ImportMode): Promise<void> {
+    setAwaitingPin(null);
+    if (await source.restore(backup, mode)) setDone(true);
+  }
+
+  if (!picked?.backup) {
+    return (
+      <Screen
+        title={TITLE}
+        footer={
+          <Button label="Choose a file" busy={isBusy} onPress={() => source.pick(setPicked)} />
+        }
+      >
+        {picked ? (
+          <EmptyState
+            icon="warning-outline"
+            hue="danger"
+            message={picked.refusal}
+            detail="Nothing was changed."
+          />
+        ) : (
+          <EmptyState
+            icon="download-outline"
+            message="Choose a Lanyard backup"
+            detail="You’ll see what it holds before anything changes."
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const { backup } = picked;
+  if (awaitingPin) {
+    return (
+      <Screen title={TITLE} onBack={() => setAwaitingPin(null)}>
+        <Text tone="muted">The file holds secrets. They go behind this phone’s PIN.</Text>
+        <PinGate onOpen={() => restore(backup, awaitingPin)} />
+      </Screen>
+    );
+  }
+
+  const choose = (mode: ImportMode): unknown =>
+    backup.secrets.length > 0 ? setAwaitingPin(mode) : restore(backup, mode);
+  return (
+    <Screen
+      title={TITLE}
+      source={source}
+      footer={<MergeOrReplace isBusy={isBusy} onChoose={choose} />}
+    >
+      <Comparison backup={backup} counts={source.view ?? []} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { eraseAll } from '../actions/erase';
+import { defineStore } from './base/defineStore';
+import { afterNextFrame, attemptAlone } from './base/write';
+import { sessionStore } from './session';
+import { snackbarStore } from './snackbar';
+
+export const useErase = defineStore<{ isBusy: boolean; erase: () => Promise<void> }>((tools) => ({
+  isBusy: false,
+  async erase() {
+    const { services, storeOf } = tools;
+    const isErased = await attemptAlone(tools, 'Couldn’t erase everything. Try again.', () =>
+      afterNextFrame().then(() => eraseAll(services)),
+    );
+    services.changes.announceAll();
+    if (!isErased) return;
+    storeOf(snackbarStore).getState().show({ message: 'All data erased', tone: 'done' });
+    storeOf(sessionStore).getState().returnToOnboarding();
+  },
+}));

@@ -1,0 +1,89 @@
+import * as fc from 'fast-check';
+
+import { daysFrom, monthsBetween } from '../../src/core/days';
+
+// Few keys, so that two backups often hold the same record.
+const id = fc.constantFrom('a', 'b', 'c', 'd', "'; --");
+const date = fc.constantFrom(...daysFrom('2026-09-12', 8));
+const month = fc.constantFrom(...monthsBetween('2026-07', '2026-11'));
+
+const words = fc.string({ unit: 'grapheme', maxLength: 20 });
+const stamp = fc.integer({ min: 1.7e12, max: 1.8e12 }).map((at) => new Date(at).toISOString());
+const time = fc.constantFrom('00:00', '09:30', '23:59');
+const weekendDays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 });
+const from = (min, max) => fc.integer({ min, max });
+const record = (fields) => fc.record(fields, { noNullPrototype: true });
+const listOf = (key, fields) =>
+  fc.uniqueArray(record(fields), { selector: (row) => row[key], maxLength: 4 });
+
+const target = fc.oneof(
+  record({ month, type: fc.constant('none') }),
+  record({ month, type: fc.constant('days'), value: from(1, 31) }),
+  record({ month, type: fc.constant('percent'), value: from(100, 10_000).map((n) => n / 100) }),
+);
+
+export const anyBackup = record({
+  exportedAt: stamp,
+  settings: record({
+    mode: fc.constant('manual'),
+    weekendDays,
+    coffeeLimit: fc.option(from(1, 99)),
+    reportName: fc.option(words),
+    theme: fc.constantFrom('system', 'light', 'dark'),
+  }),
+  entries: listOf('date', {
+    date,
+    status: fc.constantFrom('office', 'wfh', 'leave'),
+    source: fc.constantFrom('manual', 'auto'),
+    note: fc.option(words),
+    createdAt: stamp,
+    updatedAt: stamp,
+  }),
+  plans: listOf('date', {
+    date,
+    plannedStatus: fc.constantFrom('office', 'leave'),
+    createdAt: stamp,
+  }),
+  targets: fc.uniqueArray(target, { selector: (row) => row.month, maxLength: 3 }),
+  holidays: listOf('date', { date, name: words }),
+  pastWeekends: listOf('month', { month, weekendDays }),
+  overruledDays: listOf('date', { date }),
+  officeLocation: fc.option(
+    record({
+      id,
+      name: words,
+      lat: from(-9e6, 9e6).map((n) => n / 1e5),
+      lon: from(-18e6, 18e6).map((n) => n / 1e5),
+      radiusM: from(100, 1000),
+    }),
+  ),
+  notes: listOf('id', {
+    id,
+    title: words,
+    bodyHtml: words.map((text) => `<p>${text.replace(/[<>]/g, '&lt;')}</p>`),
+    linkedDate: fc.option(date),
+    createdAt: stamp,
+    updatedAt: stamp,
+  }),
+  reminders: listOf('id', {
+    id,
+    title: words,
+    at: fc.tuple(date, time).map((parts) => parts.join('T')),
+    repeat: fc.constantFrom('none', 'daily', 'weekdays', 'weekly', 'monthly'),
+    enabled: fc.boolean(),
+  }),
+  coffeeDays: listOf('date', { date, count: from(0, 20) }),
+  focusSessions: listOf('id', {
+    id,
+    startedAt: stamp,
+    plannedMin: from(1, 180),
+    actualSec: from(0, 60),
+    state: fc.constantFrom('done', 'stopped'),
+    pausedAt: fc.constant(null),
+    pausedMs: from(0, 1e6),
+  }),
+  salaryReminder: fc.option(
+    record({ payday: from(1, 31), time, shiftWeekend: fc.boolean(), enabled: fc.boolean() }),
+  ),
+  secrets: listOf('id', { id, label: words, value: words.map((text) => `${text}!`) }),
+});

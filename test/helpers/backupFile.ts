@@ -1,0 +1,13 @@
+export function fileWith(parts = {}) {
+  return JSON.stringify({
+    app: 'lanyard',
+    schemaVersion: 1,
+    exportedAt: '2026-09-16T08:00:00.000Z',
+    settings: { mode: 'manual', weekendDays: [0, 6] },
+    ...parts,
+  });
+}
+
+export function bytesOf(text: string) {
+  return new TextEncoder().encode(text);
+}

@@ -1,0 +1,61 @@
+import { SAMPLE } from '../../dev/sample';
+import * as tables from '../../src/db/schema';
+import { openApp, relaunch } from '../helpers/app';
+import { eraseAllData, exportData } from '../helpers/backup';
+import { databaseHolds, expectLoggedErrors, rowsOf } from '../helpers/phone';
+import { keepDoorCode } from '../helpers/secrets';
+import { control, tap, text } from '../helpers/user';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await openApp({ ...SAMPLE, settings: { mode: 'auto' } });
+  await keepDoorCode();
+  await tap('Copy Door', 'Back');
+  await exportData(phone);
+});
+
+test('Cancel erases nothing', async () => {
+  await tap('Erase all data', 'Cancel');
+
+  expect(databaseHolds(phone, 'Planning day')).toBe(true);
+});
+
+test('nothing is left anywhere on the phone', async () => {
+  await eraseAllData();
+
+  const left = [
+    ...Object.keys(tables).flatMap((name) => rowsOf(phone, name)),
+    ...phone.flags.stored,
+    ...phone.secureStore.stored,
+    ...phone.files.cache,
+    ...(await phone.notifier.pending()),
+    phone.geofence.region,
+    phone.clipboard.text,
+  ];
+  expect(left.filter(Boolean)).toEqual([]);
+});
+
+test('a note’s text is gone from the database’s bytes', async () => {
+  await eraseAllData();
+
+  expect(databaseHolds(phone, 'Planning day')).toBe(false);
+});
+
+test('the app returns to Onboarding, also after a restart', async () => {
+  await eraseAllData();
+
+  await relaunch(phone);
+
+  expect(control('Get started')).toBeOnTheScreen();
+});
+
+test('if one part fails, it says so and the others are still erased', async () => {
+  jest.spyOn(phone.notifier, 'clearAll').mockRejectedValue(new Error('Busy'));
+  expectLoggedErrors();
+
+  await eraseAllData();
+
+  expect(text('Couldn’t erase everything. Try again.')).toBeOnTheScreen();
+  expect(phone.secureStore.stored.size).toBe(0);
+});

@@ -1,0 +1,65 @@
+import { SAMPLE } from '../../dev/sample';
+import { openApp } from '../helpers/app';
+import { exportData, tapAndFinish } from '../helpers/backup';
+import { DOOR_CODE, enterPin, keepDoorCode, reopenSecrets } from '../helpers/secrets';
+import { control, tap, text } from '../helpers/user';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await openApp(SAMPLE);
+  await keepDoorCode();
+});
+
+const askForSecrets = () => tap('Back', 'Settings', /^Export data/, 'Export with secrets');
+
+test('the file goes to the share sheet under today’s date', async () => {
+  await tap('Back');
+
+  await exportData(phone);
+
+  expect(phone.files.shared).toMatchObject([
+    { name: 'lanyard-backup-2026-09-16.json', kind: 'json' },
+  ]);
+});
+
+test('a default export holds no secret, and nothing that belongs to this phone', async () => {
+  await tap('Back');
+
+  const file = await exportData(phone);
+
+  expect(file).not.toMatch(new RegExp(`${DOOR_CODE}|secrets|secureKey|notificationId|salt|hash`));
+});
+
+test('secrets are included after the PIN and a confirmation', async () => {
+  await askForSecrets();
+  await enterPin();
+  expect(text(/^They will be readable/)).toBeOnTheScreen();
+
+  await tapAndFinish('Include secrets');
+
+  expect(JSON.parse(phone.files.shared[0].content).secrets).toEqual([
+    { id: expect.any(String), label: 'Door', value: DOOR_CODE },
+  ]);
+});
+
+test('the export’s PIN prompt shares the lockout', async () => {
+  await reopenSecrets();
+  await enterPin('0000', 5);
+
+  await askForSecrets();
+
+  expect(control('Unlock')).toBeDisabled();
+});
+
+test('no work starts until a frame has shown the button as busy', async () => {
+  await tap('Back', 'Settings', /^Export data/);
+  jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  phone.sqlite.statements = [];
+
+  await tap('Export');
+
+  expect(control('Export')).toBeBusy();
+
+  expect(phone.sqlite.statements).toEqual([]);
+});
