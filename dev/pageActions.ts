@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { HOLD_MS } from '../src/theme/tokens';
+
 export type Step = (page: Page) => Promise<unknown>;
 
 /** The control with that spoken name. The last match is the one in a sheet, when one is open. */
@@ -33,4 +35,14 @@ export function scrollTo(text: string): Step {
 
 export function waitUntilGone(text: string): Step {
   return (page) => page.getByText(text).waitFor({ state: 'detached' });
+}
+
+export function holdAndDrag(from: RegExp, to: RegExp): Step {
+  return async (page) => {
+    await control(page, from).hover();
+    await page.mouse.down();
+    await page.waitForTimeout(2 * HOLD_MS);
+    await control(page, to).hover({ force: true });
+    await page.mouse.up();
+  };
 }

@@ -1,4 +1,4 @@
-import { scrollTo, tap, type, type Step } from '../pageActions';
+import { holdAndDrag, scrollTo, tap, type, type Step } from '../pageActions';
 
 export type Shot = { name: string; query?: string; steps?: Step[] };
 
@@ -6,6 +6,7 @@ const EMPTY = 'data=empty';
 const RING = /^September: /;
 
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
+const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
 const SET_PIN = [type('New PIN', '1234'), type('Repeat the PIN', '1234'), tap('Save PIN')];
 const addSecret = (label: string): Step[] => [
   tap('Add a secret'),
@@ -132,4 +133,36 @@ export const SHOTS: Shot[] = [
     steps: [tap('Settings'), tap('Import data'), tap('Choose a file')],
   },
   { name: 'data-erase', steps: [tap('Settings'), tap('Erase all data')] },
+  {
+    name: 'calendar-selection',
+    steps: [tap('Calendar'), holdAndDrag(/^Monday 14 September/, /^Friday 18 September/)],
+  },
+  {
+    name: 'calendar-leave',
+    steps: [
+      tap('Calendar'),
+      tap('Next month'),
+      tap(/^Monday 5 October/),
+      tap('Mark as holiday'),
+      type('Holiday name', 'Founders’ Day'),
+      tap('Save holiday'),
+    ],
+  },
+  { name: 'holidays-empty', query: EMPTY, steps: HOLIDAYS },
+  {
+    name: 'holidays',
+    query: EMPTY,
+    steps: [...HOLIDAYS, tap(/^Country’s list/), tap('Save holidays')],
+  },
+  { name: 'holidays-add', steps: [...HOLIDAYS, tap('Add a holiday')] },
+  { name: 'holidays-list', steps: [...HOLIDAYS, tap(/^Country’s list/)] },
+  { name: 'holidays-country', steps: [...HOLIDAYS, tap(/^Country’s list/), tap(/^Country,/)] },
+  {
+    name: 'settings-usual-days',
+    steps: [tap('Settings'), tap(/^Usual office days/), tap('Tuesday')],
+  },
+  {
+    name: 'settings-foot',
+    steps: [tap('Settings'), tap('Daily check-in'), scrollTo('Check-in time')],
+  },
 ];

@@ -74,6 +74,7 @@ export function createNotifier(clock: Clock): NotifierStandIn {
     async cancel(id) {
       stillPending().delete(id);
     },
+    dismiss: async () => {},
     async clearAll() {
       pending.clear();
       delivered.length = 0;

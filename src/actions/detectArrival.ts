@@ -1,12 +1,13 @@
+import { syncNotifications } from './notifications';
 import type { Services } from './services';
 import { within } from './within';
 import { resultOfArrival, whereabouts, type Detection } from '../core/auto/detection';
 import { readClock } from '../core/clock';
 import type { OfficeLocation } from '../core/records';
 import { prepareDatabase, type Database } from '../db/database';
-import { addEntry } from '../db/entries';
+import { addEntries } from '../db/entries';
 import { writeMemo } from '../db/memos';
-import { readDay } from '../db/months';
+import { readDays } from '../db/months';
 import { readOffice } from '../db/office';
 import { wasOverruled } from '../db/overruledDays';
 import { readSettings } from '../db/settings';
@@ -35,13 +36,14 @@ async function locatePhone({
 
 function logArrival({ db, clock, logError }: Services): Detection['result'] {
   const now = readClock(clock);
-  const day = readDay(db, now.today, now.today);
+  const [day] = readDays(db, [now.today], now.today);
+  if (!day) return 'notSaved';
   const result = resultOfArrival(day, wasOverruled(db, day.date));
   if (result !== 'logged') return result;
 
   try {
     db.transaction((tx) => {
-      addEntry(tx, day.date, { status: 'office', source: 'auto', note: null }, now);
+      addEntries(tx, [day.date], { status: 'office', source: 'auto' }, now);
       const replacedLeave = day.kind === 'bookedLeave';
       writeMemo(tx, 'lastArrival', { day: day.date, time: now.time, replacedLeave });
     });
@@ -68,6 +70,9 @@ export async function handleEnter(services: Services, { mayBeOld }: Enter): Prom
   if (where === 'outside') record(services, 'outside');
   else if (where === 'unknown' && mayBeOld) record(services, 'unconfirmed');
   else record(services, logArrival(services));
+
+  // With no screen open, nothing else would cancel today's check-in.
+  await syncNotifications(services);
 }
 
 /** Catches an arrival that the fence missed. With no event to go on, only a sure position logs. */

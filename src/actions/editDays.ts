@@ -1,56 +1,94 @@
 import type { Services } from './services';
+import type { CalendarDay } from '../core/calendar';
 import { readClock, type Moment } from '../core/clock';
 import type { Day } from '../core/days';
-import type { Status } from '../core/records';
+import { refuseIfAny, whyNotPlan, whyNotSetStatus, type Obstacle } from '../core/logging';
+import type { Plan, Status } from '../core/records';
 import type { Database } from '../db/database';
-import { clearDays, readDayRows, restoreDayRows } from '../db/dayRows';
-import { addEntry, amendEntry } from '../db/entries';
+import { clearDays, restoreDays } from '../db/dayRows';
+import { addEntries, amendEntries } from '../db/entries';
+import { readDays } from '../db/months';
 import { markOverruled } from '../db/overruledDays';
-import { setPlan } from '../db/plans';
+import { setPlans } from '../db/plans';
 
-export type Undo = () => void;
+export type Edit = { changed: Day[]; skipped: Obstacle[]; undo: () => void };
 
-function undoable(
-  { db, clock }: Services,
-  date: Day,
-  edit: (tx: Database, now: Moment) => void,
-): Undo {
-  const before = readDayRows(db, [date]);
-  const automatic = before.entries
-    .filter(({ source }) => source === 'auto')
-    .map((entry) => entry.date);
+type Steps = {
+  whyNot?: (day: CalendarDay, today: Day) => Obstacle | null;
+  isNeeded: (day: CalendarDay) => boolean;
+  write: (tx: Database, days: CalendarDay[], now: Moment) => void;
+};
+
+const datesOf = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
+
+/** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
+function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, write }: Steps): Edit {
+  const now = readClock(clock);
+  const days = readDays(db, dates, now.today);
+  const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
+  if (skipped.length === days.length) refuseIfAny(skipped);
+
+  const before = days.filter((day) => !whyNot?.(day, now.today) && isNeeded(day));
   db.transaction((tx) => {
-    edit(tx, readClock(clock));
-    markOverruled(tx, automatic);
+    write(tx, before, now);
+    markOverruled(tx, datesOf(before.filter(({ entry }) => entry?.source === 'auto')));
   });
-  return () => restoreDayRows(db, before);
+  return { changed: datesOf(before), skipped, undo: () => restoreDays(db, before) };
 }
 
-/** Logs a day by hand, keeping its note unless one is given. Null when nothing would change. */
-export function logDay(
+/** Logs by hand. Each day keeps its note unless one is given. */
+export function logDays(
   services: Services,
-  date: Day,
+  dates: Day[],
   status: Status,
-  newNote?: string | null,
-): Undo | null {
-  const [entry] = readDayRows(services.db, [date]).entries;
-  const note = newNote === undefined ? (entry?.note ?? null) : newNote;
-  if (entry?.status === status && entry.source === 'manual' && entry.note === note) return null;
-
-  const write = entry ? amendEntry : addEntry;
-  return undoable(services, date, (tx, now) =>
-    write(tx, date, { status, source: 'manual', note }, now),
-  );
+  note?: string | null,
+): Edit {
+  const fields = { status, source: 'manual', note } as const;
+  return editDays(services, dates, {
+    // A drag across a holiday doesn't mean that it was worked. On its own, it can be logged.
+    whyNot: (day, today) =>
+      day.kind === 'holiday' && dates.length > 1 ? 'holiday' : whyNotSetStatus(day, today),
+    isNeeded: ({ entry }) =>
+      entry?.status !== status ||
+      entry.source === 'auto' ||
+      (note !== undefined && note !== entry.note),
+    write(tx, days, now) {
+      amendEntries(tx, datesOf(days.filter((day) => day.entry)), fields, now);
+      addEntries(tx, datesOf(days.filter((day) => !day.entry)), fields, now);
+    },
+  });
 }
 
-export function setDayNote(services: Services, date: Day, note: string | null): Undo {
-  return undoable(services, date, (tx, now) => amendEntry(tx, date, { note }, now));
+/** Unlike logging by hand, an answer to the check-in never replaces an entry. */
+export function answerCheckIn(services: Services, date: Day, status: Status): Edit {
+  return editDays(services, [date], {
+    isNeeded: () => true,
+    write: (tx, days, now) => addEntries(tx, datesOf(days), { status, source: 'manual' }, now),
+  });
 }
 
-export function planOfficeDay(services: Services, date: Day): Undo {
-  return undoable(services, date, (tx, now) => setPlan(tx, date, 'office', now));
+export function setDayNote(services: Services, date: Day, note: string | null): Edit {
+  return editDays(services, [date], {
+    isNeeded: ({ entry }) => entry !== undefined,
+    write: (tx, days, now) => amendEntries(tx, datesOf(days), { note }, now),
+  });
 }
 
-export function clearDay(services: Services, date: Day): Undo {
-  return undoable(services, date, (tx) => clearDays(tx, [date]));
+export function planDays(
+  services: Services,
+  dates: Day[],
+  plannedStatus: Plan['plannedStatus'],
+): Edit {
+  return editDays(services, dates, {
+    whyNot: whyNotPlan,
+    isNeeded: ({ plan }) => plan?.plannedStatus !== plannedStatus,
+    write: (tx, days, now) => setPlans(tx, datesOf(days), plannedStatus, now),
+  });
+}
+
+export function emptyDays(services: Services, dates: Day[]): Edit {
+  return editDays(services, dates, {
+    isNeeded: ({ entry, plan }) => entry !== undefined || plan !== undefined,
+    write: (tx, days) => clearDays(tx, datesOf(days)),
+  });
 }

@@ -1,6 +1,6 @@
 import type { Services } from './services';
 import { readClock, wallTime } from '../core/clock';
-import { shiftDay } from '../core/days';
+import { daysFrom, shiftDay } from '../core/days';
 import { reminderOwner, SALARY_OWNER, type Alert } from '../core/notifications/alert';
 import {
   includesAlert,
@@ -9,19 +9,31 @@ import {
   type AlertSources,
 } from '../core/notifications/plan';
 import { latestFocusSessions, openFocusSession } from '../db/focus';
+import { readDays } from '../db/months';
 import { remindersAfter, setReminderNotification, type StoredReminder } from '../db/reminders';
 import { readSalary, setSalaryNotification, type StoredSalary } from '../db/salary';
 import { readSettings } from '../db/settings';
+
+// Long enough to reach past a month of leave with the app closed.
+const CHECK_IN_DAYS = 42;
 
 type StoredSources = Omit<AlertSources, 'reminders' | 'salary'> & {
   reminders: StoredReminder[];
   salary: StoredSalary | null;
 };
 
-function readSources({ db, clock }: Services): StoredSources {
+function readSources({ db, clock, readLocale }: Services): StoredSources {
+  const { weekendDays, checkIn, checkInTime } = readSettings(db);
   const { today } = readClock(clock);
   return {
-    weekendDays: readSettings(db).weekendDays,
+    weekendDays,
+    checkIn: checkIn
+      ? {
+          time: checkInTime,
+          comingDays: readDays(db, daysFrom(today, CHECK_IN_DAYS), today),
+          locale: readLocale(),
+        }
+      : null,
     // From yesterday, to know a reminder that Android has yet to deliver.
     reminders: remindersAfter(db, wallTime(shiftDay(today, -1), '00:00')),
     salary: readSalary(db),

@@ -1,6 +1,8 @@
 import { datesOf, type Day, type Weekday } from './days';
 import type { DayEntry, Holiday, MonthRecords, Plan, Status } from './records';
 
+export const STATUSES: Status[] = ['office', 'wfh', 'leave'];
+
 /** What a date counts as. Each date has exactly one kind, and every figure is a count of kinds. */
 export type DayKind =
   Status | 'bookedLeave' | 'planned' | 'open' | 'unlogged' | 'weekend' | 'holiday';

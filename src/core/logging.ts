@@ -1,25 +1,43 @@
 import type { CalendarDay } from './calendar';
 import type { Day, Weekday } from './days';
 import { parseOptionalText, type Parsed } from './parsed';
+import { Refusal } from './refusal';
 
 export const WEEKEND_MESSAGE = 'Weekend – not logged';
 const NOTE_LIMIT = 500;
 
+const REFUSALS = {
+  'already logged': 'That day is already logged.',
+  weekend: WEEKEND_MESSAGE,
+  holiday: 'A holiday can’t be planned.',
+  'in the future': 'A future day can only be planned.',
+  'in the past': 'A past day can’t be planned.',
+};
+
+export type Obstacle = keyof typeof REFUSALS;
+
 /** Why the day can't take a new entry, or null when it can. */
-export function whyNotLog(day: CalendarDay, today: Day): string | null {
-  if (day.entry) return 'That day is already logged.';
-  if (day.kind === 'weekend') return WEEKEND_MESSAGE;
-  if (day.date > today) return 'A future day can only be planned.';
-  return null;
+export function whyNotLog(day: CalendarDay, today: Day): Obstacle | null {
+  if (day.entry) return 'already logged';
+  if (day.kind === 'weekend') return 'weekend';
+  return day.date > today ? 'in the future' : null;
+}
+
+/** An entry can always be corrected, even on what is now a weekend or a future day. */
+export function whyNotSetStatus(day: CalendarDay, today: Day): Obstacle | null {
+  return day.entry ? null : whyNotLog(day, today);
 }
 
 /** Why the day can't take a plan, or null when it can. */
-export function whyNotPlan(day: CalendarDay, today: Day): string | null {
-  if (day.entry) return 'That day is already logged.';
-  if (day.kind === 'weekend') return WEEKEND_MESSAGE;
-  if (day.kind === 'holiday') return 'A holiday can’t be planned.';
-  if (day.date < today) return 'A past day can’t be planned.';
-  return null;
+export function whyNotPlan(day: CalendarDay, today: Day): Obstacle | null {
+  if (day.entry) return 'already logged';
+  if (day.kind === 'weekend' || day.kind === 'holiday') return day.kind;
+  return day.date < today ? 'in the past' : null;
+}
+
+export function refuseIfAny(obstacles: (Obstacle | null)[]): void {
+  const obstacle = obstacles.find(Boolean);
+  if (obstacle) throw new Refusal(REFUSALS[obstacle]);
 }
 
 export function whyNotWeekend(weekendDays: Weekday[]): string | null {

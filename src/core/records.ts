@@ -49,11 +49,25 @@ export const monthTarget = v.variant(
 export type MonthTarget = v.InferOutput<typeof monthTarget>;
 export type Target = Omit<Exclude<MonthTarget, { type: 'none' }>, 'month'>;
 
+/** The country's list that was chosen, the holidays ticked in it, and the days it has filled. */
+const holidayList = v.object({
+  country: field.text,
+  region: field.orNull(field.text),
+  observed: v.array(field.text, 'is not a list'),
+  from: field.day,
+  filledTo: field.day,
+});
+export type HolidayList = v.InferOutput<typeof holidayList>;
+
 export const settings = v.object({
   mode: field.oneOf('manual', 'auto'),
   weekendDays: field.weekend,
   coffeeLimit: field.orNull(field.whole(0)),
   reportName: field.orNull(field.text),
+  holidayList: field.orNull(holidayList),
+  usualDays: v.nullish(field.weekdays, []),
+  checkIn: v.nullish(field.flag, false),
+  checkInTime: v.nullish(field.time, '17:00'),
   theme: v.nullish(field.oneOf('system', 'light', 'dark'), 'system'),
 });
 export type Settings = v.InferOutput<typeof settings>;

@@ -2,19 +2,8 @@ import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { entries, plans } from './schema';
+import type { CalendarDay } from '../core/calendar';
 import type { Day } from '../core/days';
-import type { DayEntry, Plan } from '../core/records';
-
-/** Everything stored for some dates. */
-export type DayRows = { dates: Day[]; entries: DayEntry[]; plans: Plan[] };
-
-export function readDayRows(db: Database, dates: Day[]): DayRows {
-  return {
-    dates,
-    entries: db.select().from(entries).where(inArray(entries.date, dates)).all(),
-    plans: db.select().from(plans).where(inArray(plans.date, dates)).all(),
-  };
-}
 
 export function clearDays(db: Database, dates: Day[]): void {
   db.delete(entries).where(inArray(entries.date, dates)).run();
@@ -22,10 +11,15 @@ export function clearDays(db: Database, dates: Day[]): void {
 }
 
 /** For undo. It skips the date checks, because the rows were legal when they were stored. */
-export function restoreDayRows(db: Database, rows: DayRows): void {
+export function restoreDays(db: Database, days: CalendarDay[]): void {
   db.transaction((tx) => {
-    clearDays(tx, rows.dates);
-    if (rows.entries.length > 0) tx.insert(entries).values(rows.entries).run();
-    if (rows.plans.length > 0) tx.insert(plans).values(rows.plans).run();
+    clearDays(
+      tx,
+      days.map(({ date }) => date),
+    );
+    for (const { entry, plan } of days) {
+      if (entry) tx.insert(entries).values(entry).run();
+      if (plan) tx.insert(plans).values(plan).run();
+    }
   });
 }

@@ -1,12 +1,12 @@
-import { addEntry } from './entries';
+import { addEntries } from './entries';
 import { breakStatements, phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn, planOn } from '../../test/helpers/records';
 import { readClock } from '../core/clock';
 
 const log = (phone, date) =>
-  addEntry(
+  addEntries(
     phone.db,
-    date,
+    [date],
     { status: 'office', source: 'manual', note: null },
     readClock(phone.clock),
   );
@@ -15,7 +15,7 @@ test.each([
   ['a weekend', '2026-09-12', 'Weekend – not logged'],
   ['a second entry for a date', '2026-09-15', 'That day is already logged.'],
   ['a future day', '2026-09-17', 'A future day can only be planned.'],
-  ['a date that doesn’t exist', '2026-02-30', '2026-02-30 is not a date.'],
+  ['a date that doesn’t exist', '2026-02-30', 'That is not a date.'],
 ])('refuses %s', async (_case, date, message) => {
   const existing = entryOn('2026-09-15', 'wfh');
   const phone = await phoneWith({ entries: [existing] });

@@ -1,43 +1,48 @@
-import { eq } from 'drizzle-orm/sql';
+import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
-import { readDay } from './months';
+import { readDays } from './months';
 import { entries, plans } from './schema';
 import type { Moment } from '../core/clock';
-import type { Day } from '../core/days';
-import { whyNotLog } from '../core/logging';
+import { monthOf, type Day, type Month } from '../core/days';
+import { refuseIfAny, whyNotLog } from '../core/logging';
 import type { DayEntry } from '../core/records';
-import { Refusal } from '../core/refusal';
 
-type EntryFields = Pick<DayEntry, 'status' | 'source' | 'note'>;
+type EntryFields = Pick<DayEntry, 'status' | 'source'> & { note?: string | null };
 
 export function firstEntryDate(db: Database): Day | null {
   const dates = db.select({ date: entries.date }).from(entries);
   return dates.orderBy(entries.date).limit(1).get()?.date ?? null;
 }
 
-/** Logs a day and removes its plan. Refuses a weekend, a future day and a second entry. */
-export function addEntry(db: Database, date: Day, fields: EntryFields, now: Moment): void {
-  db.transaction((tx) => {
-    const reason = whyNotLog(readDay(tx, date, now.today), now.today);
-    if (reason) throw new Refusal(reason);
+export function hasEntriesBefore(db: Database, month: Month): boolean {
+  const first = firstEntryDate(db);
+  return first !== null && monthOf(first) < month;
+}
 
-    const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp };
-    tx.insert(entries)
-      .values({ date, ...fields, ...stamps })
-      .run();
-    tx.delete(plans).where(eq(plans.date, date)).run();
+/** Logs the days and removes their plans. Refuses a weekend, a future day and a second entry. */
+export function addEntries(db: Database, dates: Day[], fields: EntryFields, now: Moment): void {
+  if (dates.length === 0) return;
+  refuseIfAny(readDays(db, dates, now.today).map((day) => whyNotLog(day, now.today)));
+
+  const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp };
+  const rows = dates.map((date) => ({ date, ...fields, ...stamps }));
+  db.transaction((tx) => {
+    tx.insert(entries).values(rows).run();
+    tx.delete(plans).where(inArray(plans.date, dates)).run();
   });
 }
 
-export function amendEntry(
+/** A field that is undefined keeps its value. */
+export function amendEntries(
   db: Database,
-  date: Day,
+  dates: Day[],
   fields: Partial<EntryFields>,
   now: Moment,
 ): void {
+  if (dates.length === 0) return;
   db.update(entries)
     .set({ ...fields, updatedAt: now.timestamp })
-    .where(eq(entries.date, date))
+    .where(inArray(entries.date, dates))
     .run();
 }

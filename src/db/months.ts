@@ -27,13 +27,9 @@ export function readMonth(db: Database, month: Month): MonthRecords {
 /** The given dates in calendar order, reading each of their months once. */
 export function readDays(db: Database, dates: Day[], today: Day): CalendarDay[] {
   const months = [...new Set(dates.map(monthOf))].sort();
-  return months
+  const days = months
     .flatMap((month) => calendarDays(readMonth(db, month), today))
     .filter((day) => dates.includes(day.date));
-}
-
-export function readDay(db: Database, date: Day, today: Day): CalendarDay {
-  const [day] = readDays(db, [date], today);
-  if (!day) throw new Refusal(`${date} is not a date.`);
-  return day;
+  if (days.length !== dates.length) throw new Refusal('That is not a date.');
+  return days;
 }

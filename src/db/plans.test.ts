@@ -1,4 +1,4 @@
-import { setPlan } from './plans';
+import { setPlans } from './plans';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn } from '../../test/helpers/records';
 import { readClock } from '../core/clock';
@@ -14,6 +14,6 @@ test.each([
     holidays: [{ date: '2026-12-25', name: 'Christmas Day' }],
   });
 
-  expect(() => setPlan(phone.db, date, 'office', readClock(phone.clock))).toThrow(message);
+  expect(() => setPlans(phone.db, [date], 'office', readClock(phone.clock))).toThrow(message);
   expect(rowsOf(phone, 'plans')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Weekday } from '../core/days';
+import type { HolidayList } from '../core/records';
 
 export const entries = sqliteTable('entries', {
   date: text().primaryKey(),
@@ -41,6 +42,10 @@ export const settings = sqliteTable('settings', {
   weekendDays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
   reportName: text(),
   coffeeLimit: integer(),
+  holidayList: text({ mode: 'json' }).$type<HolidayList>(),
+  usualDays: text({ mode: 'json' }).$type<Weekday[]>().notNull().default([]),
+  checkIn: integer({ mode: 'boolean' }).notNull().default(false),
+  checkInTime: text().notNull().default('17:00'),
   theme: text({ enum: ['system', 'light', 'dark'] }).notNull(),
 });
 

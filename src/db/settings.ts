@@ -7,6 +7,10 @@ export const DEFAULT_SETTINGS: Settings = {
   weekendDays: [0, 6],
   reportName: null,
   coffeeLimit: null,
+  holidayList: null,
+  usualDays: [],
+  checkIn: false,
+  checkInTime: '17:00',
   theme: 'system',
 };
 

@@ -83,3 +83,15 @@ test('the response that launched the app is delivered, then forgotten', async ()
   expect(listener).toHaveBeenCalledWith({ alert: ALERT, button: 'office' });
   expect(native.clearLastNotificationResponse).toHaveBeenCalled();
 });
+
+test('a check-in has three buttons, each of which opens the app', async () => {
+  const { content } = await requestFor({ ...ALERT, asksAbout: '2026-09-16' });
+
+  expect(native.setNotificationCategoryAsync.mock.lastCall).toMatchObject([
+    content.categoryIdentifier,
+    ['Office', 'WFH', 'Leave'].map((buttonTitle) => ({
+      buttonTitle,
+      options: { opensAppToForeground: true },
+    })),
+  ]);
+});

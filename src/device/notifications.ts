@@ -1,9 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { STATUSES } from '../core/calendar';
 import type { Alert, Trigger } from '../core/notifications/alert';
+import { KIND_NAMES } from '../core/wording/days';
 
 const CHANNEL = 'reminders';
+const CHECK_IN = 'checkIn';
 
 /** A tap on a notification, or on one of its buttons. */
 export type AlertResponse = { alert: Alert; button: string };
@@ -19,6 +22,8 @@ export type Notifier = {
   /** Replaces a pending one with the same id, and returns that id. */
   schedule: (alert: Alert) => Promise<string>;
   cancel: (id: string) => Promise<void>;
+  /** Removes a delivered one. Android leaves it up after a press on one of its buttons. */
+  dismiss: (id: string) => Promise<void>;
   /** Cancels what is pending, and removes what has been delivered. */
   clearAll: () => Promise<void>;
   /** Also delivers the response that launched the app, once. */
@@ -50,6 +55,16 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+async function ensureCheckInButtons(): Promise<void> {
+  // A killed app misses a button that doesn't open it.
+  const buttons = STATUSES.map((status) => ({
+    identifier: status,
+    buttonTitle: KIND_NAMES[status],
+    options: { opensAppToForeground: true },
+  }));
+  await Notifications.setNotificationCategoryAsync(CHECK_IN, buttons);
+}
+
 export const phoneNotifier: Notifier = {
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   async requestPermission() {
@@ -62,15 +77,23 @@ export const phoneNotifier: Notifier = {
   requestExact: Notifications.requestExactAlarmPermissionsAsync,
   pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn),
   async schedule(alert) {
-    const { id, title, body, trigger } = alert;
+    const { id, title, body, trigger, asksAbout } = alert;
     await ensureChannel();
+    if (asksAbout) await ensureCheckInButtons();
     return Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { alert: JSON.stringify(alert) } },
+      content: {
+        title,
+        body,
+        sound: true,
+        ...(asksAbout && { categoryIdentifier: CHECK_IN }),
+        data: { alert: JSON.stringify(alert) },
+      },
       trigger: { ...nativeTrigger(trigger), channelId: CHANNEL },
     });
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
+  dismiss: Notifications.dismissNotificationAsync,
   async clearAll() {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();

@@ -65,6 +65,18 @@ export function AppStack(): ReactElement {
             />
             <Stack.Screen name="Export" getComponent={() => require('../screens/Export').default} />
             <Stack.Screen
+              name="Holidays"
+              getComponent={() => require('../screens/Holidays').default}
+            />
+            <Stack.Screen
+              name="HolidayList"
+              getComponent={() => require('../screens/HolidayList').default}
+            />
+            <Stack.Screen
+              name="UsualDays"
+              getComponent={() => require('../screens/UsualDays').default}
+            />
+            <Stack.Screen
               name="Privacy"
               getComponent={() => require('../screens/Privacy').default}
             />

@@ -31,6 +31,9 @@ export type StackRoutes = {
   ReminderEditor: Reminder | undefined;
   Export: undefined;
   Import: undefined;
+  Holidays: undefined;
+  HolidayList: undefined;
+  UsualDays: undefined;
   Privacy: undefined;
 };
 

@@ -1,5 +1,5 @@
 import { readMemo, writeMemo } from '../db/memos';
-import { defineStore, type StoreDefinition } from './base/defineStore';
+import type { StoreDefinition } from './base/defineStore';
 import { attempt } from './base/write';
 import { snackbarStore } from './snackbar';
 
@@ -43,5 +43,3 @@ export const clipboardStore: StoreDefinition<ClipboardState> = (tools) => {
     },
   };
 };
-
-export const useClipboard = defineStore(clipboardStore);

@@ -1,54 +1,84 @@
-import { snackbarStore } from './snackbar';
-import { clearDay, logDay, planOfficeDay, setDayNote, type Undo } from '../actions/editDays';
-import type { CalendarDay } from '../core/calendar';
+import {
+  answerCheckIn,
+  emptyDays,
+  logDays,
+  planDays,
+  setDayNote,
+  type Edit,
+} from '../actions/editDays';
 import { readClock } from '../core/clock';
 import type { Day } from '../core/days';
 import { WEEKEND_MESSAGE } from '../core/logging';
-import type { Status } from '../core/records';
-import { defineStore } from './base/defineStore';
-import { write } from './base/write';
+import type { Holiday, Plan, Status } from '../core/records';
+import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
-import { KIND_NAMES } from '../core/wording/days';
+import { KIND_NAMES, skippedText } from '../core/wording/days';
+import { putHoliday, removeHoliday } from '../db/holidays';
+import { defineStore, type StoreDefinition } from './base/defineStore';
+import { write } from './base/write';
+import { snackbarStore } from './snackbar';
 
 /** Each edit returns whether it was saved. */
 type DayEdits = {
   logToday: (status: Status) => boolean;
-  log: (date: Day, status: Status, note?: string | null) => boolean;
+  log: (dates: Day[], status: Status, note?: string | null) => boolean;
+  answerCheckIn: (date: Day, status: Status) => boolean;
   saveNote: (date: Day, note: string | null) => boolean;
-  planOffice: (date: Day) => boolean;
-  clear: (day: CalendarDay) => boolean;
+  plan: (dates: Day[], plannedStatus: Plan['plannedStatus']) => boolean;
+  clear: (dates: Day[]) => boolean;
+  markHoliday: (holiday: Holiday) => boolean;
+  unmarkHoliday: (holiday: Holiday) => boolean;
   explainWeekend: () => void;
 };
 
-export const useDayEdits = defineStore<DayEdits>((tools) => {
+export const dayEditsStore: StoreDefinition<DayEdits> = (tools) => {
   const { services, storeOf, get } = tools;
+  const { db, clock } = services;
   const { show } = storeOf(snackbarStore).getState();
 
-  function nameOf(date: Day): string {
-    const isToday = date === readClock(services.clock).today;
-    return isToday ? 'Today' : dayTitle(date, services.readLocale(), 'abbreviated');
+  function nameOf([first, ...rest]: Day[]): string {
+    if (first === undefined) return 'No days';
+    if (rest.length > 0) return countOf(rest.length + 1, 'day');
+    return first === readClock(clock).today
+      ? 'Today'
+      : dayTitle(first, services.readLocale(), 'abbreviated');
   }
 
-  function edit(message: string, work: () => Undo | null): boolean {
+  function offerUndo(message: string, undo: () => void): void {
+    show({ message, tone: 'done', undo: () => write(tools, 'attendance', undo) });
+  }
+
+  function edit(outcome: string, work: () => Edit): boolean {
     return write(tools, 'attendance', () => {
-      const undo = work();
+      const { changed, skipped, undo } = work();
       services.haptics.tick().catch(services.logError);
       // A double tap's second half changes nothing, and leaves the first one's undo in place.
-      if (undo) show({ message, tone: 'done', undo: () => write(tools, 'attendance', undo) });
+      if (changed.length + skipped.length > 0)
+        offerUndo(`${nameOf(changed)} ${outcome}${skippedText(skipped)}`, undo);
     });
   }
 
   return {
-    logToday: (status) => get().log(readClock(services.clock).today, status),
-    log: (date, status, note) =>
-      edit(`${nameOf(date)} logged as ${KIND_NAMES[status]}`, () =>
-        logDay(services, date, status, note),
-      ),
+    logToday: (status) => get().log([readClock(clock).today], status),
+    log: (dates, status, note) =>
+      edit(`logged as ${KIND_NAMES[status]}`, () => logDays(services, dates, status, note)),
+    answerCheckIn: (date, status) =>
+      edit(`logged as ${KIND_NAMES[status]}`, () => answerCheckIn(services, date, status)),
     saveNote: (date, note) =>
-      edit(note ? 'Note saved' : 'Note removed', () => setDayNote(services, date, note)),
-    planOffice: (date) => edit(`${nameOf(date)} planned`, () => planOfficeDay(services, date)),
-    clear: ({ date, entry }) =>
-      edit(entry ? 'Entry deleted' : 'Plan cleared', () => clearDay(services, date)),
+      edit(note ? 'has a new note' : 'has no note now', () => setDayNote(services, date, note)),
+    plan: (dates, plannedStatus) =>
+      edit(plannedStatus === 'leave' ? 'booked as leave' : 'planned', () =>
+        planDays(services, dates, plannedStatus),
+      ),
+    clear: (dates) => edit('cleared', () => emptyDays(services, dates)),
+    markHoliday: (holiday) => write(tools, 'attendance', () => putHoliday(db, holiday)),
+    unmarkHoliday: (holiday) =>
+      write(tools, 'attendance', () => {
+        removeHoliday(db, holiday);
+        offerUndo(`${holiday.name} removed`, () => putHoliday(db, holiday));
+      }),
     explainWeekend: () => show({ message: WEEKEND_MESSAGE, tone: 'problem' }),
   };
-});
+};
+
+export const useDayEdits = defineStore(dayEditsStore);

@@ -29,7 +29,7 @@ export const notificationsStore: StoreDefinition<NotificationsState> = (tools) =
     return lastSync;
   }
 
-  changes.subscribe(['reminders', 'salary', 'focus', 'settings'], sync);
+  changes.subscribe(['reminders', 'salary', 'focus', 'settings', 'attendance'], sync);
 
   return {
     isAllowed: true,

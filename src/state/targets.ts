@@ -9,12 +9,20 @@ import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
 import { snackbarStore } from './snackbar';
+import { readMemo, writeMemo } from '../db/memos';
+import { readSettings } from '../db/settings';
 
-export type TargetsView = { today: Day; records: MonthRecords; carriesUntil: Month | null };
+export type TargetsView = {
+  today: Day;
+  records: MonthRecords;
+  carriesUntil: Month | null;
+  hintsAtHolidays: boolean;
+};
 
 type TargetsState = LiveView<TargetsView> & {
-  /** Null follows today. */
-  showMonth: (month: Month | null) => void;
+  showMonth: (month: Month) => void;
+  /** The next visit starts on this month again, and without the hint about holidays. */
+  endVisit: () => void;
   save: (change: TargetChange) => boolean;
 };
 
@@ -31,11 +39,16 @@ export const useTargets = defineStore<TargetsState>((tools) => {
         today,
         records: readMonth(db, month),
         carriesUntil: nextMonthWithOwnTarget(db, month),
+        hintsAtHolidays: !readSettings(db).holidayList && !readMemo(db, 'holidayHintSeen'),
       };
     }),
     showMonth(month) {
       wanted = month;
       tools.get().reload();
+    },
+    endVisit() {
+      wanted = null;
+      write(tools, 'settings', () => writeMemo(db, 'holidayHintSeen', true));
     },
     save: (change) =>
       write(tools, 'attendance', () => {

@@ -1,23 +1,49 @@
 import type { Services } from '../actions/services';
 import type { CalendarDay } from '../core/calendar';
 import { readClock } from '../core/clock';
-import { monthOf } from '../core/days';
+import { monthOf, monthsBetween, shiftDay, shiftMonth, type Day } from '../core/days';
 import { monthFigures, type MonthFigures } from '../core/figures';
 import { weekAround } from '../core/weeks';
-import { readDays, readMonth } from '../db/months';
+import { firstEntryDate } from '../db/entries';
+import { readMemo, writeMemo } from '../db/memos';
+import { readMonth } from '../db/months';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
+import { write } from './base/write';
+import { dayToCatchUp } from '../core/catchUp';
 
-export type TodayView = { today: CalendarDay; week: CalendarDay[]; figures: MonthFigures };
+type TodayView = {
+  today: CalendarDay;
+  week: CalendarDay[];
+  figures: MonthFigures;
+  missedDay: Day | null;
+};
 
 function readToday({ db, clock, readLocale }: Services): TodayView {
   const { today: date } = readClock(clock);
-  const week = readDays(db, weekAround(date, readLocale().firstWeekday), date);
-  const today = week.find((day) => day.date === date);
-  if (!today) throw new Error(`The week around ${date} lacks that day.`);
-  return { today, week, figures: monthFigures(readMonth(db, monthOf(date)), date) };
+  const weekDates = weekAround(date, readLocale().firstWeekday);
+  // From last month, for catching up, to wherever this week ends.
+  const months = monthsBetween(shiftMonth(monthOf(date), -1), monthOf(shiftDay(date, 6))).map(
+    (month) => monthFigures(readMonth(db, month), date),
+  );
+  const days = months.flatMap((month) => month.days);
+
+  const today = days.find((day) => day.date === date);
+  const figures = months.find(({ month }) => month === monthOf(date));
+  if (!today || !figures) throw new Error(`The months around ${date} lack that day.`);
+
+  return {
+    today,
+    figures,
+    week: days.filter((day) => weekDates.includes(day.date)),
+    missedDay: dayToCatchUp(days, date, firstEntryDate(db), readMemo(db, 'catchUpDismissedAt')),
+  };
 }
 
-export const useToday = defineStore<LiveView<TodayView>>((tools) =>
-  liveView(tools, ['attendance', 'settings'], () => readToday(tools.services)),
-);
+type TodayState = LiveView<TodayView> & { dismissCatchUp: (date: Day) => void };
+
+export const useToday = defineStore<TodayState>((tools) => ({
+  ...liveView(tools, ['attendance', 'settings'], () => readToday(tools.services)),
+  dismissCatchUp: (date) =>
+    write(tools, 'attendance', () => writeMemo(tools.services.db, 'catchUpDismissedAt', date)),
+}));

@@ -1,6 +1,6 @@
 import { readClock } from '../core/clock';
 import { monthOf, type Month, type Weekday } from '../core/days';
-import { firstEntryDate } from '../db/entries';
+import { hasEntriesBefore } from '../db/entries';
 import { readSettings } from '../db/settings';
 import { changeWeekend } from '../db/weekends';
 import { defineStore } from './base/defineStore';
@@ -18,13 +18,10 @@ export const useWeekend = defineStore<WeekendState>((tools) => {
   const thisMonth = (): Month => monthOf(readClock(clock).today);
 
   return {
-    ...liveView(tools, ['attendance', 'settings'], () => {
-      const firstEntry = firstEntryDate(db);
-      return {
-        weekendDays: readSettings(db).weekendDays,
-        hasEarlierEntries: firstEntry !== null && monthOf(firstEntry) < thisMonth(),
-      };
-    }),
+    ...liveView(tools, ['attendance', 'settings'], () => ({
+      weekendDays: readSettings(db).weekendDays,
+      hasEarlierEntries: hasEntriesBefore(db, thisMonth()),
+    })),
     save(weekendDays, reach) {
       const from = reach === 'allMonths' ? null : thisMonth();
       return write(tools, 'settings', () => changeWeekend(db, weekendDays, from));

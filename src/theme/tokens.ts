@@ -23,6 +23,9 @@ export const TOUCH_TARGET = 44;
 /** How far text may grow where its box can't: in a day cell, a ring or the tab bar. */
 export const TIGHT_TEXT_SCALE = 1.3;
 
+/** How long a finger rests before it starts a drag instead of a tap. */
+export const HOLD_MS = 300;
+
 export const DURATION_MS = { control: 200, sheet: 250, progress: 600 };
 
 /** On a day or a chart a dash means "not yet"; on a control, chosen or tappable. */

@@ -29,6 +29,18 @@ export const anyBackup = record({
     weekendDays,
     coffeeLimit: fc.option(from(1, 99)),
     reportName: fc.option(words),
+    holidayList: fc.option(
+      record({
+        country: words,
+        region: fc.option(words),
+        observed: fc.array(words, { maxLength: 3 }),
+        from: date,
+        filledTo: date,
+      }),
+    ),
+    usualDays: weekendDays,
+    checkIn: fc.boolean(),
+    checkInTime: time,
     theme: fc.constantFrom('system', 'light', 'dark'),
   }),
   entries: listOf('date', {

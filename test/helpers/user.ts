@@ -61,3 +61,26 @@ export async function pick(label: string, value: string) {
 export async function openTool(name: string) {
   await tap('Tools', new RegExp(`^${name}, `));
 }
+
+/** Long-presses one day of the month grid and drags to another. */
+export async function holdAndDrag(from: Name, to: Name) {
+  const grid = screen.getByTestId('month-grid');
+  const rows = control(from).parent.parent.children;
+  await fireEvent(grid, 'layout', {
+    nativeEvent: { layout: { width: 7 * 50, height: rows.length * 50 } },
+  });
+
+  const centreOf = (cell) => ({
+    x: cell.parent.children.indexOf(cell) * 50 + 25,
+    y: rows.indexOf(cell.parent) * 50 + 25,
+  });
+  const [start, end] = [centreOf(control(from)), centreOf(control(to))];
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('day-drag'), [
+      { state: State.BEGAN, ...start },
+      { state: State.ACTIVE, ...start },
+      { state: State.ACTIVE, ...end },
+      { state: State.END, ...end },
+    ]),
+  );
+}

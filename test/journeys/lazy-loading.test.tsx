@@ -8,6 +8,7 @@ function mockTooEarly() {
 jest.mock('react-native-gifted-charts', () => mockTooEarly());
 jest.mock('../../src/core/report/html', () => mockTooEarly());
 jest.mock('valibot', () => mockTooEarly());
+jest.mock('../../src/assets/data/holidays.json', () => mockTooEarly());
 jest.mock('xss', () => mockTooEarly());
 jest.mock('../../src/assets/data/places.json', () => mockTooEarly());
 

@@ -1,27 +1,38 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dayLook, todayLook } from './dayLooks';
+import { dayLook, selectedLook, todayLook } from './dayLooks';
 import type { CalendarDay } from '../../core/calendar';
 import { dayOfMonth } from '../../core/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
 import { useLocale } from '../../state/locale';
 import { inkOf } from '../../theme/palette';
-import { RADIUS } from '../../theme/tokens';
+import { HOLD_MS, RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
 import { Icon } from '../UI/Icon';
 import { Tappable } from '../UI/Tappable';
 import { Text } from '../UI/Text';
 
-type Props = { day: CalendarDay; isToday: boolean; onPress: (day: CalendarDay) => void };
+type Props = {
+  day: CalendarDay;
+  isToday: boolean;
+  isSelected?: boolean;
+  onPress: (day: CalendarDay) => void;
+};
 
-export const DayCell = memo(function DayCell({ day, isToday, onPress }: Props): ReactElement {
+export const DayCell = memo(function DayCell({
+  day,
+  isToday,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   const palette = usePalette();
   const locale = useLocale();
-  const look = isToday
+  const resting = isToday
     ? todayLook(day.kind, day.entry?.status, palette)
     : dayLook(day.kind, palette);
+  const look = isSelected ? selectedLook(palette) : resting;
   const hasNote = Boolean(day.entry?.note);
   const spoken = [
     dayTitle(day.date, locale),
@@ -33,7 +44,12 @@ export const DayCell = memo(function DayCell({ day, isToday, onPress }: Props): 
   return (
     <Tappable
       aria-label={spoken.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
       onPress={() => onPress(day)}
+
+      // Only so that letting go after a hold is not also a tap.
+      onLongPress={() => {}}
+      delayLongPress={HOLD_MS}
       style={styles.slot}
     >
       <View style={[styles.cell, look.box]}>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { HolidayButton } from './HolidayButton';
 import { LinkedNotes } from './LinkedNotes';
 import { StatusButtons } from './StatusButtons';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
-import { parseDayNote, whyNotLog, whyNotPlan } from '../../core/logging';
+import { parseDayNote, whyNotPlan, whyNotSetStatus } from '../../core/logging';
 import type { Status } from '../../core/records';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
@@ -27,8 +28,9 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
 
   const status = dayStatusText(day, day.date === today);
   const note = parseDayNote(noteText);
-  const canLog = day.entry !== undefined || whyNotLog(day, today) === null;
-  const canPlan = day.date > today && day.kind !== 'planned' && whyNotPlan(day, today) === null;
+  const canLog = whyNotSetStatus(day, today) === null;
+  const canPlan = day.date > today && whyNotPlan(day, today) === null;
+  const clearPlanLabel = day.plan?.plannedStatus === 'leave' ? 'Clear leave' : 'Clear plan';
   const needsStatus = isNoteStranded && !day.entry;
 
   function closeIf(saved: boolean): void {
@@ -36,7 +38,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   }
 
   function log(picked: Status): void {
-    closeIf(note.ok && edits.log(day.date, picked, note.value));
+    closeIf(note.ok && edits.log([day.date], picked, note.value));
   }
 
   // Closing keeps what was typed. If it can't be kept, the sheet stays and offers to discard it.
@@ -75,21 +77,32 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
         </>
       )}
       {isNoteStranded && <Button label="Discard note" look="dashed" onPress={onClose} />}
-      {canPlan && (
+      {canPlan && day.kind !== 'planned' && (
         <Button
           label="Plan office day"
           icon="business-outline"
-          onPress={() => closeIf(edits.planOffice(day.date))}
+          onPress={() => closeIf(edits.plan([day.date], 'office'))}
+        />
+      )}
+      {canPlan && day.kind !== 'bookedLeave' && (
+        <Button
+          label="Book leave"
+          icon="airplane-outline"
+          look="dashed"
+          hue="accent"
+          onPress={() => closeIf(edits.plan([day.date], 'leave'))}
         />
       )}
       <LinkedNotes date={day.date} onOpen={openNote} />
+      <HolidayButton day={day} onDone={close} />
       {(day.entry ?? day.plan) && (
         <Button
-          label={day.entry ? 'Delete entry' : 'Clear plan'}
+          label={day.entry ? 'Delete entry' : clearPlanLabel}
+          small
           icon="trash-outline"
           look="plain"
           hue="danger"
-          onPress={() => closeIf(edits.clear(day))}
+          onPress={() => closeIf(edits.clear([day.date]))}
         />
       )}
     </Sheet>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STATUS_LOOKS, STATUSES } from './dayLooks';
+import { STATUS_LOOKS } from './dayLooks';
+import { STATUSES } from '../../core/calendar';
 import type { Status } from '../../core/records';
 import { KIND_NAMES } from '../../core/wording/days';
 import type { Hue, Tone } from '../../theme/palette';

@@ -5,14 +5,25 @@ import { DayCell } from './DayCell';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
 
-type Props = { days: (CalendarDay | null)[]; today: Day; onPress: (day: CalendarDay) => void };
+type Props = {
+  days: (CalendarDay | null)[];
+  today: Day;
+  selection?: Day[] | null;
+  onPress: (day: CalendarDay) => void;
+};
 
-export function WeekRow({ days, today, onPress }: Props): ReactElement {
+export function WeekRow({ days, today, selection, onPress }: Props): ReactElement {
   return (
     <View style={styles.week}>
       {days.map((day, column) =>
         day ? (
-          <DayCell key={column} day={day} isToday={day.date === today} onPress={onPress} />
+          <DayCell
+            key={column}
+            day={day}
+            isToday={day.date === today}
+            isSelected={selection?.includes(day.date)}
+            onPress={onPress}
+          />
         ) : (
           <View key={column} style={styles.gap} />
         ),

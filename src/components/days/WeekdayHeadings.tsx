@@ -1,25 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Weekday } from '../../core/days';
 import { weekOrder } from '../../core/weeks';
 import { weekdayName } from '../../core/wording/dates';
 import { useLocale } from '../../state/locale';
+import { Tappable } from '../UI/Tappable';
 import { Text } from '../UI/Text';
 
-export function WeekdayHeadings(): ReactElement {
+export function WeekdayHeadings({
+  onSelect,
+}: {
+  onSelect?: (weekday: Weekday) => void;
+}): ReactElement {
   const { firstWeekday } = useLocale();
-  return (
-    <View style={styles.row}>
-      {weekOrder(firstWeekday).map((weekday) => (
-        <Text key={weekday} variant="caption" tone="muted" centered tight style={styles.heading}>
-          {weekdayName(weekday, 'abbreviated')}
-        </Text>
-      ))}
-    </View>
-  );
+
+  function heading(weekday: Weekday): ReactElement {
+    const name = (
+      <Text variant="caption" tone="muted" centered tight>
+        {weekdayName(weekday, 'abbreviated')}
+      </Text>
+    );
+    if (!onSelect)
+      return (
+        <View key={weekday} aria-hidden style={styles.heading}>
+          {name}
+        </View>
+      );
+    return (
+      <Tappable
+        key={weekday}
+        aria-label={`Select ${weekdayName(weekday)}s`}
+        onPress={() => onSelect(weekday)}
+        style={styles.heading}
+      >
+        {name}
+      </Tappable>
+    );
+  }
+
+  return <View style={styles.row}>{weekOrder(firstWeekday).map(heading)}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: 4 },
-  heading: { flex: 1 },
+  row: { flexDirection: 'row' },
+  heading: { flex: 1, paddingVertical: 4 },
 });

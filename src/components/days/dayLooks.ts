@@ -6,8 +6,6 @@ import type { Hue, Palette, Tone } from '../../theme/palette';
 import { dashed } from '../../theme/tokens';
 import type { IconName } from '../UI/Icon';
 
-export const STATUSES: Status[] = ['office', 'wfh', 'leave'];
-
 export const STATUS_LOOKS: Record<Status, { icon: IconName; hue: Hue }> = {
   office: { icon: 'business', hue: 'primary' },
   wfh: { icon: 'home', hue: 'teal' },
@@ -54,4 +52,8 @@ export function todayLook(kind: DayKind, status: Status | undefined, palette: Pa
     ...look,
     box: { ...look.box, borderWidth: 2, borderStyle: 'solid', borderColor: palette.text },
   };
+}
+
+export function selectedLook(palette: Palette): DayLook {
+  return { box: { backgroundColor: palette.text }, tone: 'onFill', icon: 'checkmark-circle' };
 }

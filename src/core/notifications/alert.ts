@@ -1,5 +1,5 @@
 import type { Time } from '../clock';
-import type { Weekday } from '../days';
+import type { Day, Weekday } from '../days';
 
 export type Trigger =
   | { type: 'date'; at: number }
@@ -14,7 +14,9 @@ export type Alert = {
   title: string;
   body: string;
   /** The screen that a tap opens. */
-  opens: 'Reminders' | 'Salary' | 'Focus';
+  opens: 'Reminders' | 'Salary' | 'Focus' | 'Today';
+  /** A check-in's own day. It gives the notification its Office, WFH and Leave buttons. */
+  asksAbout?: Day;
   trigger: Trigger;
 };
 

@@ -1,3 +1,4 @@
+import type { CalendarDay } from '../calendar';
 import {
   instantOf,
   readClock,
@@ -5,15 +6,18 @@ import {
   wallTime,
   type Clock,
   type Moment,
+  type Time,
   type WallTime,
 } from '../clock';
 import { weekdayOf, type Weekday } from '../days';
 import type { FocusSession, Reminder, SalaryReminder } from '../records';
 import { reminderOwner, SALARY_OWNER, type Alert, type Trigger } from './alert';
+import type { Locale } from '../locale';
 import { endsAt } from '../tools/focus';
 import { nextPaydays } from '../tools/payday';
 import { fitsRepeatingTrigger, nextFirings } from '../tools/reminders';
 import { countOf } from '../wording/amounts';
+import { dayTitle } from '../wording/dates';
 
 // iOS keeps 64, and may lose them all when it is given more.
 const MOST_PENDING = 60;
@@ -24,6 +28,7 @@ export type AlertSources = {
   reminders: Reminder[];
   salary: SalaryReminder | null;
   latestFocus: FocusSession | null;
+  checkIn: { time: Time; comingDays: CalendarDay[]; locale: Locale } | null;
 };
 
 /** With no `repeats`, it fires once. */
@@ -66,6 +71,20 @@ function salaryFirings({ salary, weekendDays }: AlertSources, now: Moment): Firi
   }));
 }
 
+function checkInFirings({ checkIn }: AlertSources): Firing[] {
+  if (!checkIn) return [];
+  return checkIn.comingDays
+    .filter(({ kind }) => kind === 'open' || kind === 'planned')
+    .map(({ date }) => ({
+      owner: 'checkIn',
+      title: 'Where did you work?',
+      body: dayTitle(date, checkIn.locale),
+      opens: 'Today',
+      asksAbout: date,
+      at: wallTime(date, checkIn.time),
+    }));
+}
+
 function alertFor(content: Omit<Alert, 'id' | 'trigger'>, trigger: Trigger): Alert {
   return { id: [content.owner, ...Object.values(trigger)].join(':'), ...content, trigger };
 }
@@ -95,6 +114,7 @@ export function plannedAlerts(sources: AlertSources, clock: Clock): Alert[] {
   const others = [
     ...sources.reminders.map((reminder) => reminderFirings(reminder, sources.weekendDays, now)),
     salaryFirings(sources, now),
+    checkInFirings(sources),
   ]
     .map((firings) => firings.filter(({ at }) => at > wallTime(now.today, now.time)))
     .flatMap((firings) => firings.map((firing, turn) => ({ firing, turn })))

@@ -7,6 +7,7 @@ import type { Locale } from '../locale';
 import type { Period } from '../periods';
 import { countOf, percentText } from '../wording/amounts';
 import { fullDate, monthName } from '../wording/dates';
+import { holidayName } from '../wording/days';
 
 export type Report = { period: Period; figures: PeriodFigures; firstEntry: Day | null; today: Day };
 
@@ -28,8 +29,9 @@ export function verdictText({ result }: Figures): string {
   return result ? VERDICTS[result.verdict] : 'No target';
 }
 
-export function statusText({ kind, holiday }: CalendarDay): string {
-  return holiday ? `${STATUSES[kind]} (${holiday.name})` : STATUSES[kind];
+export function statusText(day: CalendarDay): string {
+  const name = holidayName(day);
+  return name ? `${STATUSES[day.kind]} · ${name}` : STATUSES[day.kind];
 }
 
 function isLeave({ kind }: CalendarDay): boolean {

@@ -1,4 +1,5 @@
 import type { CalendarDay, DayKind } from '../calendar';
+import type { Obstacle } from '../logging';
 
 export const KIND_NAMES: Record<DayKind, string> = {
   office: 'Office',
@@ -12,8 +13,20 @@ export const KIND_NAMES: Record<DayKind, string> = {
   holiday: 'Holiday',
 };
 
+/** Null if the day is no holiday, or one that was given no name. */
+export function holidayName({ holiday }: CalendarDay): string | null {
+  return holiday && holiday.name !== KIND_NAMES.holiday ? holiday.name : null;
+}
+
 /** What a day holds, in words: "Office", "Holiday, Good Friday". */
 export function dayStatusText(day: CalendarDay, isToday: boolean): string {
   const status = KIND_NAMES[isToday && day.kind === 'open' ? 'unlogged' : day.kind];
-  return day.holiday ? `${status}, ${day.holiday.name}` : status;
+  return [status, holidayName(day)].filter(Boolean).join(', ');
+}
+
+/** ". Skipped 3: weekend, holiday", to follow what was done. */
+export function skippedText(skipped: Obstacle[]): string {
+  return skipped.length === 0
+    ? ''
+    : `. Skipped ${skipped.length}: ${[...new Set(skipped)].join(', ')}`;
 }

@@ -21,6 +21,10 @@ const STATEMENT = [
     title: 'Your phone’s own backup',
     text: 'An iPhone’s iCloud or computer backup includes your records. On Android they are kept out of Google’s cloud backup.',
   },
+  {
+    title: 'Bundled data',
+    text: 'Holiday lists come from the date-holidays project and its sources, mainly Wikipedia (CC BY-SA 4.0). Places come from GeoNames (CC BY 4.0). Headings are set in Fredoka (SIL Open Font License).',
+  },
 ];
 
 export default function PrivacyScreen(): ReactElement {

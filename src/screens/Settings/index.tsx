@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CheckInRows } from './components/CheckInRows';
 import { EraseRow } from './components/EraseRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
@@ -11,6 +12,7 @@ import { LinkRow } from '../../components/UI/Row';
 import { Screen } from '../../components/UI/Screen';
 import { weekdayList } from '../../core/wording/dates';
 import { useAutoMode } from '../../state/autoMode';
+import { useHolidays } from '../../state/holidays';
 import { useLocale } from '../../state/locale';
 import { useSettings } from '../../state/settings';
 
@@ -18,6 +20,7 @@ export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
   const office = useAutoMode().view?.office;
+  const holidays = useHolidays().view?.holidays.length;
   const source = useSettings();
   const settings = source.view;
   if (!settings) return <Screen title="Settings" source={source} />;
@@ -38,10 +41,23 @@ export default function SettingsScreen(): ReactElement {
           value={weekdayList(settings.weekendDays, locale)}
           onPress={() => navigation.navigate('Weekend')}
         />
+        <LinkRow
+          icon="flag"
+          label="Public holidays"
+          value={holidays ? `${holidays} this year` : 'None'}
+          onPress={() => navigation.navigate('Holidays')}
+        />
       </Group>
       <Group caption="Targets">
         <TargetRow />
+        <LinkRow
+          icon="repeat"
+          label="Usual office days"
+          value={weekdayList(settings.usualDays, locale)}
+          onPress={() => navigation.navigate('UsualDays')}
+        />
       </Group>
+      <CheckInRows settings={settings} />
       <Group caption="Appearance">
         <ThemeRow theme={settings.theme} onChange={(theme) => source.update({ theme })} />
       </Group>

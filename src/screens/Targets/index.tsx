@@ -7,10 +7,9 @@ import { useTargets } from '../../state/targets';
 
 export default function TargetsScreen({ route }: StackProps<'Targets'>): ReactElement {
   const source = useTargets();
-  const { view, showMonth } = source;
+  const { view, endVisit } = source;
 
-  // The next visit starts on this month again.
-  useEffect(() => () => showMonth(null), [showMonth]);
+  useEffect(() => endVisit, [endVisit]);
 
   if (!view) return <Screen title="Targets" source={source} />;
   return (

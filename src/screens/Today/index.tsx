@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AutoNoticeBanner } from './components/AutoNoticeBanner';
 import { BadgeCard } from './components/BadgeCard';
+import { CatchUp } from './components/CatchUp';
 import { LogButtons } from './components/LogButtons';
 import { StatusBanner } from './components/StatusBanner';
 import { WeekCard } from './components/WeekCard';
@@ -15,7 +16,7 @@ export default function TodayScreen(): ReactElement {
   const source = useToday();
   if (!source.view) return <Screen title="Today" source={source} />;
 
-  const { today, week, figures } = source.view;
+  const { today, week, figures, missedDay } = source.view;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
@@ -24,6 +25,7 @@ export default function TodayScreen(): ReactElement {
     >
       <AutoNoticeBanner />
       <StatusBanner today={today} />
+      {missedDay && <CatchUp date={missedDay} onDismiss={() => source.dismissCatchUp(missedDay)} />}
       <BadgeCard figures={figures} />
       <WeekCard week={week} today={today.date} />
     </Screen>

@@ -8,7 +8,15 @@ import type { DayKind } from '../../../core/calendar';
 import { KIND_NAMES } from '../../../core/wording/days';
 import { themedStyles, usePalette } from '../../../theme/useTheme';
 
-const KINDS: DayKind[] = ['office', 'wfh', 'leave', 'planned', 'unlogged', 'weekend'];
+const KINDS: DayKind[] = [
+  'office',
+  'wfh',
+  'leave',
+  'planned',
+  'bookedLeave',
+  'holiday',
+  'unlogged',
+];
 
 export const Legend = memo(function Legend(): ReactElement {
   const styles = useStyles();
@@ -45,7 +53,7 @@ const useStyles = themedStyles((palette) =>
       borderTopWidth: 1,
       borderTopColor: palette.border,
     },
-    item: { minWidth: '33%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 4 },
+    item: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 12 },
     swatch: {
       width: 22,
       height: 22,

@@ -1,34 +1,53 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Legend } from './Legend';
-import { Swipeable } from './Swipeable';
 import { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
 import { Card } from '../../../components/UI/Card';
 import { Pager } from '../../../components/UI/Pager';
+import type { CalendarDay } from '../../../core/calendar';
 import { shiftMonth, type Day, type Month } from '../../../core/days';
 import type { MonthFigures } from '../../../core/figures';
+import { datesUnderHeading, toggleDates } from '../../../core/selection';
 import { inWeeks } from '../../../core/weeks';
 import { monthTitle } from '../../../core/wording/dates';
 import { useOpenDay } from '../../../hooks/useOpenDay';
 import { useLocale } from '../../../state/locale';
+import { useDragToSelect } from '../useDragToSelect';
+import { Legend } from './Legend';
+import { Swipeable } from './Swipeable';
 
-type Props = { figures: MonthFigures; today: Day; onShowMonth: (month: Month) => void };
+type Props = {
+  figures: MonthFigures;
+  today: Day;
+  selection: Day[] | null;
+  onSelect: (dates: Day[]) => void;
+  onShowMonth: (month: Month) => void;
+};
 
-export function MonthCard({ figures: { month, days }, today, onShowMonth }: Props): ReactElement {
-  const { firstWeekday } = useLocale();
+export function MonthCard({
+  figures: { month, days },
+  today,
+  selection,
+  onSelect,
+  onShowMonth,
+}: Props): ReactElement {
+  const weeks = inWeeks(days, useLocale().firstWeekday);
   const sheet = useOpenDay(days);
+  const drag = useDragToSelect(weeks, selection ?? [], onSelect);
+
   const step = (direction: number): void => onShowMonth(shiftMonth(month, direction));
+  const toggle = (dates: Day[]): void => onSelect(toggleDates(selection ?? [], dates));
+  const press = selection ? (day: CalendarDay) => toggle([day.date]) : sheet.open;
 
   return (
     <Card style={styles.card}>
       <Pager title={monthTitle(month)} unit="month" onStep={step} />
-      <WeekdayHeadings />
-      <Swipeable onStep={step}>
-        {inWeeks(days, firstWeekday).map((week, row) => (
-          <WeekRow key={row} days={week} today={today} onPress={sheet.open} />
+      <WeekdayHeadings onSelect={(weekday) => toggle(datesUnderHeading(days, weekday, today))} />
+      <Swipeable onStep={step} rival={drag.gesture} onLayout={drag.measure}>
+        {weeks.map((week, row) => (
+          <WeekRow key={row} days={week} today={today} selection={selection} onPress={press} />
         ))}
       </Swipeable>
       <Legend />

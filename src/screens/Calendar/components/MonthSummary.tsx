@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { TargetPips } from '../../../components/targets/TargetPips';
 import { Card } from '../../../components/UI/Card';
 import { Counts } from '../../../components/UI/Counts';
+import { Remark } from '../../../components/UI/Remark';
 import { monthOf, type Day } from '../../../core/days';
 import type { MonthFigures } from '../../../core/figures';
 import { progressOf } from '../../../core/progress';
 import { officeDaysText } from '../../../core/wording/amounts';
-import { monthName } from '../../../core/wording/dates';
+import { dayAndMonth, monthName } from '../../../core/wording/dates';
+import { useLocale } from '../../../state/locale';
 
 export function MonthSummary({
   figures,
@@ -16,6 +18,7 @@ export function MonthSummary({
   figures: MonthFigures;
   today: Day;
 }): ReactElement {
+  const locale = useLocale();
   const title = figures.month === monthOf(today) ? 'Month so far' : monthName(figures.month);
   return (
     <Card title={title} aside={officeDaysText(figures)}>
@@ -29,6 +32,16 @@ export function MonthSummary({
           { label: 'Not logged', value: figures.unlogged, tone: 'warning' },
         ]}
       />
+      {figures.days.map(
+        ({ date, holiday }) =>
+          holiday && (
+            <Remark
+              key={date}
+              icon="flag"
+              text={`${dayAndMonth(date, locale, 'abbreviated')}: ${holiday.name}`}
+            />
+          ),
+      )}
     </Card>
   );
 }

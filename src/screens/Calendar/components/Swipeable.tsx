@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATION_MS } from '../../../theme/tokens';
@@ -9,10 +14,16 @@ const SWIPE_DISTANCE = 48;
 const FLICK_SPEED = 600;
 const SLIDE_IN = 56;
 
-type Props = { onStep: (direction: 1 | -1) => void; children: ReactNode };
+type Props = {
+  onStep: (direction: 1 | -1) => void;
+  /** Another gesture on the same area. Whichever starts first wins. */
+  rival: PanGesture;
+  onLayout: ViewProps['onLayout'];
+  children: ReactNode;
+};
 
 /** Follows a sideways drag, and steps when it is released far or fast enough. */
-export function Swipeable({ onStep, children }: Props): ReactElement {
+export function Swipeable({ onStep, rival, onLayout, children }: Props): ReactElement {
   const offset = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -34,8 +45,8 @@ export function Swipeable({ onStep, children }: Props): ReactElement {
   });
 
   return (
-    <GestureDetector gesture={swipe}>
-      <View style={styles.window}>
+    <GestureDetector gesture={useCompetingGestures(rival, swipe)}>
+      <View collapsable={false} testID="month-grid" onLayout={onLayout} style={styles.window}>
         <Animated.View style={sliding}>{children}</Animated.View>
       </View>
     </GestureDetector>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
-import { STATUS_LOOKS, STATUSES } from '../../../components/days/dayLooks';
+import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Card } from '../../../components/UI/Card';
 import { IconChip } from '../../../components/UI/IconChip';
 import { Text } from '../../../components/UI/Text';
+import { STATUSES } from '../../../core/calendar';
 import type { Figures } from '../../../core/figures';
 import { countOf } from '../../../core/wording/amounts';
 import { KIND_NAMES } from '../../../core/wording/days';

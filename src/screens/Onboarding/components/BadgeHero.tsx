@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { STATUS_LOOKS, STATUSES } from '../../../components/days/dayLooks';
+import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { BadgeSlot } from '../../../components/UI/BadgeSlot';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { IconChip } from '../../../components/UI/IconChip';
 import { Text } from '../../../components/UI/Text';
+import { STATUSES } from '../../../core/calendar';
 import { RADIUS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { AmountCard } from './AmountCard';
+import { HolidayHint } from './HolidayHint';
 import { MeaningCard } from './MeaningCard';
 import { TARGET_TYPES } from '../../../components/targets/targetInputs';
 import { Button } from '../../../components/UI/Button';
@@ -25,7 +26,7 @@ function draftOf(target: Target | null, type = target?.type ?? 'days'): TargetDr
 type Props = { view: TargetsView; thisMonthOnly: boolean };
 
 export function TargetForm({
-  view: { today, records, carriesUntil },
+  view: { today, records, carriesUntil, hintsAtHolidays },
   thisMonthOnly,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -68,6 +69,7 @@ export function TargetForm({
         workingDays={preview.workingDays}
       />
       <MeaningCard figures={preview} />
+      {hintsAtHolidays && <HolidayHint />}
       {month < monthOf(today) ? (
         <Remark icon="information-circle-outline" text={`This changes ${monthName(month)} only.`} />
       ) : (

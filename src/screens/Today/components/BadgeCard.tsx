@@ -18,7 +18,7 @@ import { RADIUS } from '../../../theme/tokens';
 /** The month at a glance, drawn as an office badge. */
 export function BadgeCard({ figures }: { figures: MonthFigures }): ReactElement {
   const navigation = useNavigation();
-  const ringSize = Math.max(144, Math.round(useWindowDimensions().height * 0.205));
+  const ringSize = useWindowDimensions().height < 900 ? 148 : 192;
   const { month, target, office, plannedOffice, result } = figures;
   const targetLine = target ? `Target ${targetText(target)}` : 'No target';
   const spoken = `${monthName(month)}: ${officeDaysText(figures)}, ${plannedOffice} planned. ${targetLine}`;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/Banner';
 import type { CalendarDay, DayKind } from '../../../core/calendar';
+import { holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
 import { useAutoMode } from '../../../state/autoMode';
 import { useLocale } from '../../../state/locale';
@@ -32,7 +33,7 @@ export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | 
   return (
     <Banner
       {...look}
-      title={today.holiday ? `${title} · ${today.holiday.name}` : title}
+      title={[title, holidayName(today)].filter(Boolean).join(' · ')}
       detail={detail}
     />
   );

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+
+import { HolidayForm } from './HolidayForm';
+import type { CalendarDay } from '../../core/calendar';
+import { useDayEdits } from '../../state/dayEdits';
+import { Button } from '../UI/Button';
+
+export function HolidayButton({
+  day: { date, holiday },
+  onDone,
+}: {
+  day: CalendarDay;
+  onDone: () => void;
+}): ReactElement {
+  const { unmarkHoliday } = useDayEdits();
+  const [isNaming, setNaming] = useState(false);
+
+  if (holiday)
+    return (
+      <Button
+        label="Not a holiday"
+        icon="flag-outline"
+        look="plain"
+        small
+        onPress={() => unmarkHoliday(holiday) && onDone()}
+      />
+    );
+  if (isNaming) return <HolidayForm date={date} onDone={onDone} />;
+  return (
+    <Button
+      label="Mark as holiday"
+      icon="flag-outline"
+      look="plain"
+      small
+      onPress={() => setNaming(true)}
+    />
+  );
+}

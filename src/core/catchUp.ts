@@ -1,0 +1,20 @@
+import type { CalendarDay } from './calendar';
+import { dayOfMonth, dayOrLastIn, monthOf, shiftMonth, type Day } from './days';
+
+/**
+ * The latest unlogged working day of the past month, never from before the first entry.
+ * Dismissing a day silences the earlier ones too, but not a day that is missed later.
+ */
+export function dayToCatchUp(
+  days: CalendarDay[],
+  today: Day,
+  firstEntry: Day | null,
+  dismissedAt: Day | null,
+): Day | null {
+  const latest = days.findLast(({ kind }) => kind === 'unlogged')?.date;
+  if (latest === undefined || firstEntry === null || latest < firstEntry) return null;
+  if (dismissedAt !== null && latest <= dismissedAt) return null;
+
+  const monthAgo = dayOrLastIn(shiftMonth(monthOf(today), -1), dayOfMonth(today));
+  return latest >= monthAgo ? latest : null;
+}

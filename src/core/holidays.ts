@@ -1,0 +1,73 @@
+import { daysFromTo, shiftDay, yearOf, type Day } from './days';
+import { fold } from './fold';
+import type { Holiday, HolidayList } from './records';
+
+export const EPOCH: Day = '2020-01-01';
+
+/** For each holiday's name, its dates as days since the epoch. */
+export type NamedDays = Record<string, number[]>;
+
+/** A region is stored as its differences from its country. */
+type Region = { name: string; added: NamedDays; removed: NamedDays };
+export type HolidayData = Record<
+  string,
+  { name: string; days: NamedDays; regions: Record<string, Region> }
+>;
+
+export type Area = Pick<HolidayList, 'country' | 'region'>;
+
+/** An area's holidays between two days, in order. Two of them may share a date. */
+export function holidaysOf(data: HolidayData, area: Area, from: Day, to: Day): Holiday[] {
+  const country = data[area.country];
+  const region = area.region === null ? undefined : country?.regions[area.region];
+  const [first, last] = [daysFromTo(EPOCH, from), daysFromTo(EPOCH, to)];
+
+  return [country?.days, region?.added]
+    .flatMap((named) => Object.entries(named ?? {}))
+    .flatMap(([name, days]) => days.map((day) => ({ name, day })))
+    .filter(({ name, day }) => day >= first && day <= last && !region?.removed[name]?.includes(day))
+    .sort((a, b) => a.day - b.day)
+    .map(({ name, day }) => ({ date: shiftDay(EPOCH, day), name }));
+}
+
+/** One tick covers a holiday and the day that stands in for it when it falls on a weekend. */
+function tickName({ name }: Holiday): string {
+  return name.replace(' (substitute day)', '');
+}
+
+/** The holidays by the name that the user ticks, each with its first date. */
+export function ticksFor(holidays: Holiday[]): Holiday[] {
+  const ticks = holidays.map((holiday) => ({ date: holiday.date, name: tickName(holiday) }));
+  return ticks.filter((tick, index) => ticks.findIndex(({ name }) => name === tick.name) === index);
+}
+
+export function observedHolidays(
+  data: HolidayData,
+  list: HolidayList,
+  from: Day = list.from,
+): Holiday[] {
+  return holidaysOf(data, list, from, list.filledTo).filter((holiday) =>
+    list.observed.includes(tickName(holiday)),
+  );
+}
+
+/** Holidays are stored up to the end of next year. */
+export function fillHorizon(today: Day): Day {
+  return `${Number(yearOf(today)) + 1}-12-31`;
+}
+
+export function areaName(data: HolidayData, { country, region }: Area): string {
+  return data[country]?.regions[region ?? '']?.name ?? data[country]?.name ?? country;
+}
+
+/** Countries or regions whose name holds the query, in order of name. */
+export function findAreas(
+  areas: Record<string, { name: string }>,
+  query: string,
+): { code: string; name: string }[] {
+  const wanted = fold(query);
+  return Object.entries(areas)
+    .map(([code, { name }]) => ({ code, name, key: fold(name) }))
+    .filter(({ key }) => key.includes(wanted))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+}

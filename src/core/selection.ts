@@ -1,0 +1,43 @@
+import type { CalendarDay } from './calendar';
+import { daysFrom, daysFromTo, type Day, type Weekday } from './days';
+
+/** Adds the dates, or removes them if all of them are selected already. */
+export function toggleDates(selection: Day[], dates: Day[]): Day[] {
+  const rest = selection.filter((date) => !dates.includes(date));
+  return dates.every((date) => selection.includes(date)) ? rest : [...rest, ...dates];
+}
+
+/** Adds every day between the two ends of a drag, whichever way it went. */
+export function withRun(selection: Day[], a: Day, b: Day): Day[] {
+  const [first, last] = a < b ? [a, b] : [b, a];
+  const run = daysFrom(first, daysFromTo(first, last) + 1);
+  return [...new Set([...selection, ...run])];
+}
+
+/** That weekday's days still to come in the month. In a month that is over, all of them. */
+export function datesUnderHeading(days: CalendarDay[], weekday: Weekday, today: Day): Day[] {
+  const isOver = days.every(({ date }) => date < today);
+  return days
+    .filter((day) => day.weekday === weekday && (isOver || (day.date >= today && !day.entry)))
+    .map(({ date }) => date);
+}
+
+/** The usual office days that are still free: not logged, planned, on leave or a holiday. */
+export function usualDatesToPlan(days: CalendarDay[], usualDays: Weekday[]): Day[] {
+  return days
+    .filter(({ kind, weekday }) => kind === 'open' && usualDays.includes(weekday))
+    .map(({ date }) => date);
+}
+
+/** The day under a point given as shares of the grid, or the nearest one if that cell is blank. */
+export function dayAt(
+  weeks: (CalendarDay | null)[][],
+  across: number,
+  down: number,
+): CalendarDay | undefined {
+  const indexAt = (share: number, count: number): number =>
+    Math.max(0, Math.min(count - 1, Math.floor(share * count)));
+  const week = weeks[indexAt(down, weeks.length)] ?? [];
+  const days = week.filter((day) => day !== null);
+  return week[indexAt(across, 7)] ?? (week[0] === null ? days[0] : days.at(-1));
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StatusChips } from '../../../components/days/StatusChips';
+import { Button } from '../../../components/UI/Button';
+import { Card } from '../../../components/UI/Card';
+import { Text } from '../../../components/UI/Text';
+import type { Day } from '../../../core/days';
+import { useDayEdits } from '../../../state/dayEdits';
+
+type Props = { dates: Day[]; today: Day; onDone: () => void };
+
+export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
+  const { log, plan, clear } = useDayEdits();
+
+  function finishIf(saved: boolean): void {
+    if (saved) onDone();
+  }
+
+  if (dates.length === 0) {
+    return (
+      <Card>
+        <Text tone="muted" centered tight>
+          Tap days or a weekday’s name, or hold and drag.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.bar}>
+      {dates.some((date) => date > today) && (
+        <View style={styles.row}>
+          <Button
+            label="Plan office"
+            small
+            onPress={() => finishIf(plan(dates, 'office'))}
+            style={styles.half}
+          />
+          <Button
+            label="Book leave"
+            look="dashed"
+            hue="accent"
+            small
+            onPress={() => finishIf(plan(dates, 'leave'))}
+            style={styles.half}
+          />
+        </View>
+      )}
+      <View style={styles.row}>
+        {dates.some((date) => date <= today) && (
+          <StatusChips subject="the selection" onPick={(status) => finishIf(log(dates, status))} />
+        )}
+        <Button
+          label="Clear"
+          look="plain"
+          hue="danger"
+          small
+          onPress={() => finishIf(clear(dates))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 4, padding: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
+  half: { flex: 1 },
+});

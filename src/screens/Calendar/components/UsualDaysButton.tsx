@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/UI/Button';
+import type { CalendarDay } from '../../../core/calendar';
+import { usualDatesToPlan } from '../../../core/selection';
+import { countOf } from '../../../core/wording/amounts';
+import { useDayEdits } from '../../../state/dayEdits';
+import { useSettings } from '../../../state/settings';
+
+export function UsualDaysButton({ days }: { days: CalendarDay[] }): ReactElement | null {
+  const navigation = useNavigation();
+  const { plan } = useDayEdits();
+  const usualDays = useSettings().view?.usualDays ?? [];
+  const dates = usualDatesToPlan(days, usualDays);
+
+  if (usualDays.length === 0 && days.some(({ kind }) => kind === 'open')) {
+    return (
+      <Button
+        label="Set your usual office days"
+        icon="repeat"
+        look="dashed"
+        small
+        onPress={() => navigation.navigate('UsualDays')}
+      />
+    );
+  }
+  if (dates.length === 0) return null;
+  return (
+    <Button
+      label={`Plan ${countOf(dates.length, 'usual day')}`}
+      icon="repeat"
+      look="dashed"
+      small
+      onPress={() => plan(dates, 'office')}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { AddHoliday } from './components/AddHoliday';
+import { EmptyState } from '../../components/UI/EmptyState';
+import { Group } from '../../components/UI/Group';
+import { IconButton } from '../../components/UI/IconButton';
+import { Pager } from '../../components/UI/Pager';
+import { Remark } from '../../components/UI/Remark';
+import { LinkRow, Row } from '../../components/UI/Row';
+import { Screen } from '../../components/UI/Screen';
+import { areaName } from '../../core/holidays';
+import { dayTitle } from '../../core/wording/dates';
+import type { StackProps } from '../../navigation/routes';
+import { useDayEdits } from '../../state/dayEdits';
+import { useHolidays } from '../../state/holidays';
+import { useLocale } from '../../state/locale';
+
+export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): ReactElement {
+  const locale = useLocale();
+  const { unmarkHoliday } = useDayEdits();
+  const source = useHolidays();
+  const { view, showYear } = source;
+
+  useEffect(() => () => showYear(null), [showYear]);
+  if (!view) return <Screen title="Public holidays" source={source} />;
+
+  const { today, year, holidays, list } = view;
+  return (
+    <Screen
+      title="Public holidays"
+      source={source}
+      footer={<AddHoliday today={today} onAdded={showYear} />}
+    >
+      <Group>
+        <LinkRow
+          icon="earth"
+          label="Country’s list"
+          value={list ? areaName(source.loadData(), list) : 'Choose'}
+          onPress={() => navigation.navigate('HolidayList')}
+        />
+      </Group>
+      <Remark
+        icon="information-circle-outline"
+        text="Some lists are incomplete. Check these days against your employer’s."
+      />
+      <Pager
+        title={year}
+        unit="year"
+        onStep={(direction) => showYear(String(Number(year) + direction))}
+      />
+      {holidays.length === 0 ? (
+        <EmptyState
+          icon="flag-outline"
+          message={`No holidays in ${year}`}
+          detail="Choose your country’s list, or add days yourself."
+        />
+      ) : (
+        <Group>
+          {holidays.map((holiday) => (
+            <Row key={holiday.date} label={holiday.name} hint={dayTitle(holiday.date, locale)}>
+              <IconButton
+                icon="trash-outline"
+                label={`Remove ${holiday.name}`}
+                onPress={() => unmarkHoliday(holiday)}
+              />
+            </Row>
+          ))}
+        </Group>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { NotificationBanner } from '../../../components/NotificationBanner';
+import { Group } from '../../../components/UI/Group';
+import { PickerRow } from '../../../components/UI/PickerRow';
+import { SwitchRow } from '../../../components/UI/Row';
+import { NOT_SCHEDULED } from '../../../core/notifications/alert';
+import type { Settings } from '../../../core/records';
+import { useNotifications } from '../../../state/notifications';
+import { useSettings } from '../../../state/settings';
+
+export function CheckInRows({
+  settings: { checkIn, checkInTime },
+}: {
+  settings: Settings;
+}): ReactElement {
+  const { update } = useSettings();
+  const { isAllowed, requestPermission } = useNotifications();
+
+  function turn(isOn: boolean): void {
+    if (update({ checkIn: isOn }) && isOn) void requestPermission();
+  }
+
+  return (
+    <>
+      <Group caption="Reminder">
+        <SwitchRow
+          icon="notifications"
+          label="Daily check-in"
+          hint={checkIn && !isAllowed ? NOT_SCHEDULED : 'Asks on days you haven’t logged.'}
+          value={checkIn}
+          onChange={turn}
+        />
+        {checkIn && (
+          <PickerRow
+            mode="time"
+            label="Check-in time"
+            value={checkInTime}
+            onChange={(time) => update({ checkInTime: time })}
+          />
+        )}
+      </Group>
+      {checkIn && <NotificationBanner />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { chooseHolidayList, holidayData } from '../actions/holidayLists';
+import { readClock } from '../core/clock';
+import { monthOf, yearOf, type Day } from '../core/days';
+import type { HolidayData } from '../core/holidays';
+import type { Holiday, HolidayList } from '../core/records';
+import { hasEntriesBefore } from '../db/entries';
+import { holidaysInYear } from '../db/holidays';
+import { readSettings } from '../db/settings';
+import { defineStore } from './base/defineStore';
+import { liveView, type LiveView } from './base/liveView';
+import { write } from './base/write';
+
+export type HolidaysView = {
+  today: Day;
+  year: string;
+  holidays: Holiday[];
+  list: HolidayList | null;
+  hasEarlierEntries: boolean;
+};
+
+type HolidaysState = LiveView<HolidaysView> & {
+  loadData: () => HolidayData;
+  /** Null follows today. */
+  showYear: (year: string | null) => void;
+  chooseList: (choice: Omit<HolidayList, 'filledTo'>) => boolean;
+};
+
+export const useHolidays = defineStore<HolidaysState>((tools) => {
+  const { db, clock } = tools.services;
+  let wanted: string | null = null;
+
+  return {
+    ...liveView(tools, ['attendance', 'settings'], () => {
+      const { today } = readClock(clock);
+      const year = wanted ?? yearOf(today);
+      return {
+        today,
+        year,
+        holidays: holidaysInYear(db, year),
+        list: readSettings(db).holidayList,
+        hasEarlierEntries: hasEntriesBefore(db, monthOf(today)),
+      };
+    }),
+    loadData: holidayData,
+    showYear(year) {
+      wanted = year;
+      tools.get().reload();
+    },
+    chooseList: (choice) =>
+      write(tools, 'settings', () => chooseHolidayList(tools.services, choice)),
+  };
+});

@@ -1,0 +1,44 @@
+import { autoModeStore } from './autoMode';
+import { fillLaterHolidays } from '../actions/holidayLists';
+import { STATUSES } from '../core/calendar';
+import type { AlertResponse } from '../device/notifications';
+import { defineStore } from './base/defineStore';
+import { attempt } from './base/write';
+import { clipboardStore } from './clipboard';
+import { dayEditsStore } from './dayEdits';
+import { notificationsStore } from './notifications';
+import { sessionStore } from './session';
+
+/** `start` returns the way to stop. */
+export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
+  const { services, storeOf } = tools;
+
+  function catchUpWithThePhone(): void {
+    void attempt(tools, 'Couldn’t add next year’s holidays.', async () =>
+      fillLaterHolidays(services),
+    );
+    void storeOf(autoModeStore).getState().sync();
+    void storeOf(clipboardStore).getState().clearWhenDue();
+  }
+
+  function respond({ alert, button }: AlertResponse): void {
+    const status = STATUSES.find((each) => each === button);
+    if (alert.asksAbout && status)
+      storeOf(dayEditsStore).getState().answerCheckIn(alert.asksAbout, status);
+    storeOf(sessionStore).getState().setDestination(alert.opens);
+    services.notifier.dismiss(alert.id).catch(services.logError);
+  }
+
+  return {
+    start() {
+      catchUpWithThePhone();
+      // From here on, that store follows every change and each return to the foreground itself.
+      void storeOf(notificationsStore).getState().sync();
+      const stops = [
+        services.lifecycle.onForeground(catchUpWithThePhone),
+        services.notifier.onResponse(respond),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+});

@@ -1,0 +1,82 @@
+import { act } from '@testing-library/react-native';
+
+import { kill, launch, openApp } from '../helpers/app';
+import { AUTO, enter } from '../helpers/auto';
+import { firedBy, rowsOf } from '../helpers/phone';
+import { planOn } from '../helpers/records';
+import { pick, tap, text } from '../helpers/user';
+
+const ON = { settings: { checkIn: true } };
+const TONIGHT = '2026-09-16T23:00+01:00';
+
+function todaysQuestion(phone) {
+  phone.clock.setTime(TONIGHT);
+  return phone.notifier.delivered()[0].alert;
+}
+
+test('it is off until it is turned on', async () => {
+  expect(firedBy(await openApp(), TONIGHT)).toEqual([]);
+});
+
+test('it asks at the chosen time, on working days with no booked leave', async () => {
+  const phone = await openApp({
+    plans: [planOn('2026-09-17', 'leave')],
+    holidays: [{ date: '2026-09-18', name: 'Closed' }],
+  });
+
+  await tap('Settings', 'Daily check-in');
+  await pick('Check-in time', '18:30');
+
+  expect(firedBy(phone, '2026-09-22T00:00+01:00')).toEqual([
+    '2026-09-16 18:30 Where did you work?',
+    '2026-09-21 18:30 Where did you work?',
+  ]);
+});
+
+test('an answer after midnight logs the day that it asked about, from a cold start', async () => {
+  const phone = await openApp(ON);
+  await kill(phone);
+  const question = todaysQuestion(phone);
+
+  phone.clock.setTime('2026-09-17T00:20+01:00');
+  phone.notifier.respond(question, 'wfh');
+  await launch(phone);
+
+  expect(rowsOf(phone, 'entries')).toMatchObject([{ date: '2026-09-16', status: 'wfh' }]);
+});
+
+test('an answer never replaces an entry made since', async () => {
+  const phone = await openApp(ON);
+  const question = todaysQuestion(phone);
+  await tap('Office');
+
+  await act(() => phone.notifier.respond(question, 'leave'));
+
+  expect(text('That day is already logged.')).toBeOnTheScreen();
+  expect(rowsOf(phone, 'entries')).toMatchObject([{ status: 'office' }]);
+});
+
+test('logging today cancels today’s', async () => {
+  const phone = await openApp(ON);
+
+  await tap('Office');
+
+  expect(firedBy(phone, TONIGHT)).toEqual([]);
+});
+
+test('logging another day doesn’t cancel today’s', async () => {
+  const phone = await openApp(ON);
+
+  await tap(/^Monday 14 September/, 'Office');
+
+  expect(firedBy(phone, TONIGHT)).toHaveLength(1);
+});
+
+test('an arrival while the app is closed cancels today’s', async () => {
+  const phone = await openApp({ ...AUTO, settings: { mode: 'auto', checkIn: true } });
+  await kill(phone);
+
+  await enter(phone);
+
+  expect(firedBy(phone, TONIGHT)).toEqual([]);
+});

@@ -1,0 +1,135 @@
+import { awayUntil, install, openApp } from '../helpers/app';
+import { rowsOf } from '../helpers/phone';
+import { entryOn } from '../helpers/records';
+import { sharedReport } from '../helpers/report';
+import { control, holdAndDrag, labelled, pick, tap, text, type } from '../helpers/user';
+
+const openList = () => tap('Settings', /^Public holidays/, /^Country’s list/);
+const storedDates = (phone) => rowsOf(phone, 'holidays').map(({ date }) => date);
+
+test('60% in England in April 2026, with a week of leave, requires 9 days everywhere', async () => {
+  const phone = await install({ now: '2026-04-01T09:00+01:00' });
+  await tap('60%', 'Get started', 'Office');
+  await openList();
+  await tap(/^Region/, 'England', 'Save holidays', 'Back', 'Calendar');
+  await holdAndDrag(/^Monday 20 April/, /^Friday 24 April/);
+  await tap('Book leave');
+
+  await tap('Today');
+  expect(control(/^April: 1 of 9 office days/)).toBeOnTheScreen();
+  await tap('Insights');
+  expect(labelled('1 of 9 toward target')).toBeOnTheScreen();
+  await tap('Export PDF', 'Export');
+  expect(sharedReport(phone)).toContain('1 of 9 required office days');
+});
+
+test('the phone’s country is suggested, and nothing is stored until it is saved', async () => {
+  const phone = await openApp({}, { locale: { region: 'DE' } });
+
+  await openList();
+
+  expect(control('Country, Germany')).toBeOnTheScreen();
+  expect(storedDates(phone)).toEqual([]);
+});
+
+test('another country can be found by search', async () => {
+  const phone = await openApp();
+  await openList();
+  await tap(/^Country,/);
+
+  await type('Search', ' india');
+  await tap('India', 'Save holidays');
+
+  expect(storedDates(phone)).toContain('2026-01-26');
+});
+
+test('later years fill in by themselves, with the same ticks', async () => {
+  const phone = await openApp();
+  await openList();
+  await tap('Boxing Day', 'Save holidays');
+
+  await awayUntil(phone, '2028-02-01T09:00Z');
+
+  expect(storedDates(phone).filter((date) => date > '2029-12')).toEqual(['2029-12-25']);
+});
+
+test('a day removed by hand stays removed when the list is saved again', async () => {
+  const phone = await openApp();
+  await openList();
+
+  await tap(
+    'Save holidays',
+    'Remove Good Friday',
+    /^Country’s list/,
+    'Easter Monday',
+    'Save holidays',
+  );
+
+  expect(storedDates(phone).filter((date) => date.startsWith('2026-04'))).toEqual([]);
+});
+
+test('“From this month on” leaves earlier months as they were reported', async () => {
+  const phone = await openApp({ entries: [entryOn('2026-04-01', 'office')] });
+  await openList();
+
+  await tap('Save holidays', 'From this month on');
+
+  expect(storedDates(phone).sort()[0]).toBe('2026-12-25');
+});
+
+test('a missing holiday can be added', async () => {
+  await openApp();
+  await tap('Settings', /^Public holidays/, 'Add a holiday');
+
+  await pick('Date', '2026-11-09');
+  await type('Holiday name', 'Diwali');
+  await tap('Save holiday');
+
+  expect(text('Monday 9 November')).toBeOnTheScreen();
+});
+
+test('a day can be marked and unmarked in its sheet', async () => {
+  await openApp();
+
+  await tap(/^Friday 18 September/, 'Mark as holiday', 'Save holiday');
+  await tap('Friday 18 September, Holiday', 'Not a holiday');
+
+  expect(control('Friday 18 September, Nothing planned')).toBeOnTheScreen();
+});
+
+describe('on a holiday', () => {
+  const HOLIDAY = {
+    holidays: [{ date: '2026-09-16', name: 'Founders’ Day' }],
+    entries: [entryOn('2026-09-15', 'wfh')],
+  };
+
+  test('its name shows on Today, in the Calendar and in the report', async () => {
+    const phone = await openApp(HOLIDAY);
+
+    expect(text('Holiday today · Founders’ Day')).toBeOnTheScreen();
+    await tap('Calendar');
+    expect(text('16 Sep: Founders’ Day')).toBeOnTheScreen();
+    await tap('Insights', 'Export PDF', 'Export');
+    expect(sharedReport(phone)).toMatch(/Working days 21 .* Wednesday Holiday · Founders’ Day/);
+  });
+
+  test('work that is logged makes it a working day', async () => {
+    const phone = await openApp(HOLIDAY);
+
+    await tap('Office', 'Insights', 'Export PDF', 'Export');
+
+    expect(sharedReport(phone)).toMatch(
+      /Working days 22 Office 1 .* Office · Founders’ Day Manual/,
+    );
+  });
+});
+
+test('Targets points to public holidays once', async () => {
+  await openApp();
+
+  await tap(/^September: /);
+  expect(text(/^Public holidays count as working days/)).toBeOnTheScreen();
+
+  await tap('Back', /^September: /);
+  expect(text(/^Public holidays count as working days/)).toBeNull();
+});

@@ -1,0 +1,88 @@
+import { openApp } from '../helpers/app';
+import { breakStatements, rowsOf } from '../helpers/phone';
+import { entryOn, planOn } from '../helpers/records';
+import { holdAndDrag, tap, text } from '../helpers/user';
+
+async function openCalendar(stored = {}) {
+  const phone = await openApp(stored);
+  await tap('Calendar');
+  return phone;
+}
+
+const plannedDates = (phone) =>
+  rowsOf(phone, 'plans')
+    .map(({ date }) => date)
+    .sort();
+
+test('a drag backwards selects a run, and taps then add and remove days', async () => {
+  const phone = await openCalendar();
+
+  await holdAndDrag(/^Wednesday 23 September/, /^Monday 21 September/);
+  await tap(/^Tuesday 22 September/, /^Friday 25 September/, 'Plan office');
+
+  expect(plannedDates(phone)).toEqual(['2026-09-21', '2026-09-23', '2026-09-25']);
+});
+
+test('Select works without gestures, and across months', async () => {
+  const phone = await openCalendar();
+
+  await tap('Select', /^Wednesday 30 September/, 'Next month', /^Thursday 1 October/, 'Book leave');
+
+  expect(plannedDates(phone)).toEqual(['2026-09-30', '2026-10-01']);
+});
+
+test('forbidden days are skipped, and it says so', async () => {
+  await openCalendar({ holidays: [{ date: '2026-09-14', name: 'Closed' }] });
+
+  await holdAndDrag(/^Friday 11 September/, /^Thursday 17 September/);
+  await tap('Log the selection as WFH');
+
+  expect(
+    text('3 days logged as WFH. Skipped 4: weekend, holiday, in the future'),
+  ).toBeOnTheScreen();
+});
+
+test('one Undo restores every cleared day', async () => {
+  const entries = [entryOn('2026-09-15', 'office', { source: 'auto', note: 'Desk 4' })];
+  const plans = [planOn('2026-09-17', 'leave')];
+  const phone = await openCalendar({ entries, plans });
+  await holdAndDrag(/^Monday 14 September/, /^Friday 18 September/);
+
+  await tap('Clear');
+  expect(text('2 days cleared')).toBeOnTheScreen();
+
+  await tap('Undo');
+  expect([rowsOf(phone, 'entries'), rowsOf(phone, 'plans')]).toEqual([entries, plans]);
+});
+
+test('an edit that fails halfway changes no day', async () => {
+  const entries = [entryOn('2026-09-15', 'office')];
+  const phone = await openCalendar({ entries });
+  await holdAndDrag(/^Monday 14 September/, /^Wednesday 16 September/);
+  breakStatements(phone, /^insert/);
+
+  await tap('Log the selection as Leave');
+
+  expect(rowsOf(phone, 'entries')).toEqual(entries);
+});
+
+test('booked leave lowers a percent target at once', async () => {
+  await openCalendar({ targets: [{ month: '2026-09', type: 'percent', value: 60 }] });
+  expect(text('0 of 14 office days')).toBeOnTheScreen();
+
+  await tap(/^Friday 25 September/, 'Book leave');
+
+  expect(text('0 of 13 office days')).toBeOnTheScreen();
+});
+
+test('usual days plan the month round holidays and leave', async () => {
+  const phone = await openCalendar({
+    holidays: [{ date: '2026-09-22', name: 'Closed' }],
+    plans: [planOn('2026-09-24', 'leave')],
+  });
+
+  await tap('Set your usual office days', 'Tuesday', 'Thursday', 'Back', 'Plan 2 usual days');
+
+  const office = rowsOf(phone, 'plans').filter(({ plannedStatus }) => plannedStatus === 'office');
+  expect(office).toMatchObject([{ date: '2026-09-17' }, { date: '2026-09-29' }]);
+});
