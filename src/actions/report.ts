@@ -1,17 +1,19 @@
 import type { Services } from './services';
 import { readClock } from '../core/clock';
 import { monthFigures, periodFigures } from '../core/figures';
-import { monthsOf, periodKey, type Period } from '../core/periods';
+import { lastMonthOf, periodKey, type Period } from '../core/periods';
 import type { Report } from '../core/report/content';
 import { reportHtml } from '../core/report/html';
 import { paperFor } from '../core/report/paper';
 import { firstEntryDate } from '../db/entries';
-import { readMonth } from '../db/months';
+import { readMonths } from '../db/months';
 import { readSettings } from '../db/settings';
 
 export function readReport({ db, clock }: Services, period: Period): Report {
   const { today } = readClock(clock);
-  const months = monthsOf(period).map((month) => monthFigures(readMonth(db, month), today));
+  const months = readMonths(db, period.first, lastMonthOf(period)).map((records) =>
+    monthFigures(records, today),
+  );
   return { period, today, figures: periodFigures(months, today), firstEntry: firstEntryDate(db) };
 }
 

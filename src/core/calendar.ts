@@ -17,7 +17,9 @@ export type CalendarDay = {
 };
 
 function byDate<Row extends { date: Day }>(rows: Row[]): Map<Day, Row> {
-  return new Map(rows.map((row) => [row.date, row]));
+  const dated = new Map<Day, Row>();
+  for (const row of rows) dated.set(row.date, row);
+  return dated;
 }
 
 function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKind {

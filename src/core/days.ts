@@ -5,7 +5,6 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { getDay } from 'date-fns/getDay';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A date on the wall calendar, `YYYY-MM-DD`. It has no zone, and it sorts as text. */
 export type Day = string;
@@ -22,35 +21,49 @@ export function yearOf(dayOrMonth: Day | Month): string {
   return dayOrMonth.slice(0, 4);
 }
 
+/** 0 for January. */
+export function monthsIntoYear(dayOrMonth: Day | Month): number {
+  return Number(dayOrMonth.slice(5, 7)) - 1;
+}
+
 export function dayOfMonth(day: Day): number {
   return Number(day.slice(8));
 }
 
 export function dayIn(month: Month, number: number): Day {
-  return `${month}-${String(number).padStart(2, '0')}`;
+  return `${month}-${number < 10 ? '0' : ''}${number}`;
+}
+
+// For date-fns, which counts on local Dates. The format is fixed, so parseISO's cost buys nothing.
+function localDate(dayOrMonth: Day | Month): Date {
+  return new Date(
+    Number(yearOf(dayOrMonth)),
+    monthsIntoYear(dayOrMonth),
+    dayOfMonth(dayOrMonth) || 1,
+  );
 }
 
 export function weekdayOf(day: Day): Weekday {
-  return getDay(parseISO(day));
+  return getDay(localDate(day));
 }
 
 export function shiftDay(day: Day, count: number): Day {
-  return lightFormat(addDays(parseISO(day), count), 'yyyy-MM-dd');
+  return lightFormat(addDays(localDate(day), count), 'yyyy-MM-dd');
 }
 
 export function shiftMonth(month: Month, count: number): Month {
-  return lightFormat(addMonths(parseISO(month), count), 'yyyy-MM');
+  return lightFormat(addMonths(localDate(month), count), 'yyyy-MM');
 }
 
 /** Both ends included. */
 export function monthsBetween(first: Month, last: Month): Month[] {
-  const length = differenceInCalendarMonths(parseISO(last), parseISO(first)) + 1;
+  const length = differenceInCalendarMonths(localDate(last), localDate(first)) + 1;
   return Array.from({ length }, (_, index) => shiftMonth(first, index));
 }
 
 /** Makes one Date for the month, not one a day: the phone's engine has no JIT. */
 export function datesOf(month: Month): { date: Day; weekday: Weekday }[] {
-  const first = parseISO(month);
+  const first = localDate(month);
   const firstWeekday = getDay(first);
   return Array.from({ length: getDaysInMonth(first) }, (_, index) => ({
     date: dayIn(month, index + 1),
@@ -60,11 +73,11 @@ export function datesOf(month: Month): { date: Day; weekday: Weekday }[] {
 
 /** That day of the month, or a shorter month's last day. */
 export function dayOrLastIn(month: Month, number: number): Day {
-  return dayIn(month, Math.min(number, getDaysInMonth(parseISO(month))));
+  return dayIn(month, Math.min(number, getDaysInMonth(localDate(month))));
 }
 
 export function daysFromTo(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  return differenceInCalendarDays(localDate(to), localDate(from));
 }
 
 /** That many days in a row. */

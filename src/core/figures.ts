@@ -3,7 +3,7 @@ import { monthOf, type Day, type Month } from './days';
 import type { MonthRecords, Target } from './records';
 import { requiredDays } from './targets';
 
-export type TargetResult = {
+type TargetResult = {
   required: number;
   /** The office days of the months that have a target. */
   office: number;
@@ -37,7 +37,7 @@ export function percentOf(part: number, whole: number): number | null {
   return whole === 0 ? null : Math.floor((part * 2000 + whole) / (whole * 2)) / 10;
 }
 
-function countDays(days: CalendarDay[]): Omit<Figures, 'result'> {
+function countDays(months: CalendarDay[][]): Omit<Figures, 'result'> {
   const count: Record<DayKind, number> = {
     office: 0,
     wfh: 0,
@@ -49,18 +49,19 @@ function countDays(days: CalendarDay[]): Omit<Figures, 'result'> {
     weekend: 0,
     holiday: 0,
   };
-  for (const day of days) count[day.kind] += 1;
+  for (const days of months) for (const day of days) count[day.kind] += 1;
 
   const { office, wfh, unlogged } = count;
-  const workingDays = days.length - count.weekend - count.holiday;
   const leave = count.leave + count.bookedLeave;
+  const daysLeft = count.open + count.planned;
+  const workingDays = office + wfh + leave + unlogged + daysLeft;
   return {
     workingDays,
     office,
     wfh,
     leave,
     unlogged,
-    daysLeft: count.open + count.planned,
+    daysLeft,
     plannedOffice: count.planned,
     countedDays: workingDays - leave,
     officePct: percentOf(office, workingDays - leave),
@@ -78,7 +79,7 @@ function judge(required: number, office: number, isOver: boolean): TargetResult 
 export function monthFigures(records: MonthRecords, today: Day): MonthFigures {
   const { month, target } = records;
   const days = calendarDays(records, today);
-  const counts = countDays(days);
+  const counts = countDays([days]);
   const isOver = month < monthOf(today);
   const result =
     target && judge(requiredDays(target, counts.workingDays, counts.leave), counts.office, isOver);
@@ -92,7 +93,7 @@ export function periodFigures(months: MonthFigures[], today: Day): PeriodFigures
   const office = results.reduce((sum, result) => sum + result.office, 0);
   const isOver = months.every(({ month }) => month < monthOf(today));
   return {
-    ...countDays(months.flatMap(({ days }) => days)),
+    ...countDays(months.map(({ days }) => days)),
     result: results.length > 0 ? judge(required, office, isOver) : null,
     months,
   };

@@ -1,4 +1,4 @@
-import { monthOf, monthsBetween, shiftMonth, type Day, type Month } from './days';
+import { monthOf, shiftMonth, type Day, type Month } from './days';
 import { monthFigures, periodFigures, type MonthFigures, type PeriodFigures } from './figures';
 import { lastMonthOf, shiftPeriod, type Period } from './periods';
 import type { MonthRecords } from './records';
@@ -20,7 +20,7 @@ export function insightsFor(
   period: Period,
   firstEntry: Day,
   today: Day,
-  readMonth: (month: Month) => MonthRecords,
+  readMonths: (first: Month, last: Month) => MonthRecords[],
 ): Insights {
   const thisMonth = monthOf(today);
   const trackedFrom = monthOf(firstEntry < today ? firstEntry : today);
@@ -28,8 +28,8 @@ export function insightsFor(
     shiftPeriod(period, index + 1 - TREND_LENGTH),
   ).filter((each) => lastMonthOf(each) >= trackedFrom);
 
-  const months = monthsBetween((periods[0] ?? period).first, lastMonthOf(period)).map((month) =>
-    monthFigures(readMonth(month), today),
+  const months = readMonths((periods[0] ?? period).first, lastMonthOf(period)).map((records) =>
+    monthFigures(records, today),
   );
   const tracked = months.filter(({ month }) => month >= trackedFrom);
   const firstBar =

@@ -1,4 +1,4 @@
-import { monthsBetween, shiftMonth, yearOf, type Month } from './days';
+import { monthsIntoYear, shiftMonth, yearOf, type Month } from './days';
 
 export type PeriodType = 'month' | 'quarter' | 'year';
 
@@ -6,10 +6,6 @@ export type PeriodType = 'month' | 'quarter' | 'year';
 export type Period = { type: PeriodType; first: Month };
 
 const LENGTH: Record<PeriodType, number> = { month: 1, quarter: 3, year: 12 };
-
-function monthsIntoYear(month: Month): number {
-  return Number(month.slice(5)) - 1;
-}
 
 export function periodAround(month: Month, type: PeriodType): Period {
   return { type, first: shiftMonth(month, -(monthsIntoYear(month) % LENGTH[type])) };
@@ -21,10 +17,6 @@ export function shiftPeriod({ type, first }: Period, count: number): Period {
 
 export function lastMonthOf({ type, first }: Period): Month {
   return shiftMonth(first, LENGTH[type] - 1);
-}
-
-export function monthsOf(period: Period): Month[] {
-  return monthsBetween(period.first, lastMonthOf(period));
 }
 
 export function quarterOf(month: Month): number {

@@ -6,6 +6,7 @@ import type { Database } from './database';
 import { readOffice } from './office';
 import * as tables from './schema';
 import { readSettings, updateSettings } from './settings';
+import { targetIn } from './targets';
 import type { Everything } from '../core/backup/format';
 import type { MonthTarget } from '../core/records';
 import { indexNote } from '../core/tools/notes';
@@ -21,8 +22,8 @@ export function countRows(db: Database, name: ListName): number {
   return db.select({ total: count() }).from(tables[name]).get()?.total ?? 0;
 }
 
-function targetOf({ month, type, value }: typeof tables.targets.$inferSelect): MonthTarget {
-  return type === 'none' || value === null ? { month, type: 'none' } : { month, type, value };
+function targetOf(row: typeof tables.targets.$inferSelect): MonthTarget {
+  return { month: row.month, ...(targetIn(row) ?? { type: 'none' }) };
 }
 
 export function readEverything(db: Database): Everything {

@@ -2,7 +2,7 @@ import type { Database } from './database';
 import { settings } from './schema';
 import type { Settings } from '../core/records';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   mode: 'manual',
   weekendDays: [0, 6],
   reportName: null,

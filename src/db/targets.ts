@@ -1,10 +1,14 @@
-import { desc, gt, lte } from 'drizzle-orm/sql';
+import { between, desc, gt, lte } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { targets } from './schema';
 import type { Month } from '../core/days';
 import type { Target } from '../core/records';
 import { monthToShield, type TargetChange } from '../core/targets';
+
+export function targetIn({ type, value }: typeof targets.$inferSelect): Target | null {
+  return type === 'none' || value === null ? null : { type, value };
+}
 
 /** The month's own target, or else the latest earlier month's. */
 export function targetFor(db: Database, month: Month): Target | null {
@@ -15,8 +19,28 @@ export function targetFor(db: Database, month: Month): Target | null {
     .orderBy(desc(targets.month))
     .limit(1)
     .get();
-  if (!row || row.type === 'none' || row.value === null) return null;
-  return { type: row.type, value: row.value };
+  return row ? targetIn(row) : null;
+}
+
+/** The same for a run of months. */
+export function readTargets(
+  db: Database,
+  first: Month,
+  last: Month,
+): (month: Month) => Target | null {
+  const atFirst = targetFor(db, first);
+  if (first === last) return () => atFirst;
+
+  const rows = db
+    .select()
+    .from(targets)
+    .where(between(targets.month, first, last))
+    .orderBy(targets.month)
+    .all();
+  return (month) => {
+    const latest = rows.findLast((row) => row.month <= month);
+    return latest ? targetIn(latest) : atFirst;
+  };
 }
 
 /** The next month with a target of its own: where this month's stops carrying forward. */

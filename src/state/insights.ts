@@ -3,7 +3,7 @@ import { monthOf, type Day } from '../core/days';
 import { insightsFor, type Insights } from '../core/insights';
 import { periodAround, type Period } from '../core/periods';
 import { firstEntryDate } from '../db/entries';
-import { readMonth } from '../db/months';
+import { readMonths } from '../db/months';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 
@@ -25,7 +25,9 @@ export const useInsights = defineStore<InsightsState>((tools) => {
       return {
         today,
         period,
-        insights: insightsFor(period, firstEntry, today, (month) => readMonth(db, month)),
+        insights: insightsFor(period, firstEntry, today, (first, last) =>
+          readMonths(db, first, last),
+        ),
       };
     }),
     showPeriod(period) {

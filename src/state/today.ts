@@ -1,12 +1,12 @@
 import type { Services } from '../actions/services';
 import type { CalendarDay } from '../core/calendar';
 import { readClock } from '../core/clock';
-import { monthOf, monthsBetween, shiftDay, shiftMonth, type Day } from '../core/days';
+import { monthOf, shiftDay, shiftMonth, type Day } from '../core/days';
 import { monthFigures, type MonthFigures } from '../core/figures';
 import { weekAround } from '../core/weeks';
 import { firstEntryDate } from '../db/entries';
 import { readMemo, writeMemo } from '../db/memos';
-import { readMonth } from '../db/months';
+import { readMonths } from '../db/months';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
@@ -23,8 +23,8 @@ function readToday({ db, clock, readLocale }: Services): TodayView {
   const { today: date } = readClock(clock);
   const weekDates = weekAround(date, readLocale().firstWeekday);
   // From last month, for catching up, to wherever this week ends.
-  const months = monthsBetween(shiftMonth(monthOf(date), -1), monthOf(shiftDay(date, 6))).map(
-    (month) => monthFigures(readMonth(db, month), date),
+  const months = readMonths(db, shiftMonth(monthOf(date), -1), monthOf(shiftDay(date, 6))).map(
+    (records) => monthFigures(records, date),
   );
   const days = months.flatMap((month) => month.days);
 

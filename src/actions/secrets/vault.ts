@@ -21,7 +21,7 @@ function keysInUse({ db }: Services): Set<string> {
 }
 
 /** Deletes every value that no label points to. */
-export async function sweepVault(services: Services): Promise<void> {
+async function sweepVault(services: Services): Promise<void> {
   const slots = await slotCount(services);
   const used = keysInUse(services);
   for (let slot = 0; slot < slots; slot += 1) {

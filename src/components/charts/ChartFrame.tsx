@@ -19,7 +19,7 @@ export const BARE_PLOT = {
   disableScroll: true,
 };
 
-export type Tick = { label: string; value: string; isCurrent: boolean };
+type Tick = { label: string; value: string; isCurrent: boolean };
 
 type Props = { summary: string; ticks: Tick[]; children: ReactNode };
 

@@ -3,7 +3,7 @@ import { invalid, valid, type Parsed } from '../parsed';
 const TRIES = 5;
 const LOCKOUT_MS = 60_000;
 // Some iOS versions refuse a keychain value over about 2 KB.
-export const SECRET_BYTES = 2000;
+const SECRET_BYTES = 2000;
 
 export type Tries = { wrong: number; lockedUntil: number };
 

@@ -5,6 +5,7 @@ import type { Time } from '../clock';
 import {
   dayOfMonth,
   daysFromTo,
+  monthsIntoYear,
   weekdayOf,
   yearOf,
   type Day,
@@ -21,7 +22,7 @@ export function weekdayName(weekday: Weekday, width: Width = 'wide'): string {
 }
 
 export function monthName(dayOrMonth: Day | Month, width: Width = 'wide'): string {
-  return enUS.localize.month((Number(dayOrMonth.slice(5, 7)) - 1) as MonthIndex, { width });
+  return enUS.localize.month(monthsIntoYear(dayOrMonth) as MonthIndex, { width });
 }
 
 /** "September 2026" */
@@ -60,7 +61,7 @@ export function timeText(time: Time, locale: Locale): string {
 }
 
 /** As short as stays clear: "today", "tomorrow", "Fri", "25 Sep", "25 Sep 2027". */
-export function nearDayText(day: Day, today: Day, locale: Locale): string {
+function nearDayText(day: Day, today: Day, locale: Locale): string {
   const ahead = daysFromTo(today, day);
   const word = ['yesterday', 'today', 'tomorrow'][ahead + 1];
   if (word) return word;
