@@ -4,15 +4,15 @@ import Holidays from 'date-holidays';
 import { copyFileSync, writeFileSync } from 'node:fs';
 
 import { daysFromTo } from '../src/core/days';
-import { EPOCH, type HolidayData, type NamedDays } from '../src/core/holidays';
+import { EPOCH, type HolidayData, type DaysByName } from '../src/core/holidays';
 
 const FIRST_YEAR = 2020;
 const LAST_YEAR = 2040;
 
 /** Whole public days only: a half day has no length here. */
-function daysOf(calendar: Holidays): NamedDays {
+function daysOf(calendar: Holidays): DaysByName {
   calendar.setTimezone('UTC');
-  const named: NamedDays = {};
+  const named: DaysByName = {};
   for (let year = FIRST_YEAR; year <= LAST_YEAR; year += 1) {
     for (const { type, name, date, start, end } of calendar.getHolidays(year, 'en')) {
       // From `date`, because an Islamic holiday's `start` is the evening before.
@@ -26,7 +26,7 @@ function daysOf(calendar: Holidays): NamedDays {
   return named;
 }
 
-function without(all: NamedDays, others: NamedDays): NamedDays {
+function without(all: DaysByName, others: DaysByName): DaysByName {
   const rest = Object.entries(all).map(
     ([name, days]) => [name, days.filter((day) => !others[name]?.includes(day))] as const,
   );

@@ -7,6 +7,7 @@ const RING = /^September: /;
 
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
 const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
+const ENGLAND = [tap(/^Country’s list/), tap(/^Region/), tap('England')];
 const SET_PIN = [type('New PIN', '1234'), type('Repeat the PIN', '1234'), tap('Save PIN')];
 const addSecret = (label: string): Step[] => [
   tap('Add a secret'),
@@ -152,10 +153,10 @@ export const SHOTS: Shot[] = [
   {
     name: 'holidays',
     query: EMPTY,
-    steps: [...HOLIDAYS, tap(/^Country’s list/), tap('Save holidays')],
+    steps: [...HOLIDAYS, ...ENGLAND, tap('Save holidays')],
   },
   { name: 'holidays-add', steps: [...HOLIDAYS, tap('Add a holiday')] },
-  { name: 'holidays-list', steps: [...HOLIDAYS, tap(/^Country’s list/)] },
+  { name: 'holidays-list', steps: [...HOLIDAYS, ...ENGLAND] },
   { name: 'holidays-country', steps: [...HOLIDAYS, tap(/^Country’s list/), tap(/^Country,/)] },
   {
     name: 'settings-usual-days',

@@ -28,8 +28,8 @@ export function createFiles(): FilesStandIn {
     cache,
     shared,
     toPick: null,
-    async write(name, content) {
-      cache.set(name, { content });
+    async write(name, content, kind) {
+      cache.set(name, kind === 'pdf' ? read(atob(content)) : { content });
       return { uri: name, size: new TextEncoder().encode(content).length };
     },
     async pick() {
@@ -41,11 +41,6 @@ export function createFiles(): FilesStandIn {
         read: async () => bytes,
         discard: async () => void cache.delete(PICKED),
       };
-    },
-    async rename(uri, name) {
-      cache.set(name, read(uri));
-      cache.delete(uri);
-      return name;
     },
     async share(uri, kind) {
       shared.push({ ...read(uri), name: uri, kind });
@@ -63,7 +58,8 @@ export function createPrinter({ cache }: FilesStandIn): Printer {
       printed += 1;
       const uri = `Print/${printed}.pdf`;
       cache.set(uri, { content, paper });
-      return uri;
+      // Stands for the PDF's bytes: `write` follows it back to the HTML.
+      return btoa(uri);
     },
   };
 }

@@ -34,6 +34,8 @@ function firingsOf(trigger: Trigger, from: number, to: number, zone: string): nu
 
 export function createNotifier(clock: Clock): NotifierStandIn {
   const pending = new Map<string, Alert>();
+  // As on Android, an alarm keeps the zone that it was set in.
+  const zones = new Map<string, string>();
   const delivered: { alert: Alert; at: Date }[] = [];
   let firedUpTo = clock.now().getTime();
   let listener: ((response: AlertResponse) => void) | null = null;
@@ -43,7 +45,7 @@ export function createNotifier(clock: Clock): NotifierStandIn {
   function stillPending(): Map<string, Alert> {
     const now = clock.now().getTime();
     for (const alert of pending.values()) {
-      for (const at of firingsOf(alert.trigger, firedUpTo, now, clock.timeZone())) {
+      for (const at of firingsOf(alert.trigger, firedUpTo, now, zones.get(alert.id) ?? 'UTC')) {
         delivered.push({ alert, at: new Date(at) });
         if (alert.trigger.type === 'date') pending.delete(alert.id);
       }
@@ -69,6 +71,7 @@ export function createNotifier(clock: Clock): NotifierStandIn {
       if (alert.trigger.type === 'date' && alert.trigger.at <= clock.now().getTime())
         throw new Error('iOS rejects a date that has passed.');
       if (stillPending().set(alert.id, alert).size > IOS_LIMIT) pending.clear();
+      zones.set(alert.id, clock.timeZone());
       return alert.id;
     },
     async cancel(id) {

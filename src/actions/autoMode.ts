@@ -1,12 +1,14 @@
 import { checkPresence, watchedOffice } from './detectArrival';
+import { inTurn } from './inTurn';
 import type { Services } from './services';
-import type { AutoNotice } from '../core/auto/detection';
-import type { OfficeLocation, Settings } from '../core/records';
+import type { AutoNotice, LocationAccess } from '../core/auto/detection';
+import type { Settings } from '../core/records';
 import { Refusal } from '../core/refusal';
 import type { Database } from '../db/database';
 import { readMemo, writeMemo } from '../db/memos';
 import { readOffice, replaceOffice } from '../db/office';
 import { updateSettings } from '../db/settings';
+import type { Locator } from '../device/location';
 
 export function setMode(
   db: Database,
@@ -27,48 +29,59 @@ export function removeOffice({ db }: Services): void {
   });
 }
 
-/** Has the system ask. Anything short of precise, all-the-time access leaves Manual on. */
-export async function requestAutoMode({ db, locator, changes }: Services): Promise<void> {
-  const access = await locator.requestAccess();
-  if (access === 'granted') setMode(db, 'auto');
-  else setMode(db, 'manual', access);
-  changes.announce('settings');
+// The switch comes first, because iOS reports every permission as denied while location is off.
+async function unlessOff(
+  locator: Locator,
+  access: () => Promise<LocationAccess>,
+): Promise<AutoNotice> {
+  return (await locator.isSwitchedOn()) ? access() : 'locationOff';
 }
 
-async function watchOffice(
-  { db, locator, geofence, changes, logError }: Services,
-  office: OfficeLocation,
-): Promise<AutoNotice | null> {
-  // First, because iOS reports every permission as denied while location is off.
-  if (!(await locator.isSwitchedOn())) return 'locationOff';
+/** Has the system ask. Anything short of precise, all-the-time access leaves Manual on. */
+export function requestAutoMode({ db, locator, geofence, changes }: Services): Promise<void> {
+  return inTurn(geofence, async () => {
+    const access = await unlessOff(locator, locator.requestAccess);
+    if (access === 'granted') setMode(db, 'auto');
+    else setMode(db, 'manual', access);
+    changes.announce('settings');
+  });
+}
 
-  const access = await locator.access();
+function showNotice({ db, changes }: Services, notice: AutoNotice | null): void {
+  writeMemo(db, 'autoNotice', notice);
+  changes.announce('auto');
+}
+
+async function matchGeofence(services: Services): Promise<void> {
+  const { db, locator, geofence, changes, logError } = services;
+  if (!watchedOffice(db) && !readMemo(db, 'autoNotice')) return geofence.stop();
+
+  const access = await unlessOff(locator, locator.access);
+  const office = watchedOffice(db);
+  if (!office) {
+    // After a fallback, the banner follows what the user has since changed on the phone.
+    if (readMemo(db, 'autoNotice')) showNotice(services, access);
+    return geofence.stop();
+  }
+  if (access === 'locationOff') return showNotice(services, access);
   if (access !== 'granted') {
     setMode(db, 'manual', access);
     changes.announce('settings');
-    return access;
+    return geofence.stop();
   }
+
   try {
     await geofence.start(office);
-    return null;
+    showNotice(services, null);
   } catch (error) {
     logError(error);
-    return 'fenceRefused';
+    showNotice(services, 'fenceRefused');
   }
+  // Not awaited: a position can take seconds, and nothing here depends on it.
+  checkPresence(services).catch(logError);
 }
 
-/** Makes the phone's geofence match the stored mode and office, as far as permission allows. */
-export async function syncGeofence(services: Services): Promise<void> {
-  const { db, locator, geofence, changes, logError } = services;
-  const office = watchedOffice(db);
-  const earlier = readMemo(db, 'autoNotice');
-  const notice = office ? await watchOffice(services, office) : earlier && (await locator.access());
-
-  if (notice !== earlier) {
-    writeMemo(db, 'autoNotice', notice);
-    changes.announce('auto');
-  }
-  if (!watchedOffice(db)) await geofence.stop();
-  // Not awaited: a position can take seconds, and nothing here depends on it.
-  else if (notice !== 'locationOff') checkPresence(services).catch(logError);
+/** Makes the phone's geofence match the stored mode and office, or falls back to Manual. */
+export function syncGeofence(services: Services): Promise<void> {
+  return inTurn(services.geofence, () => matchGeofence(services));
 }

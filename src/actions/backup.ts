@@ -10,6 +10,7 @@ import type { PickedFile } from '../device/files';
 import { readGate } from './secrets/pin';
 import { openSecret, storeSecrets } from './secrets/vault';
 import type { Services } from './services';
+import { shareFile } from './sharing';
 
 export type ImportMode = 'merge' | 'replace';
 
@@ -22,10 +23,8 @@ export async function buildBackup(services: Services, withSecrets: boolean): Pro
 }
 
 export async function shareBackup(services: Services, withSecrets: boolean): Promise<void> {
-  const { files, clock } = services;
-  const name = `lanyard-backup-${readClock(clock).today}.json`;
-  const { uri, size } = await files.write(name, await buildBackup(services, withSecrets));
-  await files.share(uri, 'json');
+  const name = `lanyard-backup-${readClock(services.clock).today}.json`;
+  const size = await shareFile(services, name, await buildBackup(services, withSecrets), 'json');
   if (size > MOST_BYTES)
     throw new Refusal('That file is over 50 MB, which is too large to import again.');
 }
@@ -49,7 +48,8 @@ export async function importBackup(
   backup: Backup,
   mode: ImportMode,
 ): Promise<void> {
-  const { db } = services;
+  const { db, clock } = services;
+  const { today } = readClock(clock);
   // A timer that ran during the export does not start running here.
   const focusSessions = backup.focusSessions.map((session) =>
     isOpen(session) ? stopped(session, new Date(backup.exportedAt)) : session,
@@ -61,7 +61,7 @@ export async function importBackup(
 
   function commit(secretRows: Secret[]): void {
     db.transaction((tx) => {
-      replaceEverything(tx, mode === 'merge' ? merged(readEverything(tx), file) : file);
+      replaceEverything(tx, mode === 'merge' ? merged(readEverything(tx), file, today) : file);
       if (mode === 'replace' && secretRows.length > 0) deleteAllSecrets(tx);
       putSecrets(tx, secretRows);
     });

@@ -6,7 +6,7 @@ import { readClock } from '../core/clock';
 import type { OfficeLocation } from '../core/records';
 import { prepareDatabase, type Database } from '../db/database';
 import { addEntries } from '../db/entries';
-import { writeMemo } from '../db/memos';
+import { readMemo, writeMemo } from '../db/memos';
 import { readDays } from '../db/months';
 import { readOffice } from '../db/office';
 import { wasOverruled } from '../db/overruledDays';
@@ -79,5 +79,10 @@ export async function handleEnter(services: Services, { mayBeOld }: Enter): Prom
 export async function checkPresence(services: Services): Promise<void> {
   const where = await locatePhone(services);
   if (where === 'inside') record(services, logArrival(services));
-  if (where === 'outside') record(services, 'outside');
+
+  // An arrival that could not be saved stays on the banner, even once the user is home.
+  const last = readMemo(services.db, 'lastDetection');
+  const hasLostArrival =
+    last?.result === 'notSaved' && last.day === readClock(services.clock).today;
+  if (where === 'outside' && !hasLostArrival) record(services, 'outside');
 }

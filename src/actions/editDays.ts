@@ -19,7 +19,7 @@ type Steps = {
   write: (tx: Database, days: CalendarDay[], now: Moment) => void;
 };
 
-const datesOf = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
+const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
 function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, write }: Steps): Edit {
@@ -31,9 +31,9 @@ function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, wri
   const before = days.filter((day) => !whyNot?.(day, now.today) && isNeeded(day));
   db.transaction((tx) => {
     write(tx, before, now);
-    markOverruled(tx, datesOf(before.filter(({ entry }) => entry?.source === 'auto')));
+    markOverruled(tx, toDates(before.filter(({ entry }) => entry?.source === 'auto')));
   });
-  return { changed: datesOf(before), skipped, undo: () => restoreDays(db, before) };
+  return { changed: toDates(before), skipped, undo: () => restoreDays(db, before) };
 }
 
 /** Logs by hand. Each day keeps its note unless one is given. */
@@ -49,12 +49,15 @@ export function logDays(
     whyNot: (day, today) =>
       day.kind === 'holiday' && dates.length > 1 ? 'holiday' : whyNotSetStatus(day, today),
     isNeeded: ({ entry }) =>
-      entry?.status !== status ||
-      entry.source === 'auto' ||
-      (note !== undefined && note !== entry.note),
+      entry?.status !== status || (note !== undefined && note !== entry.note),
     write(tx, days, now) {
-      amendEntries(tx, datesOf(days.filter((day) => day.entry)), fields, now);
-      addEntries(tx, datesOf(days.filter((day) => !day.entry)), fields, now);
+      const unlogged = days.filter(({ entry }) => !entry);
+      const corrected = days.filter(({ entry }) => entry && entry.status !== status);
+      // The same status again keeps its source: a detected day is better evidence.
+      const confirmed = days.filter(({ entry }) => entry?.status === status);
+      amendEntries(tx, toDates(corrected), fields, now);
+      amendEntries(tx, toDates(confirmed), { note }, now);
+      addEntries(tx, toDates(unlogged), fields, now);
     },
   });
 }
@@ -63,14 +66,14 @@ export function logDays(
 export function answerCheckIn(services: Services, date: Day, status: Status): Edit {
   return editDays(services, [date], {
     isNeeded: () => true,
-    write: (tx, days, now) => addEntries(tx, datesOf(days), { status, source: 'manual' }, now),
+    write: (tx, days, now) => addEntries(tx, toDates(days), { status, source: 'manual' }, now),
   });
 }
 
 export function setDayNote(services: Services, date: Day, note: string | null): Edit {
   return editDays(services, [date], {
     isNeeded: ({ entry }) => entry !== undefined,
-    write: (tx, days, now) => amendEntries(tx, datesOf(days), { note }, now),
+    write: (tx, days, now) => amendEntries(tx, toDates(days), { note }, now),
   });
 }
 
@@ -79,16 +82,19 @@ export function planDays(
   dates: Day[],
   plannedStatus: Plan['plannedStatus'],
 ): Edit {
+  // Planning a run of office days goes round booked leave. On its own, such a day can be planned.
+  const keepsLeave = plannedStatus === 'office' && dates.length > 1;
   return editDays(services, dates, {
-    whyNot: whyNotPlan,
+    whyNot: (day, today) =>
+      keepsLeave && day.kind === 'bookedLeave' ? 'on leave' : whyNotPlan(day, today),
     isNeeded: ({ plan }) => plan?.plannedStatus !== plannedStatus,
-    write: (tx, days, now) => setPlans(tx, datesOf(days), plannedStatus, now),
+    write: (tx, days, now) => setPlans(tx, toDates(days), plannedStatus, now),
   });
 }
 
 export function emptyDays(services: Services, dates: Day[]): Edit {
   return editDays(services, dates, {
     isNeeded: ({ entry, plan }) => entry !== undefined || plan !== undefined,
-    write: (tx, days) => clearDays(tx, datesOf(days)),
+    write: (tx, days) => clearDays(tx, toDates(days)),
   });
 }

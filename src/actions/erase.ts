@@ -8,9 +8,9 @@ import type { Services } from './services';
 export async function eraseAll(services: Services): Promise<void> {
   const { db, flags, notifier, geofence, files, clipboard } = services;
   const holdsCopiedSecret = readMemo(db, 'clipboardDeadline') !== null;
-  eraseDatabase(db);
 
   const results = await Promise.allSettled([
+    Promise.resolve(db).then(eraseDatabase),
     clearFlags(flags),
     eraseVault(services),
     notifier.clearAll(),

@@ -1,9 +1,13 @@
 import type { Services } from './services';
 import { readClock } from '../core/clock';
-import { shiftDay } from '../core/days';
-import { fillHorizon, observedHolidays, type HolidayData } from '../core/holidays';
-import type { Holiday, HolidayList } from '../core/records';
-import { addHolidays, removeHoliday } from '../db/holidays';
+import { shiftDay, type Day } from '../core/days';
+import {
+  fillHorizon,
+  observedHolidays,
+  type HolidayChoice,
+  type HolidayData,
+} from '../core/holidays';
+import { addListedHolidays, removeListedHolidaysFrom } from '../db/holidays';
 import { readSettings, updateSettings } from '../db/settings';
 
 /** Loaded on first use, not at launch. */
@@ -11,29 +15,14 @@ export function holidayData(): HolidayData {
   return require('../assets/data/holidays.json');
 }
 
-function withoutDatesOf(rows: Holiday[], others: Holiday[]): Holiday[] {
-  return rows.filter((row) => !others.some(({ date }) => date === row.date));
-}
-
-/** Stores only what differs from the earlier choice, so days marked or unmarked by hand stay so. */
-export function chooseHolidayList(
-  { db, clock }: Services,
-  choice: Omit<HolidayList, 'filledTo'>,
-): void {
-  const earlier = readSettings(db).holidayList;
-  const list = { ...choice, filledTo: fillHorizon(readClock(clock).today) };
-  const wanted = observedHolidays(holidayData(), list);
-  const had = earlier ? observedHolidays(holidayData(), earlier, list.from) : [];
-  const isWanted = (row: Holiday): boolean =>
-    wanted.some(({ date, name }) => date === row.date && name === row.name);
-  const settled = had.filter(
-    (row) => isWanted(row) && earlier !== null && row.date >= earlier.from,
-  );
+/** Replaces any list's days from the given day on. Days marked or unmarked by hand stay so. */
+export function chooseHolidayList({ db, clock }: Services, choice: HolidayChoice, from: Day): void {
+  const unmarked = readSettings(db).holidayList?.unmarked ?? [];
+  const list = { ...choice, unmarked, filledTo: fillHorizon(readClock(clock).today) };
 
   db.transaction((tx) => {
-    const dropped = had.filter((row) => !isWanted(row));
-    for (const row of dropped) removeHoliday(tx, row);
-    addHolidays(tx, withoutDatesOf(wanted, withoutDatesOf(settled, dropped)));
+    removeListedHolidaysFrom(tx, from);
+    addListedHolidays(tx, observedHolidays(holidayData(), list, from));
     updateSettings(tx, { holidayList: list });
   });
 }
@@ -46,7 +35,7 @@ export function fillLaterHolidays({ db, clock, changes }: Services): void {
 
   const list = { ...earlier, filledTo };
   db.transaction((tx) => {
-    addHolidays(tx, observedHolidays(holidayData(), list, shiftDay(earlier.filledTo, 1)));
+    addListedHolidays(tx, observedHolidays(holidayData(), list, shiftDay(earlier.filledTo, 1)));
     updateSettings(tx, { holidayList: list });
   });
   changes.announce('settings');

@@ -6,7 +6,7 @@ import { firstEntryDate } from '../db/entries';
 import { openFocusSession, putFocusSession } from '../db/focus';
 import { hasSettings } from '../db/settings';
 import { readFlag, writeFlag } from '../kv/flags';
-import { claimVault } from './secrets/vault';
+import { claimVault, sweepVault } from './secrets/vault';
 
 type Launch = { onboarded: boolean; lastTab: string | null };
 
@@ -37,8 +37,10 @@ export async function launch(services: Services): Promise<Launch> {
   const hasRecords = hasSettings(db) || firstEntryDate(db) !== null;
   const { onboarded, lastTab } = await launchFromFlags(services);
   writeFlag(flags, 'schemaVersion', SCHEMA_VERSION).catch(logError);
-  // Not right after sharing: the receiving app may read its file later.
+
   files.clearCache().catch(logError);
-  claimVault(services).catch(logError);
+  claimVault(services)
+    .then(() => sweepVault(services))
+    .catch(logError);
   return { onboarded: onboarded || hasRecords, lastTab };
 }

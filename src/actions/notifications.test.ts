@@ -25,10 +25,11 @@ describe('09:00 daily stays 09:00', () => {
     ]);
   });
 
-  test('across a change of zone', async () => {
+  test('across a change of zone, once the app is opened', async () => {
     const phone = await daily();
 
     phone.clock.setZone('Asia/Kolkata');
+    await syncNotifications(phone, 'renew');
 
     expect(firedBy(phone, '2026-10-24T12:00Z')).toEqual(['2026-10-24 09:00 Plan']);
   });
@@ -119,4 +120,22 @@ describe('an alarm that Android is late to deliver', () => {
 
     expect(cancel).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a reminder in the hour that the clocks repeat fires once', async () => {
+  const phone = await scheduled({ reminders: [reminderAt('2026-10-25T01:30', 'Clocks')] });
+
+  phone.clock.setTime('2026-10-25T01:10Z');
+  await syncNotifications(phone, 'renew');
+
+  expect(firedBy(phone, '2026-10-26T00:00Z')).toHaveLength(1);
+});
+
+test('a repeating alarm is not set again just after its time, when it may still be on its way', async () => {
+  const phone = await scheduled({ reminders: [reminderAt('2026-09-01T09:30', 'Plan', 'daily')] });
+  const schedule = jest.spyOn(phone.notifier, 'schedule');
+
+  await syncNotifications(phone, 'renew');
+
+  expect(schedule).not.toHaveBeenCalled();
 });

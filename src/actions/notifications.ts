@@ -1,13 +1,16 @@
+import { inTurn } from './inTurn';
 import type { Services } from './services';
 import { readClock, wallTime } from '../core/clock';
 import { daysFrom, shiftDay } from '../core/days';
-import { reminderOwner, SALARY_OWNER, type Alert } from '../core/notifications/alert';
 import {
-  includesAlert,
-  isRunningLate,
-  plannedAlerts,
-  type AlertSources,
-} from '../core/notifications/plan';
+  CHECK_IN_OWNER,
+  datedId,
+  reminderOwner,
+  SALARY_OWNER,
+  type Alert,
+} from '../core/notifications/alert';
+import { includesAlert, isRunningLate, mayBeRepeatingLate } from '../core/notifications/pending';
+import { plannedAlerts, type AlertSources } from '../core/notifications/plan';
 import { latestFocusSessions, openFocusSession } from '../db/focus';
 import { readDays } from '../db/months';
 import { remindersAfter, setReminderNotification, type StoredReminder } from '../db/reminders';
@@ -58,29 +61,71 @@ function storeIds(
   if (outdated.length > 0 || isSalaryOutdated) changes.announce('scheduling');
 }
 
-/** Makes the phone's pending notifications match the records. */
-export async function syncNotifications(services: Services): Promise<void> {
-  const { notifier, clock, logError } = services;
-  const [isAllowed, pending] = await Promise.all([notifier.isAllowed(), notifier.pending()]);
-  const sources = readSources(services);
-  const wanted = isAllowed ? plannedAlerts(sources, clock) : [];
+/**
+ * `renew` also schedules what seems to be pending. Android's list outlives its alarms after a
+ * force stop, and an alarm keeps the zone and the exactness that it was set with.
+ */
+export type SyncMode = 'changes' | 'renew';
 
-  for (const alert of pending) {
-    if (!includesAlert(wanted, alert) && !isRunningLate(alert, sources, clock))
-      await notifier.cancel(alert.id);
-  }
+type Outcome = { isAllowed: boolean; unscheduled: string[] };
 
-  // One refusal doesn't stop the rest. Its item shows as not scheduled, and is tried next time.
+/** Returns those that the phone refused. One refusal doesn't stop the rest. */
+async function scheduleEach({ notifier, logError }: Services, alerts: Alert[]): Promise<Alert[]> {
   const refused: Alert[] = [];
-  for (const alert of wanted.filter((each) => !includesAlert(pending, each))) {
+  for (const alert of alerts) {
     await notifier.schedule(alert).catch((error: unknown) => {
       logError(error);
       refused.push(alert);
     });
   }
+  return refused;
+}
 
-  storeIds(services, sources, (owner) => {
-    const next = wanted.find((alert) => alert.owner === owner);
+async function dismissAnsweredCheckIn(
+  { notifier }: Services,
+  { checkIn }: AlertSources,
+): Promise<void> {
+  const today = checkIn?.comingDays[0];
+  if (checkIn && today?.entry)
+    await notifier.dismiss(datedId(CHECK_IN_OWNER, wallTime(today.date, checkIn.time)));
+}
+
+async function matchPhone(services: Services, mode: SyncMode): Promise<Outcome> {
+  const { notifier, clock } = services;
+  const [isAllowed, pending] = await Promise.all([notifier.isAllowed(), notifier.pending()]);
+  const sources = readSources(services);
+  const planned = plannedAlerts(sources, clock);
+  const wanted = isAllowed ? planned : [];
+
+  const isOutdated = (alert: Alert): boolean =>
+    !includesAlert(wanted, alert) && !isRunningLate(alert, sources, clock);
+  for (const { id } of pending.filter(isOutdated)) await notifier.cancel(id);
+
+  const isNeeded = (alert: Alert): boolean =>
+    !includesAlert(pending, alert) || (mode === 'renew' && !mayBeRepeatingLate(alert, clock));
+  const refused = isAllowed ? await scheduleEach(services, wanted.filter(isNeeded)) : planned;
+
+  function nextIdOf(owner: string): string | null {
+    const next = planned.find((alert) => alert.owner === owner);
     return next && !refused.includes(next) ? next.id : null;
-  });
+  }
+
+  storeIds(services, sources, nextIdOf);
+  await dismissAnsweredCheckIn(services, sources);
+  return {
+    isAllowed,
+    unscheduled: refused.map(({ owner }) => owner).filter((owner) => nextIdOf(owner) === null),
+  };
+}
+
+/** Makes the phone's pending notifications match the records. */
+export function syncNotifications(
+  services: Services,
+  mode: SyncMode = 'changes',
+): Promise<Outcome> {
+  return inTurn(services.notifier, () => matchPhone(services, mode));
+}
+
+export function wantsNotifications(services: Services): boolean {
+  return plannedAlerts(readSources(services), services.clock).length > 0;
 }

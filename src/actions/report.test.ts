@@ -29,7 +29,7 @@ test('a quarter gives each month’s own result', async () => {
 
   expect(await reportOf(stored, '2026-01', 'quarter')).toContain(
     [
-      'January 22 0 0 0 22 0.0% – – No target',
+      'January 22 0 0 0 22 – – – No target',
       'February 20 1 0 0 19 5.0% 1 day 1 Met',
       'March 22 0 0 0 22 0.0% 1 day 1 Not met',
       'Total 64 1 0 0 63 1.6% 2 Not met',
@@ -84,4 +84,25 @@ test('a report loads nothing from the network', async () => {
   expect(await htmlOf(SAMPLE, '2026-01', 'year')).not.toMatch(
     /https?:|url\(|@import|<script|<link/,
   );
+});
+
+test('a month still to come has no percentage', async () => {
+  expect(await reportOf(SAMPLE, '2026-01', 'year')).toContain('November 21 0 0 0 0 – 50%');
+});
+
+test('a holiday before the first entry is still named', async () => {
+  const stored = {
+    entries: [entryOn('2026-09-10', 'wfh')],
+    holidays: [{ date: '2026-09-07', name: 'Labour Day' }],
+  };
+
+  expect(await reportOf(stored)).toContain('Holiday · Labour Day');
+});
+
+test('long notes cut a month into tables that each have their headings', async () => {
+  const entries = weekdaysOf('2026-08').map((date) =>
+    entryOn(date, 'wfh', { note: 'x'.repeat(300) }),
+  );
+
+  expect((await reportOf({ entries }, '2026-08')).match(/Date Weekday Status/g)).toHaveLength(7);
 });

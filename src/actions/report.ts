@@ -1,4 +1,5 @@
 import type { Services } from './services';
+import { shareFile } from './sharing';
 import { readClock } from '../core/clock';
 import { monthFigures, periodFigures } from '../core/figures';
 import { lastMonthOf, periodKey, type Period } from '../core/periods';
@@ -33,8 +34,8 @@ export async function shareReport(
   period: Period,
   withNotes: boolean,
 ): Promise<void> {
-  const { printer, files, readLocale } = services;
+  const { printer, readLocale } = services;
   const html = buildReportHtml(services, period, withNotes);
   const printed = await printer.print(html, paperFor(readLocale().region));
-  await files.share(await files.rename(printed, `lanyard-${periodKey(period)}.pdf`), 'pdf');
+  await shareFile(services, `lanyard-${periodKey(period)}.pdf`, printed, 'pdf');
 }

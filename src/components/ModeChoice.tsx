@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Settings } from '../core/records';
-import { dashed, RADIUS } from '../theme/tokens';
+import { dashed, RADIUS, solid } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Icon } from './UI/Icon';
 import { Tappable } from './UI/Tappable';
@@ -60,8 +60,7 @@ const useStyles = themedStyles((palette) =>
       justifyContent: 'flex-start',
       gap: 2,
       padding: 14,
-      borderWidth: 1.5,
-      borderColor: palette.border,
+      ...solid(palette.border),
       borderRadius: RADIUS.button,
       backgroundColor: palette.surface,
     },

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { usePhoneSettings } from '../hooks/usePhoneSettings';
 import { useNotifications } from '../state/notifications';
 import { Banner } from './UI/Banner';
 
 /** Says what keeps notifications from arriving on time, if anything does. */
 export function NotificationBanner(): ReactElement | null {
-  const { isAllowed, isExact, requestExact } = useNotifications();
-  const phoneSettings = usePhoneSettings();
+  const { isAllowed, isExact, allow, requestExact } = useNotifications();
 
   if (!isAllowed)
     return (
@@ -15,7 +13,7 @@ export function NotificationBanner(): ReactElement | null {
         icon="notifications-off"
         hue="warning"
         title="Notifications are off."
-        action={phoneSettings}
+        action={{ label: 'Settings', onPress: allow }}
       />
     );
   if (isExact) return null;

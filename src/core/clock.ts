@@ -11,6 +11,10 @@ export type Clock = {
 /** `HH:mm` on the 24-hour wall clock. */
 export type Time = string;
 
+export function minutesIntoDay(time: Time): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
 /** One reading of the clock, so that a write's day and its timestamp always agree. */
 export type Moment = { today: Day; time: Time; timestamp: string };
 

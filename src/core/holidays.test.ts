@@ -16,11 +16,11 @@ test('one tick covers a holiday and its substitute day', () => {
     country: 'GB',
     region: 'ENG',
     observed: ['Boxing Day'],
-    from: '2026-01-01',
+    unmarked: [],
     filledTo: '2026-12-31',
   };
 
-  expect(observedHolidays(data, list).map(({ date }) => date)).toEqual([
+  expect(observedHolidays(data, list, '2026-01-01').map(({ date }) => date)).toEqual([
     '2026-12-26',
     '2026-12-28',
   ]);

@@ -1,23 +1,26 @@
-import { daysFromTo, shiftDay, yearOf, type Day } from './days';
+import { dayIn, daysFromTo, monthOf, shiftDay, yearOf, type Day } from './days';
 import { fold } from './fold';
+import type { Reach } from './periods';
 import type { Holiday, HolidayList } from './records';
 
 export const EPOCH: Day = '2020-01-01';
 
 /** For each holiday's name, its dates as days since the epoch. */
-export type NamedDays = Record<string, number[]>;
+export type DaysByName = Record<string, number[]>;
 
 /** A region is stored as its differences from its country. */
-type Region = { name: string; added: NamedDays; removed: NamedDays };
+type Region = { name: string; added: DaysByName; removed: DaysByName };
 export type HolidayData = Record<
   string,
-  { name: string; days: NamedDays; regions: Record<string, Region> }
+  { name: string; days: DaysByName; regions: Record<string, Region> }
 >;
 
-export type Area = Pick<HolidayList, 'country' | 'region'>;
+type Area = Pick<HolidayList, 'country' | 'region'>;
+export type HolidayChoice = Area & Pick<HolidayList, 'observed'>;
+export type NamedDay = Pick<Holiday, 'date' | 'name'>;
 
 /** An area's holidays between two days, in order. Two of them may share a date. */
-export function holidaysOf(data: HolidayData, area: Area, from: Day, to: Day): Holiday[] {
+export function holidaysOf(data: HolidayData, area: Area, from: Day, to: Day): NamedDay[] {
   const country = data[area.country];
   const region = area.region === null ? undefined : country?.regions[area.region];
   const [first, last] = [daysFromTo(EPOCH, from), daysFromTo(EPOCH, to)];
@@ -31,24 +34,27 @@ export function holidaysOf(data: HolidayData, area: Area, from: Day, to: Day): H
 }
 
 /** One tick covers a holiday and the day that stands in for it when it falls on a weekend. */
-function tickName({ name }: Holiday): string {
+function tickName({ name }: NamedDay): string {
   return name.replace(' (substitute day)', '');
 }
 
-/** The holidays by the name that the user ticks, each with its first date. */
-export function ticksFor(holidays: Holiday[]): Holiday[] {
+/** This year's and next year's holidays by the name that the user ticks, each with its first date. */
+export function ticksFor(data: HolidayData, area: Area, today: Day): NamedDay[] {
+  const holidays = holidaysOf(data, area, `${yearOf(today)}-01-01`, fillHorizon(today));
   const ticks = holidays.map((holiday) => ({ date: holiday.date, name: tickName(holiday) }));
   return ticks.filter((tick, index) => ticks.findIndex(({ name }) => name === tick.name) === index);
 }
 
-export function observedHolidays(
-  data: HolidayData,
-  list: HolidayList,
-  from: Day = list.from,
-): Holiday[] {
-  return holidaysOf(data, list, from, list.filledTo).filter((holiday) =>
-    list.observed.includes(tickName(holiday)),
+export function observedHolidays(data: HolidayData, list: HolidayList, from: Day): NamedDay[] {
+  return holidaysOf(data, list, from, list.filledTo).filter(
+    (holiday) => list.observed.includes(tickName(holiday)) && !list.unmarked.includes(holiday.date),
   );
+}
+
+/** The first day that a newly chosen list applies to. */
+export function listStart(reach: Reach, today: Day, firstEntry: Day | null): Day {
+  if (reach === 'fromThisMonth') return dayIn(monthOf(today), 1);
+  return `${yearOf(firstEntry !== null && firstEntry < today ? firstEntry : today)}-01-01`;
 }
 
 /** Holidays are stored up to the end of next year. */

@@ -9,7 +9,8 @@ const NOTE_LIMIT = 500;
 const REFUSALS = {
   'already logged': 'That day is already logged.',
   weekend: WEEKEND_MESSAGE,
-  holiday: 'A holiday can’t be planned.',
+  holiday: 'A holiday can’t be planned, and is logged only on its own.',
+  'on leave': 'Those days are booked as leave.',
   'in the future': 'A future day can only be planned.',
   'in the past': 'A past day can’t be planned.',
 };
@@ -33,6 +34,11 @@ export function whyNotPlan(day: CalendarDay, today: Day): Obstacle | null {
   if (day.entry) return 'already logged';
   if (day.kind === 'weekend' || day.kind === 'holiday') return day.kind;
   return day.date < today ? 'in the past' : null;
+}
+
+/** Today can hold a plan, but a screen offers to log it instead. */
+export function isPlanOffered(day: CalendarDay, today: Day): boolean {
+  return day.date > today && whyNotPlan(day, today) === null;
 }
 
 export function refuseIfAny(obstacles: (Obstacle | null)[]): void {

@@ -5,6 +5,9 @@ export type PeriodType = 'month' | 'quarter' | 'year';
 /** A calendar month, quarter or year. */
 export type Period = { type: PeriodType; first: Month };
 
+/** How far back a change to the weekend or the holidays goes. */
+export type Reach = 'fromThisMonth' | 'allMonths';
+
 const LENGTH: Record<PeriodType, number> = { month: 1, quarter: 3, year: 12 };
 
 export function periodAround(month: Month, type: PeriodType): Period {

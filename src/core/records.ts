@@ -27,7 +27,11 @@ export const plan = v.object({
 });
 export type Plan = v.InferOutput<typeof plan>;
 
-export const holiday = v.object({ date: field.day, name: field.text });
+export const holiday = v.object({
+  date: field.day,
+  name: field.text,
+  fromList: v.nullish(field.flag, false),
+});
 export type Holiday = v.InferOutput<typeof holiday>;
 
 export const pastWeekend = v.object({ month: field.month, weekendDays: field.weekend });
@@ -49,12 +53,13 @@ export const monthTarget = v.variant(
 export type MonthTarget = v.InferOutput<typeof monthTarget>;
 export type Target = Omit<Exclude<MonthTarget, { type: 'none' }>, 'month'>;
 
-/** The country's list that was chosen, the holidays ticked in it, and the days it has filled. */
+/** The country's list that was chosen, the holidays ticked in it, and how far it is stored. */
 const holidayList = v.object({
   country: field.text,
   region: field.orNull(field.text),
   observed: v.array(field.text, 'is not a list'),
-  from: field.day,
+  /** Its days that the user removed. */
+  unmarked: v.array(field.day, 'is not a list'),
   filledTo: field.day,
 });
 export type HolidayList = v.InferOutput<typeof holidayList>;
@@ -66,6 +71,8 @@ export const settings = v.object({
   reportName: field.orNull(field.text),
   holidayList: field.orNull(holidayList),
   usualDays: v.nullish(field.weekdays, []),
+  /** Today stops asking about this missed day and those before it. */
+  catchUpDismissedAt: field.orNull(field.day),
   checkIn: v.nullish(field.flag, false),
   checkInTime: v.nullish(field.time, '17:00'),
   theme: v.nullish(field.oneOf('system', 'light', 'dark'), 'system'),

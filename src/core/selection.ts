@@ -14,12 +14,12 @@ export function withRun(selection: Day[], a: Day, b: Day): Day[] {
   return [...new Set([...selection, ...run])];
 }
 
-/** That weekday's days still to come in the month. In a month that is over, all of them. */
+/** That weekday's days still to come in the month. In a month that is over, its unlogged ones. */
 export function datesUnderHeading(days: CalendarDay[], weekday: Weekday, today: Day): Day[] {
   const isOver = days.every(({ date }) => date < today);
-  return days
-    .filter((day) => day.weekday === weekday && (isOver || (day.date >= today && !day.entry)))
-    .map(({ date }) => date);
+  const remains = ({ kind, date, entry }: CalendarDay): boolean =>
+    isOver ? kind === 'unlogged' : date >= today && !entry;
+  return days.filter((day) => day.weekday === weekday && remains(day)).map(({ date }) => date);
 }
 
 /** The usual office days that are still free: not logged, planned, on leave or a holiday. */

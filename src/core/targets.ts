@@ -13,6 +13,18 @@ export function requiredDays(target: Target, workingDays: number, leave: number)
 /** A target as it stands in a form. */
 export type TargetDraft = { type: Target['type']; text: string };
 
+/** A form's starting point. A carried days target starts as what it comes to in this month. */
+export function draftOf(
+  { target, workingDays }: { target: Target | null; workingDays: number },
+  type = target?.type ?? 'days',
+): TargetDraft {
+  if (target?.type !== type) return { type, text: '' };
+  return {
+    type,
+    text: String(type === 'days' ? Math.min(target.value, workingDays) : target.value),
+  };
+}
+
 function parsePercent(text: string): Parsed<number> {
   const match = /^(\d+)(?:[.,](\d*))?\s*%?$/.exec(text.trim());
   const [, whole, decimals = ''] = match ?? [];

@@ -1,7 +1,10 @@
-import { and, between, eq } from 'drizzle-orm/sql';
+import { and, between, eq, gte } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { holidays } from './schema';
+import { readSettings, updateSettings } from './settings';
+import type { Day } from '../core/days';
+import type { NamedDay } from '../core/holidays';
 import type { Holiday } from '../core/records';
 
 export function holidaysInYear(db: Database, year: string): Holiday[] {
@@ -13,21 +16,32 @@ export function holidaysInYear(db: Database, year: string): Holiday[] {
     .all();
 }
 
-export function putHoliday(db: Database, holiday: Holiday): void {
-  db.insert(holidays)
-    .values(holiday)
-    .onConflictDoUpdate({ target: holidays.date, set: holiday })
-    .run();
+/** Marks a day by hand, or unmarks it. The chosen list remembers not to bring it back. */
+export function setHoliday(db: Database, date: Day, holiday: Holiday | null): void {
+  db.transaction((tx) => {
+    tx.delete(holidays).where(eq(holidays.date, date)).run();
+    if (holiday) tx.insert(holidays).values(holiday).run();
+
+    const list = readSettings(tx).holidayList;
+    if (!list) return;
+    const others = list.unmarked.filter((other) => other !== date);
+    updateSettings(tx, {
+      holidayList: { ...list, unmarked: holiday ? others : [...others, date] },
+    });
+  });
 }
 
 /** A date that is a holiday already keeps its name. */
-export function addHolidays(db: Database, rows: Holiday[]): void {
-  for (const row of rows) db.insert(holidays).values(row).onConflictDoNothing().run();
+export function addListedHolidays(db: Database, days: NamedDay[]): void {
+  if (days.length === 0) return;
+  db.insert(holidays)
+    .values(days.map((day) => ({ ...day, fromList: true })))
+    .onConflictDoNothing()
+    .run();
 }
 
-/** Matches the name too, so that a list never removes a holiday that the user added. */
-export function removeHoliday(db: Database, { date, name }: Holiday): void {
+export function removeListedHolidaysFrom(db: Database, from: Day): void {
   db.delete(holidays)
-    .where(and(eq(holidays.date, date), eq(holidays.name, name)))
+    .where(and(gte(holidays.date, from), eq(holidays.fromList, true)))
     .run();
 }

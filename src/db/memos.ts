@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { memos } from './schema';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
-import type { Day } from '../core/days';
 
 /** What the app notes for itself between launches. It belongs to this phone, not to a backup. */
 type Memos = {
@@ -13,8 +12,7 @@ type Memos = {
   /** Whatever an earlier install left in the secure store has been removed. */
   ownsVault: true;
   clipboardDeadline: number;
-  /** Today stops asking about this missed day and those before it. */
-  catchUpDismissedAt: Day;
+  cacheDeadline: number;
   holidayHintSeen: true;
 };
 

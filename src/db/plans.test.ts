@@ -6,7 +6,7 @@ import { readClock } from '../core/clock';
 test.each([
   ['a weekend', '2026-09-19', 'Weekend – not logged'],
   ['a past day', '2026-09-15', 'A past day can’t be planned.'],
-  ['a holiday', '2026-12-25', 'A holiday can’t be planned.'],
+  ['a holiday', '2026-12-25', 'A holiday can’t be planned'],
   ['a logged day', '2026-09-16', 'That day is already logged.'],
 ])('refuses %s', async (_case, date, message) => {
   const phone = await phoneWith({

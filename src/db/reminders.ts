@@ -2,8 +2,10 @@ import { and, desc, eq, gt, inArray, lte, or } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { reminders } from './schema';
-import type { WallTime } from '../core/clock';
+import { readSettings } from './settings';
+import { wallTime, type Moment, type WallTime } from '../core/clock';
 import type { Reminder } from '../core/records';
+import { nextFirings } from '../core/tools/reminders';
 
 /** The id is that of its next notification, or null when none is scheduled. */
 export type StoredReminder = Reminder & { notificationId: string | null };
@@ -49,4 +51,17 @@ export function setReminderNotification(
 
 export function deleteReminder(db: Database, id: string): void {
   db.delete(reminders).where(eq(reminders.id, id)).run();
+}
+
+/** Soonest first, whether they are on or off. */
+export function upcomingReminders(
+  db: Database,
+  now: Moment,
+): { reminder: StoredReminder; next: WallTime }[] {
+  const { weekendDays } = readSettings(db);
+  return remindersAfter(db, wallTime(now.today, now.time))
+    .flatMap((reminder) =>
+      nextFirings(reminder, weekendDays, now, 1).map((next) => ({ reminder, next })),
+    )
+    .sort((a, b) => Date.parse(a.next) - Date.parse(b.next));
 }

@@ -21,6 +21,7 @@ export const plans = sqliteTable('plans', {
 export const holidays = sqliteTable('holidays', {
   date: text().primaryKey(),
   name: text().notNull(),
+  fromList: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 export const targets = sqliteTable('targets', {
@@ -43,9 +44,10 @@ export const settings = sqliteTable('settings', {
   reportName: text(),
   coffeeLimit: integer(),
   holidayList: text({ mode: 'json' }).$type<HolidayList>(),
-  usualDays: text({ mode: 'json' }).$type<Weekday[]>().notNull().default([]),
-  checkIn: integer({ mode: 'boolean' }).notNull().default(false),
-  checkInTime: text().notNull().default('17:00'),
+  usualDays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
+  catchUpDismissedAt: text(),
+  checkIn: integer({ mode: 'boolean' }).notNull(),
+  checkInTime: text().notNull(),
   theme: text({ enum: ['system', 'light', 'dark'] }).notNull(),
 });
 

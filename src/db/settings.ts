@@ -9,6 +9,7 @@ const DEFAULT_SETTINGS: Settings = {
   coffeeLimit: null,
   holidayList: null,
   usualDays: [],
+  catchUpDismissedAt: null,
   checkIn: false,
   checkInTime: '17:00',
   theme: 'system',

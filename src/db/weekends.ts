@@ -8,15 +8,21 @@ import { monthOf, monthsBetween, shiftMonth, yearOf, type Month, type Weekday } 
 import { whyNotWeekend } from '../core/logging';
 import { Refusal } from '../core/refusal';
 
+export function hasKeptWeekends(db: Database): boolean {
+  return db.select().from(pastWeekends).limit(1).get() !== undefined;
+}
+
 // From January of the first entry's year, so that quarter and year reports stand too.
 function keepWeekendBefore(db: Database, from: Month): void {
   const firstEntry = firstEntryDate(db);
   if (firstEntry === null || monthOf(firstEntry) >= from) return;
 
   const { weekendDays } = readSettings(db);
-  for (const month of monthsBetween(`${yearOf(firstEntry)}-01`, shiftMonth(from, -1))) {
-    db.insert(pastWeekends).values({ month, weekendDays }).onConflictDoNothing().run();
-  }
+  const months = monthsBetween(`${yearOf(firstEntry)}-01`, shiftMonth(from, -1));
+  db.insert(pastWeekends)
+    .values(months.map((month) => ({ month, weekendDays })))
+    .onConflictDoNothing()
+    .run();
 }
 
 /** Changes the weekend from the given month on, or for all months when that is null. */

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { phoneFiles } from './files';
 
@@ -18,26 +19,33 @@ async function cached(folder: string, name: string, text: string) {
 
 beforeEach(() => phoneFiles.clearCache());
 
-test('a second PDF with the same name replaces the first', async () => {
-  await phoneFiles.rename(await cached('Print', '1.pdf', 'old'), 'report.pdf');
-
-  const uri = await phoneFiles.rename(await cached('Print', '2.pdf', 'new'), 'report.pdf');
+test('a PDF is written from base64, under its own name', async () => {
+  const { uri } = await phoneFiles.write('report.pdf', btoa('%PDF'), 'pdf');
 
   expect(uri).toMatch(/\/report\.pdf$/);
-  expect(await new File(uri).text()).toBe('new');
+  expect(await new File(uri).text()).toBe('%PDF');
+});
+
+test('discarding a pick removes iOS’s copy, and never the original that Android reads', async () => {
+  const uri = await cached('DocumentPicker', 'picked.json', '{}');
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri }] });
+
+  await (await phoneFiles.pick()).discard();
+
+  expect(new File(uri).exists).toBe(Platform.OS === 'android');
 });
 
 test('a second backup with the same name replaces the first', async () => {
-  await phoneFiles.write('backup.json', 'old');
+  await phoneFiles.write('backup.json', 'old', 'json');
 
-  const { uri } = await phoneFiles.write('backup.json', 'new');
+  const { uri } = await phoneFiles.write('backup.json', 'new', 'json');
 
   expect(await new File(uri).text()).toBe('new');
 });
 
 test('clearing the cache removes exports, prints and picked copies', async () => {
   const uris = [
-    (await phoneFiles.write('backup.json', 'a')).uri,
+    (await phoneFiles.write('backup.json', 'a', 'json')).uri,
     await cached('Print', '1.pdf', 'b'),
     await cached('DocumentPicker', 'c.json', 'c'),
   ];
@@ -52,7 +60,10 @@ test('the picker takes any type of file, and gives null when cancelled', async (
 
   await expect(phoneFiles.pick()).resolves.toBeNull();
 
-  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    type: '*/*',
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
 });
 
 test('a shared file carries its type for both platforms', async () => {

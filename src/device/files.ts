@@ -1,8 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-/** The picker's copy of a file. Nothing has been read from it yet. */
+export type FileKind = keyof typeof KINDS;
+
+/** Nothing has been read from it yet. `discard` removes the picker's copy, if it made one. */
 export type PickedFile = {
   size: number;
   read: () => Promise<Uint8Array>;
@@ -11,11 +14,10 @@ export type PickedFile = {
 
 /** Files on their way in or out of the app. They live in its cache. */
 export type Files = {
-  /** Gives a file the name that its receiver will see, and returns its new address. */
-  rename: (uri: string, name: string) => Promise<string>;
   /** Resolves when the sheet closes, whether or not anything was sent. */
-  share: (uri: string, kind: keyof typeof KINDS) => Promise<void>;
-  write: (name: string, text: string) => Promise<{ uri: string; size: number }>;
+  share: (uri: string, kind: FileKind) => Promise<void>;
+  /** A PDF's content is base64. */
+  write: (name: string, content: string, kind: FileKind) => Promise<{ uri: string; size: number }>;
   /** Null if the user cancels. */
   pick: () => Promise<PickedFile | null>;
   clearCache: () => Promise<void>;
@@ -29,32 +31,29 @@ const KINDS = {
 const OUTBOX = 'Exports';
 const CACHE_FOLDERS = [OUTBOX, 'Print', 'DocumentPicker'];
 
-function inOutbox(name: string): File {
-  const folder = new Directory(Paths.cache, OUTBOX);
-  folder.create({ idempotent: true });
-  return new File(folder, name);
-}
-
 export const phoneFiles: Files = {
-  async rename(uri, name) {
-    const target = inOutbox(name);
-    await new File(uri).move(target, { overwrite: true });
-    return target.uri;
-  },
   share: (uri, kind) => shareAsync(uri, KINDS[kind]),
-  async write(name, text) {
-    const file = inOutbox(name);
-    file.create({ overwrite: true });
-    await file.write(text);
+  async write(name, content, kind) {
+    const file = new File(Paths.cache, OUTBOX, name);
+    file.create({ overwrite: true, intermediates: true });
+    await file.write(content, { encoding: kind === 'pdf' ? 'base64' : 'utf8' });
     return { uri: file.uri, size: file.size };
   },
   async pick() {
+    // Android reads the original, because Expo Go puts a copy out of the app's reach.
+    const isCopy = Platform.OS === 'ios';
     // Any type, because Android often gives JSON the wrong one.
-    const [asset] =
-      (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets ?? [];
-    if (!asset) return null;
-    const copy = new File(asset.uri);
-    return { size: copy.size, read: () => copy.bytes(), discard: async () => copy.delete() };
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopy });
+    if (!assets?.[0]) return null;
+
+    const file = new File(assets[0].uri);
+    return {
+      size: assets[0].size ?? file.size,
+      read: () => file.bytes(),
+      async discard() {
+        if (isCopy) file.delete();
+      },
+    };
   },
   async clearCache() {
     for (const name of CACHE_FOLDERS) {

@@ -13,7 +13,8 @@ jest.mock('expo-location', () => ({
 }));
 
 test.each([
-  [{ granted: false }, false, 'denied'],
+  [{ granted: false, status: 'undetermined' }, false, 'unasked'],
+  [{ granted: false, status: 'denied' }, false, 'denied'],
   [{ granted: true, ios: { accuracy: 'reduced' } }, true, 'approximate'],
   [{ granted: true, android: { accuracy: 'coarse' } }, true, 'approximate'],
   [{ granted: true, ios: { accuracy: 'full' } }, false, 'whileInUse'],

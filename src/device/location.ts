@@ -19,8 +19,8 @@ async function accessFrom(
   background: () => Promise<Location.PermissionResponse>,
 ): Promise<LocationAccess> {
   if (isRunningInExpoGo()) return 'unsupported';
-  const { granted, ios, android } = await foreground();
-  if (!granted) return 'denied';
+  const { granted, status, ios, android } = await foreground();
+  if (!granted) return status === 'undetermined' ? 'unasked' : 'denied';
   // An approximate grant still says "granted", but gets no geofence events.
   if (ios?.accuracy !== 'full' && android?.accuracy !== 'fine') return 'approximate';
   return (await background()).granted ? 'granted' : 'whileInUse';

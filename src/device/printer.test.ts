@@ -4,11 +4,11 @@ import { phonePrinter } from './printer';
 import { paperFor } from '../core/report/paper';
 
 jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async () => ({ uri: 'file:///a.pdf' })),
+  printToFileAsync: jest.fn(async () => ({ base64: 'JVBERg==' })),
 }));
 
 test('the paper, the margins and a fixed text size go to the printer', async () => {
-  await expect(phonePrinter.print('<p>', paperFor('GB'))).resolves.toBe('file:///a.pdf');
+  await expect(phonePrinter.print('<p>', paperFor('GB'))).resolves.toBe('JVBERg==');
 
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: '<p>',
@@ -16,5 +16,6 @@ test('the paper, the margins and a fixed text size go to the printer', async () 
     height: 842,
     margins: { top: 40, right: 40, bottom: 40, left: 40 },
     textZoom: 100,
+    base64: true,
   });
 });

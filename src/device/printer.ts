@@ -6,7 +6,7 @@ import type { Paper } from '../core/report/paper';
 export type Printer = {
   /** Android takes its margins from the page's CSS. iOS takes them from the call. */
   needsCssPaper: boolean;
-  /** Returns the address of a PDF with a random name. */
+  /** Returns the PDF in base64. In Expo Go on Android, its file is out of the app's reach. */
   print: (html: string, paper: Paper) => Promise<string>;
 };
 
@@ -15,6 +15,15 @@ export const phonePrinter: Printer = {
   async print(html, { width, height, margin }) {
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
     // Without textZoom, Android scales the report by the phone's text size.
-    return (await printToFileAsync({ html, width, height, margins, textZoom: 100 })).uri;
+    const { base64 } = await printToFileAsync({
+      html,
+      width,
+      height,
+      margins,
+      textZoom: 100,
+      base64: true,
+    });
+    if (!base64) throw new Error('The printer returned no PDF.');
+    return base64;
   },
 };

@@ -1,9 +1,25 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+function announce(message: string): void {
+  // At the usual priority, a sheet that closes would cut VoiceOver short.
+  if (Platform.OS === 'ios')
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { priority: 'high' });
+  else AccessibilityInfo.announceForAccessibility(message);
+}
 
 /** Has the screen reader say a message when it appears. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
+}
+
+/** Has the screen reader say a value each time that it changes. */
+export function useAnnouncedChange(value: string): void {
+  const last = useRef(value);
+  useEffect(() => {
+    if (value !== last.current) announce(value);
+    last.current = value;
+  }, [value]);
 }

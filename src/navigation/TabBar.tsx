@@ -37,7 +37,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       locations={[0, 0.2]}
       style={[styles.bar, { height, paddingBottom: insets.bottom }]}
     >
-      <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
+      <View
+        collapsable={false}
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        style={styles.tabs}
+      >
         {state.routeNames.filter(isTabName).map((name) => (
           <TabPill
             key={name}

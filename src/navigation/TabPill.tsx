@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '../components/UI/Icon';
@@ -8,6 +8,8 @@ import { Text } from '../components/UI/Text';
 import { dashed, DURATION_MS, TOUCH_TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 
+// iOS has no trait for a tab. VoiceOver calls a button in a tab bar one.
+const ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const WIDEST_LABEL = 96;
 const UNFOLD = { duration: DURATION_MS.control };
 
@@ -23,7 +25,7 @@ export function TabPill({ label, icons, selected, onPress }: Props): ReactElemen
 
   return (
     <Tappable
-      role="tab"
+      role={ROLE}
       aria-label={label}
       aria-selected={selected}
       onPress={onPress}

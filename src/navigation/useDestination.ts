@@ -11,7 +11,7 @@ export function useDestination(): void {
   useEffect(() => {
     if (destination === null) return;
     if (destination === 'Today') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-    else navigation.navigate(destination);
+    else navigation.navigate(destination, undefined, { pop: true });
     setDestination(null);
   }, [destination, setDestination, navigation]);
 }

@@ -1,7 +1,7 @@
 import { removeOffice, requestAutoMode, setMode, syncGeofence } from '../actions/autoMode';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
 import type { OfficeLocation } from '../core/records';
-import { readMemo } from '../db/memos';
+import { readMemo, writeMemo } from '../db/memos';
 import { readOffice, replaceOffice } from '../db/office';
 import { readSettings } from '../db/settings';
 import { defineStore, type StoreDefinition } from './base/defineStore';
@@ -22,6 +22,8 @@ type AutoModeState = LiveView<AutoView> & {
   sync: () => Promise<unknown>;
   turnOn: () => Promise<void>;
   turnOff: () => boolean;
+  dismissNotice: () => void;
+  openPhoneSettings: () => void;
   saveOffice: (office: OfficeLocation) => boolean;
   removeOffice: () => boolean;
 };
@@ -50,6 +52,9 @@ export const autoModeStore: StoreDefinition<AutoModeState> = (tools) => {
       if (await attempt(tools, NO_LOCATION, () => requestAutoMode(services))) await sync();
     },
     turnOff: () => change(() => setMode(db, 'manual')),
+    dismissNotice: () => write(tools, 'auto', () => writeMemo(db, 'autoNotice', null)),
+    openPhoneSettings: () =>
+      attempt(tools, 'Couldn’t open the phone’s settings.', services.systemUi.openSettings),
     saveOffice: (office) => change(() => replaceOffice(db, office)),
     removeOffice: () => change(() => removeOffice(services)),
   };

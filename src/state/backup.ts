@@ -6,6 +6,7 @@ import { countRows, type ListName } from '../db/everything';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { afterNextFrame, attemptAlone } from './base/write';
+import { notificationsStore } from './notifications';
 import { sessionStore } from './session';
 import { snackbarStore } from './snackbar';
 
@@ -64,6 +65,7 @@ export const useBackup = defineStore<BackupState>((tools) => {
       longWork('Couldn’t import. Nothing was changed.', async () => {
         await importBackup(services, backup, mode);
         services.changes.announceAll();
+        void storeOf(notificationsStore).getState().requestPermission();
         void storeOf(autoModeStore).getState().sync();
         storeOf(snackbarStore).getState().show({ message: 'Backup imported', tone: 'done' });
         storeOf(sessionStore).getState().leaveOnboarding();

@@ -13,7 +13,7 @@ import type { Holiday, Plan, Status } from '../core/records';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
 import { KIND_NAMES, skippedText } from '../core/wording/days';
-import { putHoliday, removeHoliday } from '../db/holidays';
+import { setHoliday } from '../db/holidays';
 import { defineStore, type StoreDefinition } from './base/defineStore';
 import { write } from './base/write';
 import { snackbarStore } from './snackbar';
@@ -26,7 +26,7 @@ type DayEdits = {
   saveNote: (date: Day, note: string | null) => boolean;
   plan: (dates: Day[], plannedStatus: Plan['plannedStatus']) => boolean;
   clear: (dates: Day[]) => boolean;
-  markHoliday: (holiday: Holiday) => boolean;
+  markHoliday: (date: Day, name: string) => boolean;
   unmarkHoliday: (holiday: Holiday) => boolean;
   explainWeekend: () => void;
 };
@@ -36,9 +36,9 @@ export const dayEditsStore: StoreDefinition<DayEdits> = (tools) => {
   const { db, clock } = services;
   const { show } = storeOf(snackbarStore).getState();
 
-  function nameOf([first, ...rest]: Day[]): string {
-    if (first === undefined) return 'No days';
-    if (rest.length > 0) return countOf(rest.length + 1, 'day');
+  function nameOf(dates: Day[]): string {
+    const [first, ...rest] = dates;
+    if (first === undefined || rest.length > 0) return countOf(dates.length, 'day');
     return first === readClock(clock).today
       ? 'Today'
       : dayTitle(first, services.readLocale(), 'abbreviated');
@@ -52,9 +52,11 @@ export const dayEditsStore: StoreDefinition<DayEdits> = (tools) => {
     return write(tools, 'attendance', () => {
       const { changed, skipped, undo } = work();
       services.haptics.tick().catch(services.logError);
-      // A double tap's second half changes nothing, and leaves the first one's undo in place.
-      if (changed.length + skipped.length > 0)
+      // A double tap's second half says nothing, and leaves the first one's undo in place.
+      if (changed.length > 0)
         offerUndo(`${nameOf(changed)} ${outcome}${skippedText(skipped)}`, undo);
+      else if (skipped.length > 0)
+        show({ message: `Nothing changed${skippedText(skipped)}`, tone: 'problem' });
     });
   }
 
@@ -71,11 +73,12 @@ export const dayEditsStore: StoreDefinition<DayEdits> = (tools) => {
         planDays(services, dates, plannedStatus),
       ),
     clear: (dates) => edit('cleared', () => emptyDays(services, dates)),
-    markHoliday: (holiday) => write(tools, 'attendance', () => putHoliday(db, holiday)),
+    markHoliday: (date, name) =>
+      write(tools, 'attendance', () => setHoliday(db, date, { date, name, fromList: false })),
     unmarkHoliday: (holiday) =>
       write(tools, 'attendance', () => {
-        removeHoliday(db, holiday);
-        offerUndo(`${holiday.name} removed`, () => putHoliday(db, holiday));
+        setHoliday(db, holiday.date, null);
+        offerUndo(`${holiday.name} removed`, () => setHoliday(db, holiday.date, holiday));
       }),
     explainWeekend: () => show({ message: WEEKEND_MESSAGE, tone: 'problem' }),
   };

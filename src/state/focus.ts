@@ -1,5 +1,5 @@
 import type { FocusSession } from '../core/records';
-import { finished, paused, remainingMs, resumed, started, stopped } from '../core/tools/focus';
+import { finishedIfDue, paused, remainingMs, resumed, started, stopped } from '../core/tools/focus';
 import {
   focusSecondsToday,
   latestFocusSessions,
@@ -24,17 +24,14 @@ export const useFocus = defineStore<FocusState>((tools) => {
   const { db, clock, crypto, lifecycle } = tools.services;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  /** A session whose time is up is done, whatever was pressed. */
   function change(step: (session: FocusSession, now: Date) => FocusSession): void {
     write(tools, 'focus', () => {
       const session = openFocusSession(db);
-      const now = clock.now();
-      if (session)
-        store(remainingMs(session, now) === 0 ? finished(session, now) : step(session, now));
+      if (session) store(step(session, clock.now()));
     });
   }
 
-  const checkForEnd = (): void => change((session) => session);
+  const checkForEnd = (): void => change(finishedIfDue);
 
   function store(session: FocusSession): void {
     putFocusSession(db, session);

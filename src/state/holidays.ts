@@ -1,14 +1,15 @@
 import { chooseHolidayList, holidayData } from '../actions/holidayLists';
 import { readClock } from '../core/clock';
 import { monthOf, yearOf, type Day } from '../core/days';
-import type { HolidayData } from '../core/holidays';
+import { listStart, type HolidayChoice, type HolidayData } from '../core/holidays';
 import type { Holiday, HolidayList } from '../core/records';
-import { hasEntriesBefore } from '../db/entries';
+import { firstEntryDate, hasEntriesBefore } from '../db/entries';
 import { holidaysInYear } from '../db/holidays';
 import { readSettings } from '../db/settings';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
+import type { Reach } from '../core/periods';
 
 export type HolidaysView = {
   today: Day;
@@ -22,7 +23,7 @@ type HolidaysState = LiveView<HolidaysView> & {
   loadData: () => HolidayData;
   /** Null follows today. */
   showYear: (year: string | null) => void;
-  chooseList: (choice: Omit<HolidayList, 'filledTo'>) => boolean;
+  chooseList: (choice: HolidayChoice, reach: Reach) => boolean;
 };
 
 export const useHolidays = defineStore<HolidaysState>((tools) => {
@@ -46,7 +47,10 @@ export const useHolidays = defineStore<HolidaysState>((tools) => {
       wanted = year;
       tools.get().reload();
     },
-    chooseList: (choice) =>
-      write(tools, 'settings', () => chooseHolidayList(tools.services, choice)),
+    chooseList: (choice, reach) =>
+      write(tools, 'settings', () => {
+        const from = listStart(reach, readClock(clock).today, firstEntryDate(db));
+        chooseHolidayList(tools.services, choice, from);
+      }),
   };
 });

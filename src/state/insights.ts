@@ -1,7 +1,7 @@
 import { readClock } from '../core/clock';
-import { monthOf, type Day } from '../core/days';
+import { monthOf, type Day, type Month } from '../core/days';
 import { insightsFor, type Insights } from '../core/insights';
-import { periodAround, type Period } from '../core/periods';
+import { lastMonthOf, periodAround, type Period, type PeriodType } from '../core/periods';
 import { firstEntryDate } from '../db/entries';
 import { readMonths } from '../db/months';
 import { defineStore } from './base/defineStore';
@@ -14,12 +14,13 @@ type InsightsState = LiveView<InsightsView> & { showPeriod: (period: Period) => 
 
 export const useInsights = defineStore<InsightsState>((tools) => {
   const { db, clock } = tools.services;
-  let wanted: Period | null = null;
+  // With no month of its own, it follows today.
+  let wanted: { type: PeriodType; first?: Month } = { type: 'month' };
 
   return {
     ...liveView(tools, ['attendance', 'settings'], () => {
       const { today } = readClock(clock);
-      const period = wanted ?? periodAround(monthOf(today), 'month');
+      const period = periodAround(wanted.first ?? monthOf(today), wanted.type);
       const firstEntry = firstEntryDate(db);
       if (firstEntry === null) return { today, period, insights: null };
       return {
@@ -31,7 +32,8 @@ export const useInsights = defineStore<InsightsState>((tools) => {
       };
     }),
     showPeriod(period) {
-      wanted = period;
+      const isRunning = lastMonthOf(period) >= monthOf(readClock(clock).today);
+      wanted = isRunning ? { type: period.type } : period;
       tools.get().reload();
     },
   };

@@ -1,5 +1,5 @@
 import type { Note } from '../core/records';
-import { indexNote, sanitise } from '../core/tools/notes';
+import { indexNote, isBlank, sanitise } from '../core/tools/notes';
 import { deleteNote, putNote, readNote } from '../db/notes';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
@@ -30,9 +30,11 @@ export const useNoteEditor = defineStore<NoteEditorState>((tools) => {
       tools.get().reload();
     },
     save: (note) =>
-      write(tools, 'notes', () =>
-        putNote(db, indexNote({ ...note, updatedAt: clock.now().toISOString() })),
-      ),
+      write(tools, 'notes', () => {
+        const row = indexNote({ ...note, updatedAt: clock.now().toISOString() });
+        if (isBlank(row)) deleteNote(db, row.id);
+        else putNote(db, row);
+      }),
     remove: (id) => write(tools, 'notes', () => deleteNote(db, id)),
   };
 });

@@ -1,4 +1,4 @@
-import { syncNotifications } from '../actions/notifications';
+import { syncNotifications, wantsNotifications, type SyncMode } from '../actions/notifications';
 import { defineStore, type StoreDefinition } from './base/defineStore';
 import { attempt } from './base/write';
 
@@ -7,36 +7,46 @@ const NOT_UPDATED = 'Couldn’t update your notifications.';
 type NotificationsState = {
   isAllowed: boolean;
   isExact: boolean;
-  sync: () => Promise<unknown>;
-  /** For the moment when a notification is first needed. */
+  /** The owners whose next notification is not pending. */
+  unscheduled: string[];
+  renew: () => Promise<unknown>;
+  /** Has the system ask, if anything is waiting to notify. */
   requestPermission: () => Promise<unknown>;
+  /** Asks, and opens the phone's settings if that doesn't help. */
+  allow: () => Promise<unknown>;
   requestExact: () => Promise<unknown>;
 };
 
 export const notificationsStore: StoreDefinition<NotificationsState> = (tools) => {
   const { services, set } = tools;
-  const { notifier, changes } = services;
-  let lastSync: Promise<unknown> = Promise.resolve();
+  const { notifier, changes, systemUi } = services;
 
-  async function syncNow(): Promise<void> {
-    set({ isAllowed: await notifier.isAllowed(), isExact: await notifier.isExact() });
-    await syncNotifications(services);
+  function sync(mode: SyncMode, first?: () => Promise<unknown>): Promise<boolean> {
+    return attempt(tools, NOT_UPDATED, async () => {
+      await first?.();
+      set({ ...(await syncNotifications(services, mode)), isExact: await notifier.isExact() });
+    });
   }
 
-  // One at a time, or a slow run could schedule what a later one has just cancelled.
-  function sync(): Promise<unknown> {
-    lastSync = lastSync.then(() => attempt(tools, NOT_UPDATED, syncNow));
-    return lastSync;
-  }
-
-  changes.subscribe(['reminders', 'salary', 'focus', 'settings', 'attendance'], sync);
+  changes.subscribe(['reminders', 'salary', 'focus', 'settings', 'attendance'], () =>
+    sync('changes'),
+  );
 
   return {
     isAllowed: true,
     isExact: true,
-    sync,
-    requestPermission: () => attempt(tools, NOT_UPDATED, notifier.requestPermission).then(sync),
-    requestExact: () => attempt(tools, NOT_UPDATED, notifier.requestExact).then(sync),
+    unscheduled: [],
+    renew: () => sync('renew'),
+    requestPermission: () =>
+      sync('changes', async () => {
+        if (wantsNotifications(services)) await notifier.requestPermission();
+      }),
+    allow: () =>
+      sync('changes', async () => {
+        await notifier.requestPermission();
+        if (!(await notifier.isAllowed())) await systemUi.openSettings();
+      }),
+    requestExact: () => sync('renew', notifier.requestExact),
   };
 };
 

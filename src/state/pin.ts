@@ -52,6 +52,7 @@ export const usePin = defineStore<PinState>((tools) => {
       });
       return isRight;
     },
-    reset: () => change(() => eraseVault(services)),
+    // An export with the secrets in it may still be in the cache.
+    reset: () => change(() => services.files.clearCache().then(() => eraseVault(services))),
   };
 });

@@ -1,6 +1,6 @@
-import { openSecret, storeSecrets } from '../actions/secrets/vault';
+import { openSecret, removeSecret, storeSecrets } from '../actions/secrets/vault';
 import type { OpenSecret } from '../core/records';
-import { deleteSecret, listSecrets, putSecrets, type Secret } from '../db/secrets';
+import { listSecrets, putSecrets, type Secret } from '../db/secrets';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { attempt, attemptAlone, NOT_SAVED } from './base/write';
@@ -26,10 +26,8 @@ export const useSecrets = defineStore<SecretsState>((tools) => {
   const reveal = (secret: Secret, show: (value: string) => unknown): Promise<boolean> =>
     attempt(tools, NO_SECURE_STORE, async () => show((await openSecret(services, secret)).value));
 
-  async function change(values: OpenSecret[], commit: (rows: Secret[]) => void): Promise<boolean> {
-    const saved = await attemptAlone(tools, NOT_SAVED, () =>
-      storeSecrets(services, values, commit),
-    );
+  async function change(work: () => Promise<void>): Promise<boolean> {
+    const saved = await attemptAlone(tools, NOT_SAVED, work);
     changes.announce('secrets');
 
     return saved;
@@ -41,7 +39,7 @@ export const useSecrets = defineStore<SecretsState>((tools) => {
     reveal,
     copy: (secret) => reveal(secret, copyBriefly),
     save: ({ id = crypto.newId(), label, value }) =>
-      change([{ id, label, value }], (rows) => putSecrets(db, rows)),
-    remove: (id) => change([], () => deleteSecret(db, id)),
+      change(() => storeSecrets(services, [{ id, label, value }], (rows) => putSecrets(db, rows))),
+    remove: (id) => change(() => removeSecret(services, id)),
   };
 });

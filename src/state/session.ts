@@ -38,6 +38,7 @@ export const sessionStore: StoreDefinition<SessionState> = (tools) => {
     destination: null,
     setDestination: (destination) => set({ destination }),
     async start() {
+      if (tools.get().phase !== 'starting') return;
       try {
         const { onboarded, lastTab } = await launch(services);
         set({ phase: onboarded ? 'ready' : 'onboarding', lastTab, failure: null });

@@ -1,16 +1,16 @@
 import type { Services } from '../actions/services';
 import type { CalendarDay } from '../core/calendar';
+import { dayToCatchUp } from '../core/catchUp';
 import { readClock } from '../core/clock';
 import { monthOf, shiftDay, shiftMonth, type Day } from '../core/days';
 import { monthFigures, type MonthFigures } from '../core/figures';
 import { weekAround } from '../core/weeks';
 import { firstEntryDate } from '../db/entries';
-import { readMemo, writeMemo } from '../db/memos';
 import { readMonths } from '../db/months';
-import { defineStore } from './base/defineStore';
+import { readSettings, updateSettings } from '../db/settings';
+import { defineStore, type StoreDefinition } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
-import { dayToCatchUp } from '../core/catchUp';
 
 type TodayView = {
   today: CalendarDay;
@@ -19,7 +19,7 @@ type TodayView = {
   missedDay: Day | null;
 };
 
-function readToday({ db, clock, readLocale }: Services): TodayView {
+function readToday({ db, clock, readLocale }: Services, askedAbout: Day | null): TodayView {
   const { today: date } = readClock(clock);
   const weekDates = weekAround(date, readLocale().firstWeekday);
   // From last month, for catching up, to wherever this week ends.
@@ -32,18 +32,39 @@ function readToday({ db, clock, readLocale }: Services): TodayView {
   const figures = months.find(({ month }) => month === monthOf(date));
   if (!today || !figures) throw new Error(`The months around ${date} lack that day.`);
 
+  const asked = days.find((day) => day.date === askedAbout && day.kind === 'unlogged');
   return {
     today,
     figures,
     week: days.filter((day) => weekDates.includes(day.date)),
-    missedDay: dayToCatchUp(days, date, firstEntryDate(db), readMemo(db, 'catchUpDismissedAt')),
+    missedDay:
+      asked?.date ??
+      dayToCatchUp(days, date, firstEntryDate(db), readSettings(db).catchUpDismissedAt),
   };
 }
 
-type TodayState = LiveView<TodayView> & { dismissCatchUp: (date: Day) => void };
+type TodayState = LiveView<TodayView> & {
+  /** Puts a check-in's day on the catch-up line, if it has passed unlogged. */
+  askAbout: (date: Day) => void;
+  dismissCatchUp: (date: Day) => void;
+};
 
-export const useToday = defineStore<TodayState>((tools) => ({
-  ...liveView(tools, ['attendance', 'settings'], () => readToday(tools.services)),
-  dismissCatchUp: (date) =>
-    write(tools, 'attendance', () => writeMemo(tools.services.db, 'catchUpDismissedAt', date)),
-}));
+export const todayStore: StoreDefinition<TodayState> = (tools) => {
+  let askedAbout: Day | null = null;
+
+  return {
+    ...liveView(tools, ['attendance', 'settings'], () => readToday(tools.services, askedAbout)),
+    askAbout(date) {
+      askedAbout = date;
+      tools.get().reload();
+    },
+    dismissCatchUp(date) {
+      askedAbout = null;
+      write(tools, 'settings', () =>
+        updateSettings(tools.services.db, { catchUpDismissedAt: date }),
+      );
+    },
+  };
+};
+
+export const useToday = defineStore(todayStore);

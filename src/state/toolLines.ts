@@ -12,15 +12,15 @@ import { listSecrets } from '../db/secrets';
 import { readSettings } from '../db/settings';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
-import { upcomingReminders } from './reminders';
+import { upcomingReminders } from '../db/reminders';
 
 export type Tool = 'Notes' | 'Reminders' | 'Secrets' | 'Coffee' | 'Focus' | 'Salary';
 
-function remindersLine(services: Services): string {
-  const soonest = upcomingReminders(services).find(({ reminder }) => reminder.enabled);
+function remindersLine({ db, clock, readLocale }: Services): string {
+  const now = readClock(clock);
+  const soonest = upcomingReminders(db, now).find(({ reminder }) => reminder.enabled);
   if (!soonest) return 'Nothing coming up';
-  const { today } = readClock(services.clock);
-  return `Next: ${nearTimeText(splitWallTime(soonest.next), today, services.readLocale())}`;
+  return `Next: ${nearTimeText(splitWallTime(soonest.next), now.today, readLocale())}`;
 }
 
 function coffeeLine({ db, clock }: Services): string {

@@ -8,6 +8,8 @@ import { clipboardStore } from './clipboard';
 import { dayEditsStore } from './dayEdits';
 import { notificationsStore } from './notifications';
 import { sessionStore } from './session';
+import { todayStore } from './today';
+import { clearSharedFilesWhenDue } from '../actions/sharing';
 
 /** `start` returns the way to stop. */
 export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
@@ -17,6 +19,8 @@ export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
     void attempt(tools, 'Couldn’t add next year’s holidays.', async () =>
       fillLaterHolidays(services),
     );
+    void attempt(tools, 'Couldn’t remove old exports.', () => clearSharedFilesWhenDue(services));
+    void storeOf(notificationsStore).getState().renew();
     void storeOf(autoModeStore).getState().sync();
     void storeOf(clipboardStore).getState().clearWhenDue();
   }
@@ -25,6 +29,7 @@ export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
     const status = STATUSES.find((each) => each === button);
     if (alert.asksAbout && status)
       storeOf(dayEditsStore).getState().answerCheckIn(alert.asksAbout, status);
+    else if (alert.asksAbout) storeOf(todayStore).getState().askAbout(alert.asksAbout);
     storeOf(sessionStore).getState().setDestination(alert.opens);
     services.notifier.dismiss(alert.id).catch(services.logError);
   }
@@ -32,8 +37,6 @@ export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
   return {
     start() {
       catchUpWithThePhone();
-      // From here on, that store follows every change and each return to the foreground itself.
-      void storeOf(notificationsStore).getState().sync();
       const stops = [
         services.lifecycle.onForeground(catchUpWithThePhone),
         services.notifier.onResponse(respond),

@@ -2,14 +2,17 @@ import { readClock } from '../core/clock';
 import { monthOf, type Month, type Weekday } from '../core/days';
 import { hasEntriesBefore } from '../db/entries';
 import { readSettings } from '../db/settings';
-import { changeWeekend } from '../db/weekends';
+import { changeWeekend, hasKeptWeekends } from '../db/weekends';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
+import type { Reach } from '../core/periods';
 
-export type Reach = 'fromThisMonth' | 'allMonths';
-
-type WeekendState = LiveView<{ weekendDays: Weekday[]; hasEarlierEntries: boolean }> & {
+type WeekendState = LiveView<{
+  weekendDays: Weekday[];
+  hasEarlierEntries: boolean;
+  hasKeptWeekends: boolean;
+}> & {
   save: (weekendDays: Weekday[], reach: Reach) => boolean;
 };
 
@@ -21,6 +24,7 @@ export const useWeekend = defineStore<WeekendState>((tools) => {
     ...liveView(tools, ['attendance', 'settings'], () => ({
       weekendDays: readSettings(db).weekendDays,
       hasEarlierEntries: hasEntriesBefore(db, thisMonth()),
+      hasKeptWeekends: hasKeptWeekends(db),
     })),
     save(weekendDays, reach) {
       const from = reach === 'allMonths' ? null : thisMonth();

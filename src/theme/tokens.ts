@@ -33,6 +33,11 @@ export function dashed(color: string): ViewStyle {
   return { borderWidth: 1.5, borderStyle: 'dashed', borderColor: color };
 }
 
+/** For an edge that is sometimes dashed: Android keeps the dashes unless it is told otherwise. */
+export function solid(color: string): ViewStyle {
+  return { ...dashed(color), borderStyle: 'solid' };
+}
+
 export function tabBarHeight(bottomInset: number): number {
   return Math.max(80, 60 + bottomInset);
 }

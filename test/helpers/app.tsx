@@ -11,7 +11,8 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 export async function launch(phone: Phone, views = {}) {
-  await render(<App services={phone} views={{ ...STAND_IN_VIEWS, ...views }} />);
+  // A copy of the services, as each new process builds its own.
+  await render(<App services={{ ...phone }} views={{ ...STAND_IN_VIEWS, ...views }} />);
   await wait(0);
   return phone;
 }

@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { userEvent } from '@testing-library/react-native';
 
 import { OFFICE } from '../../dev/sample';
 import { awayUntil, openApp, relaunch } from '../helpers/app';
 import { AUTO, enter } from '../helpers/auto';
 import { expectLoggedErrors, rowsOf } from '../helpers/phone';
-import { tap, text } from '../helpers/user';
+import { controls, tap, text } from '../helpers/user';
 
 const LATER = '2026-09-16T11:00+01:00';
 const modeOf = (phone) => rowsOf(phone, 'settings')[0].mode;
@@ -60,7 +60,8 @@ describe('permission revoked while the app was closed', () => {
   test('links to the phone’s settings', async () => {
     const open = jest.spyOn((await revoke()).systemUi, 'openSettings');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Settings' }));
+    const [inTheBanner] = controls('Settings');
+    await userEvent.press(inTheBanner);
 
     expect(open).toHaveBeenCalled();
   });
@@ -123,4 +124,13 @@ test('in Manual mode no position is read, even for a stray Enter', async () => {
 
   expect(position).not.toHaveBeenCalled();
   expect(rowsOf(phone, 'entries')).toEqual([]);
+});
+
+test('turning Auto on with location off names that as the cause', async () => {
+  const phone = await openApp({ offices: [OFFICE] });
+  phone.locator.switchedOn = false;
+
+  await tap('Settings', /^Mode/, 'Auto', 'Continue');
+
+  expect(text('Location is off.')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { SAMPLE } from '../../dev/sample';
-import { openApp } from '../helpers/app';
+import { awayUntil, openApp } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
 import { control, controls, labelled, swipeMonth, tap, text, type } from '../helpers/user';
@@ -124,4 +124,15 @@ describe('the day sheet', () => {
     await tap('Undo');
     expect(control('Saturday 12 September, Office')).toBeOnTheScreen();
   });
+});
+
+test('a half-typed note outlasts the turn of the month', async () => {
+  const phone = await openCalendar();
+  await tap(/^Monday 14 September/);
+  await type('Note', 'Dentist');
+
+  await awayUntil(phone, '2026-10-01T08:00+01:00');
+  await tap('Calendar');
+
+  expect(labelled('Note')).toHaveDisplayValue('Dentist');
 });

@@ -40,3 +40,17 @@ test('a day missed after the dismissal is asked about', async () => {
 
   expect(text('Wed 16 Sep')).toBeOnTheScreen();
 });
+
+test('a double tap answers one day, not two', async () => {
+  await openApp(SINCE_THE_1ST);
+
+  await tap(/as Office$/, /as Office$/);
+
+  expect(text('Mon 14 Sep')).toBeOnTheScreen();
+});
+
+test('it doesn’t ask about a holiday', async () => {
+  await openApp({ ...SINCE_THE_1ST, holidays: [{ date: '2026-09-15', name: 'Closed' }] });
+
+  expect(text('Mon 14 Sep')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { kill, launch, openApp } from '../helpers/app';
+import { awayUntil, kill, launch, openApp } from '../helpers/app';
 import { AUTO, enter } from '../helpers/auto';
 import { firedBy, rowsOf } from '../helpers/phone';
 import { planOn } from '../helpers/records';
@@ -79,4 +79,33 @@ test('an arrival while the app is closed cancels today’s', async () => {
   await enter(phone);
 
   expect(firedBy(phone, TONIGHT)).toEqual([]);
+});
+
+test('a tap on yesterday’s check-in asks about yesterday', async () => {
+  const phone = await openApp(ON);
+  const question = todaysQuestion(phone);
+  await awayUntil(phone, '2026-09-17T00:20+01:00');
+
+  await act(() => phone.notifier.respond(question));
+
+  expect(text('Wed 16 Sep')).toBeOnTheScreen();
+});
+
+test('logging in the app takes the delivered check-in out of the tray', async () => {
+  const phone = await openApp(ON);
+  const question = todaysQuestion(phone);
+  const dismiss = jest.spyOn(phone.notifier, 'dismiss');
+
+  await tap('WFH');
+
+  expect(dismiss).toHaveBeenCalledWith(question.id);
+});
+
+test('with permission denied, it reads “not scheduled”', async () => {
+  const phone = await openApp();
+  Object.assign(phone.notifier, { permission: 'unasked', answer: 'denied' });
+
+  await tap('Settings', 'Daily check-in');
+
+  expect(text('not scheduled')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { SAMPLE } from '../../dev/sample';
-import { openApp } from '../helpers/app';
+import { awayUntil, openApp } from '../helpers/app';
 import { exportData, tapAndFinish } from '../helpers/backup';
+import { expectLoggedErrors } from '../helpers/phone';
 import { DOOR_CODE, enterPin, keepDoorCode, reopenSecrets } from '../helpers/secrets';
 import { control, tap, text } from '../helpers/user';
 
@@ -62,4 +63,34 @@ test('no work starts until a frame has shown the button as busy', async () => {
   expect(control('Export')).toBeBusy();
 
   expect(phone.sqlite.statements).toEqual([]);
+});
+
+test('an entered PIN doesn’t outlast a trip to the background', async () => {
+  await askForSecrets();
+  await enterPin();
+
+  await awayUntil(phone, '2026-09-16T09:45+01:00');
+
+  expect(text('Include your secrets?')).toBeNull();
+});
+
+test.each([
+  ['09:45', 1],
+  ['10:00', 0],
+])('on a return at %s, the cache holds %i export', async (time, count) => {
+  await tap('Back');
+  await exportData(phone);
+
+  await awayUntil(phone, `2026-09-16T${time}+01:00`);
+
+  expect(phone.files.cache.size).toBe(count);
+});
+
+test('a failed write shows an error', async () => {
+  jest.spyOn(phone.files, 'write').mockRejectedValue(new Error('Out of space'));
+  expectLoggedErrors();
+
+  await tapAndFinish('Back', 'Settings', /^Export data/, 'Export');
+
+  expect(text('Couldn’t export. Your records are unchanged.')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 // Each journey starts on Today, and lists every tap that it takes.
-import { openApp } from '../helpers/app';
+import { openApp, wait } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { entryOn } from '../helpers/records';
 import { holdAndDrag, tap, text } from '../helpers/user';
@@ -15,7 +15,10 @@ test('logging today takes 1 tap', async () => {
 test('filling five missed days of mixed status takes 5 taps', async () => {
   const phone = await openApp({ entries: [entryOn('2026-09-08', 'office')] });
 
-  await tap(/as Office$/, /as WFH$/, /as Leave$/, /as WFH$/, /as Office$/);
+  for (const status of ['Office', 'WFH', 'Leave', 'WFH', 'Office']) {
+    await tap(new RegExp(`as ${status}$`));
+    await wait(500);
+  }
 
   expect(rowsOf(phone, 'entries').map(({ date, status }) => `${date.slice(8)} ${status}`)).toEqual([
     '08 office',

@@ -20,27 +20,69 @@ test('a session that ends on another screen is done, and counts for today', asyn
   expect(rowsOf(phone, 'focusSessions')).toMatchObject([{ state: 'done', actualSec: 1500 }]);
 });
 
-test('a pause doesn’t count as focus, and moves the end notification', async () => {
+const NOON = '2026-09-16T12:00+01:00';
+
+test('a pause doesn’t count as focus', async () => {
+  const phone = await startSession();
+
+  await tap('Pause');
+  await awayUntil(phone, NOON);
+  await tap('Stop');
+
+  expect(text('0 min of 25 min')).toBeOnTheScreen();
+});
+
+test.each(['Pause', 'Stop'])('%s cancels the end notification', async (button) => {
+  const phone = await startSession();
+
+  await tap(button);
+
+  expect(firedBy(phone, NOON)).toEqual([]);
+});
+
+test('resuming schedules the end notification again, later by the pause', async () => {
   const phone = await startSession();
 
   await tap('Pause');
   await awayUntil(phone, '2026-09-16T10:41:01+01:00');
   await tap('Resume');
 
-  expect(text('25:00')).toBeOnTheScreen();
-  expect(firedBy(phone, '2026-09-16T12:00+01:00')).toEqual([
-    '2026-09-16 11:06 Focus session finished',
-  ]);
+  expect(firedBy(phone, NOON)).toEqual(['2026-09-16 11:06 Focus session finished']);
 });
 
-test('stopping cancels the notification and keeps the time spent', async () => {
+test('stopping keeps the time spent', async () => {
   const phone = await startSession();
   await awayUntil(phone, '2026-09-16T09:53:30+01:00');
 
   await tap('Stop');
 
   expect(text('12 min of 25 min')).toBeOnTheScreen();
-  expect(firedBy(phone, '2026-09-16T12:00+01:00')).toEqual([]);
+});
+
+test('a session that ends in the background is done', async () => {
+  await awayUntil(await startSession(), NOON);
+
+  expect(text('Done')).toBeOnTheScreen();
+});
+
+test('a refused end notification reads “not scheduled”', async () => {
+  const phone = await startSession();
+  phone.notifier.permission = 'denied';
+
+  await tap('Pause', 'Resume');
+
+  expect(text('Notification not scheduled')).toBeOnTheScreen();
+});
+
+test('a custom length can be started', async () => {
+  await openApp();
+  await openTool('Focus Timer');
+  await tap('Custom');
+
+  await type('Minutes', '180');
+  await tap('Start');
+
+  expect(text('left of 180 min')).toBeOnTheScreen();
 });
 
 test('a session of a killed app is closed as stopped, with no more than its planned time', async () => {

@@ -4,21 +4,22 @@ import { entryOn } from '../helpers/records';
 import { sharedReport } from '../helpers/report';
 import { control, holdAndDrag, labelled, pick, tap, text, type } from '../helpers/user';
 
-const openList = () => tap('Settings', /^Public holidays/, /^Country’s list/);
+const openLists = () => tap('Settings', /^Public holidays/, /^Country’s list/);
+const openEngland = () => openLists().then(() => tap(/^Region/, 'England'));
 const storedDates = (phone) => rowsOf(phone, 'holidays').map(({ date }) => date);
 
 test('60% in England in April 2026, with a week of leave, requires 9 days everywhere', async () => {
   const phone = await install({ now: '2026-04-01T09:00+01:00' });
   await tap('60%', 'Get started', 'Office');
-  await openList();
-  await tap(/^Region/, 'England', 'Save holidays', 'Back', 'Calendar');
+  await openEngland();
+  await tap('Save holidays', 'Back', 'Calendar');
   await holdAndDrag(/^Monday 20 April/, /^Friday 24 April/);
   await tap('Book leave');
 
   await tap('Today');
   expect(control(/^April: 1 of 9 office days/)).toBeOnTheScreen();
   await tap('Insights');
-  expect(labelled('1 of 9 toward target')).toBeOnTheScreen();
+  expect(labelled('1 of 9 In progress')).toBeOnTheScreen();
   await tap('Export PDF', 'Export');
   expect(sharedReport(phone)).toContain('1 of 9 required office days');
 });
@@ -26,7 +27,7 @@ test('60% in England in April 2026, with a week of leave, requires 9 days everyw
 test('the phone’s country is suggested, and nothing is stored until it is saved', async () => {
   const phone = await openApp({}, { locale: { region: 'DE' } });
 
-  await openList();
+  await openLists();
 
   expect(control('Country, Germany')).toBeOnTheScreen();
   expect(storedDates(phone)).toEqual([]);
@@ -34,18 +35,18 @@ test('the phone’s country is suggested, and nothing is stored until it is save
 
 test('another country can be found by search', async () => {
   const phone = await openApp();
-  await openList();
+  await openLists();
   await tap(/^Country,/);
 
-  await type('Search', ' india');
-  await tap('India', 'Save holidays');
+  await type('Search', ' IRELAND');
+  await tap('Ireland', 'Save holidays');
 
-  expect(storedDates(phone)).toContain('2026-01-26');
+  expect(storedDates(phone)).toContain('2026-03-17');
 });
 
 test('later years fill in by themselves, with the same ticks', async () => {
   const phone = await openApp();
-  await openList();
+  await openEngland();
   await tap('Boxing Day', 'Save holidays');
 
   await awayUntil(phone, '2028-02-01T09:00Z');
@@ -55,7 +56,7 @@ test('later years fill in by themselves, with the same ticks', async () => {
 
 test('a day removed by hand stays removed when the list is saved again', async () => {
   const phone = await openApp();
-  await openList();
+  await openEngland();
 
   await tap(
     'Save holidays',
@@ -70,7 +71,7 @@ test('a day removed by hand stays removed when the list is saved again', async (
 
 test('“From this month on” leaves earlier months as they were reported', async () => {
   const phone = await openApp({ entries: [entryOn('2026-04-01', 'office')] });
-  await openList();
+  await openEngland();
 
   await tap('Save holidays', 'From this month on');
 
@@ -132,4 +133,49 @@ test('Targets points to public holidays once', async () => {
 
   await tap('Back', /^September: /);
   expect(text(/^Public holidays count as working days/)).toBeNull();
+});
+
+test('a country with regions can’t be saved until one is chosen', async () => {
+  await openApp();
+
+  await openLists();
+
+  expect(control('Save holidays')).toBeDisabled();
+});
+
+test('“All months” reaches back to the first entry’s year', async () => {
+  const phone = await openApp(
+    { entries: [entryOn('2026-12-01', 'office')] },
+    { now: '2027-01-07T09:00Z' },
+  );
+  await openEngland();
+
+  await tap('Save holidays', 'All months');
+
+  expect(storedDates(phone)).toContain('2026-12-28');
+});
+
+test('“All months” removes the days of every earlier list, and none added by hand', async () => {
+  const phone = await openApp({
+    entries: [entryOn('2026-04-01', 'office')],
+    holidays: [{ date: '2026-08-14', name: 'Closed' }],
+  });
+  await openEngland();
+  await tap(
+    'Save holidays',
+    'All months',
+    /^Country’s list/,
+    /^Region/,
+    'Scotland',
+    'Save holidays',
+    'From this month on',
+  );
+
+  await tap(/^Country’s list/, 'Save holidays', 'All months');
+
+  expect(
+    storedDates(phone)
+      .filter((date) => date.startsWith('2026-08'))
+      .sort(),
+  ).toEqual(['2026-08-03', '2026-08-14']);
 });

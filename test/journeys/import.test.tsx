@@ -3,7 +3,7 @@ import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
 import { openApp, wait } from '../helpers/app';
 import { chooseFile, tapAndFinish } from '../helpers/backup';
 import { fileWith } from '../helpers/backupFile';
-import { breakStatements, rowsOf } from '../helpers/phone';
+import { breakStatements, expectLoggedErrors, rowsOf } from '../helpers/phone';
 import { entriesOn, entryOn } from '../helpers/records';
 import { choosePin, keepDoorCode } from '../helpers/secrets';
 import { control, labelled, tap, text } from '../helpers/user';
@@ -97,7 +97,9 @@ test('note bodies are sanitised on the way in', async () => {
   expect(rowsOf(phone, 'notes')).toMatchObject([{ bodyHtml: 'Hi' }]);
 });
 
-test('imported reminders are scheduled', async () => {
+test('imported reminders are scheduled, also on a phone that has yet to be asked', async () => {
+  phone.notifier.permission = 'unasked';
+
   await replaceWith({ reminders: [reminderAt('2026-09-18T16:00', 'Timesheet')] });
 
   expect(await phone.notifier.pending()).toMatchObject([{ title: 'Timesheet' }]);
@@ -137,4 +139,20 @@ test('a file’s secrets wait until a PIN is set', async () => {
   await wait(50);
 
   expect(rowsOf(phone, 'secrets')).toMatchObject([{ label: 'Locker' }]);
+});
+
+test('imported Auto mode starts the geofence', async () => {
+  await replaceWith({ settings: { mode: 'auto', weekendDays: [0, 6] }, officeLocation: OFFICE });
+
+  expect(phone.geofence.region).toEqual(OFFICE);
+});
+
+test('an unreadable file is not recognized', async () => {
+  const file = { size: 10, read: () => Promise.reject(new Error('Gone')), discard: async () => {} };
+  jest.spyOn(phone.files, 'pick').mockResolvedValue(file);
+  expectLoggedErrors();
+
+  await choose('');
+
+  expect(text('File not recognized: it could not be read.')).toBeOnTheScreen();
 });

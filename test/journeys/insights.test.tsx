@@ -1,6 +1,6 @@
 import { SAMPLE } from '../../dev/sample';
-import { openApp } from '../helpers/app';
-import { entriesOn } from '../helpers/records';
+import { awayUntil, openApp } from '../helpers/app';
+import { entriesOn, entryOn, weekdaysOf } from '../helpers/records';
 import { control, labelled, tap, text } from '../helpers/user';
 
 const SINCE_AUGUST = {
@@ -30,7 +30,7 @@ test('with no entries, it points to Today', async () => {
 test('the tiles give the share of the month, the share of days worked and the target', async () => {
   await openInsights(SAMPLE);
 
-  for (const tile of ['30.0% of the month', '66.7% of days worked', '6 of 10 toward target']) {
+  for (const tile of ['30.0% of the month', '66.7% of days worked', '6 of 10 In progress']) {
     expect(labelled(tile)).toBeOnTheScreen();
   }
 });
@@ -93,5 +93,23 @@ test('a day logged meanwhile shows on return', async () => {
 
   await tap('Today', 'Office', 'Insights');
 
-  expect(labelled('4 of 11 toward target')).toBeOnTheScreen();
+  expect(labelled('4 of 11 In progress')).toBeOnTheScreen();
+});
+
+test('left on the running month, it follows into the next', async () => {
+  const phone = await openApp(SINCE_AUGUST);
+  await tap('Insights', 'Quarter', 'Month');
+
+  await awayUntil(phone, '2026-10-05T09:00+01:00');
+  await tap('Insights');
+
+  expect(text('October 2026')).toBeOnTheScreen();
+});
+
+test('a month wholly on leave has no percentage in the trend', async () => {
+  await openInsights({ entries: weekdaysOf('2026-08').map((date) => entryOn(date, 'leave')) });
+
+  expect(
+    labelled('Office percentage: August 2026 –, September 2026 0.0% so far'),
+  ).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { openApp } from '../helpers/app';
 import { breakStatements, rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
-import { holdAndDrag, tap, text } from '../helpers/user';
+import { control, holdAndDrag, tap, text } from '../helpers/user';
 
 async function openCalendar(stored = {}) {
   const phone = await openApp(stored);
@@ -85,4 +85,32 @@ test('usual days plan the month round holidays and leave', async () => {
 
   const office = rowsOf(phone, 'plans').filter(({ plannedStatus }) => plannedStatus === 'office');
   expect(office).toMatchObject([{ date: '2026-09-17' }, { date: '2026-09-29' }]);
+});
+
+test('planning by weekday goes round booked leave', async () => {
+  await openCalendar({ plans: [planOn('2026-09-22', 'leave')] });
+
+  await tap('Select Tuesdays', 'Plan office');
+
+  expect(text('Tue 29 Sep planned. Skipped 1: on leave')).toBeOnTheScreen();
+  expect(control('Tuesday 22 September, Booked leave')).toBeOnTheScreen();
+});
+
+test('in a month that is over, a heading selects only its unlogged days', async () => {
+  await openCalendar({
+    entries: [entryOn('2026-08-07', 'leave')],
+    plans: [planOn('2026-08-14', 'leave')],
+  });
+
+  await tap('Previous month', 'Select Fridays');
+
+  expect(text('2 selected')).toBeOnTheScreen();
+});
+
+test('booked leave that has passed shows as Leave, and can be cleared', async () => {
+  await openCalendar({ plans: [planOn('2026-09-14', 'leave')] });
+
+  await tap('Monday 14 September, Leave', 'Clear leave');
+
+  expect(control('Monday 14 September, Not logged')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { noteOn } from '../../dev/sample/tools';
+import { daysFrom } from '../../src/core/days';
 import { openApp, relaunch, wait } from '../helpers/app';
 import { breakStatements, rowsOf } from '../helpers/phone';
 import { control, controls, labelled, openTool, pick, tap, text, type } from '../helpers/user';
@@ -121,4 +122,32 @@ test('a note linked to a date opens from that day’s Calendar sheet', async () 
   await tap('Back', 'Calendar', /^Tuesday 22 September/, 'Code');
 
   expect(labelled('Title')).toHaveDisplayValue('Code');
+});
+
+test('an overlong title doesn’t stop the text from being saved', async () => {
+  const phone = await openNotes([]);
+  await tap('New note');
+
+  await type('Title', 'x'.repeat(121));
+  await type('Text', 'Keep this');
+  await wait(50);
+
+  expect(rowsOf(phone, 'notes')).toMatchObject([{ title: '', bodyHtml: 'Keep this' }]);
+});
+
+test('a toolbar button shows that its format is on', async () => {
+  await openNotes();
+
+  await tap(/^Code/, 'Bold');
+
+  expect(control('Bold')).toBeSelected();
+});
+
+test('older notes are read only when the list is scrolled to its end', async () => {
+  const phone = await openNotes(daysFrom('2026-01-01', 40).map((day) => noteOn(day, day)));
+  phone.sqlite.rowsRead = 0;
+
+  await fireEvent(control(/^2026-02-09/), 'endReached');
+
+  expect(phone.sqlite.rowsRead).toBe(40);
 });

@@ -93,6 +93,14 @@ describe('with notification permission denied', () => {
     expect(text('Notifications are off.')).toBeOnTheScreen();
   });
 
+  test('the banner leads to the phone’s settings', async () => {
+    const open = jest.spyOn((await saveAndDeny()).systemUi, 'openSettings');
+
+    await tap('Settings');
+
+    expect(open).toHaveBeenCalled();
+  });
+
   test('it is scheduled once permission arrives', async () => {
     const phone = await saveAndDeny();
 
@@ -114,14 +122,24 @@ test('a reminder that the phone refuses reads “not scheduled”', async () => 
   expect(text('not scheduled')).toBeOnTheScreen();
 });
 
-test('a phone that may deliver late offers to allow alarms', async () => {
+test('allowing exact alarms sets the pending ones again', async () => {
   const phone = await openReminders();
   phone.notifier.exact = false;
   await addReminder('Stretch');
+  const schedule = jest.spyOn(phone.notifier, 'schedule');
 
   await tap('Allow');
 
-  expect(text('Notifications may come late.')).toBeNull();
+  expect(schedule.mock.calls).toMatchObject([[{ title: 'Stretch' }]]);
+});
+
+test('a return to the app sets the alarms again, in case Android has dropped them', async () => {
+  const phone = await openReminders([TIMESHEET]);
+  const schedule = jest.spyOn(phone.notifier, 'schedule');
+
+  await awayUntil(phone, '2026-09-16T12:00+01:00');
+
+  expect(schedule.mock.calls).toMatchObject([[{ title: 'Timesheet' }]]);
 });
 
 describe('a tap on the notification opens Reminders', () => {

@@ -40,7 +40,7 @@ test('day notes are left out unless they are turned on', async () => {
 test('the name is remembered, and prints as typed', async () => {
   const phone = await openReport();
   await type('Name on the report', '<b>R&D</b>');
-  await tap('Export');
+  await tap('Back');
 
   await relaunch(phone);
   await tap('Export PDF', 'Export');
@@ -91,4 +91,12 @@ test('old PDFs are gone after the next launch', async () => {
   await relaunch(phone);
 
   expect(phone.files.cache.size).toBe(0);
+});
+
+test('a quarter’s preview gives each month’s own result', async () => {
+  await openReport();
+
+  await tap('Quarter');
+
+  expect(labelled('Sep · 6 of 10 office days: In progress')).toBeOnTheScreen();
 });

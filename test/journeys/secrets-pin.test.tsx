@@ -1,3 +1,5 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { createPhone } from '../../dev/standIns';
 import { awayUntil, kill, launch, openApp, relaunch, wait } from '../helpers/app';
 import { databaseHolds, expectLoggedErrors } from '../helpers/phone';
@@ -64,6 +66,16 @@ describe('with a PIN and a secret', () => {
     await openTool('Secrets');
 
     expect(control('Unlock')).toBeDisabled();
+  });
+
+  test('during a lockout, even the right PIN sent from the keyboard is refused', async () => {
+    await reopenSecrets();
+    await enterPin('0000', 5);
+
+    await type('PIN', '1234');
+    await fireEvent(labelled('PIN'), 'submitEditing');
+
+    expect(text('Too many wrong tries.')).toBeOnTheScreen();
   });
 
   test('setting the clock back doesn’t stretch the lockout', async () => {

@@ -53,6 +53,7 @@ test('a failed secure-store write leaves no label without its value', async () =
 
   await addSecret('Locker', 'locker-code');
 
+  expect(text('Couldn’t save. Nothing was changed.')).toBeOnTheScreen();
   expect(rowsOf(phone, 'secrets')).toMatchObject([{ label: 'Door' }]);
 });
 
@@ -61,6 +62,7 @@ test('a failed database write leaves no value without its label', async () => {
 
   await addSecret('Locker', 'locker-code');
 
+  expect(text('Couldn’t save. Nothing was changed.')).toBeOnTheScreen();
   expect(storedValues()).not.toContain('locker-code');
 });
 
@@ -108,4 +110,22 @@ describe('a copied value is cleared', () => {
 
     expect(phone.clipboard.text).toBe('');
   });
+});
+
+test('a label whose value is lost says so', async () => {
+  phone.secureStore.stored.delete(rowsOf(phone, 'secrets')[0].secureKey);
+
+  await tap('Door, hidden');
+
+  expect(text(/^This phone has lost the value of “Door”/)).toBeOnTheScreen();
+});
+
+test('a value that a delete left behind goes at the next launch', async () => {
+  jest.spyOn(phone.secureStore, 'remove').mockRejectedValueOnce(new Error('Keystore busy'));
+  expectLoggedErrors();
+  await tap('Edit Door', 'Delete secret', 'Delete');
+
+  await relaunch(phone);
+
+  expect(storedValues()).not.toContain(DOOR_CODE);
 });

@@ -30,6 +30,16 @@ describe('weekend days', () => {
     expect(control(`Friday 7 August, ${status}`)).toBeOnTheScreen();
   });
 
+  test('a change from this month on can be extended to all months later', async () => {
+    await openApp(USED_IN_AUGUST);
+    await moveToFridayAndSaturday();
+    await tap('From this month on');
+
+    await tap(/^Weekend days/, 'Save weekend', 'All months', 'Calendar', 'Previous month');
+
+    expect(control('Friday 7 August, Weekend')).toBeOnTheScreen();
+  });
+
   test('can’t cover the whole week', async () => {
     await openApp();
 

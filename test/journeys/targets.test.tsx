@@ -60,7 +60,7 @@ test('the form names the later month where carrying stops', async () => {
 
   await tap(RING);
 
-  expect(text('December 2026 keeps its own target.')).toBeOnTheScreen();
+  expect(text('Until December 2026, which has its own setting.')).toBeOnTheScreen();
 });
 
 test('Targets opens on this month again after a look at another', async () => {
@@ -69,4 +69,15 @@ test('Targets opens on this month again after a look at another', async () => {
   await tap(RING, 'Next month', 'Back', RING);
 
   expect(text('September 2026')).toBeOnTheScreen();
+});
+
+test('22 days carried into February opens as 20', async () => {
+  await openApp(
+    { targets: [{ month: '2026-01', type: 'days', value: 22 }] },
+    { now: '2026-02-10T09:00Z' },
+  );
+
+  await tap(/^February: /);
+
+  expect(labelled('Office days')).toHaveDisplayValue('20');
 });

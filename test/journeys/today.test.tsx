@@ -125,3 +125,12 @@ test('the week strip shows days from the month before', async () => {
 
   expect(control('Monday 31 August, Office')).toBeOnTheScreen();
 });
+
+test('tapping Office on a detected office day leaves it automatic', async () => {
+  const detected = entryOn(TODAY, 'office', { source: 'auto' });
+  const phone = await openApp({ entries: [detected] });
+
+  await tap('Office');
+
+  expect(rowsOf(phone, 'entries')).toEqual([detected]);
+});

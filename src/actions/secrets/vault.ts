@@ -3,7 +3,7 @@
 import type { OpenSecret } from '../../core/records';
 import { Refusal } from '../../core/refusal';
 import { readMemo, writeMemo } from '../../db/memos';
-import { deleteAllSecrets, listSecrets, type Secret } from '../../db/secrets';
+import { deleteAllSecrets, deleteSecret, listSecrets, type Secret } from '../../db/secrets';
 import type { Services } from '../services';
 
 export const PIN_KEY = 'pin';
@@ -21,7 +21,7 @@ function keysInUse({ db }: Services): Set<string> {
 }
 
 /** Deletes every value that no label points to. */
-async function sweepVault(services: Services): Promise<void> {
+export async function sweepVault(services: Services): Promise<void> {
   const slots = await slotCount(services);
   const used = keysInUse(services);
   for (let slot = 0; slot < slots; slot += 1) {
@@ -65,6 +65,12 @@ export async function openSecret(
   if (value === null)
     throw new Refusal(`This phone has lost the value of “${label}”. Edit or delete that secret.`);
   return { id, label, value };
+}
+
+export async function removeSecret(services: Services, id: string): Promise<void> {
+  deleteSecret(services.db, id);
+  // If this fails, the sweep at the next launch takes the value.
+  await sweepVault(services).catch(services.logError);
 }
 
 /** The PIN goes last, so that a failure halfway never leaves values open to a new one. */

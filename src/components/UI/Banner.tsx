@@ -30,12 +30,14 @@ export function Banner({ icon, hue, title, detail, action, onDismiss }: BannerPr
         </Text>
         {detail !== undefined && <Text tone={hue}>{detail}</Text>}
       </View>
-      {action && <Link {...action} tone={hue} />}
-      {onDismiss && (
-        <View style={styles.dismiss}>
-          <IconButton icon="close" label={`Dismiss: ${title}`} onPress={onDismiss} />
-        </View>
-      )}
+      <View style={styles.actions}>
+        {action && <Link {...action} tone={hue} />}
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon="close" label={`Dismiss: ${title}`} onPress={onDismiss} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -44,11 +46,13 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    flexWrap: 'wrap',
+    columnGap: 10,
     paddingHorizontal: 12,
     borderWidth: 1,
     borderRadius: RADIUS.field,
   },
-  dismiss: { marginHorizontal: -10 },
-  words: { flex: 1, paddingVertical: 9 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
+  dismiss: { marginRight: -10 },
+  words: { flex: 1, minWidth: '55%', paddingVertical: 9 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import type { Hue } from '../../theme/palette';
-import { dashed, TOUCH_TARGET } from '../../theme/tokens';
+import { dashed, solid, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/useTheme';
 
 type Option<Value> = { value: Value; label: string };
@@ -17,7 +17,6 @@ type Props<Value> = {
   /** One joined pill, or a pill for each option. */
   look?: 'segmented' | 'chips';
   hue?: Hue;
-  disabled?: boolean;
 };
 
 /** Picks one of a few options. The chosen one is tinted and dashed. */
@@ -28,7 +27,6 @@ export function Choices<Value>({
   onChange,
   look = 'segmented',
   hue = 'primary',
-  disabled,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const shades = usePalette()[hue];
@@ -44,13 +42,9 @@ export function Choices<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={chosen}
-            disabled={disabled}
+
             onPress={() => onChange(option.value)}
-            style={[
-              styles.option,
-              look === 'segmented' && styles.segment,
-              disabled && !chosen && styles.faded,
-            ]}
+            style={[styles.option, look === 'segmented' && styles.segment]}
           >
             <View style={[styles.pill, look === 'chips' && styles.chip, chosen && chosenLook]}>
               <Text tone={chosen ? hue : 'text'} strong={chosen} centered tight>
@@ -83,7 +77,6 @@ const useStyles = themedStyles((palette) =>
       paddingHorizontal: 4,
       borderRadius: 18,
     },
-    chip: { borderStyle: 'solid', borderColor: palette.border, backgroundColor: palette.surface },
-    faded: { opacity: 0.5 },
+    chip: { ...solid(palette.border), backgroundColor: palette.surface },
   }),
 );

@@ -32,6 +32,7 @@ export function Overlay({ place, onClose, children }: Props): ReactElement {
       <Pressable aria-hidden accessible={false} onPress={() => onClose()} style={styles.scrim} />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View
+          collapsable={false}
           onAccessibilityEscape={() => onClose()}
           style={[styles.layer, { justifyContent: place, paddingTop: top + 12 }]}
         >

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncedChange } from '../../hooks/useAnnouncement';
 
 type Props = {
   title: string;
@@ -13,10 +14,11 @@ type Props = {
 };
 
 export function Pager({ title, unit, onStep, atEnd }: Props): ReactElement {
+  useAnnouncedChange(title);
   return (
     <View style={styles.pager}>
       <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-      <Text variant="cardTitle" role="heading" aria-live="polite" centered style={styles.title}>
+      <Text variant="cardTitle" role="heading" centered style={styles.title}>
         {title}
       </Text>
       <IconButton

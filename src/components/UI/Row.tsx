@@ -8,11 +8,12 @@ import { Text } from './Text';
 import { Toggle } from './Toggle';
 import type { Hue } from '../../theme/palette';
 
-type Content = { label: string; hint?: string; icon?: IconName; hue?: Hue };
+type Content = { label: string; value?: string; hint?: string; icon?: IconName; hue?: Hue };
 
 /** One line of a Group. Its children stand at the end. */
 export function Row({
   label,
+  value,
   hint,
   icon,
   hue = 'primary',
@@ -22,9 +23,16 @@ export function Row({
     <View style={styles.row}>
       {icon && <IconChip icon={icon} hue={hue} />}
       <View style={styles.words}>
-        <Text variant="row" tone={hue === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="row" tone={hue === 'danger' ? 'danger' : 'text'} style={styles.shrinks}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text tone="muted" style={styles.shrinks}>
+              {value}
+            </Text>
+          )}
+        </View>
         {hint !== undefined && (
           <Text variant="caption" tone="muted">
             {hint}
@@ -36,25 +44,20 @@ export function Row({
   );
 }
 
-type LinkProps = Content & { value?: string; onPress: () => void };
+type LinkProps = Content & { onPress: () => void };
 
-export function LinkRow({ value, onPress, ...content }: LinkProps): ReactElement {
-  const spoken = [content.label, value, content.hint].filter(Boolean).join(', ');
+export function LinkRow({ onPress, ...content }: LinkProps): ReactElement {
+  const spoken = [content.label, content.value, content.hint].filter(Boolean).join(', ');
   return (
     <Tappable aria-label={spoken} onPress={() => onPress()}>
       <Row {...content}>
-        {value !== undefined && (
-          <Text tone="muted" numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        )}
         {content.hue !== 'danger' && <Icon name="chevron-forward" size={16} tone="muted" />}
       </Row>
     </Tappable>
   );
 }
 
-type SwitchProps = Content & { value: boolean; onChange: (value: boolean) => void };
+type SwitchProps = Omit<Content, 'value'> & { value: boolean; onChange: (value: boolean) => void };
 
 export function SwitchRow({ value, onChange, ...content }: SwitchProps): ReactElement {
   return (
@@ -100,5 +103,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   words: { flex: 1, paddingVertical: 8 },
-  value: { maxWidth: '38%', textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  shrinks: { flexShrink: 1 },
 });

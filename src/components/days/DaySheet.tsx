@@ -6,7 +6,7 @@ import { LinkedNotes } from './LinkedNotes';
 import { StatusButtons } from './StatusButtons';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
-import { parseDayNote, whyNotPlan, whyNotSetStatus } from '../../core/logging';
+import { isPlanOffered, parseDayNote, whyNotSetStatus } from '../../core/logging';
 import type { Status } from '../../core/records';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
@@ -29,7 +29,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   const status = dayStatusText(day, day.date === today);
   const note = parseDayNote(noteText);
   const canLog = whyNotSetStatus(day, today) === null;
-  const canPlan = day.date > today && whyNotPlan(day, today) === null;
+  const canPlan = isPlanOffered(day, today);
   const clearPlanLabel = day.plan?.plannedStatus === 'leave' ? 'Clear leave' : 'Clear plan';
   const needsStatus = isNoteStranded && !day.entry;
 
@@ -50,6 +50,13 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
     setNoteStranded(!isKept);
     closeIf(isKept);
     return isKept;
+  }
+
+  // A deleted entry takes its note with it. Clearing a plan leaves a typed note to be dealt with.
+  function clear(): void {
+    if (!edits.clear([day.date])) return;
+    if (day.entry) onClose();
+    else close();
   }
 
   function openNote(id: string): void {
@@ -102,7 +109,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           icon="trash-outline"
           look="plain"
           hue="danger"
-          onPress={() => closeIf(edits.clear([day.date]))}
+          onPress={clear}
         />
       )}
     </Sheet>

@@ -13,7 +13,7 @@ export function HolidayForm({ date, onDone }: { date: Day; onDone: () => void })
   const name = parseOptionalText(text, 'name');
 
   function save(): void {
-    if (name.ok && markHoliday({ date, name: name.value ?? KIND_NAMES.holiday })) onDone();
+    if (name.ok && markHoliday(date, name.value ?? KIND_NAMES.holiday)) onDone();
   }
 
   return (

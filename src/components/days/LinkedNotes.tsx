@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 
 import type { Day } from '../../core/days';
+import { noteTitle } from '../../core/wording/notes';
 import { useLinkedNotes } from '../../state/linkedNotes';
 import { Group } from '../UI/Group';
 import { ReadError } from '../UI/ReadError';
@@ -24,7 +25,7 @@ export function LinkedNotes({
         <LinkRow
           key={id}
           icon="document-text"
-          label={title.trim() || 'Untitled'}
+          label={noteTitle(title)}
           onPress={() => onOpen(id)}
         />
       ))}

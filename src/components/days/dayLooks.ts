@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import type { DayKind } from '../../core/calendar';
 import type { Status } from '../../core/records';
 import type { Hue, Palette, Tone } from '../../theme/palette';
-import { dashed } from '../../theme/tokens';
+import { dashed, solid } from '../../theme/tokens';
 import type { IconName } from '../UI/Icon';
 
 export const STATUS_LOOKS: Record<Status, { icon: IconName; hue: Hue }> = {
@@ -16,7 +16,7 @@ type DayLook = { box: ViewStyle; tone: Tone; icon?: IconName };
 
 /** Every kind that means something has an icon, so that colour is never the only sign. */
 export function dayLook(kind: DayKind, palette: Palette): DayLook {
-  const edged = { borderWidth: 1, borderColor: palette.border };
+  const edged = { ...solid(palette.border), borderWidth: 1 };
   const resting = { backgroundColor: palette.background };
   switch (kind) {
     case 'planned':
@@ -50,7 +50,7 @@ export function todayLook(kind: DayKind, status: Status | undefined, palette: Pa
   }
   return {
     ...look,
-    box: { ...look.box, borderWidth: 2, borderStyle: 'solid', borderColor: palette.text },
+    box: { ...look.box, ...solid(palette.text), borderWidth: 2 },
   };
 }
 

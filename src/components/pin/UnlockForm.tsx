@@ -13,9 +13,12 @@ export function UnlockForm({ tries, onOpen }: { tries: Tries; onOpen: () => void
   const { tryPin, isBusy } = usePin();
   const [text, setText] = useState('');
   const [typo, setTypo] = useState<string>();
+  const [hasTried, setTried] = useState(false);
   const wait = lockedSeconds(tries, useNow(tries.lockedUntil > 0));
   const wrong =
-    tries.wrong > 0 ? `Wrong PIN. ${countOf(triesLeft(tries), 'try', 'tries')} left.` : null;
+    hasTried && tries.wrong > 0
+      ? `Wrong PIN. ${countOf(triesLeft(tries), 'try', 'tries')} left.`
+      : null;
 
   async function unlock(): Promise<void> {
     const pin = parsePin(text);
@@ -23,6 +26,7 @@ export function UnlockForm({ tries, onOpen }: { tries: Tries; onOpen: () => void
     if (!pin.ok) return;
     setText('');
     if (await tryPin(pin.value)) onOpen();
+    else setTried(true);
   }
 
   return (

@@ -24,3 +24,7 @@ export function parseCoordinates(text: string): Point | null {
 export function pointText({ lat, lon }: Point): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+export function stepRadius(radiusM: number, direction: 1 | -1): number {
+  return Math.max(RADIUS_M.min, Math.min(RADIUS_M.max, radiusM + direction * 50));
+}

@@ -5,8 +5,9 @@ const METRES_A_DEGREE = 111_300;
 
 test.each([
   [190, 20, 0, 'inside'],
-  [240, 50, 0, 'edge'],
-  [260, 50, 0, 'outside'],
+  [215, 5, 0, 'edge'],
+  [440, 50, 0, 'edge'],
+  [460, 50, 0, 'outside'],
   [0, 101, 0, 'unknown'],
   [0, -1, 0, 'unknown'],
   [5000, 20, 121, 'unknown'],

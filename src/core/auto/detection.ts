@@ -7,11 +7,14 @@ import type { OfficeLocation } from '../records';
 import type { Point } from './coordinates';
 
 const COARSEST_M = 100;
+// A fence works from coarser positions, so it can fire early, and it won't fire again.
+const FENCE_SLACK_M = 200;
 const OLDEST_MS = 2 * 60_000;
 
 export type Position = Point & { accuracyM: number; takenAt: number };
 
-export type LocationAccess = 'granted' | 'denied' | 'whileInUse' | 'approximate' | 'unsupported';
+export type LocationAccess =
+  'granted' | 'unasked' | 'denied' | 'whileInUse' | 'approximate' | 'unsupported';
 
 /** What Today must tell the user. `granted` is a permission that came back after a fallback. */
 export type AutoNotice = LocationAccess | 'locationOff' | 'fenceRefused';
@@ -38,7 +41,7 @@ export function isAccurate({ accuracyM }: Position): boolean {
   return accuracyM >= 0 && accuracyM <= COARSEST_M;
 }
 
-/** `edge` is outside the radius, but by less than the position's own error. */
+/** `edge` is outside the radius, but not clearly. */
 export function whereabouts(
   position: Position | null,
   office: OfficeLocation,
@@ -49,7 +52,7 @@ export function whereabouts(
 
   const distance = getDistance(position, office);
   if (distance <= office.radiusM) return 'inside';
-  return distance - position.accuracyM > office.radiusM ? 'outside' : 'edge';
+  return distance - position.accuracyM > office.radiusM + FENCE_SLACK_M ? 'outside' : 'edge';
 }
 
 /** What being at the office does to the day. */

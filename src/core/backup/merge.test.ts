@@ -6,7 +6,7 @@ import { entryOn, planOn } from '../../../test/helpers/records';
 
 const DAY = '2026-09-01';
 const holding = (parts) => parseBackup(bytesOf(fileWith(parts)));
-const merge = (phone, file) => merged(holding(phone), holding(file));
+const merge = (phone, file) => merged(holding(phone), holding(file), '2026-09-16');
 const entry = (note, source, hour) =>
   entryOn(DAY, 'office', { note, source, updatedAt: `${DAY}T${hour}:00:00.000Z` });
 
@@ -61,3 +61,14 @@ test.each([
     expect(settings.weekendDays).toEqual(weekendDays);
   },
 );
+
+test('past months that come from the file keep the file’s weekend', () => {
+  const file = {
+    entries: [entryOn('2026-07-05', 'office')],
+    settings: { mode: 'manual', weekendDays: [5, 6] },
+  };
+
+  expect(merge({ entries: [entryOn(DAY, 'wfh')] }, file).pastWeekends).toEqual([
+    { month: '2026-07', weekendDays: [5, 6] },
+  ]);
+});

@@ -1,5 +1,7 @@
 import type { DayEntry } from '../records';
 import type { Everything } from './format';
+import { monthOf, type Day, type Month } from '../days';
+import { sameWeekdays } from '../weeks';
 
 /** Where both hold a record, the phone's stays unless `fileWins`. */
 function union<Row>(
@@ -24,17 +26,36 @@ function entryBeats(a: DayEntry, b: DayEntry): boolean {
   return a.source === b.source ? isLater(a, b) : a.source === 'manual';
 }
 
-export function merged(phone: Everything, file: Everything): Everything {
+/** Past months that only the file has logged keep the file's weekend, so their reports stand. */
+function weekendsToKeep(
+  phone: Everything,
+  file: Everything,
+  today: Day,
+): Everything['pastWeekends'] {
+  const { weekendDays } = file.settings;
+  const monthsOf = ({ entries }: Everything): Set<Month> =>
+    new Set(entries.map(({ date }) => monthOf(date)));
+  const onPhone = monthsOf(phone);
+  return [...monthsOf(file)]
+    .filter((month) => month < monthOf(today) && !onPhone.has(month))
+    .map((month) => ({ month, weekendDays }));
+}
+
+export function merged(phone: Everything, file: Everything, today: Day): Everything {
+  const settings = phone.entries.length > 0 ? phone.settings : file.settings;
+  const kept = sameWeekdays(settings.weekendDays, file.settings.weekendDays)
+    ? []
+    : weekendsToKeep(phone, file, today);
   const entries = union('date', phone.entries, file.entries, entryBeats);
   const logged = new Set(entries.map(({ date }) => date));
 
   return {
-    settings: phone.entries.length > 0 ? phone.settings : file.settings,
+    settings,
     entries,
     plans: union('date', phone.plans, file.plans).filter(({ date }) => !logged.has(date)),
     targets: union('month', phone.targets, file.targets),
     holidays: union('date', phone.holidays, file.holidays),
-    pastWeekends: union('month', phone.pastWeekends, file.pastWeekends),
+    pastWeekends: union('month', phone.pastWeekends, [...file.pastWeekends, ...kept]),
     overruledDays: union('date', phone.overruledDays, file.overruledDays),
     officeLocation: phone.officeLocation ?? file.officeLocation,
     notes: union('id', phone.notes, file.notes, isLater),

@@ -1,4 +1,4 @@
-import type { Time } from '../clock';
+import type { Time, WallTime } from '../clock';
 import type { Day, Weekday } from '../days';
 
 export type Trigger =
@@ -23,7 +23,13 @@ export type Alert = {
 export const NOT_SCHEDULED = 'not scheduled';
 
 export const SALARY_OWNER = 'salary';
+export const FOCUS_OWNER = 'focus';
+export const CHECK_IN_OWNER = 'checkIn';
 
 export function reminderOwner(id: string): string {
   return `reminder:${id}`;
+}
+
+export function datedId(owner: string, at: WallTime): string {
+  return `${owner}:${at}`;
 }

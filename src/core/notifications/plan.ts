@@ -11,7 +11,15 @@ import {
 } from '../clock';
 import { weekdayOf, type Weekday } from '../days';
 import type { FocusSession, Reminder, SalaryReminder } from '../records';
-import { reminderOwner, SALARY_OWNER, type Alert, type Trigger } from './alert';
+import {
+  CHECK_IN_OWNER,
+  datedId,
+  FOCUS_OWNER,
+  reminderOwner,
+  SALARY_OWNER,
+  type Alert,
+  type Trigger,
+} from './alert';
 import type { Locale } from '../locale';
 import { endsAt } from '../tools/focus';
 import { nextPaydays } from '../tools/payday';
@@ -76,7 +84,7 @@ function checkInFirings({ checkIn }: AlertSources): Firing[] {
   return checkIn.comingDays
     .filter(({ kind }) => kind === 'open' || kind === 'planned')
     .map(({ date }) => ({
-      owner: 'checkIn',
+      owner: CHECK_IN_OWNER,
       title: 'Where did you work?',
       body: dayTitle(date, checkIn.locale),
       opens: 'Today',
@@ -85,21 +93,31 @@ function checkInFirings({ checkIn }: AlertSources): Firing[] {
     }));
 }
 
-function alertFor(content: Omit<Alert, 'id' | 'trigger'>, trigger: Trigger): Alert {
-  return { id: [content.owner, ...Object.values(trigger)].join(':'), ...content, trigger };
+function alertFor({ at, repeats, ...content }: Firing, zone: string): Alert {
+  if (!repeats)
+    return {
+      id: datedId(content.owner, at),
+      ...content,
+      trigger: { type: 'date', at: instantOf(at, zone) },
+    };
+  const slot = repeats.type === 'weekly' ? repeats.weekday : 'daily';
+  return { id: `${content.owner}:${slot}`, ...content, trigger: repeats };
 }
 
 function focusAlerts(session: FocusSession | null, now: Date): Alert[] {
   const runsToItsEnd = session?.state === 'running' || session?.state === 'done';
   if (!runsToItsEnd || endsAt(session) <= now.getTime()) return [];
   const body = `${countOf(session.plannedMin, 'minute')} done. Time for a break.`;
-  const content = {
-    owner: 'focus',
-    title: 'Focus session finished',
-    body,
-    opens: 'Focus',
-  } as const;
-  return [alertFor(content, { type: 'date', at: endsAt(session) })];
+  return [
+    {
+      id: FOCUS_OWNER,
+      owner: FOCUS_OWNER,
+      title: 'Focus session finished',
+      body,
+      opens: 'Focus',
+      trigger: { type: 'date', at: endsAt(session) },
+    },
+  ];
 }
 
 /**
@@ -120,23 +138,9 @@ export function plannedAlerts(sources: AlertSources, clock: Clock): Alert[] {
     .flatMap((firings) => firings.map((firing, turn) => ({ firing, turn })))
     .sort((a, b) => a.turn - b.turn || Date.parse(a.firing.at) - Date.parse(b.firing.at))
     .slice(0, MOST_PENDING - focus.length)
-    .map(({ firing: { at, repeats, ...content } }) =>
-      alertFor(content, repeats ?? { type: 'date', at: instantOf(at, zone) }),
-    );
+    .map(({ firing }) => alertFor(firing, zone))
+    // In the hour that the clocks repeat, a time can lie ahead and yet have fired.
+    .filter(({ trigger }) => trigger.type !== 'date' || trigger.at > clock.now().getTime());
 
   return [...focus, ...others];
-}
-
-export function includesAlert(alerts: Alert[], wanted: Alert): boolean {
-  return alerts.some(
-    ({ id, title, body }) => id === wanted.id && title === wanted.title && body === wanted.body,
-  );
-}
-
-/** Android can deliver late. An overdue alert stays if the records still called for it when due. */
-export function isRunningLate(alert: Alert, sources: AlertSources, clock: Clock): boolean {
-  const { trigger } = alert;
-  if (trigger.type !== 'date' || trigger.at > clock.now().getTime()) return false;
-  const justBefore = { ...clock, now: () => new Date(trigger.at - 1) };
-  return includesAlert(plannedAlerts(sources, justBefore), alert);
 }

@@ -1,7 +1,7 @@
 // What a report says. The preview and the PDF both show these, so they can't disagree.
 import { leaveShortfall } from '../advice';
 import type { CalendarDay, DayKind } from '../calendar';
-import type { Day } from '../days';
+import { monthOf, type Day } from '../days';
 import type { Figures, MonthFigures, PeriodFigures } from '../figures';
 import type { Locale } from '../locale';
 import type { Period } from '../periods';
@@ -13,7 +13,7 @@ export type Report = { period: Period; figures: PeriodFigures; firstEntry: Day |
 
 const VERDICTS = { met: 'Met', inProgress: 'In progress', notMet: 'Not met' };
 
-const STATUSES: Record<DayKind, string> = {
+const KIND_WORDS: Record<DayKind, string> = {
   office: 'Office',
   wfh: 'Work from home',
   leave: 'Leave',
@@ -31,7 +31,7 @@ export function verdictText({ result }: Figures): string {
 
 export function statusText(day: CalendarDay): string {
   const name = holidayName(day);
-  return name ? `${STATUSES[day.kind]} · ${name}` : STATUSES[day.kind];
+  return name ? `${KIND_WORDS[day.kind]} · ${name}` : KIND_WORDS[day.kind];
 }
 
 function isLeave({ kind }: CalendarDay): boolean {
@@ -87,12 +87,22 @@ export function hasEntries(report: Report): boolean {
   return allDays(report).some((day) => day.entry);
 }
 
-/** Working days and holidays since the records begin, and any leave that the totals count. */
+/** Working days since the records begin, and any leave or holiday that the totals depend on. */
 export function listedDays(report: Report): CalendarDay[] {
-  const from = hasEntries(report) ? report.firstEntry : null;
-  return allDays(report).filter(
-    (day) => isLeave(day) || (from !== null && day.date >= from && day.kind !== 'weekend'),
+  const days = allDays(report).filter(({ kind }) => kind !== 'weekend');
+  const from = hasEntries(report) || days.some(isLeave) ? report.firstEntry : null;
+  return days.filter(
+    (day) => isLeave(day) || day.kind === 'holiday' || (from !== null && day.date >= from),
   );
+}
+
+/** A month before the records begin, or still to come, has no percentage rather than 0%. */
+export function shownPercent(
+  { month, office, officePct }: MonthFigures,
+  { firstEntry, today }: Report,
+): number | null {
+  const isTracked = month >= monthOf(firstEntry ?? month) && month <= monthOf(today);
+  return isTracked || office > 0 ? officePct : null;
 }
 
 /** Null unless the period starts before the first entry. */

@@ -1,11 +1,12 @@
 import type { Time } from '../clock';
-import type { Figures, PeriodFigures } from '../figures';
+import type { Figures } from '../figures';
 import type { Locale } from '../locale';
 import {
   formulaLines,
   hasEntries,
   listedDays,
   recordsBeginText,
+  shownPercent,
   targetLines,
   verdictText,
   workedShareText,
@@ -83,10 +84,12 @@ function monthCells(name: string, target: string, figures: Figures): Markup[] {
   return cells.map((cell) => markup`<td>${cell}</td>`);
 }
 
-function monthTable(figures: PeriodFigures): Markup {
+function monthTable(report: Report): Markup {
+  const { figures } = report;
   const rows = figures.months.map((each) => {
     const target = each.target ? targetText(each.target) : '–';
-    return markup`<tr>${monthCells(monthName(each.month), target, each)}</tr>`;
+    const shown = { ...each, officePct: shownPercent(each, report) };
+    return markup`<tr>${monthCells(monthName(each.month), target, shown)}</tr>`;
   });
   return markup`
     <section>
@@ -120,7 +123,7 @@ export function reportHtml(report: Report, options: Options): string {
         ${summary(report)}
         ${!hasEntries(report) && markup`<p class="notice figure">No entries</p>`}
         ${recordsBegin && markup`<p class="notice">${recordsBegin}</p>`}
-        ${report.period.type !== 'month' && monthTable(report.figures)}
+        ${report.period.type !== 'month' && monthTable(report)}
         ${dayTables(listedDays(report), options)}
         <footer>
           <p>Auto: logged on arrival at the saved office. Manual: entered by hand. Booked: leave entered in advance.</p>

@@ -57,8 +57,8 @@ export function stopped(session: FocusSession, now: Date): FocusSession {
   return { ...session, state: 'stopped', pausedAt: null, actualSec };
 }
 
-export function finished(session: FocusSession, now: Date): FocusSession {
-  return { ...stopped(session, now), state: 'done' };
+export function finishedIfDue(session: FocusSession, now: Date): FocusSession {
+  return remainingMs(session, now) > 0 ? session : { ...stopped(session, now), state: 'done' };
 }
 
 /** "18:24" */

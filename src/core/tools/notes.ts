@@ -2,6 +2,7 @@ import { decodeHTML } from 'entities/decode';
 import { FilterXSS } from 'xss';
 
 import { fold } from '../fold';
+import { parseOptionalText } from '../parsed';
 import type { Note } from '../records';
 
 const BODY_LIMIT = 200_000;
@@ -38,6 +39,24 @@ export function indexNote(note: Note): IndexedNote {
   return { ...note, bodyHtml, preview, searchText: fold(`${note.title} ${text}`) };
 }
 
-export function whyNotKeepBody(bodyHtml: string): string | null {
-  return bodyHtml.length > BODY_LIMIT ? 'This note is too long to save. Split it in two.' : null;
+export function isBlank({ title, preview, linkedDate }: IndexedNote): boolean {
+  return title.trim() === '' && preview === '' && linkedDate === null;
+}
+
+export function faultsOf({ title, bodyHtml }: Note): { title?: string; body?: string } {
+  return {
+    title: parseOptionalText(title, 'title').error,
+    body:
+      bodyHtml.length > BODY_LIMIT ? 'This note is too long to save. Split it in two.' : undefined,
+  };
+}
+
+/** A faulty title or body keeps its last good value, so that the rest is still saved. */
+export function withoutFaults(note: Note, lastGood: Note): Note {
+  const faults = faultsOf(note);
+  return {
+    ...note,
+    title: (faults.title ? lastGood : note).title,
+    bodyHtml: (faults.body ? lastGood : note).bodyHtml,
+  };
 }

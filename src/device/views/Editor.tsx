@@ -15,6 +15,9 @@ export default function Editor({
   // The library reads its untyped `html` prop once, when it mounts.
   const [page] = useState(() => ({ html: editorPage(look) }));
 
+  const latestHtml = useRef(initialHtml);
+  const [load, setLoad] = useState({ count: 0, html: initialHtml });
+
   useImperativeHandle(ref, () => ({
     toggle: (format) => editor.current?.sendAction(format, 'result'),
   }));
@@ -25,16 +28,28 @@ export default function Editor({
     );
   }
 
+  function report(html: string): void {
+    latestHtml.current = html;
+    onChange(html);
+  }
+
+  // iOS may end the page's process in the background, which leaves it blank.
+  function loadAgain(): void {
+    setLoad({ count: load.count + 1, html: latestHtml.current });
+  }
+
   return (
     <RichEditor
+      key={load.count}
       {...page}
       ref={editor}
       accessibilityLabel="Text"
       placeholder="Write something"
-      initialContentHTML={initialHtml}
+      initialContentHTML={load.html}
       editorStyle={look}
       useContainer={false}
-      onChange={onChange}
+      onChange={report}
+      onContentProcessDidTerminate={loadAgain}
       editorInitializedCallback={listenToSelection}
     />
   );

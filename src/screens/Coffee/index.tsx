@@ -9,10 +9,12 @@ import { Remark } from '../../components/UI/Remark';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
 import { isOverLimit } from '../../core/tools/coffee';
+import { useAnnouncedChange } from '../../hooks/useAnnouncement';
 import { useCoffee } from '../../state/coffee';
 
 export default function CoffeeScreen(): ReactElement {
   const coffee = useCoffee();
+  useAnnouncedChange(`${coffee.view?.cups ?? 0} today`);
   if (!coffee.view) return <Screen title="Coffee" source={coffee} />;
 
   const { cups, week, limit } = coffee.view;
@@ -34,7 +36,7 @@ export default function CoffeeScreen(): ReactElement {
           <View
             accessible
             aria-label={`${cups} ${caption}`}
-            aria-live="polite"
+
             style={styles.count}
           >
             <Text variant="hero" tone={isOver ? 'danger' : 'text'} centered tight>

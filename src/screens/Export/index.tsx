@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 
 import { PinGate } from '../../components/pin/PinGate';
 import { Button } from '../../components/UI/Button';
@@ -6,19 +6,18 @@ import { Card } from '../../components/UI/Card';
 import { Fact } from '../../components/UI/Fact';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
+import { useIsAttended } from '../../hooks/useIsAttended';
 import { useBackup } from '../../state/backup';
-import { useServices } from '../../state/base/defineStore';
 
 export default function ExportScreen(): ReactElement {
-  const { lifecycle } = useServices();
+  const isAttended = useIsAttended();
   const source = useBackup();
   const { view: counts, reload, isBusy, share } = source;
   const [step, setStep] = useState<'summary' | 'pin' | 'confirm'>('summary');
   const hasSecrets = counts?.some(({ name, onPhone }) => name === 'secrets' && onPhone > 0);
 
   useLayoutEffect(reload, [reload]);
-  // An entered PIN does not outlast a trip to the background.
-  useEffect(() => lifecycle.onBackground(() => setStep('summary')), [lifecycle]);
+  if (!isAttended && step !== 'summary') setStep('summary');
 
   function shareWithSecrets(): void {
     setStep('summary');

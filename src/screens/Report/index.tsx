@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 
 import { DayList } from './components/DayList';
 import { Summary } from './components/Summary';
@@ -16,20 +16,22 @@ import type { StackProps } from '../../navigation/routes';
 import { useReport } from '../../state/report';
 import { useSettings } from '../../state/settings';
 
-export default function ReportScreen({ route }: StackProps<'Report'>): ReactElement {
+export default function ReportScreen({ navigation, route }: StackProps<'Report'>): ReactElement {
   const source = useReport();
   const settings = useSettings();
   const { view: report, showPeriod } = source;
   const [nameText, setNameText] = useState(settings.view?.reportName ?? '');
   const [withNotes, setWithNotes] = useState(false);
 
+  const name = parseOptionalText(nameText, 'name');
+  const saveName = (): boolean => name.ok && settings.update({ reportName: name.value });
+
+  useEffect(() => navigation.addListener('beforeRemove', saveName));
   useLayoutEffect(() => showPeriod(route.params), [showPeriod, route.params]);
   usePausedOffScreen(source);
   if (!report) return <Screen title="Report" source={source} />;
 
   const { period, today } = report;
-  const name = parseOptionalText(nameText, 'name');
-  const saveName = (): boolean => name.ok && settings.update({ reportName: name.value });
 
   function exportPdf(): void {
     if (saveName()) void source.share(period, withNotes);
@@ -53,7 +55,7 @@ export default function ReportScreen({ route }: StackProps<'Report'>): ReactElem
         returnKeyType="done"
         value={nameText}
         onChangeText={setNameText}
-        onEndEditing={saveName}
+
         error={name.error}
       />
       <Group>

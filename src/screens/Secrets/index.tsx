@@ -5,7 +5,7 @@ import { Shielded } from './components/Shielded';
 import { Vault } from './components/Vault';
 import { PinGate } from '../../components/pin/PinGate';
 import { Screen } from '../../components/UI/Screen';
-import { useIsInForeground } from '../../hooks/useIsInForeground';
+import { useIsAttended } from '../../hooks/useIsAttended';
 import { useSecrets } from '../../state/secrets';
 
 /** Being unlocked is this component's own state, so unmounting it locks and drops every value. */
@@ -16,11 +16,11 @@ function Visit(): ReactElement {
 
 export default function SecretsScreen(): ReactElement {
   const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
+  const isAttended = useIsAttended();
 
   return (
     <Screen title="Secrets" source={useSecrets()}>
-      {isFocused && <Shielded>{isInForeground && <Visit />}</Shielded>}
+      {isFocused && <Shielded>{isAttended && <Visit />}</Shielded>}
     </Screen>
   );
 }

@@ -1,34 +1,38 @@
 import { useState, type ReactElement } from 'react';
 
 import { WeekdayChecklist } from '../../components/days/WeekdayChecklist';
+import { ReachDialog } from '../../components/ReachDialog';
 import { Button } from '../../components/UI/Button';
-import { Dialog } from '../../components/UI/Dialog';
+import { DiscardGuard } from '../../components/UI/DiscardGuard';
 import { FieldError } from '../../components/UI/FieldError';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
 import type { Weekday } from '../../core/days';
 import { whyNotWeekend } from '../../core/logging';
+import type { Reach } from '../../core/periods';
 import { sameWeekdays } from '../../core/weeks';
-import type { StackProps } from '../../navigation/routes';
-import { useWeekend, type Reach } from '../../state/weekend';
+import { useWeekend } from '../../state/weekend';
 
-export default function WeekendScreen({ navigation }: StackProps<'Weekend'>): ReactElement {
+export default function WeekendScreen(): ReactElement {
   const weekend = useWeekend();
   const [edited, setEdited] = useState<Weekday[] | null>(null);
   const [isAsking, setAsking] = useState(false);
+  const [isDone, setDone] = useState(false);
   if (!weekend.view) return <Screen title="Weekend days" source={weekend} />;
 
-  const { weekendDays, hasEarlierEntries } = weekend.view;
+  const { weekendDays, hasEarlierEntries, hasKeptWeekends } = weekend.view;
   const chosen = edited ?? weekendDays;
+  const hasChanges = !sameWeekdays(chosen, weekendDays);
   const error = whyNotWeekend(chosen);
 
   function store(reach: Reach): void {
     setAsking(false);
-    if (weekend.save(chosen, reach)) navigation.goBack();
+    setDone(weekend.save(chosen, reach));
   }
 
   function save(): void {
-    if (sameWeekdays(chosen, weekendDays)) navigation.goBack();
+    // With nothing changed, Save can still extend an earlier change to all months.
+    if (!hasChanges && !hasKeptWeekends) setDone(true);
     else if (hasEarlierEntries) setAsking(true);
     else store('allMonths');
   }
@@ -46,15 +50,8 @@ export default function WeekendScreen({ navigation }: StackProps<'Weekend'>): Re
         already logged are kept.
       </Text>
       <WeekdayChecklist chosen={chosen} onChange={setEdited} />
-      {isAsking && (
-        <Dialog
-          question="Change earlier months too?"
-          consequence="From this month on, your old reports stay as they are. All months counts them again with the new weekend."
-          confirm={{ label: 'From this month on', onPress: () => store('fromThisMonth') }}
-          alternative={{ label: 'All months', onPress: () => store('allMonths') }}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      {isAsking && <ReachDialog onChoose={store} onCancel={() => setAsking(false)} />}
+      <DiscardGuard hasChanges={hasChanges} isDone={isDone} />
     </Screen>
   );
 }

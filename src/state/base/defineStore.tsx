@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { Services } from '../../actions/services';
@@ -31,13 +31,22 @@ function createScope(services: Services): Scope {
   return { services, storeOf };
 }
 
+// Stores live as long as their services. Android remounts the whole tree when its text size or
+// language changes, and a running timer must outlast that.
+const scopes = new WeakMap<Services, Scope>();
+
+function scopeOf(services: Services): Scope {
+  const scope = scopes.get(services) ?? createScope(services);
+  scopes.set(services, scope);
+  return scope;
+}
+
 const ScopeContext = createContext<Scope | null>(null);
 
 type Props = { services: Services; children: ReactNode };
 
 export function StoresProvider({ services, children }: Props): ReactElement {
-  const [scope] = useState(() => createScope(services));
-  return <ScopeContext value={scope}>{children}</ScopeContext>;
+  return <ScopeContext value={scopeOf(services)}>{children}</ScopeContext>;
 }
 
 function useScope(): Scope {

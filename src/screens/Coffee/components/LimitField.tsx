@@ -20,6 +20,7 @@ export function LimitField({ limit, onChange }: Props): ReactElement {
       unit="cups"
       placeholder="No limit"
       inputMode="numeric"
+      maxLength={2}
       returnKeyType="done"
       value={text}
       onChangeText={edit}

@@ -6,7 +6,7 @@ import { NotificationBanner } from '../../../components/NotificationBanner';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Remark } from '../../../components/UI/Remark';
-import { NOT_SCHEDULED } from '../../../core/notifications/alert';
+import { FOCUS_OWNER, NOT_SCHEDULED } from '../../../core/notifications/alert';
 import type { FocusSession } from '../../../core/records';
 import { countdownClock, endsAt, remainingMs, shareDone } from '../../../core/tools/focus';
 import { useNow } from '../../../hooks/useNow';
@@ -30,10 +30,10 @@ function TickingDial({ session }: { session: FocusSession }): ReactElement {
 
 export function OpenSession({ session }: { session: FocusSession }): ReactElement {
   const { pause, resume, stop } = useFocus();
-  const { isAllowed } = useNotifications();
+  const isScheduled = !useNotifications().unscheduled.includes(FOCUS_OWNER);
   const end = useWhenText()(new Date(endsAt(session)).toISOString());
   const isRunning = session.state === 'running';
-  const ending = isAllowed ? `You’ll be notified ${end}` : `Notification ${NOT_SCHEDULED}`;
+  const ending = isScheduled ? `You’ll be notified ${end}` : `Notification ${NOT_SCHEDULED}`;
 
   return (
     <>

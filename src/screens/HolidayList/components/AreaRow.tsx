@@ -12,7 +12,7 @@ const MOST_SHOWN = 60;
 type Props = {
   label: string;
   areas: Record<string, { name: string }>;
-  code: string;
+  code: string | null;
   onChange: (code: string) => void;
 };
 
@@ -27,7 +27,11 @@ export function AreaRow({ label, areas, code, onChange }: Props): ReactElement {
 
   return (
     <>
-      <LinkRow label={label} value={areas[code]?.name ?? 'Choose'} onPress={() => setQuery('')} />
+      <LinkRow
+        label={label}
+        value={areas[code ?? '']?.name ?? 'Choose'}
+        onPress={() => setQuery('')}
+      />
       {query !== null && (
         <Sheet title={label} onClose={() => setQuery(null)}>
           <Field label="Search" autoCorrect={false} value={query} onChangeText={setQuery} />

@@ -1,80 +1,89 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { AreaRow } from './AreaRow';
-import { SaveButton } from './SaveButton';
+import { ReachDialog } from '../../../components/ReachDialog';
+import { Button } from '../../../components/UI/Button';
+import { DiscardGuard } from '../../../components/UI/DiscardGuard';
 import { Group } from '../../../components/UI/Group';
+import { Remark } from '../../../components/UI/Remark';
 import { CheckRow } from '../../../components/UI/Row';
 import { Screen } from '../../../components/UI/Screen';
-import { yearOf, type Day } from '../../../core/days';
-import {
-  fillHorizon,
-  holidaysOf,
-  ticksFor,
-  type Area,
-  type HolidayData,
-} from '../../../core/holidays';
-import type { Holiday } from '../../../core/records';
+import { ticksFor, type HolidayData } from '../../../core/holidays';
+import type { Reach } from '../../../core/periods';
 import { fullDate } from '../../../core/wording/dates';
 import { useHolidays, type HolidaysView } from '../../../state/holidays';
 import { useLocale } from '../../../state/locale';
 
-type Draft = Area & { observed: string[] };
+const NATIONAL = 'national';
 
-const WHOLE_COUNTRY = '';
+/** A region is never assumed, since a national list can lack days that every region has. */
+type Draft = {
+  country: string | null;
+  regionCode: string | null;
+  /** Null while every holiday is ticked. */
+  observed: string[] | null;
+};
 
-export function ListForm({ view, data }: { view: HolidaysView; data: HolidayData }): ReactElement {
-  const navigation = useNavigation();
+export function ListForm({
+  view: { today, list, hasEarlierEntries },
+  data,
+}: {
+  view: HolidaysView;
+  data: HolidayData;
+}): ReactElement {
   const locale = useLocale();
   const { chooseList } = useHolidays();
-  const { today, list } = view;
+  const [edited, setEdited] = useState<Draft | null>(null);
+  const [isAsking, setAsking] = useState(false);
+  const [isDone, setDone] = useState(false);
 
-  const ticksOf = (area: Area): Holiday[] =>
-    ticksFor(holidaysOf(data, area, `${yearOf(today)}-01-01`, fillHorizon(today)));
-  const allTicked = (area: Area): Draft => ({
-    ...area,
-    observed: ticksOf(area).map(({ name }) => name),
-  });
-  const [draft, setDraft] = useState<Draft>(
-    () => list ?? allTicked({ country: locale.region ?? '', region: null }),
-  );
-  const { country, region, observed } = draft;
-  const regions = data[country]?.regions;
+  const suggested = { country: locale.region, regionCode: null, observed: null };
+  const draft = edited ?? (list ? { ...list, regionCode: list.region ?? NATIONAL } : suggested);
+  const { country, regionCode } = draft;
+  const regions = data[country ?? '']?.regions;
+  const hasRegions = Object.keys(regions ?? {}).length > 0;
+  const isPlaced = regions !== undefined && (regionCode !== null || !hasRegions);
+
+  const area = { country: country ?? '', region: regionCode === NATIONAL ? null : regionCode };
+  const ticks = ticksFor(data, area, today);
+  const observed = draft.observed ?? ticks.map(({ name }) => name);
 
   function toggle(name: string): void {
-    setDraft({
-      ...draft,
-      observed: observed.includes(name)
-        ? observed.filter((other) => other !== name)
-        : [...observed, name],
-    });
+    const others = observed.filter((other) => other !== name);
+    setEdited({ ...draft, observed: observed.includes(name) ? others : [...others, name] });
   }
 
-  function save(from: Day): void {
-    if (chooseList({ country, region, observed, from })) navigation.goBack();
+  function store(reach: Reach): void {
+    setAsking(false);
+    setDone(chooseList({ ...area, observed }, reach));
   }
+
+  const save = (): void => (hasEarlierEntries ? setAsking(true) : store('allMonths'));
 
   return (
-    <Screen title="Country’s list" footer={regions && <SaveButton view={view} onSave={save} />}>
+    <Screen
+      title="Country’s list"
+      footer={<Button label="Save holidays" disabled={!isPlaced} onPress={save} />}
+    >
       <Group>
         <AreaRow
           label="Country"
           areas={data}
           code={country}
-          onChange={(code) => setDraft(allTicked({ country: code, region: null }))}
+          onChange={(code) => setEdited({ country: code, regionCode: null, observed: null })}
         />
-        {regions && Object.keys(regions).length > 0 && (
+        {hasRegions && (
           <AreaRow
             label="Region"
-            areas={{ [WHOLE_COUNTRY]: { name: 'National only' }, ...regions }}
-            code={region ?? WHOLE_COUNTRY}
-            onChange={(code) => setDraft(allTicked({ country, region: code || null }))}
+            areas={{ [NATIONAL]: { name: 'National days only' }, ...regions }}
+            code={regionCode}
+            onChange={(code) => setEdited({ country, regionCode: code, observed: null })}
           />
         )}
       </Group>
-      {regions && (
+      {isPlaced ? (
         <Group caption="Tick the days your employer observes">
-          {ticksOf(draft).map(({ name, date }) => (
+          {ticks.map(({ name, date }) => (
             <CheckRow
               key={name}
               role="checkbox"
@@ -85,7 +94,11 @@ export function ListForm({ view, data }: { view: HolidaysView; data: HolidayData
             />
           ))}
         </Group>
+      ) : (
+        <Remark icon="earth" text="Choose where you work to see its holidays." />
       )}
+      {isAsking && <ReachDialog onChoose={store} onCancel={() => setAsking(false)} />}
+      <DiscardGuard hasChanges={edited !== null} isDone={isDone} />
     </Screen>
   );
 }

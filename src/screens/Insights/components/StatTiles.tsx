@@ -9,9 +9,9 @@ import { percentText } from '../../../core/wording/amounts';
 import { RADIUS } from '../../../theme/tokens';
 
 const TARGET_CAPTIONS = {
-  met: 'target met',
-  inProgress: 'toward target',
-  notMet: 'target not met',
+  met: 'Target met',
+  inProgress: 'In progress',
+  notMet: 'Not met',
 };
 
 export function StatTiles({ figures, type }: { figures: Figures; type: PeriodType }): ReactElement {
@@ -24,7 +24,7 @@ export function StatTiles({ figures, type }: { figures: Figures; type: PeriodTyp
           value: `${result.office} of ${result.required}`,
           caption: TARGET_CAPTIONS[result.verdict],
         }
-      : { value: '–', caption: 'no target' },
+      : { value: '–', caption: 'No target' },
   ];
 
   return (

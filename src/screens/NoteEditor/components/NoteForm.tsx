@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { DateLink } from './DateLink';
 import { RichText } from './RichText';
@@ -9,9 +10,8 @@ import { DiscardGuard } from '../../../components/UI/DiscardGuard';
 import { Field } from '../../../components/UI/Field';
 import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
-import { parseOptionalText } from '../../../core/parsed';
 import type { Note } from '../../../core/records';
-import { whyNotKeepBody } from '../../../core/tools/notes';
+import { faultsOf, withoutFaults } from '../../../core/tools/notes';
 import { useNoteEditor } from '../../../state/noteEditor';
 import { GUTTER } from '../../../theme/tokens';
 
@@ -23,16 +23,17 @@ export function NoteForm({ opened }: { opened: Note }): ReactElement {
   const navigation = useNavigation();
   const { save, remove } = useNoteEditor();
   const [note, setNote] = useState(opened);
-  const [isUnsaved, setUnsaved] = useState(false);
+  const [stored, setStored] = useState(opened);
   const [isDeleted, setDeleted] = useState(false);
   const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const faults = faultsOf(note);
 
   function edit(change: Partial<Note>): void {
     if (isDeleted) return;
     const next = { ...note, ...change };
-    const isValid = parseOptionalText(next.title, 'title').ok && !whyNotKeepBody(next.bodyHtml);
+    const storable = withoutFaults(next, stored);
     setNote(next);
-    setUnsaved(!(isValid && save(next)));
+    if (save(storable)) setStored(storable);
   }
 
   function backAfterLastChange(): void {
@@ -61,12 +62,12 @@ export function NoteForm({ opened }: { opened: Note }): ReactElement {
           placeholder="Untitled"
           value={note.title}
           onChangeText={(title) => edit({ title })}
-          error={parseOptionalText(note.title, 'title').error}
+          error={faults.title}
         />
-        <FieldError message={whyNotKeepBody(note.bodyHtml)} />
+        <FieldError message={faults.body} />
         <RichText initialHtml={opened.bodyHtml} onChange={(bodyHtml) => edit({ bodyHtml })} />
       </View>
-      <DiscardGuard hasChanges={isUnsaved} isDone={isDeleted} />
+      <DiscardGuard hasChanges={!shallow(note, stored)} isDone={isDeleted} />
     </Screen>
   );
 }

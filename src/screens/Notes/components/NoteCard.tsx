@@ -5,6 +5,7 @@ import { Card } from '../../../components/UI/Card';
 import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
 import { fullDate } from '../../../core/wording/dates';
+import { noteTitle } from '../../../core/wording/notes';
 import { useLocale } from '../../../state/locale';
 import type { NoteLine } from '../../../state/notes';
 
@@ -12,7 +13,7 @@ type Props = { note: NoteLine; edited: string; onPress: () => void };
 
 export function NoteCard({ note, edited, onPress }: Props): ReactElement {
   const locale = useLocale();
-  const title = note.title.trim() || 'Untitled';
+  const title = noteTitle(note.title);
   const link = note.linkedDate ? ` · for ${fullDate(note.linkedDate, locale, 'abbreviated')}` : '';
 
   return (

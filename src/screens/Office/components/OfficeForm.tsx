@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import { PinPicker } from './PinPicker';
+import { OfficePicker } from './OfficePicker';
 import { RadiusCard } from './RadiusCard';
 import { Button } from '../../../components/UI/Button';
 import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
+import { DiscardGuard } from '../../../components/UI/DiscardGuard';
 import { Field } from '../../../components/UI/Field';
 import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
@@ -21,25 +23,23 @@ export function OfficeForm({ view: { office, isOn } }: { view: AutoView }): Reac
   const [radiusM, setRadiusM] = useState(office?.radiusM ?? RADIUS_M.initial);
   const [nameText, setNameText] = useState(office?.name ?? '');
   const [triedToSave, setTriedToSave] = useState(false);
+  const [isDone, setDone] = useState(false);
+
   const name = parseOptionalText(nameText, 'name');
+  const typed = pin && {
+    id: office?.id ?? 'office',
+    name: name.value ?? DEFAULT_NAME,
+    lat: pin.lat,
+    lon: pin.lon,
+    radiusM,
+  };
+  const hasChanges = typed ? !shallow(typed, office) : nameText !== '';
 
   function save(): void {
     setTriedToSave(true);
-    if (!pin || !name.ok) return;
-    const saved = auto.saveOffice({
-      id: 'office',
-      name: name.value ?? DEFAULT_NAME,
-      lat: pin.lat,
-      lon: pin.lon,
-      radiusM,
-    });
-    if (!saved) return;
-    if (isOn) navigation.goBack();
+    if (!typed || !name.ok || !auto.saveOffice(typed)) return;
+    if (isOn) setDone(true);
     else navigation.navigate('AutoSetup');
-  }
-
-  function remove(): void {
-    if (auto.removeOffice()) navigation.goBack();
   }
 
   const footer = (
@@ -50,7 +50,7 @@ export function OfficeForm({ view: { office, isOn } }: { view: AutoView }): Reac
   );
   return (
     <Screen title="Office Location" source={auto} footer={footer}>
-      <PinPicker pin={pin} radiusM={radiusM} onChange={setPin} />
+      <OfficePicker pin={pin} radiusM={radiusM} onChange={setPin} />
       <RadiusCard radiusM={radiusM} onChange={setRadiusM} />
       <Field
         label="Name"
@@ -66,9 +66,10 @@ export function OfficeForm({ view: { office, isOn } }: { view: AutoView }): Reac
           question="Remove this office?"
           consequence="Lanyard will use Manual mode. Your logged days stay."
           verb="Remove"
-          onConfirm={remove}
+          onConfirm={() => setDone(auto.removeOffice())}
         />
       )}
+      <DiscardGuard hasChanges={hasChanges} isDone={isDone} />
     </Screen>
   );
 }

@@ -5,23 +5,28 @@ import { Field } from '../../../components/UI/Field';
 import { Group } from '../../../components/UI/Group';
 import { Remark } from '../../../components/UI/Remark';
 import { LinkRow } from '../../../components/UI/Row';
-import { parseCoordinates, pointText, type Point } from '../../../core/auto/coordinates';
+import { parseCoordinates, type Point } from '../../../core/auto/coordinates';
 import type { Place } from '../../../core/auto/places';
-import { usePinFinder } from '../../../state/pinFinder';
+import { useOfficeFinder } from '../../../state/officeFinder';
 
 type Props = { onPickPlace: (place: Place) => void; onPickPoint: (point: Point) => void };
 
 export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
-  const { search, isOnline } = usePinFinder();
+  const { search, isOnline } = useOfficeFinder();
   const [query, setQuery] = useState('');
-  const point = parseCoordinates(query);
-  const isSearching = query.trim() !== '' && !point;
+  const isSearching = query.trim() !== '' && !parseCoordinates(query);
   const places = isSearching ? search(query) : [];
 
-  function pick(choose: () => void): void {
+  function edit(text: string): void {
+    setQuery(text);
+    const typed = parseCoordinates(text);
+    if (typed) onPickPoint(typed);
+  }
+
+  function pick(place: Place): void {
     Keyboard.dismiss();
     setQuery('');
-    choose();
+    onPickPlace(place);
   }
 
   return (
@@ -33,19 +38,9 @@ export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
         returnKeyType="search"
         maxLength={100}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={edit}
       />
       {!isOnline && <Remark icon="cloud-offline-outline" text="Search unavailable offline" />}
-      {point && (
-        <Group>
-          <LinkRow
-            icon="pin"
-            label="Place the pin here"
-            hint={pointText(point)}
-            onPress={() => pick(() => onPickPoint(point))}
-          />
-        </Group>
-      )}
       {places.length > 0 && (
         <Group caption={isOnline ? undefined : 'Places stored on this phone'}>
           {places.map((place, rank) => (
@@ -53,7 +48,7 @@ export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
               key={rank}
               label={place.name}
               hint={place.region}
-              onPress={() => pick(() => onPickPlace(place))}
+              onPress={() => pick(place)}
             />
           ))}
         </Group>

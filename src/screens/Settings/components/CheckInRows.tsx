@@ -4,7 +4,7 @@ import { NotificationBanner } from '../../../components/NotificationBanner';
 import { Group } from '../../../components/UI/Group';
 import { PickerRow } from '../../../components/UI/PickerRow';
 import { SwitchRow } from '../../../components/UI/Row';
-import { NOT_SCHEDULED } from '../../../core/notifications/alert';
+import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../../../core/notifications/alert';
 import type { Settings } from '../../../core/records';
 import { useNotifications } from '../../../state/notifications';
 import { useSettings } from '../../../state/settings';
@@ -15,7 +15,7 @@ export function CheckInRows({
   settings: Settings;
 }): ReactElement {
   const { update } = useSettings();
-  const { isAllowed, requestPermission } = useNotifications();
+  const { unscheduled, requestPermission } = useNotifications();
 
   function turn(isOn: boolean): void {
     if (update({ checkIn: isOn }) && isOn) void requestPermission();
@@ -27,7 +27,11 @@ export function CheckInRows({
         <SwitchRow
           icon="notifications"
           label="Daily check-in"
-          hint={checkIn && !isAllowed ? NOT_SCHEDULED : 'Asks on days you haven’t logged.'}
+          hint={
+            unscheduled.includes(CHECK_IN_OWNER)
+              ? NOT_SCHEDULED
+              : 'Asks on days you haven’t logged.'
+          }
           value={checkIn}
           onChange={turn}
         />

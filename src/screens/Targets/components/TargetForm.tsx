@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { AmountCard } from './AmountCard';
@@ -7,6 +6,7 @@ import { MeaningCard } from './MeaningCard';
 import { TARGET_TYPES } from '../../../components/targets/targetInputs';
 import { Button } from '../../../components/UI/Button';
 import { Choices } from '../../../components/UI/Choices';
+import { DiscardGuard } from '../../../components/UI/DiscardGuard';
 import { Group } from '../../../components/UI/Group';
 import { Pager } from '../../../components/UI/Pager';
 import { Remark } from '../../../components/UI/Remark';
@@ -15,13 +15,9 @@ import { Screen } from '../../../components/UI/Screen';
 import { monthOf, shiftMonth } from '../../../core/days';
 import { monthFigures } from '../../../core/figures';
 import type { Target } from '../../../core/records';
-import { parseTarget, type TargetDraft } from '../../../core/targets';
+import { draftOf, parseTarget, type TargetDraft } from '../../../core/targets';
 import { monthName, monthTitle } from '../../../core/wording/dates';
 import { useTargets, type TargetsView } from '../../../state/targets';
-
-function draftOf(target: Target | null, type = target?.type ?? 'days'): TargetDraft {
-  return { type, text: target?.type === type ? String(target.value) : '' };
-}
 
 type Props = { view: TargetsView; thisMonthOnly: boolean };
 
@@ -29,19 +25,21 @@ export function TargetForm({
   view: { today, records, carriesUntil, hintsAtHolidays },
   thisMonthOnly,
 }: Props): ReactElement {
-  const navigation = useNavigation();
   const targets = useTargets();
-  const [draft, setDraft] = useState(draftOf(records.target));
+  const stored = monthFigures(records, today);
+  const [edited, setDraft] = useState<TargetDraft | null>(null);
+  const [isDone, setDone] = useState(false);
   const [carryForward, setCarryForward] = useState(!thisMonthOnly);
   const [triedToSave, setTriedToSave] = useState(false);
 
   const { month } = records;
-  const parsed = parseTarget(draft, monthFigures(records, today));
+  const draft = edited ?? draftOf(stored);
+  const parsed = parseTarget(draft, stored);
   const preview = monthFigures({ ...records, target: parsed.value ?? null }, today);
   const error = triedToSave || draft.text !== '' ? parsed.error : undefined;
 
   function store(target: Target | null): void {
-    if (targets.save({ month, target, carryForward })) navigation.goBack();
+    setDone(targets.save({ month, target, carryForward }));
   }
 
   function save(): void {
@@ -60,7 +58,7 @@ export function TargetForm({
         label="Target type"
         options={TARGET_TYPES}
         value={draft.type}
-        onChange={(type) => setDraft(type === draft.type ? draft : draftOf(records.target, type))}
+        onChange={(type) => setDraft(type === draft.type ? draft : draftOf(stored, type))}
       />
       <AmountCard
         draft={draft}
@@ -77,7 +75,11 @@ export function TargetForm({
           <SwitchRow
             icon="repeat"
             label="Use for later months"
-            hint={carriesUntil ? `${monthTitle(carriesUntil)} keeps its own target.` : undefined}
+            hint={
+              carriesUntil
+                ? `Until ${monthTitle(carriesUntil)}, which has its own setting.`
+                : undefined
+            }
             value={carryForward}
             onChange={setCarryForward}
           />
@@ -86,6 +88,7 @@ export function TargetForm({
       {records.target && (
         <Button label="Remove target" look="plain" hue="danger" onPress={() => store(null)} />
       )}
+      <DiscardGuard hasChanges={draft.text !== draftOf(stored, draft.type).text} isDone={isDone} />
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/UI/Banner';
-import { usePhoneSettings } from '../../../hooks/usePhoneSettings';
 import { useAutoMode } from '../../../state/autoMode';
 
 const CAUSES = {
+  unasked: 'Location is not set up on this phone.',
   denied: 'Location permission is off.',
   whileInUse: 'Location is allowed only while Lanyard is open.',
   approximate: 'Precise location is off.',
@@ -16,8 +16,8 @@ const CAUSES = {
 
 export function AutoNoticeBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const phoneSettings = usePhoneSettings();
-  const { view, turnOn, turnOff } = useAutoMode();
+
+  const { view, turnOn, dismissNotice, openPhoneSettings } = useAutoMode();
   if (!view?.notice) return null;
 
   if (view.notice === 'granted') {
@@ -27,24 +27,22 @@ export function AutoNoticeBanner(): ReactElement | null {
         hue="primary"
         title="Location is allowed again."
         action={{ label: 'Use Auto', onPress: turnOn }}
-        onDismiss={turnOff}
+        onDismiss={dismissNotice}
       />
     );
   }
 
-  // No phone setting helps Expo Go, so that banner leads to the app's own.
-  const appSettings = {
-    label: 'Settings',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Settings' }),
-  };
+  // The phone's settings have nothing to offer in these two cases, so they lead to the app's own.
+  const needsTheApp = view.notice === 'unsupported' || view.notice === 'unasked';
+  const openAppSettings = (): void => navigation.navigate('Tabs', { screen: 'Settings' });
   return (
     <Banner
       icon="warning"
       hue="warning"
       title={CAUSES[view.notice]}
       detail={view.isOn ? 'Auto mode can’t see you arrive.' : 'Lanyard switched to Manual.'}
-      action={view.notice === 'unsupported' ? appSettings : phoneSettings}
-      onDismiss={view.isOn ? undefined : turnOff}
+      action={{ label: 'Settings', onPress: needsTheApp ? openAppSettings : openPhoneSettings }}
+      onDismiss={view.isOn ? undefined : dismissNotice}
     />
   );
 }

@@ -13,7 +13,7 @@ import type { MonthFigures } from '../../../core/figures';
 import { ringShares } from '../../../core/progress';
 import { officeDaysText, targetText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
-import { RADIUS } from '../../../theme/tokens';
+import { RADIUS, TYPE } from '../../../theme/tokens';
 
 /** The month at a glance, drawn as an office badge. */
 export function BadgeCard({ figures }: { figures: MonthFigures }): ReactElement {
@@ -50,7 +50,13 @@ export function BadgeCard({ figures }: { figures: MonthFigures }): ReactElement 
             <Text variant="hero" tight numberOfLines={1} adjustsFontSizeToFit>
               {office}
               {result && (
-                <Text variant="row" tone="muted" strong tight>{` of ${result.required}`}</Text>
+                <Text
+                  variant="row"
+                  tone="muted"
+                  strong
+                  tight
+                  style={styles.required}
+                >{` of ${result.required}`}</Text>
               )}
             </Text>
             <Text variant="caption" tone="muted" tight>
@@ -69,5 +75,7 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1, gap: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
   month: { flex: 1 },
+  // Android gives the whole line the height of its last part, which would clip the big number.
+  required: { lineHeight: TYPE.hero.lineHeight },
   ring: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { Suspense, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBox } from './SearchBox';
@@ -9,7 +9,7 @@ import { isAccurate, type Position } from '../../../core/auto/detection';
 import type { Place } from '../../../core/auto/places';
 import type { MapFocus } from '../../../device/views/types';
 import { useNativeViews } from '../../../hooks/useNativeViews';
-import { usePinFinder } from '../../../state/pinFinder';
+import { useOfficeFinder } from '../../../state/officeFinder';
 import { RADIUS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 
@@ -17,17 +17,20 @@ const SPAN = { street: 0.012, city: 0.08 };
 
 type Props = { pin: Point | null; radiusM: number; onChange: (pin: Point) => void };
 
-export function PinPicker({ pin, radiusM, onChange }: Props): ReactElement {
+export function OfficePicker({ pin, radiusM, onChange }: Props): ReactElement {
   const palette = usePalette();
   const { OfficeMap } = useNativeViews();
-  const { locate, isLocating } = usePinFinder();
+  const { locate, stopLocating, isLocating } = useOfficeFinder();
   const [focus, setFocus] = useState<MapFocus | null>(pin && { ...pin, span: SPAN.street });
   const [doubt, setDoubt] = useState<string | null>(null);
   const howToPlace = OfficeMap
     ? 'Long-press the map on your office.'
     : 'Paste your office’s coordinates, or use your location when you are there.';
 
+  useEffect(() => stopLocating, [stopLocating]);
+
   function place(point: Point, newDoubt: string | null = null): void {
+    stopLocating();
     onChange(point);
     setDoubt(newDoubt);
   }

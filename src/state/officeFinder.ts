@@ -10,14 +10,17 @@ const POSITION_WAIT_MS = 20_000;
 const NOT_FOUND = 'Couldn’t find your position. Check that location is on.';
 
 /** The ways to find the office's pin. */
-type PinFinder = {
+type OfficeFinder = {
   isOnline: boolean;
   isLocating: boolean;
   search: (query: string) => Place[];
   locate: (onFound: (position: Position) => void) => Promise<void>;
+  /** A position that is still on its way is dropped. */
+  stopLocating: () => void;
 };
 
 async function askForPosition({ locator }: Services): Promise<Position> {
+  if (!(await locator.isSwitchedOn())) throw new Refusal(NOT_FOUND);
   if (!(await locator.requestWhileInUse()))
     throw new Refusal('Allow location for Lanyard in the phone’s settings.');
   const position = await within(POSITION_WAIT_MS, locator.position());
@@ -25,7 +28,7 @@ async function askForPosition({ locator }: Services): Promise<Position> {
   return position;
 }
 
-export const usePinFinder = defineStore<PinFinder>((tools) => {
+export const useOfficeFinder = defineStore<OfficeFinder>((tools) => {
   const { services, set } = tools;
   const setOnline = (isOnline: boolean): void => set({ isOnline });
   services.network.isOnline().then(setOnline, services.logError);
@@ -35,9 +38,13 @@ export const usePinFinder = defineStore<PinFinder>((tools) => {
     isOnline: true,
     isLocating: false,
     search: services.places.search,
+    stopLocating: () => set({ isLocating: false }),
     async locate(onFound) {
       set({ isLocating: true });
-      await attempt(tools, NOT_FOUND, async () => onFound(await askForPosition(services)));
+      await attempt(tools, NOT_FOUND, async () => {
+        const position = await askForPosition(services);
+        if (tools.get().isLocating) onFound(position);
+      });
       set({ isLocating: false });
     },
   };

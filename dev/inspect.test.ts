@@ -1,0 +1,48 @@
+import { spawnSync } from 'node:child_process';
+
+const BACKUP = 'test/fixtures/version-1.json';
+
+function inspect(...words: string[]) {
+  const command = ['--import', 'tsx', 'dev/inspect.ts', ...words, '--today', '2026-09-16'];
+  return spawnSync(process.execPath, command, { encoding: 'utf8' });
+}
+
+test('figures prints the period’s figures', () => {
+  expect(JSON.parse(inspect('figures', BACKUP, '2026-09').stdout)).toEqual({
+    workingDays: 22,
+    office: 6,
+    wfh: 3,
+    leave: 2,
+    plannedOffice: 2,
+    daysLeft: 10,
+    officePct: 30,
+    required: 10,
+    met: false,
+    nextPayday: '2026-09-25',
+  });
+});
+
+test('figures prints null where there is no value', () => {
+  expect(JSON.parse(inspect('figures', BACKUP, '2024').stdout)).toMatchObject({
+    required: null,
+    met: null,
+  });
+});
+
+test('report prints the HTML', () => {
+  expect(inspect('report', BACKUP, '2026-Q3').stdout).toContain(
+    '<title>Attendance report, Q3 2026',
+  );
+});
+
+test('export prints the backup again', () => {
+  expect(JSON.parse(inspect('export', BACKUP).stdout).entries).toHaveLength(11);
+});
+
+test('a refused file gives the app’s message on standard error, and exit code 1', () => {
+  expect(inspect('export', 'package.json')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: 'File not recognized: it is another app’s file.\n',
+  });
+});

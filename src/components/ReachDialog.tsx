@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import type { Reach } from '../core/periods';
+import { Dialog } from './UI/Dialog';
+
+/** Asked before a change that could alter a month that has been reported already. */
+export function ReachDialog({
+  onChoose,
+  onCancel,
+}: {
+  onChoose: (reach: Reach) => void;
+  onCancel: () => void;
+}): ReactElement {
+  return (
+    <Dialog
+      question="Change earlier months too?"
+      consequence="“From this month on” leaves your old reports as they are. “All months” counts them again."
+      confirm={{ label: 'From this month on', onPress: () => onChoose('fromThisMonth') }}
+      alternative={{ label: 'All months', onPress: () => onChoose('allMonths') }}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function noteTitle(title: string): string {
+  return title.trim() || 'Untitled';
+}
