@@ -24,6 +24,14 @@ const wholePackages = ['date-fns', '@expo/vector-icons'].map((name) => ({
   message: 'Import by subpath: the root pulls the whole package into the app.',
 }));
 
+const missingFromHermes = [
+  { property: 'toSorted' },
+  ...['Locale', 'PluralRules', 'RelativeTimeFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+
 const forbidImports = (...patterns) => ({
   'no-restricted-imports': ['error', { paths: wholePackages, patterns }],
 });
@@ -63,6 +71,7 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       ...forbidImports(),
+      'no-restricted-properties': ['error', ...missingFromHermes],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
