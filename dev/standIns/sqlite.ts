@@ -11,31 +11,49 @@ export type SqliteStandIn = {
   failWhen: ((source: string) => boolean) | null;
   statements: string[];
   rowsRead: number;
+  /** The database file as it stands. */
+  bytes: () => Uint8Array;
 };
 
 /** Real SQLite, compiled to WebAssembly, that counts its reads and can be made to fail. */
-export async function createSqlite(bytes?: Uint8Array): Promise<SqliteStandIn> {
-  const engine = new (await initSqlJs()).Database(bytes);
+export async function createSqlite(file?: Uint8Array): Promise<SqliteStandIn> {
+  const engine = new (await initSqlJs()).Database(file);
   const db = drizzle({ prepare } as Engine);
-  const sqlite: SqliteStandIn = { db, engine, failWhen: null, statements: [], rowsRead: 0 };
+  const sqlite: SqliteStandIn = { db, engine, failWhen: null, statements: [], rowsRead: 0, bytes };
+  // Kept for reuse, as on the phone.
+  const kept = new Map<string, Statement>();
 
-  function prepare(source: string): Statement {
+  function prepare(source: string): Partial<Statement> {
     if (sqlite.failWhen?.(source)) throw new Error('disk I/O error');
     sqlite.statements.push(source);
+    const statement = kept.get(source) ?? engine.prepare(source);
+    kept.set(source, statement);
 
-    const statement = engine.prepare(source);
-    const step = statement.step.bind(statement);
-    const get = statement.get.bind(statement);
-    statement.get = (params) => {
-      const row = get(params);
-      if (row.length > 0) sqlite.rowsRead += 1;
-      return row;
+    return {
+      bind: (params) => statement.bind(params),
+      step: () => statement.step(),
+      getAsObject: (params) => statement.getAsObject(params),
+      get(params) {
+        const row = statement.get(params);
+        if (row.length > 0) sqlite.rowsRead += 1;
+        return row;
+      },
+      run(params) {
+        statement.bind(params);
+        if (statement.step())
+          throw new Error(`On a phone, run() would leave this unfinished: ${source}`);
+      },
+      free() {
+        statement.reset();
+        return true;
+      },
     };
-    statement.run = (params) => {
-      statement.bind(params);
-      if (step()) throw new Error(`On a phone, run() would leave this unfinished: ${source}`);
-    };
-    return statement;
+  }
+
+  // Exporting closes every statement.
+  function bytes(): Uint8Array {
+    kept.clear();
+    return engine.export();
   }
 
   return sqlite;

@@ -1,4 +1,4 @@
-import { datesOf, type Day, type Weekday } from './days';
+import { datesOf, dayOfMonth, type Day, type Weekday } from './days';
 import type { DayEntry, Holiday, MonthRecords, Plan, Status } from './records';
 
 export const STATUSES: Status[] = ['office', 'wfh', 'leave'];
@@ -16,10 +16,11 @@ export type CalendarDay = {
   holiday: Holiday | undefined;
 };
 
-function byDate<Row extends { date: Day }>(rows: Row[]): Map<Day, Row> {
-  const dated = new Map<Day, Row>();
-  for (const row of rows) dated.set(row.date, row);
-  return dated;
+/** One month's rows, each at its day's index: the 1st is at 0. */
+function byDayIndex<Row extends { date: Day }>(rows: Row[]): Row[] {
+  const indexed: Row[] = [];
+  for (const row of rows) indexed[dayOfMonth(row.date) - 1] = row;
+  return indexed;
 }
 
 function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKind {
@@ -30,14 +31,14 @@ function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKin
 }
 
 export function calendarDays(records: MonthRecords, today: Day): CalendarDay[] {
-  const entries = byDate(records.entries);
-  const plans = byDate(records.plans);
-  const holidays = byDate(records.holidays);
+  const entries = byDayIndex(records.entries);
+  const plans = byDayIndex(records.plans);
+  const holidays = byDayIndex(records.holidays);
 
-  return datesOf(records.month).map(({ date, weekday }) => {
-    const entry = entries.get(date);
-    const plan = plans.get(date);
-    const holiday = holidays.get(date);
+  return datesOf(records.month).map(({ date, weekday }, index) => {
+    const entry = entries[index];
+    const plan = plans[index];
+    const holiday = holidays[index];
 
     let kind: DayKind;
     if (entry) kind = entry.status;

@@ -8,6 +8,7 @@ export type Topic =
   | 'secrets'
   | 'coffee'
   | 'focus'
+  | 'hints'
   // Which reminders have a notification pending.
   | 'scheduling'
   // The clock has reached a new minute.

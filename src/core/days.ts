@@ -13,6 +13,8 @@ export type Month = string;
 /** 0 is Sunday, 6 is Saturday. */
 export type Weekday = number;
 
+const TWO_DIGITS = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
+
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
@@ -31,7 +33,7 @@ export function dayOfMonth(day: Day): number {
 }
 
 export function dayIn(month: Month, number: number): Day {
-  return `${month}-${number < 10 ? '0' : ''}${number}`;
+  return `${month}-${TWO_DIGITS[number - 1]}`;
 }
 
 // For date-fns, which counts on local Dates. The format is fixed, so parseISO's cost buys nothing.
@@ -65,8 +67,8 @@ export function monthsBetween(first: Month, last: Month): Month[] {
 export function datesOf(month: Month): { date: Day; weekday: Weekday }[] {
   const first = localDate(month);
   const firstWeekday = getDay(first);
-  return Array.from({ length: getDaysInMonth(first) }, (_, index) => ({
-    date: dayIn(month, index + 1),
+  return TWO_DIGITS.slice(0, getDaysInMonth(first)).map((digits, index) => ({
+    date: `${month}-${digits}`,
     weekday: (firstWeekday + index) % 7,
   }));
 }

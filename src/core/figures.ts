@@ -11,8 +11,7 @@ type TargetResult = {
   verdict: 'met' | 'inProgress' | 'notMet';
 };
 
-export type Figures = {
-  workingDays: number;
+type Counts = {
   office: number;
   wfh: number;
   /** Logged and booked. */
@@ -21,6 +20,10 @@ export type Figures = {
   unlogged: number;
   daysLeft: number;
   plannedOffice: number;
+};
+
+export type Figures = Counts & {
+  workingDays: number;
   /** Working days outside leave: what the office percentage is a share of. */
   countedDays: number;
   officePct: number | null;
@@ -37,7 +40,7 @@ export function percentOf(part: number, whole: number): number | null {
   return whole === 0 ? null : Math.floor((part * 2000 + whole) / (whole * 2)) / 10;
 }
 
-function countDays(months: CalendarDay[][]): Omit<Figures, 'result'> {
+function countDays(days: CalendarDay[]): Counts {
   const count: Record<DayKind, number> = {
     office: 0,
     wfh: 0,
@@ -49,24 +52,29 @@ function countDays(months: CalendarDay[][]): Omit<Figures, 'result'> {
     weekend: 0,
     holiday: 0,
   };
-  for (const days of months) for (const day of days) count[day.kind] += 1;
+  for (const day of days) count[day.kind] += 1;
 
-  const { office, wfh, unlogged } = count;
-  const leave = count.leave + count.bookedLeave;
-  const daysLeft = count.open + count.planned;
-  const workingDays = office + wfh + leave + unlogged + daysLeft;
   return {
-    workingDays,
-    office,
-    wfh,
-    leave,
-    unlogged,
-    daysLeft,
+    office: count.office,
+    wfh: count.wfh,
+    leave: count.leave + count.bookedLeave,
+    unlogged: count.unlogged,
+    daysLeft: count.open + count.planned,
     plannedOffice: count.planned,
-    countedDays: workingDays - leave,
-    officePct: percentOf(office, workingDays - leave),
-    daysWorked: office + wfh,
-    workedPct: percentOf(office, office + wfh),
+  };
+}
+
+function withTotals(counts: Counts): Omit<Figures, 'result'> {
+  const { office, wfh, leave, unlogged, daysLeft } = counts;
+  const daysWorked = office + wfh;
+  const countedDays = daysWorked + unlogged + daysLeft;
+  return {
+    ...counts,
+    workingDays: countedDays + leave,
+    countedDays,
+    officePct: percentOf(office, countedDays),
+    daysWorked,
+    workedPct: percentOf(office, daysWorked),
   };
 }
 
@@ -79,7 +87,7 @@ function judge(required: number, office: number, isOver: boolean): TargetResult 
 export function monthFigures(records: MonthRecords, today: Day): MonthFigures {
   const { month, target } = records;
   const days = calendarDays(records, today);
-  const counts = countDays([days]);
+  const counts = withTotals(countDays(days));
   const isOver = month < monthOf(today);
   const result =
     target && judge(requiredDays(target, counts.workingDays, counts.leave), counts.office, isOver);
@@ -92,8 +100,16 @@ export function periodFigures(months: MonthFigures[], today: Day): PeriodFigures
   const required = results.reduce((sum, result) => sum + result.required, 0);
   const office = results.reduce((sum, result) => sum + result.office, 0);
   const isOver = months.every(({ month }) => month < monthOf(today));
+  const total = (name: keyof Counts): number => months.reduce((sum, month) => sum + month[name], 0);
   return {
-    ...countDays(months.map(({ days }) => days)),
+    ...withTotals({
+      office: total('office'),
+      wfh: total('wfh'),
+      leave: total('leave'),
+      unlogged: total('unlogged'),
+      daysLeft: total('daysLeft'),
+      plannedOffice: total('plannedOffice'),
+    }),
     result: results.length > 0 ? judge(required, office, isOver) : null,
     months,
   };

@@ -38,10 +38,10 @@ test('a migration that fails rolls back and says so', async () => {
 });
 
 test('a database made by a newer version is refused untouched', async () => {
-  const { db, engine } = await createSqlite();
+  const { db, engine, bytes } = await createSqlite();
   engine.exec('create table future (word text); pragma user_version = 999');
-  const before = engine.export();
+  const before = bytes();
 
   expect(() => prepareDatabase(db)).toThrow('saved by a newer version');
-  expect(engine.export()).toEqual(before);
+  expect(bytes()).toEqual(before);
 });

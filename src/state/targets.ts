@@ -32,7 +32,7 @@ export const useTargets = defineStore<TargetsState>((tools) => {
   let wanted: Month | null = null;
 
   return {
-    ...liveView(tools, ['attendance', 'settings'], () => {
+    ...liveView(tools, ['attendance', 'settings', 'hints'], () => {
       const { today } = readClock(clock);
       const month = wanted ?? monthOf(today);
       return {
@@ -48,7 +48,7 @@ export const useTargets = defineStore<TargetsState>((tools) => {
     },
     endVisit() {
       wanted = null;
-      write(tools, 'settings', () => writeMemo(db, 'holidayHintSeen', true));
+      write(tools, 'hints', () => writeMemo(db, 'holidayHintSeen', true));
     },
     save: (change) =>
       write(tools, 'attendance', () => {

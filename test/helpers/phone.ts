@@ -40,5 +40,5 @@ export function firedBy(phone: Phone, instant: string) {
 }
 
 export function databaseHolds(phone: Phone, words: string) {
-  return Buffer.from(phone.sqlite.engine.export()).includes(words);
+  return Buffer.from(phone.sqlite.bytes()).includes(words);
 }
