@@ -104,6 +104,19 @@ module.exports = defineConfig([
     }),
   },
   {
+    files: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression[callee.property.name='assert']",
+          message:
+            'fc.assert is asynchronous: return or await it, or the test ends before it does.',
+        },
+      ],
+    },
+  },
+  {
     // React Navigation's getComponent loads a screen on first use, through require.
     files: ['src/navigation/*.tsx'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -8,6 +8,8 @@ const RING = /^September: /;
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
 const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
 const ENGLAND = [tap(/^Country’s list/), tap(/^Region/), tap('England')];
+const LONG =
+  'Regional headquarters, north wing, fourth floor, beside the Donaudampfschifffahrtsgesellschaft';
 const SET_PIN = [type('New PIN', '1234'), type('Repeat the PIN', '1234'), tap('Save PIN')];
 const addSecret = (label: string): Step[] => [
   tap('Add a secret'),
@@ -44,7 +46,11 @@ export const SHOTS: Shot[] = [
   { name: 'insights-foot', steps: [tap('Insights'), scrollTo('Work patterns')] },
   { name: 'insights-empty', query: EMPTY, steps: [tap('Insights')] },
   { name: 'insights-one-entry', query: EMPTY, steps: [tap('Office'), tap('Insights')] },
-  { name: 'insights-zeros', query: 'now=2027-06-16T09:00Z', steps: [tap('Insights')] },
+  {
+    name: 'insights-zeros',
+    query: 'now=2027-06-16T09:00Z',
+    steps: [tap('Insights'), scrollTo('Office days per month')],
+  },
   {
     name: 'insights-year',
     query: 'now=2026-12-16T09:00Z',
@@ -166,4 +172,30 @@ export const SHOTS: Shot[] = [
     name: 'settings-foot',
     steps: [tap('Settings'), tap('Daily check-in'), scrollTo('Check-in time')],
   },
+  {
+    name: 'long-office',
+    steps: [
+      tap('Settings'),
+      tap(/^Office location/),
+      type('Name', LONG),
+      tap('Save office'),
+      tap('Not now'),
+    ],
+  },
+  {
+    name: 'long-holiday',
+    steps: [
+      tap(/^Wednesday 16 September/),
+      tap('Mark as holiday'),
+      type('Holiday name', LONG),
+      tap('Save holiday'),
+      scrollTo('Office today'),
+    ],
+  },
+  {
+    name: 'long-reminder',
+    steps: [...tool('Reminders'), tap('New'), type('Title', LONG), tap('Save reminder')],
+  },
+  { name: 'long-secret', steps: [...tool('Secrets'), ...SET_PIN, ...addSecret(LONG)] },
+  { name: 'tools-note-date', steps: [...tool('Notes'), tap(/^Planning day/), tap('22 Sep')] },
 ];

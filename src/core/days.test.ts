@@ -13,7 +13,7 @@ test.each([
 });
 
 test('every date gets the weekday that the calendar gives it, in any zone', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(anyMonth, (month) => {
       for (const { date, weekday } of datesOf(month))
         expect(weekday).toBe(new Date(date).getUTCDay());
@@ -22,7 +22,7 @@ test('every date gets the weekday that the calendar gives it, in any zone', () =
 });
 
 test('shifting a day counts calendar days, whatever the clocks do', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(anyMonth.chain(anyDayIn), fc.integer({ min: -400, max: 400 }), (day, count) => {
       expect(Date.parse(shiftDay(day, count)) - Date.parse(day)).toBe(count * 86_400_000);
     }),

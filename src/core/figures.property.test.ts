@@ -38,7 +38,7 @@ const anyThreeMonths = anyMonth.chain((month) =>
 );
 
 function forEveryMonth(check) {
-  fc.assert(
+  return fc.assert(
     fc.property(anyThreeMonths, ({ months, today }) => {
       for (const records of months) check(monthFigures(records, today), records, today);
     }),
@@ -46,23 +46,23 @@ function forEveryMonth(check) {
 }
 
 test('the figures equal a plain day-by-day count', () => {
-  forEveryMonth((figures, records, today) =>
+  return forEveryMonth((figures, records, today) =>
     expect(figures).toMatchObject(plainCount(records, today)),
   );
 });
 
 test('the office percentage never passes 100', () => {
-  forEveryMonth((figures) => expect(figures.officePct ?? 0).toBeLessThanOrEqual(100));
+  return forEveryMonth((figures) => expect(figures.officePct ?? 0).toBeLessThanOrEqual(100));
 });
 
 test('a target never requires more than the month’s working days', () => {
-  forEveryMonth(({ result, workingDays }) =>
+  return forEveryMonth(({ result, workingDays }) =>
     expect(result?.required ?? 0).toBeLessThanOrEqual(workingDays),
   );
 });
 
 test('a quarter’s counts are the sum of its months’', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(anyThreeMonths, ({ months, today }) => {
       const quarter = periodFigures(
         months.map((records) => monthFigures(records, today)),

@@ -12,7 +12,7 @@ test.each([
 });
 
 test('a percent target requires the fewest days that reach it', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.integer({ min: 100, max: 10_000 }), fc.nat(31), (hundredths, days) => {
       const required = requiredDays({ type: 'percent', value: hundredths / 100 }, days, 0);
 

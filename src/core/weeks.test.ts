@@ -16,7 +16,7 @@ test.each([
 );
 
 test('a month’s grid holds each of its days once, in order', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(anyMonth, fc.nat(6), (month, first) => {
       expect(inWeeks(datesOf(month), first).flat().filter(Boolean)).toEqual(datesOf(month));
     }),

@@ -35,7 +35,7 @@ describe('after any run of saves, the last one', () => {
 
   async function forEverySave(check) {
     const { db } = await phoneWith();
-    fc.assert(
+    return fc.assert(
       fc.property(fc.array(anyChange, { maxLength: 4 }), anyChange, (earlier, change) => {
         db.delete(targets).run();
         for (const each of earlier) saveTarget(db, each, THIS_MONTH);

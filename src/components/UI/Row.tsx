@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  shrinks: { flexShrink: 1 },
+  shrinks: { maxWidth: '100%' },
 });

@@ -22,7 +22,7 @@ function firesOn(day, start, repeat, weekendDays) {
 }
 
 test('the next firings equal a plain day-by-day search', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(
       fc.integer({ min: -100, max: 100 }).map((offset) => shiftDay(NOW.today, offset)),
       fc.constantFrom('09:40', '09:41', '09:42'),

@@ -27,6 +27,9 @@ export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
   const lateStart = lateStartText(points);
 
   const percents = points.map(({ figures }) => figures.officePct);
+  const top = Math.max(10, ...percents.map((value) => value ?? 0));
+  // Zero sits a little above the plot's edge, which would cut its dot in half.
+  const lift = top / 20;
   const spoken = points.map(
     ({ period, figures, isRunning }) =>
       `${periodTitle(period)} ${percentText(figures.officePct)}${isRunning ? ' so far' : ''}`,
@@ -52,12 +55,12 @@ export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
           data={percents.map((value) => ({ value: value ?? 0, hideDataPoint: value === null }))}
           lineSegments={segments}
           width={width}
-          maxValue={Math.max(10, ...percents.map((value) => value ?? 0))}
+          maxValue={top + lift}
           spacing={slot}
           initialSpacing={slot / 2}
           color={graphic}
           thickness={2.5}
-          overflowBottom={6}
+          yAxisOffset={-lift}
           dataPointsColor={graphic}
           dataPointsRadius={4.5}
         />
