@@ -17,7 +17,9 @@ export function holidayData(): HolidayData {
 
 /** Replaces any list's days from the given day on. Days marked or unmarked by hand stay so. */
 export function chooseHolidayList({ db, clock }: Services, choice: HolidayChoice, from: Day): void {
-  const unmarked = readSettings(db).holidayList?.unmarked ?? [];
+  const earlier = readSettings(db).holidayList;
+  const isSameArea = earlier?.country === choice.country && earlier.region === choice.region;
+  const unmarked = isSameArea ? earlier.unmarked : [];
   const list = { ...choice, unmarked, filledTo: fillHorizon(readClock(clock).today) };
 
   db.transaction((tx) => {

@@ -139,3 +139,12 @@ test('a repeating alarm is not set again just after its time, when it may still 
 
   expect(schedule).not.toHaveBeenCalled();
 });
+
+test('a change of zone sets a repeating alarm again even just after its time', async () => {
+  const phone = await scheduled({ reminders: [reminderAt('2026-09-01T04:30', 'Plan', 'daily')] });
+
+  phone.clock.setZone('America/New_York');
+  await syncNotifications(phone, 'renew');
+
+  expect(firedBy(phone, '2026-09-18T00:00Z')).toEqual(['2026-09-17 04:30 Plan']);
+});

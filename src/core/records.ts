@@ -71,7 +71,7 @@ export const settings = v.object({
   reportName: field.orNull(field.text),
   holidayList: field.orNull(holidayList),
   usualDays: v.nullish(field.weekdays, []),
-  /** Today stops asking about this missed day and those before it. */
+  /** Today stops asking about this day and those before it. */
   catchUpDismissedAt: field.orNull(field.day),
   checkIn: v.nullish(field.flag, false),
   checkInTime: v.nullish(field.time, '17:00'),

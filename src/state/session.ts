@@ -16,6 +16,7 @@ type SessionState = {
   phase: 'starting' | 'onboarding' | 'ready';
   /** Why the app could not start. */
   failure: string | null;
+  /** The tab to open on. It is used once. */
   lastTab: string | null;
   /** A screen to open as soon as the tabs are up. */
   destination: Destination | null;
@@ -38,7 +39,8 @@ export const sessionStore: StoreDefinition<SessionState> = (tools) => {
     destination: null,
     setDestination: (destination) => set({ destination }),
     async start() {
-      if (tools.get().phase !== 'starting') return;
+      // After a remount the records are open already, but the views may be a day old.
+      if (tools.get().phase !== 'starting') return services.changes.announceAll();
       try {
         const { onboarded, lastTab } = await launch(services);
         set({ phase: onboarded ? 'ready' : 'onboarding', lastTab, failure: null });
@@ -55,6 +57,7 @@ export const sessionStore: StoreDefinition<SessionState> = (tools) => {
     leaveOnboarding: () => set({ phase: 'ready' }),
     returnToOnboarding: () => set({ phase: 'onboarding', lastTab: null }),
     rememberTab(name) {
+      if (tools.get().lastTab !== null) set({ lastTab: null });
       const day = readClock(services.clock).today;
       writeFlag(services.flags, 'lastTab', { name, day }).catch(services.logError);
     },

@@ -46,7 +46,7 @@ function readToday({ db, clock, readLocale }: Services, askedAbout: Day | null):
 type TodayState = LiveView<TodayView> & {
   /** Puts a check-in's day on the catch-up line, if it has passed unlogged. */
   askAbout: (date: Day) => void;
-  dismissCatchUp: (date: Day) => void;
+  dismissCatchUp: () => void;
 };
 
 export const todayStore: StoreDefinition<TodayState> = (tools) => {
@@ -58,10 +58,11 @@ export const todayStore: StoreDefinition<TodayState> = (tools) => {
       askedAbout = date;
       tools.get().reload();
     },
-    dismissCatchUp(date) {
+    dismissCatchUp() {
+      const yesterday = shiftDay(readClock(tools.services.clock).today, -1);
       askedAbout = null;
       write(tools, 'settings', () =>
-        updateSettings(tools.services.db, { catchUpDismissedAt: date }),
+        updateSettings(tools.services.db, { catchUpDismissedAt: yesterday }),
       );
     },
   };

@@ -7,12 +7,15 @@ import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
 import { STAND_IN_VIEWS } from '../../dev/standIns/views';
 import { createChanges } from '../../src/core/changes';
 
+let mounted;
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 export async function launch(phone: Phone, views = {}) {
   // A copy of the services, as each new process builds its own.
-  await render(<App services={{ ...phone }} views={{ ...STAND_IN_VIEWS, ...views }} />);
+  mounted = <App services={{ ...phone }} views={{ ...STAND_IN_VIEWS, ...views }} />;
+  await render(mounted);
   await wait(0);
   return phone;
 }
@@ -38,6 +41,14 @@ export async function kill(phone: Phone) {
 export async function relaunch(phone: Phone) {
   await kill(phone);
   await launch(phone);
+}
+
+/** As when Android destroys the activity while the process lives on. */
+export async function remount(meanwhile: () => void) {
+  await screen.unmount();
+  meanwhile();
+  await render(mounted);
+  await wait(0);
 }
 
 export async function wait(milliseconds: number) {

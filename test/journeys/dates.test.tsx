@@ -1,4 +1,4 @@
-import { awayUntil, openApp, relaunch, wait } from '../helpers/app';
+import { awayUntil, openApp, relaunch, remount, wait } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { control, controls, tap, text } from '../helpers/user';
 
@@ -104,4 +104,12 @@ test('a return from the background on a new day opens Today', async () => {
   await awayUntil(phone, '2026-09-17T08:00+01:00');
 
   expect(control('Today')).toBeSelected();
+});
+
+test('a remount on a new day, with the process still alive, shows the new day', async () => {
+  const phone = await openApp();
+
+  await remount(() => phone.clock.setTime('2026-09-17T08:00+01:00'));
+
+  expect(text('Thursday 17 September')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import * as focus from '../../src/core/tools/focus';
-import { awayUntil, kill, launch, openApp, wait } from '../helpers/app';
+import { awayUntil, kill, launch, openApp, remount, wait } from '../helpers/app';
 import { firedBy, rowsOf } from '../helpers/phone';
 import { control, openTool, tap, text, type } from '../helpers/user';
 
@@ -114,4 +114,12 @@ test('a running timer renders only its own clock again', async () => {
 
   expect(text('24:57')).toBeOnTheScreen();
   expect(usedByTheRestOfTheScreen).not.toHaveBeenCalled();
+});
+
+test('a remount, as after a change of text size, leaves the session running', async () => {
+  const phone = await startSession();
+
+  await remount(() => {});
+
+  expect(rowsOf(phone, 'focusSessions')).toMatchObject([{ state: 'running' }]);
 });

@@ -179,3 +179,13 @@ test('“All months” removes the days of every earlier list, and none added by
       .sort(),
   ).toEqual(['2026-08-03', '2026-08-14']);
 });
+
+test('a day removed from one list comes back with another', async () => {
+  const phone = await openApp();
+  await openEngland();
+  await tap('Save holidays', 'Remove Christmas Day');
+
+  await tap(/^Country’s list/, /^Region/, 'Wales', 'Save holidays');
+
+  expect(storedDates(phone)).toContain('2026-12-25');
+});

@@ -131,3 +131,11 @@ test('removing the office stops the geofence and returns to Manual', async () =>
   expect(phone.geofence.region).toBeNull();
   expect(control('Mode, Manual')).toBeOnTheScreen();
 });
+
+test('deleting pasted coordinates leaves the pin where it is', async () => {
+  await openOffice();
+
+  for (const typed of ['48.137, 11.575', '48.137, 1', '']) await type('Search', typed);
+
+  expect(text('Pin at 48.13700, 11.57500')).toBeOnTheScreen();
+});

@@ -42,7 +42,6 @@ export function Choices<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={chosen}
-
             onPress={() => onChange(option.value)}
             style={[styles.option, look === 'segmented' && styles.segment]}
           >

@@ -72,3 +72,14 @@ test('past months that come from the file keep the file’s weekend', () => {
     { month: '2026-07', weekendDays: [5, 6] },
   ]);
 });
+
+test('the file’s weekend also beats one that the phone kept for a month it never logged', () => {
+  const phone = {
+    entries: [entryOn(DAY, 'wfh')],
+    pastWeekends: [{ month: '2026-07', weekendDays: [0] }],
+  };
+
+  expect(merge(phone, { entries: [entryOn('2026-07-06', 'office')] }).pastWeekends).toEqual([
+    { month: '2026-07', weekendDays: [0, 6] },
+  ]);
+});

@@ -1,6 +1,6 @@
 import type { DayEntry } from '../records';
 import type { Everything } from './format';
-import { monthOf, type Day, type Month } from '../days';
+import { monthOf, type Day, type Month, type Weekday } from '../days';
 import { sameWeekdays } from '../weeks';
 
 /** Where both hold a record, the phone's stays unless `fileWins`. */
@@ -27,25 +27,33 @@ function entryBeats(a: DayEntry, b: DayEntry): boolean {
 }
 
 /** Past months that only the file has logged keep the file's weekend, so their reports stand. */
-function weekendsToKeep(
+function mergedWeekends(
   phone: Everything,
   file: Everything,
+  current: Weekday[],
   today: Day,
 ): Everything['pastWeekends'] {
-  const { weekendDays } = file.settings;
   const monthsOf = ({ entries }: Everything): Set<Month> =>
     new Set(entries.map(({ date }) => monthOf(date)));
+  const weekendIn = (rows: Everything['pastWeekends'], month: Month): Weekday[] | undefined =>
+    rows.find((row) => row.month === month)?.weekendDays;
+
+  const rows = union('month', phone.pastWeekends, file.pastWeekends);
   const onPhone = monthsOf(phone);
-  return [...monthsOf(file)]
+  const corrections = [...monthsOf(file)]
     .filter((month) => month < monthOf(today) && !onPhone.has(month))
-    .map((month) => ({ month, weekendDays }));
+    .map((month) => ({
+      month,
+      weekendDays: weekendIn(file.pastWeekends, month) ?? file.settings.weekendDays,
+    }))
+    .filter(
+      ({ month, weekendDays }) => !sameWeekdays(weekendDays, weekendIn(rows, month) ?? current),
+    );
+  return union('month', corrections, rows);
 }
 
 export function merged(phone: Everything, file: Everything, today: Day): Everything {
   const settings = phone.entries.length > 0 ? phone.settings : file.settings;
-  const kept = sameWeekdays(settings.weekendDays, file.settings.weekendDays)
-    ? []
-    : weekendsToKeep(phone, file, today);
   const entries = union('date', phone.entries, file.entries, entryBeats);
   const logged = new Set(entries.map(({ date }) => date));
 
@@ -55,7 +63,7 @@ export function merged(phone: Everything, file: Everything, today: Day): Everyth
     plans: union('date', phone.plans, file.plans).filter(({ date }) => !logged.has(date)),
     targets: union('month', phone.targets, file.targets),
     holidays: union('date', phone.holidays, file.holidays),
-    pastWeekends: union('month', phone.pastWeekends, [...file.pastWeekends, ...kept]),
+    pastWeekends: mergedWeekends(phone, file, settings.weekendDays, today),
     overruledDays: union('date', phone.overruledDays, file.overruledDays),
     officeLocation: phone.officeLocation ?? file.officeLocation,
     notes: union('id', phone.notes, file.notes, isLater),

@@ -18,6 +18,8 @@ export type Alert = {
   /** A check-in's own day. It gives the notification its Office, WFH and Leave buttons. */
   asksAbout?: Day;
   trigger: Trigger;
+  /** The zone that a repeating one was set in. Android doesn't move it when the zone changes. */
+  zone?: string;
 };
 
 export const NOT_SCHEDULED = 'not scheduled';

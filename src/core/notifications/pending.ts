@@ -1,6 +1,7 @@
 import { minutesIntoDay, readClock, type Clock } from '../clock';
 import type { Alert } from './alert';
 import { plannedAlerts, type AlertSources } from './plan';
+import { shiftDay, weekdayOf } from '../days';
 
 // How late Android may deliver an alarm that is not exact.
 const LATEST_MINUTES = 60;
@@ -21,6 +22,10 @@ export function isRunningLate(alert: Alert, sources: AlertSources, clock: Clock)
 /** Scheduling a repeating alert again just after its time would drop a firing that is late. */
 export function mayBeRepeatingLate({ trigger }: Alert, clock: Clock): boolean {
   if (trigger.type === 'date') return false;
-  const since = minutesIntoDay(readClock(clock).time) - minutesIntoDay(trigger.time);
+  const { today, time } = readClock(clock);
+  const lastDueOn = time >= trigger.time ? today : shiftDay(today, -1);
+  if (trigger.type === 'weekly' && trigger.weekday !== weekdayOf(lastDueOn)) return false;
+
+  const since = minutesIntoDay(time) - minutesIntoDay(trigger.time);
   return (since + MINUTES_A_DAY) % MINUTES_A_DAY < LATEST_MINUTES;
 }

@@ -101,7 +101,7 @@ function alertFor({ at, repeats, ...content }: Firing, zone: string): Alert {
       trigger: { type: 'date', at: instantOf(at, zone) },
     };
   const slot = repeats.type === 'weekly' ? repeats.weekday : 'daily';
-  return { id: `${content.owner}:${slot}`, ...content, trigger: repeats };
+  return { id: `${content.owner}:${slot}`, ...content, trigger: repeats, zone };
 }
 
 function focusAlerts(session: FocusSession | null, now: Date): Alert[] {

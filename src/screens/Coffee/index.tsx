@@ -33,12 +33,7 @@ export default function CoffeeScreen(): ReactElement {
             disabled={cups === 0}
             onPress={() => coffee.add(-1)}
           />
-          <View
-            accessible
-            aria-label={`${cups} ${caption}`}
-
-            style={styles.count}
-          >
+          <View accessible aria-label={`${cups} ${caption}`} style={styles.count}>
             <Text variant="hero" tone={isOver ? 'danger' : 'text'} centered tight>
               {cups}
             </Text>

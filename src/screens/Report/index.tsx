@@ -55,7 +55,6 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
         returnKeyType="done"
         value={nameText}
         onChangeText={setNameText}
-
         error={name.error}
       />
       <Group>

@@ -25,7 +25,7 @@ export default function TodayScreen(): ReactElement {
     >
       <AutoNoticeBanner />
       <StatusBanner today={today} />
-      {missedDay && <CatchUp date={missedDay} onDismiss={() => source.dismissCatchUp(missedDay)} />}
+      {missedDay && <CatchUp date={missedDay} onDismiss={source.dismissCatchUp} />}
       <BadgeCard figures={figures} />
       <WeekCard week={week} today={today.date} />
     </Screen>

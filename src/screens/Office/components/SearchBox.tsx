@@ -20,7 +20,8 @@ export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
   function edit(text: string): void {
     setQuery(text);
     const typed = parseCoordinates(text);
-    if (typed) onPickPoint(typed);
+    // Deleting the text passes through shorter coordinates, which must not move the pin.
+    if (typed && !query.startsWith(text)) onPickPoint(typed);
   }
 
   function pick(place: Place): void {
