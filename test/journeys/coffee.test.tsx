@@ -44,3 +44,11 @@ test('a new day starts at 0', async () => {
 
   expect(labelled('0 cups today')).toBeOnTheScreen();
 });
+
+test('emptying the limit removes it', async () => {
+  await openCoffee({ ...SAMPLE, settings: { coffeeLimit: 1 } });
+
+  await type('Daily limit', '');
+
+  expect(text(/^Over your limit/)).toBeNull();
+});

@@ -139,3 +139,12 @@ test('deleting pasted coordinates leaves the pin where it is', async () => {
 
   expect(text('Pin at 48.13700, 11.57500')).toBeOnTheScreen();
 });
+
+test('with permission refused, “Use my current location” says how to allow it', async () => {
+  const phone = await openOffice();
+  phone.locator.answer = 'denied';
+
+  await tap('Use my current location');
+
+  expect(text('Allow location for Lanyard in the phone’s settings.')).toBeOnTheScreen();
+});

@@ -1,9 +1,11 @@
+import { act } from '@testing-library/react-native';
+
 import { kill, openApp } from '../helpers/app';
 import { firedBy, rowsOf } from '../helpers/phone';
-import { labelled, openTool, tap, text, type } from '../helpers/user';
+import { labelled, openTool, pick, tap, text, type } from '../helpers/user';
 
-async function typePayday(day: string) {
-  const phone = await openApp();
+async function typePayday(day: string, stored = {}) {
+  const phone = await openApp(stored);
   await openTool('Salary Reminder');
   await type('Payday', day);
   return phone;
@@ -47,4 +49,40 @@ test('payday 32 gets an error at the field, with the text kept', async () => {
   expect(text('Enter a day from 1 to 31.')).toBeOnTheScreen();
   expect(labelled('Payday')).toHaveDisplayValue('32');
   expect(rowsOf(phone, 'salaryReminders')).toEqual([]);
+});
+
+test('it fires at the chosen time', async () => {
+  const phone = await typePayday('17');
+
+  await pick('Time', '07:15');
+  await tap('Save payday');
+
+  expect(firedBy(phone, '2026-09-18T00:00Z')).toEqual(['2026-09-17 07:15 Payday']);
+});
+
+test('a holiday doesn’t move payday', async () => {
+  await typePayday('25', { holidays: [{ date: '2026-09-25', name: 'Closed' }] });
+
+  await tap('Move before a weekend', 'Save payday');
+
+  expect(text('Friday 25 September')).toBeOnTheScreen();
+});
+
+test('with permission denied, it reads “not scheduled”', async () => {
+  const phone = await typePayday('25');
+  Object.assign(phone.notifier, { permission: 'unasked', answer: 'denied' });
+
+  await tap('Save payday');
+
+  expect(text('not scheduled')).toBeOnTheScreen();
+});
+
+test('a tap on its notification opens it', async () => {
+  const phone = await typePayday('25');
+  await tap('Save payday', 'Back', 'Today');
+  const [alert] = await phone.notifier.pending();
+
+  await act(() => phone.notifier.respond(alert));
+
+  expect(labelled('Payday')).toHaveDisplayValue('25');
 });

@@ -12,13 +12,13 @@ beforeEach(async () => {
   phone = await openApp();
 });
 
-test('a 3-digit PIN gets an error, with the text kept', async () => {
+test.each(['123', '123456789'])('the PIN %s gets an error, with the text kept', async (pin) => {
   await openTool('Secrets');
 
-  await choosePin('123');
+  await choosePin(pin);
 
   expect(text('Use 4 to 8 digits.')).toBeOnTheScreen();
-  expect(labelled('New PIN')).toHaveDisplayValue('123');
+  expect(labelled('New PIN')).toHaveDisplayValue(pin);
 });
 
 test('a PIN must be typed the same twice', async () => {

@@ -1,3 +1,5 @@
+import { inspect } from 'node:util';
+
 import { awayUntil, openApp, relaunch, wait } from '../helpers/app';
 import { breakStatements, databaseHolds, expectLoggedErrors, rowsOf } from '../helpers/phone';
 import { addSecret, DOOR_CODE, keepDoorCode, reopenSecrets } from '../helpers/secrets';
@@ -128,4 +130,14 @@ test('a value that a delete left behind goes at the next launch', async () => {
   await relaunch(phone);
 
   expect(storedValues()).not.toContain(DOOR_CODE);
+});
+
+test('a failed save doesn’t put the value in the log', async () => {
+  breakStatements(phone, /^insert into "secrets"/);
+  const log = expectLoggedErrors();
+
+  await addSecret('Locker', 'locker-code');
+
+  expect(log).toHaveBeenCalled();
+  expect(inspect(log.mock.calls, { depth: null })).not.toContain('locker-code');
 });

@@ -26,3 +26,11 @@ test('a cup can be added from the hub', async () => {
 
   expect(control('Coffee, 1 today')).toBeOnTheScreen();
 });
+
+test('times follow a 12-hour phone', async () => {
+  await openApp(SAMPLE, { locale: { uses24HourClock: false } });
+
+  await tap('Tools');
+
+  expect(control('Reminders, Next: Fri 4:00 PM')).toBeOnTheScreen();
+});
