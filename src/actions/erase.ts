@@ -10,6 +10,7 @@ export async function eraseAll(services: Services): Promise<void> {
   const holdsCopiedSecret = readMemo(db, 'clipboardDeadline') !== null;
 
   const results = await Promise.allSettled([
+    // In a promise, so that a throw here can't skip the parts below.
     Promise.resolve(db).then(eraseDatabase),
     clearFlags(flags),
     eraseVault(services),

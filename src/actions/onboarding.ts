@@ -1,6 +1,5 @@
 import type { Services } from './services';
-import { readClock } from '../core/clock';
-import { monthOf } from '../core/days';
+import { currentMonth } from '../core/clock';
 import type { Target } from '../core/records';
 import { updateSettings } from '../db/settings';
 import { saveTarget } from '../db/targets';
@@ -10,7 +9,7 @@ export function completeOnboarding(
   { db, flags, clock, logError }: Services,
   target: Target | null,
 ): void {
-  const month = monthOf(readClock(clock).today);
+  const month = currentMonth(clock);
   db.transaction((tx) => {
     updateSettings(tx, { mode: 'manual' });
     if (target) saveTarget(tx, { month, target, carryForward: true }, month);

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Day } from './days';
+import { monthOf, type Day, type Month } from './days';
 
 export type Clock = {
   now: () => Date;
@@ -47,6 +47,10 @@ export function readClock(clock: Clock): Moment {
   const now = clock.now();
   const { day, time } = wallClockAt(now, clock.timeZone());
   return { today: day, time, timestamp: now.toISOString() };
+}
+
+export function currentMonth(clock: Clock): Month {
+  return monthOf(readClock(clock).today);
 }
 
 /** `YYYY-MM-DDTHH:mm` on the wall clock. It has no zone, and it sorts as text. */

@@ -5,7 +5,7 @@ import { Refusal } from '../core/refusal';
 import { countRows, type ListName } from '../db/everything';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
-import { afterNextFrame, attemptAlone } from './base/write';
+import { attemptBlocking } from './base/write';
 import { notificationsStore } from './notifications';
 import { sessionStore } from './session';
 import { snackbarStore } from './snackbar';
@@ -38,21 +38,17 @@ type BackupState = LiveView<PhoneCount[]> & {
 export const useBackup = defineStore<BackupState>((tools) => {
   const { services, storeOf } = tools;
 
-  function longWork(failure: string, work: () => Promise<void>): Promise<boolean> {
-    return attemptAlone(tools, failure, () => afterNextFrame().then(work));
-  }
-
   return {
     ...liveView(tools, [], () =>
       LISTS.map((list) => ({ ...list, onPhone: countRows(services.db, list.name) })),
     ),
     isBusy: false,
     share: (withSecrets) =>
-      longWork('Couldn’t export. Your records are unchanged.', () =>
+      attemptBlocking(tools, 'Couldn’t export. Your records are unchanged.', () =>
         shareBackup(services, withSecrets),
       ),
     pick: (onPicked) =>
-      longWork('Couldn’t open the file picker.', async () => {
+      attemptBlocking(tools, 'Couldn’t open the file picker.', async () => {
         const file = await services.files.pick();
         try {
           if (file) onPicked({ backup: await readBackup(services, file) });
@@ -62,7 +58,7 @@ export const useBackup = defineStore<BackupState>((tools) => {
         }
       }),
     restore: (backup, mode) =>
-      longWork('Couldn’t import. Nothing was changed.', async () => {
+      attemptBlocking(tools, 'Couldn’t import. Nothing was changed.', async () => {
         await importBackup(services, backup, mode);
         services.changes.announceAll();
         void storeOf(notificationsStore).getState().requestPermission();

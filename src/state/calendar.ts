@@ -1,4 +1,4 @@
-import { readClock } from '../core/clock';
+import { currentMonth, readClock } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
 import { monthFigures, type MonthFigures } from '../core/figures';
 import { readMonth } from '../db/months';
@@ -20,7 +20,7 @@ export const useCalendar = defineStore<CalendarState>((tools) => {
       return { today, figures: monthFigures(readMonth(db, wanted ?? monthOf(today)), today) };
     }),
     showMonth(month) {
-      wanted = month === monthOf(readClock(clock).today) ? null : month;
+      wanted = month === currentMonth(clock) ? null : month;
       tools.get().reload();
     },
   };

@@ -1,6 +1,6 @@
 import { eraseAll } from '../actions/erase';
 import { defineStore } from './base/defineStore';
-import { afterNextFrame, attemptAlone } from './base/write';
+import { attemptBlocking } from './base/write';
 import { sessionStore } from './session';
 import { snackbarStore } from './snackbar';
 
@@ -8,8 +8,8 @@ export const useErase = defineStore<{ isBusy: boolean; erase: () => Promise<void
   isBusy: false,
   async erase() {
     const { services, storeOf } = tools;
-    const isErased = await attemptAlone(tools, 'Couldn’t erase everything. Try again.', () =>
-      afterNextFrame().then(() => eraseAll(services)),
+    const isErased = await attemptBlocking(tools, 'Couldn’t erase everything. Try again.', () =>
+      eraseAll(services),
     );
     services.changes.announceAll();
     if (!isErased) return;

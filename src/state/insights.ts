@@ -1,4 +1,4 @@
-import { readClock } from '../core/clock';
+import { currentMonth, readClock } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
 import { insightsFor, type Insights } from '../core/insights';
 import { lastMonthOf, periodAround, type Period, type PeriodType } from '../core/periods';
@@ -32,7 +32,7 @@ export const useInsights = defineStore<InsightsState>((tools) => {
       };
     }),
     showPeriod(period) {
-      const isRunning = lastMonthOf(period) >= monthOf(readClock(clock).today);
+      const isRunning = lastMonthOf(period) >= currentMonth(clock);
       wanted = isRunning ? { type: period.type } : period;
       tools.get().reload();
     },

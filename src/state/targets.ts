@@ -1,4 +1,4 @@
-import { readClock } from '../core/clock';
+import { currentMonth, readClock } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
 import type { MonthRecords } from '../core/records';
 import type { TargetChange } from '../core/targets';
@@ -52,7 +52,7 @@ export const useTargets = defineStore<TargetsState>((tools) => {
     },
     save: (change) =>
       write(tools, 'attendance', () => {
-        saveTarget(db, change, monthOf(readClock(clock).today));
+        saveTarget(db, change, currentMonth(clock));
         const outcome = change.target ? 'saved' : 'removed';
         show({ message: `${monthName(change.month)}’s target ${outcome}`, tone: 'done' });
       }),

@@ -1,5 +1,5 @@
-import { readClock } from '../core/clock';
-import { monthOf, type Month, type Weekday } from '../core/days';
+import { currentMonth } from '../core/clock';
+import type { Weekday } from '../core/days';
 import { hasEntriesBefore } from '../db/entries';
 import { readSettings } from '../db/settings';
 import { changeWeekend, hasKeptWeekends } from '../db/weekends';
@@ -18,16 +18,15 @@ type WeekendState = LiveView<{
 
 export const useWeekend = defineStore<WeekendState>((tools) => {
   const { db, clock } = tools.services;
-  const thisMonth = (): Month => monthOf(readClock(clock).today);
 
   return {
     ...liveView(tools, ['attendance', 'settings'], () => ({
       weekendDays: readSettings(db).weekendDays,
-      hasEarlierEntries: hasEntriesBefore(db, thisMonth()),
+      hasEarlierEntries: hasEntriesBefore(db, currentMonth(clock)),
       hasKeptWeekends: hasKeptWeekends(db),
     })),
     save(weekendDays, reach) {
-      const from = reach === 'allMonths' ? null : thisMonth();
+      const from = reach === 'allMonths' ? null : currentMonth(clock);
       return write(tools, 'settings', () => changeWeekend(db, weekendDays, from));
     },
   };

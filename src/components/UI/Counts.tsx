@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import type { Tone } from '../../theme/palette';
 
-type Count = { label: string; value: number; tone: Tone };
+export type Count = { label: string; value: number; tone: Tone };
 
 /** A row of numbers over their captions. */
 export function Counts({ counts }: { counts: Count[] }): ReactElement {

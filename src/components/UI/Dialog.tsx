@@ -14,7 +14,7 @@ type Props = {
   consequence: string;
   confirm: Action & { hue?: Hue };
   /** A second way to say yes. */
-  alternative?: Action & { hue?: Hue };
+  alternative?: Action;
   onCancel: () => void;
 };
 

@@ -46,7 +46,15 @@ export async function attemptAlone(
   return isDone;
 }
 
-/** Lets a busy state reach the screen before work that blocks the thread. */
-export function afterNextFrame(): Promise<void> {
+function afterNextFrame(): Promise<void> {
   return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
+/** `attemptAlone` for work that blocks the thread: the busy state reaches the screen first. */
+export function attemptBlocking(
+  tools: StoreTools<{ isBusy: boolean }>,
+  failure: string,
+  work: () => Promise<unknown>,
+): Promise<boolean> {
+  return attemptAlone(tools, failure, () => afterNextFrame().then(work));
 }

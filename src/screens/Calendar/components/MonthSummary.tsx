@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { statusCounts } from '../../../components/days/statusCounts';
 import { TargetPips } from '../../../components/targets/TargetPips';
 import { Card } from '../../../components/UI/Card';
 import { Counts } from '../../../components/UI/Counts';
@@ -25,9 +26,7 @@ export function MonthSummary({
       {figures.result && <TargetPips progress={progressOf(figures)} />}
       <Counts
         counts={[
-          { label: 'Office', value: figures.office, tone: 'primary' },
-          { label: 'WFH', value: figures.wfh, tone: 'teal' },
-          { label: 'Leave', value: figures.leave, tone: 'accent' },
+          ...statusCounts(figures),
           { label: 'Planned', value: figures.plannedOffice, tone: 'primary' },
           { label: 'Not logged', value: figures.unlogged, tone: 'warning' },
         ]}

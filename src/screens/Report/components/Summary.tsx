@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { statusCounts } from '../../../components/days/statusCounts';
 import { Card } from '../../../components/UI/Card';
 import { Counts } from '../../../components/UI/Counts';
 import { Divider } from '../../../components/UI/Divider';
@@ -31,9 +32,7 @@ export function Summary({ report }: { report: Report }): ReactElement {
     >
       <Counts
         counts={[
-          { label: 'Office', value: figures.office, tone: 'primary' },
-          { label: 'WFH', value: figures.wfh, tone: 'teal' },
-          { label: 'Leave', value: figures.leave, tone: 'accent' },
+          ...statusCounts(figures),
           { label: 'Not logged', value: figures.unlogged, tone: 'warning' },
           { label: 'To come', value: figures.daysLeft, tone: 'muted' },
         ]}
