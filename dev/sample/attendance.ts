@@ -3,7 +3,8 @@ import type { DayEntry, Plan, Status } from '../../src/core/records';
 
 export function entryOn(date: Day, status: Status, fields: Partial<DayEntry> = {}): DayEntry {
   const at = `${date}T08:10:00.000Z`;
-  return { date, status, source: 'manual', note: null, createdAt: at, updatedAt: at, ...fields };
+  const details = { note: null, officeName: null, arrivedAt: null, leftAt: null };
+  return { date, status, source: 'manual', createdAt: at, updatedAt: at, ...details, ...fields };
 }
 
 export function planOn(date: Day, plannedStatus: Plan['plannedStatus'] = 'office'): Plan {

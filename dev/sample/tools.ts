@@ -33,6 +33,7 @@ export function focusAt(start: string, fields: Partial<FocusSession> = {}): Focu
     state: 'done',
     pausedAt: null,
     pausedMs: 0,
+    endedWhileClosed: false,
     ...fields,
   };
 }

@@ -15,6 +15,10 @@ export const dayEntry = v.object({
   note: field.orNull(field.text),
   createdAt: field.timestamp,
   updatedAt: field.timestamp,
+  /** Where and when Auto mode saw the user. */
+  officeName: field.orNull(field.text),
+  arrivedAt: field.orNull(field.time),
+  leftAt: field.orNull(field.time),
 });
 export type DayEntry = v.InferOutput<typeof dayEntry>;
 export type Status = DayEntry['status'];
@@ -127,6 +131,8 @@ export const focusSession = v.object({
   pausedAt: field.orNull(field.timestamp),
   /** The pauses that have ended. It is negative if the clock was set back during one. */
   pausedMs: v.nullish(field.whole(Number.MIN_SAFE_INTEGER), 0),
+  /** The app was killed during the session, so its real length is unknown. */
+  endedWhileClosed: v.nullish(field.flag, false),
 });
 export type FocusSession = v.InferOutput<typeof focusSession>;
 

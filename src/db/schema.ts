@@ -10,6 +10,9 @@ export const entries = sqliteTable('entries', {
   note: text(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+  officeName: text(),
+  arrivedAt: text(),
+  leftAt: text(),
 });
 
 export const plans = sqliteTable('plans', {
@@ -130,6 +133,7 @@ export const focusSessions = sqliteTable(
     state: text({ enum: ['running', 'paused', 'done', 'stopped'] }).notNull(),
     pausedAt: text(),
     pausedMs: integer().notNull(),
+    endedWhileClosed: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('focusByStart').on(table.startedAt), index('focusByState').on(table.state)],
 );

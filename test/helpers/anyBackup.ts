@@ -49,6 +49,9 @@ export const anyBackup = record({
     status: fc.constantFrom('office', 'wfh', 'leave'),
     source: fc.constantFrom('manual', 'auto'),
     note: fc.option(words),
+    officeName: fc.option(words),
+    arrivedAt: fc.option(time),
+    leftAt: fc.option(time),
     createdAt: stamp,
     updatedAt: stamp,
   }),
@@ -94,6 +97,7 @@ export const anyBackup = record({
     state: fc.constantFrom('done', 'stopped'),
     pausedAt: fc.constant(null),
     pausedMs: from(0, 1e6),
+    endedWhileClosed: fc.boolean(),
   }),
   salaryReminder: fc.option(
     record({ payday: from(1, 31), time, shiftWeekend: fc.boolean(), enabled: fc.boolean() }),

@@ -40,6 +40,7 @@ export function started(id: string, plannedMin: number, now: Date): FocusSession
     actualSec: 0,
     pausedAt: null,
     pausedMs: 0,
+    endedWhileClosed: false,
   };
 }
 
