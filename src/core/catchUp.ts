@@ -13,7 +13,8 @@ export function dayToCatchUp(
 ): Day | null {
   const latest = days.findLast(({ kind }) => kind === 'unlogged')?.date;
   if (latest === undefined || firstEntry === null || latest < firstEntry) return null;
-  if (dismissedAt !== null && latest <= dismissedAt) return null;
+  // Only a day that has passed can be dismissed, so a later one was stored under a wrong clock.
+  if (dismissedAt !== null && latest <= dismissedAt && dismissedAt < today) return null;
 
   const monthAgo = dayOrLastIn(shiftMonth(monthOf(today), -1), dayOfMonth(today));
   return latest >= monthAgo ? latest : null;

@@ -54,3 +54,12 @@ test('it doesn’t ask about a holiday', async () => {
 
   expect(text('Mon 14 Sep')).toBeOnTheScreen();
 });
+
+test('a dismissal under a clock that was wrongly ahead silences nothing', async () => {
+  const phone = await openApp(SINCE_THE_1ST, { now: '2027-09-16T09:00+01:00' });
+  await tap('Stop asking about missed days');
+
+  await awayUntil(phone, '2026-09-16T09:00+01:00');
+
+  expect(text('Tue 15 Sep')).toBeOnTheScreen();
+});
