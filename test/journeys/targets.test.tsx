@@ -1,5 +1,6 @@
 import { openApp } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
+import { entriesOn, planOn } from '../helpers/records';
 import { control, labelled, tap, text, type } from '../helpers/user';
 
 const EIGHT_DAYS = { targets: [{ month: '2026-01', type: 'days', value: 8 }] };
@@ -80,4 +81,26 @@ test('22 days carried into February opens as 20', async () => {
   await tap(/^February: /);
 
   expect(labelled('Office days')).toHaveDisplayValue('20');
+});
+
+test('a typed target stays when the month is stepped', async () => {
+  await openApp(EIGHT_DAYS);
+  await tap(RING);
+  await type('Office days', '13');
+
+  await tap('Next month');
+
+  expect(labelled('Office days')).toHaveDisplayValue('13');
+});
+
+test('days done and planned beyond the target are still counted', async () => {
+  await openApp({
+    ...EIGHT_DAYS,
+    entries: entriesOn('2026-09', [1, 2, 3, 4, 7, 8, 9, 10, 11, 14, 15], 'office'),
+    plans: [planOn('2026-09-17'), planOn('2026-09-18')],
+  });
+
+  await tap(RING);
+
+  expect(text('11 done · 2 planned · 0 more needed')).toBeOnTheScreen();
 });

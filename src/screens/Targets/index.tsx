@@ -12,11 +12,5 @@ export default function TargetsScreen({ route }: StackProps<'Targets'>): ReactEl
   useEffect(() => endVisit, [endVisit]);
 
   if (!view) return <Screen title="Targets" source={source} />;
-  return (
-    <TargetForm
-      key={view.records.month}
-      view={view}
-      thisMonthOnly={route.params?.thisMonthOnly ?? false}
-    />
-  );
+  return <TargetForm view={view} thisMonthOnly={route.params?.thisMonthOnly ?? false} />;
 }

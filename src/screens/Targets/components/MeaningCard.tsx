@@ -14,7 +14,7 @@ import { countOf } from '../../../core/wording/amounts';
 
 /** What the target in the form would come to. */
 export function MeaningCard({ figures }: { figures: MonthFigures }): ReactElement {
-  const { target, workingDays, leave, countedDays } = figures;
+  const { target, office, plannedOffice, workingDays, leave, countedDays } = figures;
   const progress = progressOf(figures);
   const shortfall = leaveShortfall(figures);
   const isPercent = target?.type === 'percent';
@@ -33,7 +33,7 @@ export function MeaningCard({ figures }: { figures: MonthFigures }): ReactElemen
           />
           <TargetPips progress={progress} />
           <Text variant="caption" tone="muted">
-            {progress.done} done · {progress.planned} planned · {progress.unplanned} more needed
+            {office} done · {plannedOffice} planned · {progress.unplanned} more needed
           </Text>
           {shortfall && <Remark icon="warning" tone="warning" text={shortfall} />}
         </>
