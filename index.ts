@@ -4,7 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import App from './App';
-import { handleEnter } from './src/actions/detectArrival';
+import { handleEnter, handleExit } from './src/actions/detectArrival';
 import type { Services } from './src/actions/services';
 import { createChanges } from './src/core/changes';
 import { phoneClipboard } from './src/device/clipboard';
@@ -51,6 +51,9 @@ const services: Services = {
 
 const views = phoneViews();
 
-defineArrivalTask((enter) => handleEnter(services, enter));
+defineArrivalTask({
+  onEnter: (event) => handleEnter(services, event),
+  onExit: (event) => handleExit(services, event),
+});
 preventAutoHideAsync().catch(services.logError);
 registerRootComponent(() => createElement(App, { services, views }));

@@ -1,9 +1,9 @@
-import { handleEnter } from '../../src/actions/detectArrival';
+import { handleEnter, handleExit } from '../../src/actions/detectArrival';
 import type { Services } from '../../src/actions/services';
 import type { LocationAccess, Position } from '../../src/core/auto/detection';
 import type { Clock } from '../../src/core/clock';
 import type { OfficeLocation } from '../../src/core/records';
-import type { Enter, Geofence } from '../../src/device/geofence';
+import type { FenceEvent, Geofence } from '../../src/device/geofence';
 import type { Locator } from '../../src/device/location';
 
 export type LocatorStandIn = Locator & {
@@ -13,6 +13,8 @@ export type LocatorStandIn = Locator & {
   answer: LocationAccess;
   /** With none, a request for the position never settles. */
   fix: Omit<Position, 'takenAt'> | null;
+  /** How long the phone takes to find itself. */
+  delayMs: number;
 };
 
 export type GeofenceStandIn = Geofence & { region: OfficeLocation | null };
@@ -23,6 +25,7 @@ export function createLocator(clock: Clock): LocatorStandIn {
     permission: 'granted',
     answer: 'granted',
     fix: null,
+    delayMs: 0,
     isSwitchedOn: async () => locator.switchedOn,
     // As on iOS, where switching location off hides the app's own permission.
     access: async () => (locator.switchedOn ? locator.permission : 'denied'),
@@ -33,6 +36,7 @@ export function createLocator(clock: Clock): LocatorStandIn {
     requestWhileInUse: async () => (await locator.requestAccess()) !== 'denied',
     async position() {
       if ((await locator.access()) === 'denied') throw new Error('Location is not available.');
+      if (locator.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, locator.delayMs));
       if (!locator.fix) return new Promise(() => {});
       return { takenAt: clock.now().getTime(), ...locator.fix };
     },
@@ -54,10 +58,15 @@ export function createGeofence(locator: LocatorStandIn): GeofenceStandIn {
   return geofence;
 }
 
+type FencedPhone = Services & { geofence: GeofenceStandIn };
+
+const CROSSING: FenceEvent = { mayBeRepeat: false, mayBeOld: false };
+
 /** Walks into the office. As on a phone, nothing happens unless a fence is registered. */
-export async function simulateEnter(
-  phone: Services & { geofence: GeofenceStandIn },
-  enter: Enter = { mayBeOld: false },
-): Promise<void> {
-  if (phone.geofence.region) await handleEnter(phone, enter);
+export async function simulateEnter(phone: FencedPhone, event = CROSSING): Promise<void> {
+  if (phone.geofence.region) await handleEnter(phone, event);
+}
+
+export async function simulateExit(phone: FencedPhone, event = CROSSING): Promise<void> {
+  if (phone.geofence.region) await handleExit(phone, event);
 }

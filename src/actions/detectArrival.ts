@@ -1,88 +1,116 @@
+import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
+import { inTurn } from './inTurn';
 import { syncNotifications } from './notifications';
 import type { Services } from './services';
 import { within } from './within';
-import { resultOfArrival, whereabouts, type Detection } from '../core/auto/detection';
-import { readClock } from '../core/clock';
+import {
+  isLeftToUser,
+  whereabouts,
+  type Detection,
+  type Position,
+  type Whereabouts,
+} from '../core/auto/detection';
+import { readClock, type Moment } from '../core/clock';
 import type { OfficeLocation } from '../core/records';
 import { prepareDatabase, type Database } from '../db/database';
-import { addEntries } from '../db/entries';
 import { readMemo, writeMemo } from '../db/memos';
-import { readDays } from '../db/months';
 import { readOffice } from '../db/office';
-import { wasOverruled } from '../db/overruledDays';
 import { readSettings } from '../db/settings';
-import type { Enter } from '../device/geofence';
+import type { FenceEvent } from '../device/geofence';
 
-const POSITION_WAIT_MS = 5000;
+// An iPhone can take 10 s to find itself.
+const FOREGROUND_WAIT_MS = 15_000;
+// Android gives a task 15 s, and starting the app and saving the day come out of that.
+const BACKGROUND_WAIT_MS = 8000;
 
 /** Null in Manual mode. */
 export function watchedOffice(db: Database): OfficeLocation | null {
   return readSettings(db).mode === 'auto' ? readOffice(db) : null;
 }
 
-/** Null in Manual mode. The position is used here, and never stored. */
-async function locatePhone({
-  db,
-  locator,
-  clock,
-  logError,
-}: Services): Promise<ReturnType<typeof whereabouts> | null> {
-  if (!watchedOffice(db)) return null;
-  const position = await within(POSITION_WAIT_MS, locator.position().catch(logError));
-  // Read again, since the user may have left Auto mode during the wait.
-  const office = watchedOffice(db);
-  return office && whereabouts(position ?? null, office, clock.now());
+/** Null if none comes in time. It is compared with the office, and never stored. */
+async function readPosition(
+  { locator, logError }: Services,
+  waitMs: number,
+): Promise<Position | null> {
+  return (await within(waitMs, locator.position('balanced').catch(logError))) ?? null;
 }
 
-function logArrival({ db, clock, logError }: Services): Detection['result'] {
-  const now = readClock(clock);
-  const [day] = readDays(db, [now.today], now.today);
-  if (!day) return 'notSaved';
-  const result = resultOfArrival(day, wasOverruled(db, day.date));
-  if (result !== 'logged') return result;
+function record({ db, changes }: Services, result: Detection['result'], at: Moment): void {
+  // A visit that the user may want to log stays on the banner, even once they are home.
+  const sawNothing = result === 'outside' || result === 'unconfirmed';
+  if (sawNothing && isLeftToUser(readMemo(db, 'lastDetection'), at.today)) return;
 
-  try {
-    db.transaction((tx) => {
-      addEntries(tx, [day.date], { status: 'office', source: 'auto' }, now);
-      const replacedLeave = day.kind === 'bookedLeave';
-      writeMemo(tx, 'lastArrival', { day: day.date, time: now.time, replacedLeave });
-    });
-    return 'logged';
-  } catch (error) {
-    logError(error);
-    return 'notSaved';
-  }
-}
-
-function record({ db, clock, changes }: Services, result: Detection['result']): void {
-  if (result === 'logged') changes.announce('attendance');
-  const { today, time } = readClock(clock);
-  writeMemo(db, 'lastDetection', { day: today, time, result });
+  writeMemo(db, 'lastDetection', { day: at.today, time: at.time, result });
   changes.announce('auto');
 }
 
-/** The geofence task's work. It may run before any screen has, or with none at all. */
-export async function handleEnter(services: Services, { mayBeOld }: Enter): Promise<void> {
-  prepareDatabase(services.db);
-  const where = await locatePhone(services);
-  if (where === null) return;
+/**
+ * Catches an arrival that the fence missed. With no event to go on, only a sure position logs.
+ * Null in Manual mode.
+ */
+export async function checkPresence(services: Services): Promise<Whereabouts | null> {
+  const { db, clock } = services;
+  if (!watchedOffice(db)) return null;
+  const position = await readPosition(services, FOREGROUND_WAIT_MS);
+  // Read again, since the user may have left Auto mode or moved the office during the wait.
+  const office = watchedOffice(db);
+  if (!office) return null;
 
-  if (where === 'outside') record(services, 'outside');
-  else if (where === 'unknown' && mayBeOld) record(services, 'unconfirmed');
-  else record(services, logArrival(services));
+  const at = readClock(clock);
+  const where = whereabouts(position, office, clock.now());
+  if (where === 'inside')
+    record(services, logArrival(services, { officeName: office.name, at, isCrossing: false }), at);
+  if (where === 'outside') record(services, 'outside', at);
+  return where;
+}
 
-  // With no screen open, nothing else would cancel today's check-in.
+type LocatedEvent = { office: OfficeLocation; where: Whereabouts; at: Moment };
+
+/** Finds the phone, applies the event, and puts its result on the banner. */
+async function processEvent(
+  services: Services,
+  apply: (event: LocatedEvent) => Detection['result'] | null,
+): Promise<void> {
+  const { db, clock, locator } = services;
+  if (!watchedOffice(db)) return;
+  // Read before the wait, during which the phone may suspend the app until another day.
+  const at = readClock(clock);
+  const pendingPosition = readPosition(services, BACKGROUND_WAIT_MS);
+
+  // Android can deliver an Enter and its Exit together. They wait side by side, and apply in order.
+  await inTurn(locator, async () => {
+    const position = await pendingPosition;
+    const office = watchedOffice(db);
+    if (!office) return;
+    const result = apply({ office, where: whereabouts(position, office, clock.now()), at });
+    if (result) record(services, result, at);
+  });
+  // With no screen open, nothing else would cancel today's check-in, or bring it back.
   await syncNotifications(services);
 }
 
-/** Catches an arrival that the fence missed. With no event to go on, only a sure position logs. */
-export async function checkPresence(services: Services): Promise<void> {
-  const where = await locatePhone(services);
-  if (where === 'inside') record(services, logArrival(services));
+/** The geofence task's work. It may run before any screen has, or with none at all. */
+export async function handleEnter(services: Services, event: FenceEvent): Promise<void> {
+  prepareDatabase(services.db);
+  if (event.mayBeOld) {
+    const where = await checkPresence(services);
+    if (where === 'unknown') record(services, 'unconfirmed', readClock(services.clock));
+    if (where === 'inside') await syncNotifications(services);
+    return;
+  }
 
-  // An arrival that could not be saved stays on the banner, even once the user is home.
-  const last = readMemo(services.db, 'lastDetection');
-  const hasLostArrival =
-    last?.result === 'notSaved' && last.day === readClock(services.clock).today;
-  if (where === 'outside' && !hasLostArrival) record(services, 'outside');
+  await processEvent(services, ({ office, where, at }) => {
+    if (where === 'outside') return 'outside';
+    return logArrival(services, { officeName: office.name, at, isCrossing: !event.mayBeRepeat });
+  });
+}
+
+export async function handleExit(services: Services, event: FenceEvent): Promise<void> {
+  if (event.mayBeRepeat) return;
+  prepareDatabase(services.db);
+  await processEvent(services, ({ where, at }) => {
+    if (where === 'outside' && withdrawArrival(services, at)) return 'passedBy';
+    return logDeparture(services, at) ? 'left' : null;
+  });
 }

@@ -19,6 +19,8 @@ type Steps = {
   write: (tx: Database, days: CalendarDay[], now: Moment) => void;
 };
 
+const NO_VISIT = { officeName: null, arrivedAt: null, leftAt: null };
+
 const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
@@ -28,10 +30,12 @@ function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, wri
   const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
   if (skipped.length === days.length) refuseIfAny(skipped);
 
-  const before = days.filter((day) => !whyNot?.(day, now.today) && isNeeded(day));
+  const allowed = days.filter((day) => !whyNot?.(day, now.today));
+  const before = allowed.filter(isNeeded);
   db.transaction((tx) => {
     write(tx, before, now);
-    markOverruled(tx, toDates(before.filter(({ entry }) => entry?.source === 'auto')));
+    // Confirming a detected day changes nothing in it, but Auto mode must not withdraw it now.
+    markOverruled(tx, toDates(allowed.filter(({ entry }) => entry?.source === 'auto')));
   });
   return { changed: toDates(before), skipped, undo: () => restoreDays(db, before) };
 }
@@ -55,7 +59,7 @@ export function logDays(
       const corrected = days.filter(({ entry }) => entry && entry.status !== status);
       // The same status again keeps its source: a detected day is better evidence.
       const confirmed = days.filter(({ entry }) => entry?.status === status);
-      amendEntries(tx, toDates(corrected), fields, now);
+      amendEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT }, now);
       amendEntries(tx, toDates(confirmed), { note }, now);
       addEntries(tx, toDates(unlogged), fields, now);
     },

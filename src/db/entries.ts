@@ -8,7 +8,8 @@ import { monthOf, type Day, type Month } from '../core/days';
 import { refuseIfAny, whyNotLog } from '../core/logging';
 import type { DayEntry } from '../core/records';
 
-type EntryFields = Pick<DayEntry, 'status' | 'source'> & { note?: string | null };
+type EntryFields = Pick<DayEntry, 'status' | 'source'> &
+  Partial<Pick<DayEntry, 'note' | 'officeName' | 'arrivedAt' | 'leftAt'>>;
 
 export function firstEntryDate(db: Database): Day | null {
   const dates = db.select({ date: entries.date }).from(entries);

@@ -62,7 +62,7 @@ export const offices = sqliteTable('offices', {
   radiusM: integer().notNull(),
 });
 
-/** Days whose automatic entry the user changed or deleted. Auto mode leaves them alone. */
+/** Days whose automatic entry the user touched. Auto mode neither logs nor withdraws them. */
 export const overruledDays = sqliteTable('overruledDays', { date: text().primaryKey() });
 
 export const memos = sqliteTable('memos', {

@@ -18,36 +18,49 @@ jest.mock('expo-task-manager', () => ({
 const ENTER = { data: { eventType: 1 }, error: null };
 const EXIT = { data: { eventType: 2 }, error: null };
 
+beforeEach(() => jest.useFakeTimers());
+
 function launchTask() {
-  const onEnter = jest.fn();
-  defineArrivalTask(onEnter);
-  return { onEnter, deliver: jest.mocked(defineTask).mock.lastCall[1] };
+  const handlers = { onEnter: jest.fn(), onExit: jest.fn() };
+  defineArrivalTask(handlers);
+  return { ...handlers, deliver: jest.mocked(defineTask).mock.lastCall[1] };
 }
 
-test('the Exit that follows a registration is ignored', async () => {
-  const { onEnter, deliver } = launchTask();
+test('an Exit reaches its own handler', async () => {
+  const { onEnter, onExit, deliver } = launchTask();
 
   await deliver(EXIT);
 
+  expect(onExit).toHaveBeenCalled();
   expect(onEnter).not.toHaveBeenCalled();
 });
 
-test('an Enter at launch may be old on iOS only', async () => {
+test('an Enter at launch may be a repeat, and on iOS may be old', async () => {
   const { onEnter, deliver } = launchTask();
 
   await deliver(ENTER);
 
-  expect(onEnter).toHaveBeenCalledWith({ mayBeOld: Platform.OS === 'ios' });
+  expect(onEnter).toHaveBeenCalledWith({ mayBeRepeat: true, mayBeOld: Platform.OS === 'ios' });
 });
 
-test('an Enter well after launch is fresh', async () => {
+test('an Enter 10 s after launch is fresh', async () => {
   const { onEnter, deliver } = launchTask();
-  const minuteLater = Date.now() + 60_000;
-  jest.spyOn(Date, 'now').mockReturnValue(minuteLater);
+  jest.advanceTimersByTime(10_000);
 
   await deliver(ENTER);
 
-  expect(onEnter).toHaveBeenCalledWith({ mayBeOld: false });
+  expect(onEnter).toHaveBeenCalledWith({ mayBeRepeat: false, mayBeOld: false });
+});
+
+test('an Exit just after a later registration may be a repeat', async () => {
+  const { onExit, deliver } = launchTask();
+  jest.advanceTimersByTime(60_000);
+  await phoneGeofence.start(OFFICE);
+  jest.advanceTimersByTime(9000);
+
+  await deliver(EXIT);
+
+  expect(onExit).toHaveBeenCalledWith({ mayBeRepeat: true, mayBeOld: false });
 });
 
 test('an error from the phone is thrown for the task manager to log', async () => {

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { OfficeLocation } from '../core/records';
 
 const TASK = 'office-arrival';
-const LAUNCH_MS = 10_000;
+const REPEAT_MS = 10_000;
 
 export type Geofence = {
   /** Replaces any earlier fence. The phone answers with an Enter or an Exit. */
@@ -13,12 +13,21 @@ export type Geofence = {
   stop: () => Promise<void>;
 };
 
-/** iOS holds a closed app's events until it is opened, so one that comes then may be days old. */
-export type Enter = { mayBeOld: boolean };
+export type FenceEvent = {
+  /** At each registration and cold start, the phone reports where it is as if it had just moved. */
+  mayBeRepeat: boolean;
+  /** iOS holds a closed app's events until it is opened, so one that comes then may be days old. */
+  mayBeOld: boolean;
+};
+
+type FenceHandlers = Record<'onEnter' | 'onExit', (event: FenceEvent) => Promise<void>>;
+
+let registeredAt = 0;
 
 export const phoneGeofence: Geofence = {
-  start: ({ id, lat, lon, radiusM }) =>
-    startGeofencingAsync(TASK, [
+  start({ id, lat, lon, radiusM }) {
+    registeredAt = Date.now();
+    return startGeofencingAsync(TASK, [
       // iOS drops an Enter unless it saw an Exit since the last one.
       {
         identifier: id,
@@ -28,7 +37,8 @@ export const phoneGeofence: Geofence = {
         notifyOnEnter: true,
         notifyOnExit: true,
       },
-    ]),
+    ]);
+  },
   // Not stopGeofencingAsync, which throws on Android once permission is revoked.
   async stop() {
     if (await isTaskRegisteredAsync(TASK)) await unregisterTaskAsync(TASK);
@@ -36,12 +46,18 @@ export const phoneGeofence: Geofence = {
 };
 
 /** Call it while the entry file loads: an event for an undefined task unregisters the fence. */
-export function defineArrivalTask(onEnter: (enter: Enter) => Promise<void>): void {
+export function defineArrivalTask({ onEnter, onExit }: FenceHandlers): void {
   const launchedAt = Date.now();
+  // The task manager registers a saved fence again as the process starts.
+  registeredAt = launchedAt;
   defineTask<{ eventType: GeofencingEventType }>(TASK, async ({ data, error }) => {
     // The task manager logs what a task throws.
     if (error) throw new Error(`The geofence failed: ${error.message}`);
-    if (data.eventType !== GeofencingEventType.Enter) return;
-    await onEnter({ mayBeOld: Platform.OS === 'ios' && Date.now() - launchedAt < LAUNCH_MS });
+    const event = {
+      mayBeRepeat: Date.now() - registeredAt < REPEAT_MS,
+      mayBeOld: Platform.OS === 'ios' && Date.now() - launchedAt < REPEAT_MS,
+    };
+    if (data.eventType === GeofencingEventType.Enter) await onEnter(event);
+    if (data.eventType === GeofencingEventType.Exit) await onExit(event);
   });
 }

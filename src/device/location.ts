@@ -3,6 +3,9 @@ import * as Location from 'expo-location';
 
 import type { LocationAccess, Position } from '../core/auto/detection';
 
+// Short, because in a car an older position could rule out a real arrival.
+const LAST_KNOWN = { maxAge: 10_000, requiredAccuracy: 100 };
+
 export type Locator = {
   isSwitchedOn: () => Promise<boolean>;
   /** Whether a geofence is allowed, without asking. */
@@ -11,7 +14,7 @@ export type Locator = {
   /** Asks only for what placing a pin needs. */
   requestWhileInUse: () => Promise<boolean>;
   /** May never settle: indoors, a phone can wait for a fix without end. */
-  position: () => Promise<Position>;
+  position: (accuracy: 'balanced' | 'high') => Promise<Position>;
 };
 
 async function accessFrom(
@@ -26,6 +29,16 @@ async function accessFrom(
   return (await background()).granted ? 'granted' : 'whileInUse';
 }
 
+function currentFix(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
+  return Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
+}
+
+/** Good to about 100 m. A finer fix takes an iPhone some 10 s. */
+async function quickFix(): Promise<Location.LocationObject> {
+  const known = await Location.getLastKnownPositionAsync(LAST_KNOWN);
+  return known ?? currentFix(Location.Accuracy.Balanced);
+}
+
 export const phoneLocator: Locator = {
   isSwitchedOn: Location.hasServicesEnabledAsync,
   access: () =>
@@ -36,11 +49,9 @@ export const phoneLocator: Locator = {
       Location.requestBackgroundPermissionsAsync,
     ),
   requestWhileInUse: async () => (await Location.requestForegroundPermissionsAsync()).granted,
-  async position() {
-    const { coords, timestamp } = await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
-      mayShowUserSettingsDialog: false,
-    });
+  async position(accuracy) {
+    const { coords, timestamp } =
+      accuracy === 'high' ? await currentFix(Location.Accuracy.High) : await quickFix();
     return {
       lat: coords.latitude,
       lon: coords.longitude,

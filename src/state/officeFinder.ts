@@ -23,7 +23,7 @@ async function askForPosition({ locator }: Services): Promise<Position> {
   if (!(await locator.isSwitchedOn())) throw new Refusal(NOT_FOUND);
   if (!(await locator.requestWhileInUse()))
     throw new Refusal('Allow location for Lanyard in the phone’s settings.');
-  const position = await within(POSITION_WAIT_MS, locator.position());
+  const position = await within(POSITION_WAIT_MS, locator.position('high'));
   if (!position) throw new Refusal(NOT_FOUND);
   return position;
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { HolidayButton } from './HolidayButton';
 import { LinkedNotes } from './LinkedNotes';
+import { OfficeVisit } from './OfficeVisit';
 import { StatusButtons } from './StatusButtons';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
@@ -69,6 +70,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
       subtitle={day.entry?.source === 'auto' ? `${status} · detected automatically` : status}
       onClose={close}
     >
+      {day.entry && <OfficeVisit entry={day.entry} />}
       {canLog && (
         <>
           <StatusButtons current={day.entry?.status} onPick={log} tinted />

@@ -1,15 +1,16 @@
 import { getDistance } from 'geolib';
 
 import type { CalendarDay } from '../calendar';
-import type { Time } from '../clock';
+import type { Moment, Time } from '../clock';
 import type { Day } from '../days';
-import type { OfficeLocation } from '../records';
+import type { OfficeLocation, Plan } from '../records';
 import type { Point } from './coordinates';
 
 const COARSEST_M = 100;
 // A fence works from coarser positions, so it can fire early, and it won't fire again.
 const FENCE_SLACK_M = 200;
 const OLDEST_MS = 2 * 60_000;
+const PASSING_BY_MS = 10 * 60_000;
 
 export type Position = Point & { accuracyM: number; takenAt: number };
 
@@ -19,45 +20,69 @@ export type LocationAccess =
 /** What Today must tell the user. `granted` is a permission that came back after a fallback. */
 export type AutoNotice = LocationAccess | 'locationOff' | 'fenceRefused';
 
+/** What seeing the user at the office did to the day. */
+export type ArrivalResult =
+  'logged' | 'alreadyLogged' | 'weekend' | 'holiday' | 'bookedLeave' | 'deleted' | 'notSaved';
+
 export type Detection = {
   day: Day;
   time: Time;
-  result:
-    | 'logged'
-    | 'alreadyLogged'
-    | 'weekend'
-    | 'holiday'
-    | 'deleted'
-    | 'outside'
-    | 'unconfirmed'
-    | 'notSaved';
+  result: ArrivalResult | 'left' | 'passedBy' | 'outside' | 'unconfirmed';
 };
 
 /** The detection that logged a day. */
-export type Arrival = { day: Day; time: Time; replacedLeave: boolean };
+export type Arrival = {
+  day: Day;
+  time: Time;
+  /** When the phone crossed the fence. Without it, the entry is never withdrawn. */
+  enteredAt?: string;
+  /** The plan that the entry replaced. */
+  plan?: Plan;
+};
+
+export type Whereabouts = 'inside' | 'outside' | 'unknown';
 
 export function isAccurate({ accuracyM }: Position): boolean {
-  // iOS marks an invalid position with a negative accuracy.
   return accuracyM >= 0 && accuracyM <= COARSEST_M;
 }
 
-/** `edge` is outside the radius, but not clearly. */
+/** A coarse position can rule the office out, but only an accurate one puts the user in it. */
 export function whereabouts(
   position: Position | null,
   office: OfficeLocation,
   now: Date,
-): 'inside' | 'edge' | 'outside' | 'unknown' {
-  if (!position || !isAccurate(position)) return 'unknown';
+): Whereabouts {
+  // iOS marks an invalid position with a negative accuracy.
+  if (!position || position.accuracyM < 0) return 'unknown';
   if (now.getTime() - position.takenAt > OLDEST_MS) return 'unknown';
 
   const distance = getDistance(position, office);
-  if (distance <= office.radiusM) return 'inside';
-  return distance - position.accuracyM > office.radiusM + FENCE_SLACK_M ? 'outside' : 'edge';
+  if (distance > office.radiusM + position.accuracyM + FENCE_SLACK_M) return 'outside';
+  return distance <= office.radiusM && isAccurate(position) ? 'inside' : 'unknown';
 }
 
-/** What being at the office does to the day. */
-export function resultOfArrival(day: CalendarDay, wasOverruled: boolean): Detection['result'] {
-  if (day.entry) return 'alreadyLogged';
-  if (day.kind === 'weekend' || day.kind === 'holiday') return day.kind;
+export function resultOfArrival(
+  { entry, kind }: CalendarDay,
+  wasOverruled: boolean,
+): ArrivalResult {
+  if (entry) return 'alreadyLogged';
+  if (kind === 'weekend' || kind === 'holiday' || kind === 'bookedLeave') return kind;
   return wasOverruled ? 'deleted' : 'logged';
+}
+
+/** Whether the day's entry came from an Enter so recent that the user may be passing by. */
+export function hasJustArrived(
+  { entry }: CalendarDay,
+  { enteredAt }: Arrival,
+  now: Moment,
+): boolean {
+  // An import may have put another entry in its place.
+  if (entry?.source !== 'auto' || entry.createdAt !== enteredAt) return false;
+  const stayMs = Date.parse(now.timestamp) - Date.parse(enteredAt);
+  return stayMs >= 0 && stayMs <= PASSING_BY_MS;
+}
+
+/** Whether the user was seen at the office that day, and may want to log it by hand. */
+export function isLeftToUser(detection: Detection | null, day: Day): boolean {
+  return detection?.day === day && ['bookedLeave', 'notSaved'].includes(detection.result);
 }

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/Banner';
+import { isLeftToUser } from '../../../core/auto/detection';
 import type { CalendarDay, DayKind } from '../../../core/calendar';
 import { holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
 import { useAutoMode } from '../../../state/autoMode';
+import { useDayEdits } from '../../../state/dayEdits';
 import { useLocale } from '../../../state/locale';
 
 const BANNERS: Record<DayKind, BannerProps> = {
@@ -23,18 +25,23 @@ const BANNERS: Record<DayKind, BannerProps> = {
 export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | null {
   const locale = useLocale();
   const auto = useAutoMode().view;
+  const { logToday } = useDayEdits();
   const detail = auto?.isOn
     ? detectionText(today, auto.lastDetection, auto.lastArrival, locale)
     : undefined;
   // The log buttons already say that it is the weekend.
   if (today.kind === 'weekend' && !detail && !today.holiday) return null;
 
+  const cameInOnLeave =
+    today.kind === 'bookedLeave' && auto?.isOn && isLeftToUser(auto.lastDetection, today.date);
+  const logOffice = { label: 'Log Office instead', onPress: () => logToday('office') };
   const { title, ...look } = BANNERS[today.kind];
   return (
     <Banner
       {...look}
       title={[title, holidayName(today)].filter(Boolean).join(' · ')}
       detail={detail}
+      action={cameInOnLeave ? logOffice : undefined}
     />
   );
 }

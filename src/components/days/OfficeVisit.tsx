@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import type { DayEntry } from '../../core/records';
+import { visitText } from '../../core/wording/detection';
+import { useLocale } from '../../state/locale';
+import { Remark } from '../UI/Remark';
+
+/** Where and when Auto mode saw the user, if it did. */
+export function OfficeVisit({ entry }: { entry: DayEntry }): ReactElement | null {
+  const text = visitText(entry, useLocale());
+  return text ? <Remark icon="location" text={text} /> : null;
+}
