@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CheckInRows } from './components/CheckInRows';
 import { EraseRow } from './components/EraseRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
+import { CheckInRows } from '../../components/CheckInRows';
 import { Banner } from '../../components/UI/Banner';
 import { Group } from '../../components/UI/Group';
 import { LinkRow } from '../../components/UI/Row';

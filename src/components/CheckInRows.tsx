@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { NotificationBanner } from '../../../components/NotificationBanner';
-import { Group } from '../../../components/UI/Group';
-import { PickerRow } from '../../../components/UI/PickerRow';
-import { SwitchRow } from '../../../components/UI/Row';
-import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../../../core/notifications/alert';
-import type { Settings } from '../../../core/records';
-import { useNotifications } from '../../../state/notifications';
-import { useSettings } from '../../../state/settings';
+import { NotificationBanner } from './NotificationBanner';
+import { Group } from './UI/Group';
+import { PickerRow } from './UI/PickerRow';
+import { SwitchRow } from './UI/Row';
+import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../core/notifications/alert';
+import type { Settings } from '../core/records';
+import { useNotifications } from '../state/notifications';
+import { useSettings } from '../state/settings';
 
 export function CheckInRows({
   settings: { checkIn, checkInTime },
