@@ -20,15 +20,23 @@ export type Changes = {
   /** For what can outdate anything: a new day, a return to the foreground. */
   announceAll: () => void;
   subscribe: (topics: Topic[], listener: () => void) => () => void;
+  /** A number that grows with each change to any of the topics. */
+  version: (topics: Topic[]) => number;
 };
 
 export function createChanges(): Changes {
   const subscriptions = new Set<{ topics: Topic[]; listener: () => void }>();
+  const announced: Partial<Record<Topic, number>> = {};
+  let announcedAll = 0;
+
   return {
+    version: (topics) => topics.reduce((sum, topic) => sum + (announced[topic] ?? 0), announcedAll),
     announce(topic) {
+      announced[topic] = (announced[topic] ?? 0) + 1;
       for (const { topics, listener } of subscriptions) if (topics.includes(topic)) listener();
     },
     announceAll() {
+      announcedAll += 1;
       for (const { listener } of subscriptions) listener();
     },
     subscribe(topics, listener) {

@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             label={name}
             icons={ICONS[name]}
             selected={name === current}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
           />
         ))}
       </View>

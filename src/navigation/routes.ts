@@ -7,7 +7,8 @@ import type { Reminder } from '../core/records';
 
 export type TabRoutes = {
   Today: undefined;
-  Calendar: { month: Month } | undefined;
+  /** With no month, it shows today's. */
+  Calendar: { month: Month | null } | undefined;
   Insights: undefined;
   Tools: undefined;
   Settings: undefined;

@@ -1,4 +1,6 @@
+import { SAMPLE } from '../../dev/sample';
 import { awayUntil, openApp, relaunch, remount, wait } from '../helpers/app';
+import { eraseAllData } from '../helpers/backup';
 import { rowsOf } from '../helpers/phone';
 import { control, controls, tap, text } from '../helpers/user';
 
@@ -112,4 +114,37 @@ test('a remount on a new day, with the process still alive, shows the new day', 
   await remount(() => phone.clock.setTime('2026-09-17T08:00+01:00'));
 
   expect(text('Thursday 17 September')).toBeOnTheScreen();
+});
+
+describe.each(['Calendar', 'Insights'])('%s, left on an old month,', (tab) => {
+  async function leaveOnJuly() {
+    const phone = await openApp(SAMPLE);
+    await tap(tab, 'Previous month', 'Previous month');
+    return phone;
+  }
+
+  test('stays there after a look at another tab', async () => {
+    await leaveOnJuly();
+
+    await tap('Today', tab);
+
+    expect(text('July 2026')).toBeOnTheScreen();
+  });
+
+  test('is back on this month on a new day', async () => {
+    await awayUntil(await leaveOnJuly(), '2026-09-21T08:00+01:00');
+
+    await tap(tab);
+
+    expect(text('September 2026')).toBeOnTheScreen();
+  });
+
+  test('is back on this month after an erase', async () => {
+    await leaveOnJuly();
+    await eraseAllData();
+
+    await tap('Skip', 'Office', tab);
+
+    expect(text('September 2026')).toBeOnTheScreen();
+  });
 });

@@ -9,7 +9,7 @@ import { ReadError } from './ReadError';
 import { Scroller } from './Scroller';
 import { Snackbar } from './Snackbar';
 import { Text } from './Text';
-import type { ReadState } from '../../state/base/liveView';
+import type { Query } from '../../state/query';
 import { GUTTER, tabBarHeight } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -18,7 +18,7 @@ type Props = {
   title?: string;
   headerAction?: ReactNode;
   /** The store behind the screen, so that a failed read shows with Retry. */
-  source?: ReadState;
+  source?: Pick<Query, 'readFailed' | 'reload'>;
   /** Pinned above the tab bar or the keyboard. */
   footer?: ReactNode;
   /** For content that scrolls by itself: a list, a map, an editor. */

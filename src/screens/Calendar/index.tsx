@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { MonthCard } from './components/MonthCard';
 import { MonthSummary } from './components/MonthSummary';
@@ -9,26 +9,25 @@ import { useSelection } from './useSelection';
 import { Button } from '../../components/UI/Button';
 import { IconButton } from '../../components/UI/IconButton';
 import { Screen } from '../../components/UI/Screen';
-import { monthOf } from '../../core/days';
-import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import { monthOf, type Month } from '../../core/days';
+import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import type { TabRoutes } from '../../navigation/routes';
-import { useCalendar } from '../../state/calendar';
+import { useMonth } from '../../state/calendar';
 
 export default function CalendarScreen({
-  route: { params },
+  navigation,
+  route,
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
-  const source = useCalendar();
-  const { view, showMonth } = source;
+  const source = useMonth(route.params?.month ?? null);
   const [selection, select] = useSelection();
-  usePausedOffScreen(source);
+  const showThisMonth = (): void => navigation.setParams({ month: null });
+  useReturnOnNewDay(showThisMonth);
 
-  useEffect(() => {
-    if (params) showMonth(params.month);
-  }, [params, showMonth]);
+  if (!source.data) return <Screen title="Calendar" source={source} />;
 
-  if (!view) return <Screen title="Calendar" source={source} />;
-
-  const { today, figures } = view;
+  const { today, figures } = source.data;
+  const showMonth = (month: Month): void =>
+    navigation.setParams({ month: month === monthOf(today) ? null : month });
   const actions = selection ? (
     <Button label="Cancel" icon="close" look="dashed" small onPress={() => select(null)} />
   ) : (
@@ -38,7 +37,7 @@ export default function CalendarScreen({
           icon="today-outline"
           label="Back to today"
           hue="primary"
-          onPress={() => showMonth(null)}
+          onPress={showThisMonth}
         />
       )}
       <Button label="Select" icon="checkmark-done" look="dashed" small onPress={() => select([])} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { MonthBars } from './components/MonthBars';
 import { Patterns } from './components/Patterns';
@@ -10,16 +10,27 @@ import { PeriodPicker } from '../../components/PeriodPicker';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { Screen } from '../../components/UI/Screen';
-import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import { monthOf, type Month } from '../../core/days';
+import { lastMonthOf, type Period, type PeriodType } from '../../core/periods';
+import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import { useInsights } from '../../state/insights';
 
 export default function InsightsScreen(): ReactElement {
   const navigation = useNavigation();
-  const source = useInsights();
-  usePausedOffScreen(source);
-  if (!source.view) return <Screen title="Insights" source={source} />;
+  const [type, setType] = useState<PeriodType>('month');
+  const [month, setMonth] = useState<Month | null>(null);
+  const source = useInsights(type, month);
+  useReturnOnNewDay(() => setMonth(null));
+  if (!source.data) return <Screen title="Insights" source={source} />;
 
-  const { today, period, insights } = source.view;
+  const { today, period, insights } = source.data;
+
+  function handlePeriodChange(next: Period): void {
+    const isRunning = lastMonthOf(next) >= monthOf(today);
+    setType(next.type);
+    setMonth(isRunning ? null : next.first);
+  }
+
   const exportButton = (
     <Button
       label="Export PDF"
@@ -49,7 +60,7 @@ export default function InsightsScreen(): ReactElement {
   const { figures, bars, trend } = insights;
   return (
     <Screen title="Insights" source={source} headerAction={exportButton}>
-      <PeriodPicker period={period} today={today} onChange={source.showPeriod} />
+      <PeriodPicker period={period} today={today} onChange={handlePeriodChange} />
       {bars.length === 0 ? (
         <EmptyState icon="hourglass-outline" message="Your records begin after this period." />
       ) : (

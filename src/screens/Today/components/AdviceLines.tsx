@@ -17,7 +17,7 @@ export function AdviceLines({ figures }: { figures: MonthFigures }): ReactElemen
 
   function takeStep(): void {
     if (nextStep?.leadsTo === 'calendar') {
-      navigation.navigate('Tabs', { screen: 'Calendar', params: { month: figures.month } });
+      navigation.navigate('Tabs', { screen: 'Calendar', params: { month: null } });
     } else {
       navigation.navigate('Targets', { thisMonthOnly: nextStep?.leadsTo === 'thisMonthsTarget' });
     }

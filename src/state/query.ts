@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+
+import { useServices } from './base/defineStore';
+import type { Services } from '../actions/services';
+import type { Topic } from '../core/changes';
+
+export type Query<Data = unknown> = {
+  /** Null until a read succeeds. A failed read keeps the last data. */
+  data: Data | null;
+  readFailed: boolean;
+  reload: () => void;
+};
+
+type Result<Data> = { key: string; data: Data | null; readFailed: boolean };
+
+/**
+ * Makes a hook that reads the database while it renders. It reads again when its arguments or its
+ * topics change, and listens for those changes only while its screen is in view.
+ */
+export function createQueryHook<Args extends unknown[], Data>(
+  topics: Topic[],
+  read: (services: Services, ...args: Args) => Data,
+): (...args: Args) => Query<Data> {
+  return function useQuery(...args) {
+    const services = useServices();
+    const { changes, logError } = services;
+    const isFocused = useIsFocused();
+
+    const subscribe = useCallback(
+      (onChange: () => void) => (isFocused ? changes.subscribe(topics, onChange) : () => {}),
+      [changes, isFocused],
+    );
+    const version = useSyncExternalStore(subscribe, () => changes.version(topics));
+    const key = JSON.stringify([version, args]);
+
+    function load(lastData: Data | null): Result<Data> {
+      try {
+        return { key, data: read(services, ...args), readFailed: false };
+      } catch (error) {
+        logError(error);
+        return { key, data: lastData, readFailed: true };
+      }
+    }
+
+    const [stored, setStored] = useState(() => load(null));
+    const result = stored.key === key || !isFocused ? stored : load(stored.data);
+    if (result !== stored) setStored(result);
+
+    const { data, readFailed } = result;
+    return { data, readFailed, reload: () => setStored(load(data)) };
+  };
+}
