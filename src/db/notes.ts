@@ -1,10 +1,11 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm/sql';
+import { and, between, count, desc, eq, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { notes } from './schema';
 import type { Day } from '../core/days';
 import { fold } from '../core/fold';
 import type { Note } from '../core/records';
+import type { DayRange } from '../core/time/ranges';
 import type { IndexedNote } from '../core/tools/notes';
 
 const { id, title, preview, linkedDate, updatedAt } = notes;
@@ -21,6 +22,15 @@ export function findNotes(db: Database, query: string, limit: number): NoteLine[
 
 export function notesLinkedTo(db: Database, date: Day): NoteLine[] {
   return db.select(LINE).from(notes).where(eq(linkedDate, date)).all();
+}
+
+export function datesWithNotes(db: Database, { first, last }: DayRange): Day[] {
+  return db
+    .selectDistinct({ linkedDate })
+    .from(notes)
+    .where(between(linkedDate, first, last))
+    .all()
+    .flatMap((row) => row.linkedDate ?? []);
 }
 
 export function countNotes(db: Database): number {

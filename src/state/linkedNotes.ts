@@ -1,19 +1,12 @@
+import { createQueryHook } from './query';
 import type { Day } from '../core/days';
-import { notesLinkedTo, type NoteLine } from '../db/notes';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
+import type { DayRange } from '../core/time/ranges';
+import { datesWithNotes, notesLinkedTo } from '../db/notes';
 
-type LinkedNotesState = LiveView<NoteLine[]> & { showDay: (date: Day) => void };
+export const useLinkedNotes = createQueryHook(['notes'], ({ db }, date: Day) =>
+  notesLinkedTo(db, date),
+);
 
-export const useLinkedNotes = defineStore<LinkedNotesState>((tools) => {
-  let wanted: Day | null = null;
-  return {
-    ...liveView(tools, ['notes'], () =>
-      wanted === null ? [] : notesLinkedTo(tools.services.db, wanted),
-    ),
-    showDay(date) {
-      wanted = date;
-      tools.get().reload();
-    },
-  };
-});
+export const useDatesWithNotes = createQueryHook(['notes'], ({ db }, range: DayRange) =>
+  datesWithNotes(db, range),
+);

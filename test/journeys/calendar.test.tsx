@@ -1,4 +1,5 @@
 import { SAMPLE } from '../../dev/sample';
+import { noteOn } from '../../dev/sample/tools';
 import { awayUntil, openApp } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
@@ -135,4 +136,32 @@ test('a half-typed note outlasts the turn of the month', async () => {
   await tap('Calendar');
 
   expect(labelled('Note')).toHaveDisplayValue('Dentist');
+});
+
+describe('a note linked to a date', () => {
+  const linkedTo = (linkedDate) => ({ notes: [noteOn('2026-09-01', 'Offsite', { linkedDate })] });
+
+  test.each(['Today', 'Calendar'])('marks that day on %s', async (tab) => {
+    await openApp(linkedTo('2026-09-18'));
+
+    await tap(tab);
+
+    expect(control('Friday 18 September, Nothing planned, has a note')).toBeOnTheScreen();
+  });
+
+  test('opens from a weekend too', async () => {
+    await openCalendar(linkedTo('2026-09-12'));
+
+    await tap(/^Saturday 12 September/, 'Offsite');
+
+    expect(labelled('Title')).toHaveDisplayValue('Offsite');
+  });
+
+  test('doesn’t let a weekend be logged', async () => {
+    await openCalendar(linkedTo('2026-09-12'));
+
+    await tap(/^Saturday 12 September/);
+
+    expect(controls('Office')).toEqual([]);
+  });
 });

@@ -18,6 +18,7 @@ type Props = {
   day: CalendarDay;
   isToday: boolean;
   isSelected?: boolean;
+  hasLinkedNote: boolean;
   onPress: (day: CalendarDay) => void;
 };
 
@@ -25,6 +26,7 @@ export const DayCell = memo(function DayCell({
   day,
   isToday,
   isSelected,
+  hasLinkedNote,
   onPress,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -33,7 +35,7 @@ export const DayCell = memo(function DayCell({
     ? todayLook(day.kind, day.entry?.status, palette)
     : dayLook(day.kind, palette);
   const look = isSelected ? selectedLook(palette) : resting;
-  const hasNote = Boolean(day.entry?.note);
+  const hasNote = hasLinkedNote || Boolean(day.entry?.note);
   const spoken = [
     dayTitle(day.date, locale),
     isToday && 'today',

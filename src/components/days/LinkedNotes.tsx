@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Day } from '../../core/days';
 import { noteTitle } from '../../core/wording/notes';
@@ -14,8 +14,7 @@ export function LinkedNotes({
   date: Day;
   onOpen: (id: string) => void;
 }): ReactElement | null {
-  const { view: notes, readFailed, reload, showDay } = useLinkedNotes();
-  useLayoutEffect(() => showDay(date), [showDay, date]);
+  const { data: notes, readFailed, reload } = useLinkedNotes(date);
 
   if (readFailed) return <ReadError onRetry={reload} />;
   if (!notes?.length) return null;

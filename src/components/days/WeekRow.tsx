@@ -8,11 +8,12 @@ import type { Day } from '../../core/days';
 type Props = {
   days: (CalendarDay | null)[];
   today: Day;
+  datesWithNotes: Day[] | null;
   selection?: Day[] | null;
   onPress: (day: CalendarDay) => void;
 };
 
-export function WeekRow({ days, today, selection, onPress }: Props): ReactElement {
+export function WeekRow({ days, today, datesWithNotes, selection, onPress }: Props): ReactElement {
   return (
     <View style={styles.week}>
       {days.map((day, column) =>
@@ -22,6 +23,7 @@ export function WeekRow({ days, today, selection, onPress }: Props): ReactElemen
             day={day}
             isToday={day.date === today}
             isSelected={selection?.includes(day.date)}
+            hasLinkedNote={datesWithNotes?.includes(day.date) ?? false}
             onPress={onPress}
           />
         ) : (

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Legend } from './Legend';
+import { Swipeable } from './Swipeable';
 import { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
@@ -10,13 +12,13 @@ import type { CalendarDay } from '../../../core/calendar';
 import { shiftMonth, type Day, type Month } from '../../../core/days';
 import type { MonthFigures } from '../../../core/figures';
 import { datesUnderHeading, toggleDates } from '../../../core/selection';
+import { monthRange } from '../../../core/time/ranges';
 import { inWeeks } from '../../../core/weeks';
 import { monthTitle } from '../../../core/wording/dates';
 import { useOpenDay } from '../../../hooks/useOpenDay';
+import { useDatesWithNotes } from '../../../state/linkedNotes';
 import { useLocale } from '../../../state/locale';
 import { useDragToSelect } from '../useDragToSelect';
-import { Legend } from './Legend';
-import { Swipeable } from './Swipeable';
 
 type Props = {
   figures: MonthFigures;
@@ -34,7 +36,8 @@ export function MonthCard({
   onShowMonth,
 }: Props): ReactElement {
   const weeks = inWeeks(days, useLocale().firstWeekday);
-  const sheet = useOpenDay(days);
+  const { data: datesWithNotes } = useDatesWithNotes(monthRange(month));
+  const sheet = useOpenDay(days, datesWithNotes);
   const drag = useDragToSelect(weeks, selection ?? [], onSelect);
 
   const step = (direction: number): void => onShowMonth(shiftMonth(month, direction));
@@ -47,7 +50,14 @@ export function MonthCard({
       <WeekdayHeadings onSelect={(weekday) => toggle(datesUnderHeading(days, weekday, today))} />
       <Swipeable onStep={step} rival={drag.gesture} onLayout={drag.measure}>
         {weeks.map((week, row) => (
-          <WeekRow key={row} days={week} today={today} selection={selection} onPress={press} />
+          <WeekRow
+            key={row}
+            days={week}
+            today={today}
+            datesWithNotes={datesWithNotes}
+            selection={selection}
+            onPress={press}
+          />
         ))}
       </Swipeable>
       <Legend />

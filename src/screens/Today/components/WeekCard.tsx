@@ -7,14 +7,17 @@ import { WeekRow } from '../../../components/days/WeekRow';
 import { Card } from '../../../components/UI/Card';
 import type { CalendarDay } from '../../../core/calendar';
 import type { Day } from '../../../core/days';
+import { rangeAround } from '../../../core/time/ranges';
 import { useOpenDay } from '../../../hooks/useOpenDay';
+import { useDatesWithNotes } from '../../../state/linkedNotes';
 
 export function WeekCard({ week, today }: { week: CalendarDay[]; today: Day }): ReactElement {
-  const sheet = useOpenDay(week);
+  const { data: datesWithNotes } = useDatesWithNotes(rangeAround(week.map(({ date }) => date)));
+  const sheet = useOpenDay(week, datesWithNotes);
   return (
     <Card style={styles.card}>
       <WeekdayHeadings />
-      <WeekRow days={week} today={today} onPress={sheet.open} />
+      <WeekRow days={week} today={today} datesWithNotes={datesWithNotes} onPress={sheet.open} />
       {sheet.day && <DaySheet day={sheet.day} today={today} onClose={sheet.close} />}
     </Card>
   );
