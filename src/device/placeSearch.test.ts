@@ -10,6 +10,12 @@ test.each([
   ['lodz', 'Łódź, Poland'],
   ['new   york', 'New York City, NY, United States'],
   ['london, canada', 'London, Canada'],
+  ['London UK', 'London, United Kingdom'],
+  ['Austin Texas', 'Austin, TX, United States'],
+  ['Portland, Maine, USA', 'Portland, ME, United States'],
+  ['Cambridge England', 'Cambridge, United Kingdom'],
+  ['London Ontario', 'London, Canada'],
+  ['Newcastle NSW', 'Newcastle, Australia'],
   ['springfield il', 'Springfield, IL, United States'],
 ])('“%s” finds %s first', (query, label) => {
   expect(labelsFor(query)[0]).toBe(label);

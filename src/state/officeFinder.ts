@@ -4,7 +4,7 @@ import type { Position } from '../core/auto/detection';
 import type { Place } from '../core/auto/places';
 import { Refusal } from '../core/refusal';
 import { defineStore } from './base/defineStore';
-import { attempt } from './base/write';
+import { snackbarStore } from './snackbar';
 
 const POSITION_WAIT_MS = 20_000;
 const NOT_FOUND = 'Couldn’t find your position. Check that location is on.';
@@ -15,7 +15,7 @@ type OfficeFinder = {
   isLocating: boolean;
   search: (query: string) => Place[];
   locate: (onFound: (position: Position) => void) => Promise<void>;
-  /** A position that is still on its way is dropped. */
+  /** Drops the request that is under way, whether it ends in a position or an error. */
   stopLocating: () => void;
 };
 
@@ -28,8 +28,8 @@ async function askForPosition({ locator }: Services): Promise<Position> {
   return position;
 }
 
-export const useOfficeFinder = defineStore<OfficeFinder>((tools) => {
-  const { services, set } = tools;
+export const useOfficeFinder = defineStore<OfficeFinder>(({ services, set, get, storeOf }) => {
+  let awaited: Promise<Position> | null = null;
   const setOnline = (isOnline: boolean): void => set({ isOnline });
   services.network.isOnline().then(setOnline, services.logError);
   services.network.onChange(setOnline);
@@ -38,14 +38,22 @@ export const useOfficeFinder = defineStore<OfficeFinder>((tools) => {
     isOnline: true,
     isLocating: false,
     search: services.places.search,
-    stopLocating: () => set({ isLocating: false }),
-    async locate(onFound) {
-      set({ isLocating: true });
-      await attempt(tools, NOT_FOUND, async () => {
-        const position = await askForPosition(services);
-        if (tools.get().isLocating) onFound(position);
-      });
+    stopLocating() {
+      awaited = null;
       set({ isLocating: false });
+    },
+    async locate(onFound) {
+      const request = askForPosition(services);
+      awaited = request;
+      set({ isLocating: true });
+      try {
+        const position = await request;
+        if (request === awaited) onFound(position);
+      } catch (error) {
+        if (request === awaited) storeOf(snackbarStore).getState().showFailure(error, NOT_FOUND);
+        else if (!(error instanceof Refusal)) services.logError(error);
+      }
+      if (request === awaited) get().stopLocating();
     },
   };
 });

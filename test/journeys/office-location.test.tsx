@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { launch, wait } from '../helpers/app';
+import { launch, openApp, wait } from '../helpers/app';
 import { AT_THE_OFFICE, AUTO } from '../helpers/auto';
 import { phoneWith, rowsOf } from '../helpers/phone';
 import { fakePlaceSearch } from '../helpers/placeSearch';
@@ -43,7 +43,7 @@ test('with no map, pasted coordinates are enough to save an office', async () =>
   const phone = await openOffice({ views: { OfficeMap: null } });
 
   await type('Search', '48.137, 11.575');
-  await tap('Save office');
+  await tap(/^48.13700, 11.57500/, 'Save office');
 
   expect(rowsOf(phone, 'offices')).toMatchObject([
     { name: 'Office', lat: 48.137, lon: 11.575, radiusM: 200 },
@@ -132,12 +132,65 @@ test('removing the office stops the geofence and returns to Manual', async () =>
   expect(control('Mode, Manual')).toBeOnTheScreen();
 });
 
-test('deleting pasted coordinates leaves the pin where it is', async () => {
+test('typing an address that starts like coordinates leaves the pin where it is', async () => {
+  await openOffice();
+  await pressMap();
+
+  for (const typed of ['55', '55 2', '55 2nd Street']) await type('Search', typed);
+
+  expect(text(PRESSED)).toBeOnTheScreen();
+});
+
+test('an address is told that addresses aren’t searched', async () => {
+  await openApp();
+  await tap('Settings', /^Office location/);
+
+  await type('Search', '55 2nd Street');
+
+  expect(text(/^No match. Addresses aren’t searched: type your city/)).toBeOnTheScreen();
+});
+
+test('a pasted Maps link is a result that places the pin', async () => {
   await openOffice();
 
-  for (const typed of ['48.137, 11.575', '48.137, 1', '']) await type('Search', typed);
+  await type('Search', 'https://maps.apple.com/?ll=48.137,11.575&q=Marienplatz');
+  await tap(/^48.13700, 11.57500/);
 
   expect(text('Pin at 48.13700, 11.57500')).toBeOnTheScreen();
+});
+
+test('a short link is told how to get the coordinates', async () => {
+  await openOffice();
+
+  await type('Search', 'https://maps.app.goo.gl/Ab12Cd34');
+
+  expect(text(/^That link holds no coordinates/)).toBeOnTheScreen();
+});
+
+describe('an abandoned request for the position', () => {
+  test.each([[['Back', 'Discard']], [['Save office']]])('shows no error after %j', async (taps) => {
+    await openOffice();
+    await pressMap();
+
+    await tap('Use my current location', ...taps);
+    await wait(20_000);
+
+    expect(text(/^Couldn’t find your position/)).toBeNull();
+  });
+
+  test('doesn’t end the one that follows it', async () => {
+    const phone = await openOffice();
+    await tap('Use my current location');
+    await pressMap();
+    await wait(15_000);
+    phone.locator.fix = AT_THE_OFFICE;
+    phone.locator.delayMs = 10_000;
+
+    await tap('Use my current location');
+    await wait(10_000);
+
+    expect(text('Pin at 53.48100, -2.23700')).toBeOnTheScreen();
+  });
 });
 
 test('with permission refused, “Use my current location” says how to allow it', async () => {

@@ -8,6 +8,8 @@ export type Place = Point & { name: string; region: string };
 /** The bundled list, largest place first. A place's key is its name as `placeKey` gives it. */
 export type PlaceList = {
   regions: string[];
+  /** For each region, every word that may name it, such as "uk" and "texas". */
+  regionKeys: string[];
   places: [name: string, key: string, region: number, lat: number, lon: number][];
 };
 
@@ -20,7 +22,7 @@ function hasWordStarting(key: string, word: string): boolean {
 }
 
 /** The first word must start a word of the name. Later words may also name the region. */
-export function findPlaces({ regions, places }: PlaceList, query: string): Place[] {
+export function findPlaces({ regions, regionKeys, places }: PlaceList, query: string): Place[] {
   const [first, ...rest] = placeKey(query).split(' ');
   if (!first) return [];
 
@@ -30,9 +32,10 @@ export function findPlaces({ regions, places }: PlaceList, query: string): Place
     if (!place[1].includes(first)) continue;
     const [name, key, regionIndex, lat, lon] = place;
     const region = regions[regionIndex] ?? '';
+    const regionKey = regionKeys[regionIndex] ?? '';
     const fits =
       hasWordStarting(key, first) &&
-      rest.every((word) => hasWordStarting(key, word) || hasWordStarting(placeKey(region), word));
+      rest.every((word) => hasWordStarting(key, word) || hasWordStarting(regionKey, word));
     if (fits) matches.push({ name, region, lat, lon });
     if (matches.length === MOST_MATCHES) break;
   }

@@ -1,4 +1,5 @@
-import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { Suspense, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBox } from './SearchBox';
@@ -27,7 +28,7 @@ export function OfficePicker({ pin, radiusM, onChange }: Props): ReactElement {
     ? 'Long-press the map on your office.'
     : 'Paste your office’s coordinates, or use your location when you are there.';
 
-  useEffect(() => stopLocating, [stopLocating]);
+  useFocusEffect(useCallback(() => stopLocating, [stopLocating]));
 
   function place(point: Point, newDoubt: string | null = null): void {
     stopLocating();

@@ -5,42 +5,61 @@ import { Field } from '../../../components/UI/Field';
 import { Group } from '../../../components/UI/Group';
 import { Remark } from '../../../components/UI/Remark';
 import { LinkRow } from '../../../components/UI/Row';
-import { parseCoordinates, type Point } from '../../../core/auto/coordinates';
+import { parseCoordinates, pointText, type Point } from '../../../core/auto/coordinates';
+import { findLink, parseMapLink } from '../../../core/auto/mapLinks';
 import type { Place } from '../../../core/auto/places';
 import { useOfficeFinder } from '../../../state/officeFinder';
+
+const NO_PLACE =
+  'No match. Addresses aren’t searched: type your city, or paste a Maps link or coordinates such as 53.481, -2.237.';
+const NO_POINT =
+  'That link holds no coordinates. In your maps app, long-press the office and copy its coordinates.';
 
 type Props = { onPickPlace: (place: Place) => void; onPickPoint: (point: Point) => void };
 
 export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
   const { search, isOnline } = useOfficeFinder();
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '' && !parseCoordinates(query);
-  const places = isSearching ? search(query) : [];
+  const link = findLink(query);
+  const point = link ? parseMapLink(link) : parseCoordinates(query);
+  const isSearching = query.trim() !== '' && !point;
+  const places = isSearching && !link ? search(query) : [];
 
-  function edit(text: string): void {
-    setQuery(text);
-    const typed = parseCoordinates(text);
-    // Deleting the text passes through shorter coordinates, which must not move the pin.
-    if (typed && !query.startsWith(text)) onPickPoint(typed);
-  }
-
-  function pick(place: Place): void {
+  function endSearch(): void {
     Keyboard.dismiss();
     setQuery('');
+  }
+
+  function handlePickPlace(place: Place): void {
+    endSearch();
     onPickPlace(place);
+  }
+
+  function handlePickPoint(picked: Point): void {
+    endSearch();
+    onPickPoint(picked);
   }
 
   return (
     <>
       <Field
         label="Search"
-        placeholder="A city, or paste coordinates"
+        placeholder="City, coordinates or Maps link"
         autoCorrect={false}
         returnKeyType="search"
-        maxLength={100}
+        maxLength={2000}
         value={query}
-        onChangeText={edit}
+        onChangeText={setQuery}
       />
+      {point && (
+        <Group>
+          <LinkRow
+            label={pointText(point)}
+            hint="Place the pin at these coordinates"
+            onPress={() => handlePickPoint(point)}
+          />
+        </Group>
+      )}
       {!isOnline && <Remark icon="cloud-offline-outline" text="Search unavailable offline" />}
       {places.length > 0 && (
         <Group caption={isOnline ? undefined : 'Places stored on this phone'}>
@@ -49,16 +68,13 @@ export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
               key={rank}
               label={place.name}
               hint={place.region}
-              onPress={() => pick(place)}
+              onPress={() => handlePickPlace(place)}
             />
           ))}
         </Group>
       )}
       {isSearching && places.length === 0 && (
-        <Remark
-          icon="search"
-          text="No match. Try a larger city nearby, or coordinates such as 53.481, -2.237."
-        />
+        <Remark icon="search" text={link ? NO_POINT : NO_PLACE} />
       )}
     </>
   );
