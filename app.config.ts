@@ -38,7 +38,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Lanyard uses your location to place your office and to see whether you are there. It stays on this phone.',
         locationAlwaysAndWhenInUsePermission:
-          'Auto mode logs an office day when you arrive, even while Lanyard is closed. Your location is never stored or sent.',
+          'Auto mode uses your location in the background to notice when you reach or leave your office. Your location is never stored or sent.',
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,

@@ -22,6 +22,11 @@ export function setMode(
   });
 }
 
+/** Manual stays on until set-up ends, and Today says so if the user never gets there. */
+export function startAutoSetup(db: Database): void {
+  setMode(db, 'manual', 'setupUnfinished');
+}
+
 export function removeOffice({ db }: Services): void {
   db.transaction((tx) => {
     replaceOffice(tx, null);
@@ -52,15 +57,20 @@ function showNotice({ db, changes }: Services, notice: AutoNotice | null): void 
   changes.announce('auto');
 }
 
+function hasAccessNotice(db: Database): boolean {
+  const notice = readMemo(db, 'autoNotice');
+  return notice !== null && notice !== 'setupUnfinished';
+}
+
 async function matchGeofence(services: Services): Promise<void> {
   const { db, locator, geofence, changes, logError } = services;
-  if (!watchedOffice(db) && !readMemo(db, 'autoNotice')) return geofence.stop();
+  if (!watchedOffice(db) && !hasAccessNotice(db)) return geofence.stop();
 
   const access = await unlessOff(locator, locator.access);
   const office = watchedOffice(db);
   if (!office) {
     // After a fallback, the banner follows what the user has since changed on the phone.
-    if (readMemo(db, 'autoNotice')) showNotice(services, access);
+    if (hasAccessNotice(db)) showNotice(services, access);
     return geofence.stop();
   }
   if (access === 'locationOff') return showNotice(services, access);

@@ -9,11 +9,9 @@ import type { Settings } from '../core/records';
 import { useNotifications } from '../state/notifications';
 import { useSettings } from '../state/settings';
 
-export function CheckInRows({
-  settings: { checkIn, checkInTime },
-}: {
-  settings: Settings;
-}): ReactElement {
+type Props = { caption: string; settings: Settings };
+
+export function CheckInRows({ caption, settings: { checkIn, checkInTime } }: Props): ReactElement {
   const { update } = useSettings();
   const { unscheduled, requestPermission } = useNotifications();
 
@@ -23,7 +21,7 @@ export function CheckInRows({
 
   return (
     <>
-      <Group caption="Reminder">
+      <Group caption={caption}>
         <SwitchRow
           icon="notifications"
           label="Daily check-in"

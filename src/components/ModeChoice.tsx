@@ -10,7 +10,7 @@ import { Text } from './UI/Text';
 
 const MODES = [
   { mode: 'manual', name: 'Manual', icon: 'hand-left', hint: 'One tap a day. No location needed.' },
-  { mode: 'auto', name: 'Auto', icon: 'navigate', hint: 'Logs Office when you arrive at work.' },
+  { mode: 'auto', name: 'Auto', icon: 'navigate', hint: 'Logs Office when it sees you at work.' },
 ] as const;
 
 type Props = { value: Settings['mode']; onChange: (mode: Settings['mode']) => void };

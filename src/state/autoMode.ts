@@ -1,4 +1,10 @@
-import { removeOffice, requestAutoMode, setMode, syncGeofence } from '../actions/autoMode';
+import {
+  removeOffice,
+  requestAutoMode,
+  setMode,
+  startAutoSetup,
+  syncGeofence,
+} from '../actions/autoMode';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
 import type { OfficeLocation } from '../core/records';
 import { readMemo, writeMemo } from '../db/memos';
@@ -20,6 +26,7 @@ export type AutoView = {
 
 type AutoModeState = LiveView<AutoView> & {
   sync: () => Promise<unknown>;
+  startSetup: () => boolean;
   turnOn: () => Promise<void>;
   turnOff: () => boolean;
   dismissNotice: () => void;
@@ -48,6 +55,7 @@ export const autoModeStore: StoreDefinition<AutoModeState> = (tools) => {
       lastArrival: readMemo(db, 'lastArrival'),
     })),
     sync,
+    startSetup: () => write(tools, 'auto', () => startAutoSetup(db)),
     async turnOn() {
       if (await attempt(tools, NO_LOCATION, () => requestAutoMode(services))) await sync();
     },

@@ -50,7 +50,7 @@ export const sessionStore: StoreDefinition<SessionState> = (tools) => {
       }
     },
     finishOnboarding(mode, target) {
-      const saved = write(tools, 'settings', () => completeOnboarding(services, target));
+      const saved = write(tools, 'settings', () => completeOnboarding(services, mode, target));
       // Auto needs an office and permission, so the app starts in Manual and leads there.
       if (saved) set({ phase: 'ready', destination: mode === 'auto' ? 'Office' : null });
     },

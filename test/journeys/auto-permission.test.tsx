@@ -1,4 +1,5 @@
 import { userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { OFFICE } from '../../dev/sample';
 import { awayUntil, openApp, relaunch } from '../helpers/app';
@@ -24,7 +25,8 @@ test('the reason for background location comes before the system asks', async ()
 
   await tap('Settings', /^Mode/, 'Auto');
 
-  expect(text(/needs your location even when the app is closed/)).toBeOnTheScreen();
+  const when = Platform.OS === 'ios' ? 'in the background' : 'even when the app is closed';
+  expect(text(new RegExp(`needs your location ${when}`))).toBeOnTheScreen();
   expect(request).not.toHaveBeenCalled();
 });
 

@@ -18,7 +18,7 @@ export type LocationAccess =
   'granted' | 'unasked' | 'denied' | 'whileInUse' | 'approximate' | 'unsupported';
 
 /** What Today must tell the user. `granted` is a permission that came back after a fallback. */
-export type AutoNotice = LocationAccess | 'locationOff' | 'fenceRefused';
+export type AutoNotice = LocationAccess | 'locationOff' | 'fenceRefused' | 'setupUnfinished';
 
 /** What seeing the user at the office did to the day. */
 export type ArrivalResult =

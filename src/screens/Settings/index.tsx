@@ -57,7 +57,7 @@ export default function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('UsualDays')}
         />
       </Group>
-      <CheckInRows settings={settings} />
+      <CheckInRows caption="Reminder" settings={settings} />
       <Group caption="Appearance">
         <ThemeRow theme={settings.theme} onChange={(theme) => source.update({ theme })} />
       </Group>

@@ -16,7 +16,7 @@ import { useAutoMode, type AutoView } from '../../../state/autoMode';
 
 const DEFAULT_NAME = 'Office';
 
-export function OfficeForm({ view: { office, isOn } }: { view: AutoView }): ReactElement {
+export function OfficeForm({ view: { office, isOn, notice } }: { view: AutoView }): ReactElement {
   const navigation = useNavigation();
   const auto = useAutoMode();
   const [pin, setPin] = useState<Point | null>(office);
@@ -38,8 +38,12 @@ export function OfficeForm({ view: { office, isOn } }: { view: AutoView }): Reac
   function save(): void {
     setTriedToSave(true);
     if (!typed || !name.ok || !auto.saveOffice(typed)) return;
-    if (isOn) setDone(true);
-    else navigation.navigate('AutoSetup');
+
+    // A new pin is placed for Auto mode's sake. A new name or radius asks for nothing.
+    const isNewPin = typed.lat !== office?.lat || typed.lon !== office.lon;
+    const leadsToAuto = !isOn && (isNewPin || notice === 'setupUnfinished');
+    if (leadsToAuto && auto.startSetup()) navigation.navigate('AutoSetup');
+    else setDone(true);
   }
 
   const footer = (

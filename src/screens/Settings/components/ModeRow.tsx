@@ -10,13 +10,14 @@ import { useAutoMode } from '../../../state/autoMode';
 
 export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
   const navigation = useNavigation();
-  const { view, turnOff } = useAutoMode();
+  const { view, startSetup, turnOff } = useAutoMode();
   const [isOpen, setOpen] = useState(false);
 
   function choose(next: Settings['mode']): void {
     setOpen(false);
     if (next === 'manual') turnOff();
-    else if (mode === 'manual') navigation.navigate(view?.office ? 'AutoSetup' : 'Office');
+    else if (mode === 'manual' && startSetup())
+      navigation.navigate(view?.office ? 'AutoSetup' : 'Office');
   }
 
   return (
@@ -25,6 +26,7 @@ export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
         icon="navigate"
         label="Mode"
         value={mode === 'auto' ? 'Auto' : 'Manual'}
+        hint={view?.notice === 'setupUnfinished' ? 'Auto mode isn’t set up yet.' : undefined}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

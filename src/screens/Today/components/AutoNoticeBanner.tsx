@@ -20,6 +20,20 @@ export function AutoNoticeBanner(): ReactElement | null {
   const { view, turnOn, dismissNotice, openPhoneSettings } = useAutoMode();
   if (!view?.notice) return null;
 
+  if (view.notice === 'setupUnfinished') {
+    const nextStep = view.office ? 'AutoSetup' : 'Office';
+    return (
+      <Banner
+        icon="navigate"
+        hue="primary"
+        title="Auto mode isn’t set up yet."
+        detail="Lanyard stays in Manual."
+        action={{ label: 'Finish', onPress: () => navigation.navigate(nextStep) }}
+        onDismiss={dismissNotice}
+      />
+    );
+  }
+
   if (view.notice === 'granted') {
     return (
       <Banner
