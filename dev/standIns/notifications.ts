@@ -1,10 +1,11 @@
-import { wallClockAt, type Clock } from '../../src/core/clock';
+import { minutesIntoDay, wallClockAt, type Clock } from '../../src/core/clock';
 import { weekdayOf } from '../../src/core/days';
-import type { Alert, Trigger } from '../../src/core/notifications/alert';
+import type { Alert, DeliveredAlert, Trigger } from '../../src/core/notifications/alert';
 import type { AlertResponse, Notifier } from '../../src/device/notifications';
 
 const IOS_LIMIT = 64;
 const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 export type NotifierStandIn = Notifier & {
   permission: 'unasked' | 'granted' | 'denied';
@@ -12,22 +13,30 @@ export type NotifierStandIn = Notifier & {
   answer: 'granted' | 'denied';
   exact: boolean;
   /** Everything that has fired up to the clock's time, in order. */
-  delivered: () => { alert: Alert; at: Date }[];
+  delivered: () => DeliveredAlert[];
   /** Taps a notification or one of its buttons. A closed app gets it at launch. */
   respond: (alert: Alert, button?: string) => void;
 };
 
-/** Watches the wall clock as a phone does, and shares no date rules with the app's planner. */
+/**
+ * Watches the wall clock as a phone does, and shares no date rules with the app's planner. A time
+ * that the clocks repeat fires once, and one that they skip fires an hour later.
+ */
 function firingsOf(trigger: Trigger, from: number, to: number, zone: string): number[] {
   if (trigger.type === 'date') return trigger.at <= to ? [trigger.at] : [];
 
+  const wanted = minutesIntoDay(trigger.time);
+  const minutesAt = (at: number): number => minutesIntoDay(wallClockAt(new Date(at), zone).time);
   const firings: number[] = [];
   for (let at = from - (from % MINUTE_MS) + MINUTE_MS; at <= to; at += MINUTE_MS) {
     // Zones differ by whole quarter hours, so most minutes need no look at the wall clock.
-    if ((at / MINUTE_MS) % 15 !== Number(trigger.time.slice(3)) % 15) continue;
-    const { day, time } = wallClockAt(new Date(at), zone);
-    if (time === trigger.time && (trigger.type === 'daily' || weekdayOf(day) === trigger.weekday))
-      firings.push(at);
+    if ((at / MINUTE_MS) % 15 !== wanted % 15) continue;
+    const shown = minutesAt(at);
+    const isDue = shown === wanted && minutesAt(at - HOUR_MS) !== wanted;
+    const wasSkipped = shown === wanted + 60 && minutesAt(at - HOUR_MS) === wanted - 60;
+    if (!isDue && !wasSkipped) continue;
+    const { day } = wallClockAt(new Date(at), zone);
+    if (trigger.type === 'daily' || weekdayOf(day) === trigger.weekday) firings.push(at);
   }
   return firings;
 }
@@ -36,7 +45,8 @@ export function createNotifier(clock: Clock): NotifierStandIn {
   const pending = new Map<string, Alert>();
   // As on Android, an alarm keeps the zone that it was set in.
   const zones = new Map<string, string>();
-  const delivered: { alert: Alert; at: Date }[] = [];
+  const delivered: DeliveredAlert[] = [];
+  const tray = new Map<string, DeliveredAlert>();
   let firedUpTo = clock.now().getTime();
   let listener: ((response: AlertResponse) => void) | null = null;
   let launchResponse: AlertResponse | null = null;
@@ -45,8 +55,10 @@ export function createNotifier(clock: Clock): NotifierStandIn {
   function stillPending(): Map<string, Alert> {
     const now = clock.now().getTime();
     for (const alert of pending.values()) {
-      for (const at of firingsOf(alert.trigger, firedUpTo, now, zones.get(alert.id) ?? 'UTC')) {
+      const zone = notifier.repeatsFollowZone ? clock.timeZone() : (zones.get(alert.id) ?? 'UTC');
+      for (const at of firingsOf(alert.trigger, firedUpTo, now, zone)) {
         delivered.push({ alert, at: new Date(at) });
+        tray.set(alert.id, { alert, at: new Date(at) });
         if (alert.trigger.type === 'date') pending.delete(alert.id);
       }
     }
@@ -58,6 +70,7 @@ export function createNotifier(clock: Clock): NotifierStandIn {
     permission: 'granted',
     answer: 'granted',
     exact: true,
+    repeatsFollowZone: false,
     isAllowed: async () => notifier.permission === 'granted',
     async requestPermission() {
       if (notifier.permission === 'unasked') notifier.permission = notifier.answer;
@@ -77,9 +90,17 @@ export function createNotifier(clock: Clock): NotifierStandIn {
     async cancel(id) {
       stillPending().delete(id);
     },
-    dismiss: async () => {},
+    async tray() {
+      stillPending();
+      return [...tray.values()];
+    },
+    async dismiss(id) {
+      stillPending();
+      tray.delete(id);
+    },
     async clearAll() {
       pending.clear();
+      tray.clear();
       delivered.length = 0;
     },
     onResponse(next) {

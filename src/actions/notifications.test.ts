@@ -1,6 +1,6 @@
 import { syncNotifications } from './notifications';
 import { focusAt, reminderAt } from '../../dev/sample/tools';
-import { firedBy, phoneWith } from '../../test/helpers/phone';
+import { firedBy, phoneWith, rowsOf } from '../../test/helpers/phone';
 import { daysFrom } from '../core/days';
 import { deleteReminder } from '../db/reminders';
 
@@ -93,6 +93,61 @@ test('more reminders than iOS holds lose neither the focus timer nor the soonest
   const titles = (await phone.notifier.pending()).map(({ title }) => title);
 
   expect(titles).toEqual(['Focus session finished', ...days.slice(0, 59)]);
+});
+
+describe('with 13 monthly reminders, payday and the check-in', () => {
+  const crowded = () =>
+    scheduled({
+      settings: { checkIn: true },
+      salaryReminders: [{ payday: 25, time: '09:00', shiftWeekend: false, enabled: true }],
+      reminders: [
+        ...daysFrom('2026-10-01', 13).map((day) => reminderAt(`${day}T09:00`, day, 'monthly')),
+        reminderAt('2026-09-01T08:00', 'Desk', 'weekdays'),
+      ],
+    });
+
+  test('a Weekdays reminder keeps all five days', async () => {
+    const pending = await (await crowded()).notifier.pending();
+
+    expect(pending.filter(({ title }) => title === 'Desk')).toHaveLength(5);
+  });
+
+  test('no check-in gives way to a date months later', async () => {
+    const pending = await (await crowded()).notifier.pending();
+
+    expect(pending.filter(({ asksAbout }) => asksAbout)).toHaveLength(30);
+  });
+});
+
+describe('a Weekdays reminder with a slot for only some of its days', () => {
+  const crowded = () =>
+    scheduled({
+      reminders: [
+        ...Array.from({ length: 56 }, (_, index) => reminderAt('2026-09-16T12:00', `${index}`)),
+        reminderAt('2026-09-01T08:00', 'Desk', 'weekdays'),
+      ],
+    });
+
+  test('is marked as not scheduled', async () => {
+    expect(rowsOf(await crowded(), 'reminders').at(-1).notificationId).toBeNull();
+  });
+
+  test('is scheduled once there is room', async () => {
+    const phone = await crowded();
+
+    deleteReminder(phone.db, '0');
+
+    expect((await syncNotifications(phone)).unscheduled).toEqual([]);
+  });
+});
+
+test('a check-in with no slot is reported as not scheduled', async () => {
+  const phone = await phoneWith({
+    settings: { checkIn: true },
+    reminders: Array.from({ length: 60 }, (_, index) => reminderAt('2026-09-16T12:00', `${index}`)),
+  });
+
+  expect((await syncNotifications(phone)).unscheduled).toEqual(['checkIn']);
 });
 
 describe('an alarm that Android is late to deliver', () => {

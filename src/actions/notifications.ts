@@ -1,48 +1,26 @@
+import { readAlertSources, type StoredSources } from './alertSources';
+import { tryBookkeeping } from './bookkeeping';
 import { inTurn } from './inTurn';
 import type { Services } from './services';
-import { readClock, wallTime } from '../core/clock';
-import { daysFrom, shiftDay } from '../core/days';
+import { stoppedClock } from '../core/clock';
 import {
-  CHECK_IN_OWNER,
-  datedId,
   reminderOwner,
   SALARY_OWNER,
   type Alert,
+  type DeliveredAlert,
 } from '../core/notifications/alert';
-import { includesAlert, isRunningLate, mayBeRepeatingLate } from '../core/notifications/pending';
-import { plannedAlerts, type AlertSources } from '../core/notifications/plan';
-import { latestFocusSessions, openFocusSession } from '../db/focus';
-import { readDays } from '../db/months';
-import { remindersAfter, setReminderNotification, type StoredReminder } from '../db/reminders';
-import { readSalary, setSalaryNotification, type StoredSalary } from '../db/salary';
-import { readSettings } from '../db/settings';
-
-// Long enough to reach past a month of leave with the app closed.
-const CHECK_IN_DAYS = 42;
-
-type StoredSources = Omit<AlertSources, 'reminders' | 'salary'> & {
-  reminders: StoredReminder[];
-  salary: StoredSalary | null;
-};
-
-function readSources({ db, clock, readLocale }: Services): StoredSources {
-  const { weekendDays, checkIn, checkInTime } = readSettings(db);
-  const { today } = readClock(clock);
-  return {
-    weekendDays,
-    checkIn: checkIn
-      ? {
-          time: checkInTime,
-          comingDays: readDays(db, daysFrom(today, CHECK_IN_DAYS), today),
-          locale: readLocale(),
-        }
-      : null,
-    // From yesterday, to know a reminder that Android has yet to deliver.
-    reminders: remindersAfter(db, wallTime(shiftDay(today, -1), '00:00')),
-    salary: readSalary(db),
-    latestFocus: openFocusSession(db) ?? latestFocusSessions(db, 1)[0] ?? null,
-  };
-}
+import { includesAlert, mayBeOnItsWay, overdueAlerts } from '../core/notifications/pending';
+import { MOST_PENDING, plannedAlerts } from '../core/notifications/plan';
+import {
+  firingTimesOf,
+  recentlyFired,
+  repeatsAfterTravel,
+  type FiringTimes,
+} from '../core/notifications/travel';
+import { loggedAmong } from '../db/loggedDays';
+import { readMemo, writeMemo } from '../db/memos';
+import { setReminderNotification } from '../db/reminders';
+import { setSalaryNotification } from '../db/salary';
 
 /** Stores the id of each item's next notification, or null for "not scheduled". */
 function storeIds(
@@ -61,6 +39,11 @@ function storeIds(
   if (outdated.length > 0 || isSalaryOutdated) changes.announce('scheduling');
 }
 
+function storeFiringTimes(services: Services, stored: FiringTimes, times: FiringTimes): void {
+  if (JSON.stringify(times) === JSON.stringify(stored)) return;
+  tryBookkeeping(services, () => writeMemo(services.db, 'firingTimes', times));
+}
+
 /**
  * `renew` also schedules what seems to be pending. Android's list outlives its alarms after a
  * force stop, and an alarm keeps the zone and the exactness that it was set with.
@@ -69,53 +52,78 @@ export type SyncMode = 'changes' | 'renew';
 
 type Outcome = { isAllowed: boolean; unscheduled: string[] };
 
-/** Returns those that the phone refused. One refusal doesn't stop the rest. */
-async function scheduleEach({ notifier, logError }: Services, alerts: Alert[]): Promise<Alert[]> {
-  const refused: Alert[] = [];
-  for (const alert of alerts) {
-    await notifier.schedule(alert).catch((error: unknown) => {
-      logError(error);
-      refused.push(alert);
-    });
+/** Returns the wanted alerts that the phone now holds. One refusal doesn't stop the rest. */
+async function replacePending(
+  { notifier, clock, logError }: Services,
+  pending: Alert[],
+  wanted: Alert[],
+  mode: SyncMode,
+): Promise<Alert[]> {
+  for (const alert of pending) {
+    if (!includesAlert(wanted, alert)) await notifier.cancel(alert.id);
   }
-  return refused;
+
+  const held: Alert[] = [];
+  for (const alert of wanted) {
+    const canStay =
+      includesAlert(pending, alert) && (mode === 'changes' || mayBeOnItsWay(alert, clock));
+    try {
+      if (!canStay) await notifier.schedule({ ...alert, setAt: clock.now().getTime() });
+      held.push(alert);
+    } catch (error) {
+      logError(error);
+    }
+  }
+  return held;
 }
 
-async function dismissAnsweredCheckIn(
-  { notifier }: Services,
-  { checkIn }: AlertSources,
+async function dismissAnsweredCheckIns(
+  { db, notifier }: Services,
+  tray: DeliveredAlert[],
 ): Promise<void> {
-  const today = checkIn?.comingDays[0];
-  if (checkIn && today?.entry)
-    await notifier.dismiss(datedId(CHECK_IN_OWNER, wallTime(today.date, checkIn.time)));
+  const logged = loggedAmong(
+    db,
+    tray.flatMap(({ alert }) => alert.asksAbout ?? []),
+  );
+  for (const { alert } of tray) {
+    if (alert.asksAbout && logged.includes(alert.asksAbout)) await notifier.dismiss(alert.id);
+  }
 }
 
 async function matchPhone(services: Services, mode: SyncMode): Promise<Outcome> {
-  const { notifier, clock } = services;
-  const [isAllowed, pending] = await Promise.all([notifier.isAllowed(), notifier.pending()]);
-  const sources = readSources(services);
-  const planned = plannedAlerts(sources, clock);
-  const wanted = isAllowed ? planned : [];
+  const { db, notifier } = services;
+  const [isAllowed, pending, tray] = await Promise.all([
+    notifier.isAllowed(),
+    notifier.pending(),
+    notifier.tray(),
+  ]);
+  const phone = { pending, tray, repeatsFollowZone: notifier.repeatsFollowZone };
+  // One reading, or a firing could fall between the overdue and the planned.
+  const clock = stoppedClock(services.clock);
+  const sources = readAlertSources({ ...services, clock }, pending);
+  const times = readMemo(db, 'firingTimes') ?? {};
 
-  const isOutdated = (alert: Alert): boolean =>
-    !includesAlert(wanted, alert) && !isRunningLate(alert, sources, clock);
-  for (const { id } of pending.filter(isOutdated)) await notifier.cancel(id);
+  const travel = repeatsAfterTravel(phone, sources, clock);
+  const fired = recentlyFired(
+    { ...times, ...firingTimesOf(pending), ...travel.fired },
+    clock.now(),
+  );
+  const { essential, later } = plannedAlerts(sources, clock, Object.keys(fired));
+  const all = [...overdueAlerts(pending, sources, clock), ...travel.owed, ...essential, ...later];
+  const wanted = isAllowed ? all.slice(0, MOST_PENDING) : [];
 
-  const isNeeded = (alert: Alert): boolean =>
-    !includesAlert(pending, alert) || (mode === 'renew' && !mayBeRepeatingLate(alert, clock));
-  const refused = isAllowed ? await scheduleEach(services, wanted.filter(isNeeded)) : planned;
+  const held = await replacePending(services, pending, wanted, mode);
+  const unscheduled = essential.filter((alert) => !held.includes(alert)).map(({ owner }) => owner);
+  const scheduled = essential.filter(({ owner }) => !unscheduled.includes(owner));
 
-  function nextIdOf(owner: string): string | null {
-    const next = planned.find((alert) => alert.owner === owner);
-    return next && !refused.includes(next) ? next.id : null;
-  }
-
-  storeIds(services, sources, nextIdOf);
-  await dismissAnsweredCheckIn(services, sources);
-  return {
-    isAllowed,
-    unscheduled: refused.map(({ owner }) => owner).filter((owner) => nextIdOf(owner) === null),
-  };
+  storeFiringTimes(services, times, { ...fired, ...firingTimesOf(held) });
+  storeIds(
+    services,
+    sources,
+    (owner) => scheduled.find((alert) => alert.owner === owner)?.id ?? null,
+  );
+  await dismissAnsweredCheckIns(services, tray);
+  return { isAllowed, unscheduled };
 }
 
 /** Makes the phone's pending notifications match the records. */
@@ -127,5 +135,5 @@ export function syncNotifications(
 }
 
 export function wantsNotifications(services: Services): boolean {
-  return plannedAlerts(readSources(services), services.clock).length > 0;
+  return plannedAlerts(readAlertSources(services, []), services.clock, []).essential.length > 0;
 }

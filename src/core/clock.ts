@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { monthOf, type Day, type Month } from './days';
+import { monthOf, shiftDay, type Day, type Month } from './days';
 
 export type Clock = {
   now: () => Date;
@@ -49,6 +49,13 @@ export function readClock(clock: Clock): Moment {
   return { today: day, time, timestamp: now.toISOString() };
 }
 
+/** A clock that stays at this instant and in this zone. */
+export function stoppedClock(clock: Clock): Clock {
+  const now = clock.now();
+  const timeZone = clock.timeZone();
+  return { now: () => now, timeZone: () => timeZone };
+}
+
 export function currentMonth(clock: Clock): Month {
   return monthOf(readClock(clock).today);
 }
@@ -64,6 +71,11 @@ export function splitWallTime(at: WallTime): { day: Day; time: Time } {
   return { day: at.slice(0, 10), time: at.slice(11) };
 }
 
+export function compareWallTimes(a: WallTime, b: WallTime): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
 /** A time that the clocks repeat gives its first instant, and one they skip comes an hour later. */
 export function instantOf(at: WallTime, timeZone: string): number {
   const offsetAt = (instant: number): number => {
@@ -75,4 +87,10 @@ export function instantOf(at: WallTime, timeZone: string): number {
   const after = offsetAt(asUtc + millisecondsInDay);
   const holds = (offset: number): boolean => offsetAt(asUtc - offset) === offset;
   return asUtc - (before !== after && !holds(before) && holds(after) ? after : before);
+}
+
+/** The first day on which that time has yet to come. It holds on the days that the clocks change. */
+export function firstDayAhead(time: Time, now: Date, timeZone: string): Day {
+  const { day } = wallClockAt(now, timeZone);
+  return instantOf(wallTime(day, time), timeZone) > now.getTime() ? day : shiftDay(day, 1);
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { memos } from './schema';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
+import type { FiringTimes } from '../core/notifications/travel';
 
 /** What the app notes for itself between launches. It belongs to this phone, not to a backup. */
 type Memos = {
@@ -13,6 +14,7 @@ type Memos = {
   ownsVault: true;
   clipboardDeadline: number;
   cacheDeadline: number;
+  firingTimes: FiringTimes;
   holidayHintSeen: true;
 };
 

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { STATUSES } from '../core/calendar';
-import type { Alert, Trigger } from '../core/notifications/alert';
+import type { Alert, DeliveredAlert, Trigger } from '../core/notifications/alert';
 import { KIND_NAMES } from '../core/wording/days';
 
 const CHANNEL = 'reminders';
@@ -18,7 +18,11 @@ export type Notifier = {
   /** False on an Android phone that may deliver late. */
   isExact: () => Promise<boolean>;
   requestExact: () => Promise<unknown>;
+  /** iOS moves a repeating alert to a new zone at once. Android does after its next firing. */
+  repeatsFollowZone: boolean;
   pending: () => Promise<Alert[]>;
+  /** The delivered ones that the phone still shows. */
+  tray: () => Promise<DeliveredAlert[]>;
   /** Replaces a pending one with the same id, and returns that id. */
   schedule: (alert: Alert) => Promise<string>;
   cancel: (id: string) => Promise<void>;
@@ -75,6 +79,14 @@ export const phoneNotifier: Notifier = {
   },
   isExact: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
   requestExact: Notifications.requestExactAlarmPermissionsAsync,
+  repeatsFollowZone: Platform.OS === 'ios',
+  async tray() {
+    const shown = await Notifications.getPresentedNotificationsAsync();
+    // Android also lists the summary that it adds to a group of notifications.
+    return shown
+      .filter(({ request }) => request.content.data?.alert)
+      .map(({ request, date }) => ({ alert: alertIn(request), at: new Date(date) }));
+  },
   pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn),
   async schedule(alert) {
     const { id, title, body, trigger, asksAbout } = alert;

@@ -1,4 +1,5 @@
 import { syncNotifications, wantsNotifications, type SyncMode } from '../actions/notifications';
+import { readSettings } from '../db/settings';
 import { defineStore, type StoreDefinition } from './base/defineStore';
 import { attempt } from './base/write';
 
@@ -19,7 +20,7 @@ type NotificationsState = {
 
 export const notificationsStore: StoreDefinition<NotificationsState> = (tools) => {
   const { services, set } = tools;
-  const { notifier, changes, systemUi } = services;
+  const { db, notifier, changes, systemUi } = services;
 
   function sync(mode: SyncMode, first?: () => Promise<unknown>): Promise<boolean> {
     return attempt(tools, NOT_UPDATED, async () => {
@@ -28,8 +29,12 @@ export const notificationsStore: StoreDefinition<NotificationsState> = (tools) =
     });
   }
 
-  changes.subscribe(['reminders', 'salary', 'focus', 'settings', 'attendance'], () =>
-    sync('changes'),
+  changes.subscribe(['reminders', 'salary', 'focus', 'settings'], () => sync('changes'));
+  // Only the check-in depends on attendance, and a log tap must stay cheap.
+  changes.subscribe(['attendance'], () =>
+    attempt(tools, NOT_UPDATED, async () => {
+      if (readSettings(db).checkIn) await sync('changes');
+    }),
   );
 
   return {

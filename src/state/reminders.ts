@@ -1,20 +1,13 @@
-import { readClock, wallTime, type WallTime } from '../core/clock';
+import { readClock } from '../core/clock';
 import type { Day } from '../core/days';
 import type { Reminder } from '../core/records';
-import {
-  deleteReminder,
-  putReminder,
-  remindersUpTo,
-  upcomingReminders,
-  type StoredReminder,
-} from '../db/reminders';
+import { deleteReminder, listReminders, putReminder, type ReminderLine } from '../db/reminders';
 import { defineStore } from './base/defineStore';
 import { pagedView, type PagedView } from './base/pagedView';
 import { write } from './base/write';
 import { notificationsStore } from './notifications';
 
-/** `next` is null once a one-off's time has passed. */
-export type ReminderLine = { reminder: StoredReminder; next: WallTime | null };
+export type { ReminderLine };
 
 type RemindersState = PagedView<{ today: Day; rows: ReminderLine[] }> & {
   save: (reminder: Omit<Reminder, 'id'> & { id?: string }) => boolean;
@@ -26,14 +19,10 @@ export const useReminders = defineStore<RemindersState>((tools) => {
   const { requestPermission } = tools.storeOf(notificationsStore).getState();
 
   return {
-    ...pagedView(tools, ['reminders', 'scheduling', 'settings', 'minute'], (limit) => {
-      const now = readClock(clock);
-      const past = remindersUpTo(db, wallTime(now.today, now.time), limit).map((reminder) => ({
-        reminder,
-        next: null,
-      }));
-      return { today: now.today, rows: [...upcomingReminders(db, now), ...past] };
-    }),
+    ...pagedView(tools, ['reminders', 'scheduling', 'settings', 'minute'], (limit) => ({
+      today: readClock(clock).today,
+      rows: listReminders(db, clock, limit),
+    })),
     save({ id = crypto.newId(), title, at, repeat, enabled }) {
       const saved = write(tools, 'reminders', () =>
         putReminder(db, { id, title, at, repeat, enabled }),

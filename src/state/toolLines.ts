@@ -1,5 +1,7 @@
 import type { Services } from '../actions/services';
 import { readClock, splitWallTime, wallClockAt } from '../core/clock';
+import { FOCUS_OWNER, reminderOwner, SALARY_OWNER } from '../core/notifications/alert';
+import { isOverLimit } from '../core/tools/coffee';
 import { durationText, endsAt } from '../core/tools/focus';
 import { countdownText } from '../core/tools/payday';
 import { countOf } from '../core/wording/amounts';
@@ -12,47 +14,69 @@ import { listSecrets } from '../db/secrets';
 import { readSettings } from '../db/settings';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
-import { upcomingReminders } from '../db/reminders';
+import { listReminders } from '../db/reminders';
 
 export type Tool = 'Notes' | 'Reminders' | 'Secrets' | 'Coffee' | 'Focus' | 'Salary';
 
-function remindersLine({ db, clock, readLocale }: Services): string {
-  const now = readClock(clock);
-  const soonest = upcomingReminders(db, now).find(({ reminder }) => reminder.enabled);
-  if (!soonest) return 'Nothing coming up';
-  return `Next: ${nearTimeText(splitWallTime(soonest.next), now.today, readLocale())}`;
+export type ToolLine = {
+  text: string;
+  warning?: string;
+  /** The owner of the notification that the text speaks of. */
+  owner?: string;
+};
+
+function remindersLine({ db, clock, readLocale }: Services): ToolLine {
+  const soonest = listReminders(db, clock, 0).find(({ reminder }) => reminder.enabled);
+  if (!soonest?.next) return { text: 'Nothing coming up' };
+  const when = nearTimeText(splitWallTime(soonest.next), readClock(clock).today, readLocale());
+  return { text: `Next: ${when}`, owner: reminderOwner(soonest.reminder.id) };
 }
 
-function coffeeLine({ db, clock }: Services): string {
+function coffeeLine({ db, clock }: Services): ToolLine {
   const cups = cupsOn(db, readClock(clock).today);
   const limit = readSettings(db).coffeeLimit;
-  return limit === null ? `${cups} today` : `${cups} of ${limit} today`;
+  return {
+    text: limit === null ? `${cups} today` : `${cups} of ${limit} today`,
+    warning: isOverLimit(cups, limit) ? 'over your limit' : undefined,
+  };
 }
 
-function focusLine({ db, clock, readLocale }: Services): string {
+function focusLine({ db, clock, readLocale }: Services): ToolLine {
   const session = openFocusSession(db);
-  if (!session) return `${durationText(focusSecondsToday(db, clock))} today`;
-  if (session.state === 'paused') return 'Paused';
+  if (!session) return { text: `${durationText(focusSecondsToday(db, clock))} today` };
+  if (session.state === 'paused') return { text: 'Paused' };
   const { time } = wallClockAt(new Date(endsAt(session)), clock.timeZone());
-  return `Running until ${timeText(time, readLocale())}`;
+  return { text: `Running until ${timeText(time, readLocale())}`, owner: FOCUS_OWNER };
 }
 
-function salaryLine({ db, clock }: Services): string {
+function salaryLine({ db, clock }: Services): ToolLine {
   const { today } = readClock(clock);
   const payday = readNextPayday(db, today);
-  return payday ? countdownText(payday, today) : 'Set your payday';
+  return { text: payday ? countdownText(payday, today) : 'Set your payday', owner: SALARY_OWNER };
 }
 
 /** The live line under each tile of the Tools hub. */
-export const useToolLines = defineStore<LiveView<Record<Tool, string>>>((tools) => {
+export const useToolLines = defineStore<LiveView<Record<Tool, ToolLine>>>((tools) => {
   const { services } = tools;
   return liveView(
     tools,
-    ['notes', 'reminders', 'secrets', 'coffee', 'focus', 'salary', 'settings', 'minute'],
+    [
+      'notes',
+      'reminders',
+      'secrets',
+      'coffee',
+      'focus',
+      'salary',
+      'settings',
+      'scheduling',
+      'minute',
+    ],
     () => ({
-      Notes: countOf(countNotes(services.db), 'note'),
+      Notes: { text: countOf(countNotes(services.db), 'note') },
       Reminders: remindersLine(services),
-      Secrets: listSecrets(services.db).length > 0 ? 'Locked with your PIN' : 'None stored',
+      Secrets: {
+        text: listSecrets(services.db).length > 0 ? 'Locked with your PIN' : 'None stored',
+      },
       Coffee: coffeeLine(services),
       Focus: focusLine(services),
       Salary: salaryLine(services),

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { awayUntil, kill, launch, openApp } from '../helpers/app';
 import { AUTO, enter } from '../helpers/auto';
 import { firedBy, rowsOf } from '../helpers/phone';
-import { planOn } from '../helpers/records';
+import { entryOn, planOn } from '../helpers/records';
 import { pick, tap, text } from '../helpers/user';
 
 const ON = { settings: { checkIn: true } };
@@ -99,6 +99,24 @@ test('logging in the app takes the delivered check-in out of the tray', async ()
   await tap('WFH');
 
   expect(dismiss).toHaveBeenCalledWith(question.id);
+});
+
+test('a catch-up answer takes that day’s check-in out of the tray, and no other', async () => {
+  const phone = await openApp({ ...ON, entries: [entryOn('2026-09-15', 'office')] });
+  await awayUntil(phone, '2026-09-17T18:00+01:00');
+
+  await tap(/Wed 16 Sep.*WFH|WFH.*Wed 16 Sep/);
+
+  expect(await phone.notifier.tray()).toMatchObject([{ alert: { asksAbout: '2026-09-17' } }]);
+});
+
+test('while it is off, a log tap leaves the notifications alone', async () => {
+  const phone = await openApp();
+  const pending = jest.spyOn(phone.notifier, 'pending');
+
+  await tap('Office');
+
+  expect(pending).not.toHaveBeenCalled();
 });
 
 test('with permission denied, it reads “not scheduled”', async () => {

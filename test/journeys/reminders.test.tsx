@@ -78,6 +78,31 @@ test('turning a reminder off cancels it', async () => {
   expect(firedBy(phone, NEXT_WEEK)).toEqual([]);
 });
 
+test('a reminder that is off still shows its time', async () => {
+  await openReminders([{ ...TIMESHEET, enabled: false }]);
+
+  expect(text('Off: Fri 16:00 · Once')).toBeOnTheScreen();
+});
+
+test('a reminder that has passed can be renamed', async () => {
+  await openReminders([reminderAt('2026-09-15T16:00', 'Timesheet')]);
+  await tap(/^Timesheet, /);
+
+  await type('Title', 'Expenses');
+  await tap('Save reminder');
+
+  expect(labelled('Expenses, Passed: yesterday 16:00')).toBeOnTheScreen();
+});
+
+test('a reminder that came before a flight west reads as passed', async () => {
+  const phone = await openReminders([reminderAt('2026-09-16T12:30', 'Call')]);
+
+  phone.clock.setZone('America/New_York');
+  await awayUntil(phone, '2026-09-16T11:00-04:00');
+
+  expect(labelled('Call, Passed: today 12:30')).toBeOnTheScreen();
+});
+
 describe('with notification permission denied', () => {
   async function saveAndDeny() {
     const phone = await openReminders();

@@ -1,10 +1,10 @@
-import type { Time, WallTime } from '../clock';
-import type { Day, Weekday } from '../days';
+import { wallTime, type Time, type WallTime } from '../clock';
+import { daysFrom, shiftDay, weekdayOf, type Day, type Weekday } from '../days';
 
-export type Trigger =
-  | { type: 'date'; at: number }
-  | { type: 'daily'; time: Time }
-  | { type: 'weekly'; weekday: Weekday; time: Time };
+type RepeatingTrigger =
+  { type: 'daily'; time: Time } | { type: 'weekly'; weekday: Weekday; time: Time };
+
+export type Trigger = { type: 'date'; at: number } | RepeatingTrigger;
 
 /** One pending notification. The same one always gets the same id. */
 export type Alert = {
@@ -20,7 +20,11 @@ export type Alert = {
   trigger: Trigger;
   /** The zone that a repeating one was set in. Android doesn't move it when the zone changes. */
   zone?: string;
+  /** When it was handed to the phone. Those that version 1 scheduled don't say. */
+  setAt?: number;
 };
+
+export type DeliveredAlert = { alert: Alert; at: Date };
 
 export const NOT_SCHEDULED = 'not scheduled';
 
@@ -34,4 +38,16 @@ export function reminderOwner(id: string): string {
 
 export function datedId(owner: string, at: WallTime): string {
   return `${owner}:${at}`;
+}
+
+/** The time that an alert with a dated id is for, whichever zone it was set in. */
+export function wallTimeOf({ id, owner }: Alert): WallTime {
+  return id.slice(owner.length + 1);
+}
+
+/** The trigger's firings, from that many days before the day to that many after it. */
+export function repeatsAround(trigger: RepeatingTrigger, day: Day, reach: number): WallTime[] {
+  return daysFrom(shiftDay(day, -reach), 2 * reach + 1)
+    .filter((each) => trigger.type === 'daily' || weekdayOf(each) === trigger.weekday)
+    .map((each) => wallTime(each, trigger.time));
 }

@@ -1,31 +1,53 @@
-import { minutesIntoDay, readClock, type Clock } from '../clock';
-import type { Alert } from './alert';
-import { plannedAlerts, type AlertSources } from './plan';
-import { shiftDay, weekdayOf } from '../days';
+import { millisecondsInHour } from 'date-fns/constants';
 
+import { FOCUS_OWNER, repeatsAround, wallTimeOf, type Alert } from './alert';
+import { firingAt, type AlertSources } from './firings';
+import { datedAlert, focusAlert } from './plan';
+import { instantOf, readClock, splitWallTime, type Clock } from '../clock';
+
+/** The phone takes no date that is too near, so this is what "at once" means. */
+export const AT_ONCE_MS = 5000;
 // How late Android may deliver an alarm that is not exact.
-const LATEST_MINUTES = 60;
-const MINUTES_A_DAY = 24 * 60;
+const LATEST_MS = millisecondsInHour;
+
+function isSameAlert(a: Alert, b: Alert): boolean {
+  const textOf = ({ setAt, ...alert }: Alert): string => JSON.stringify(alert);
+  return a.id === b.id && textOf(a) === textOf(b);
+}
 
 export function includesAlert(alerts: Alert[], wanted: Alert): boolean {
-  return JSON.stringify(alerts.find(({ id }) => id === wanted.id)) === JSON.stringify(wanted);
+  return alerts.some((alert) => isSameAlert(alert, wanted));
 }
 
-/** An overdue alert stays pending if the records still called for it when it was due. */
-export function isRunningLate(alert: Alert, sources: AlertSources, clock: Clock): boolean {
-  const { trigger } = alert;
-  if (trigger.type !== 'date' || trigger.at > clock.now().getTime()) return false;
-  const justBefore = { ...clock, now: () => new Date(trigger.at - 1) };
-  return includesAlert(plannedAlerts(sources, justBefore), alert);
+/**
+ * The pending alerts whose time has passed, and that the records still call for. One that Android
+ * is late with stays as it is. One whose time a flight east skipped is brought forward.
+ */
+export function overdueAlerts(pending: Alert[], sources: AlertSources, clock: Clock): Alert[] {
+  const now = clock.now().getTime();
+  const { today } = readClock(clock);
+
+  return pending.flatMap((alert) => {
+    const { owner, trigger } = alert;
+    if (trigger.type !== 'date') return [];
+    const isLate = trigger.at <= now;
+    if (owner === FOCUS_OWNER) {
+      const wanted = focusAlert(sources.latestFocus);
+      return isLate && wanted && isSameAlert(alert, wanted) ? alert : [];
+    }
+
+    const at = wallTimeOf(alert);
+    const isSkipped = splitWallTime(at).day <= today && instantOf(at, clock.timeZone()) <= now;
+    const firing = (isLate || isSkipped) && firingAt(sources, owner, at);
+    return firing ? datedAlert(firing, Math.min(trigger.at, now + AT_ONCE_MS)) : [];
+  });
 }
 
-/** Scheduling a repeating alert again just after its time would drop a firing that is late. */
-export function mayBeRepeatingLate({ trigger }: Alert, clock: Clock): boolean {
-  if (trigger.type === 'date') return false;
-  const { today, time } = readClock(clock);
-  const lastDueOn = time >= trigger.time ? today : shiftDay(today, -1);
-  if (trigger.type === 'weekly' && trigger.weekday !== weekdayOf(lastDueOn)) return false;
-
-  const since = minutesIntoDay(time) - minutesIntoDay(trigger.time);
-  return (since + MINUTES_A_DAY) % MINUTES_A_DAY < LATEST_MINUTES;
+/** Scheduling such an alert again could drop its firing, or double it. */
+export function mayBeOnItsWay({ trigger }: Alert, clock: Clock): boolean {
+  const now = clock.now().getTime();
+  if (trigger.type === 'date') return trigger.at <= now + AT_ONCE_MS;
+  return repeatsAround(trigger, readClock(clock).today, 1)
+    .map((at) => instantOf(at, clock.timeZone()))
+    .some((due) => due > now - LATEST_MS && due <= now + AT_ONCE_MS);
 }

@@ -1,146 +1,104 @@
-import type { CalendarDay } from '../calendar';
+import { datedId, FOCUS_OWNER, type Alert, type Trigger } from './alert';
 import {
+  checkInFirings,
+  reminderFirings,
+  salaryFirings,
+  type AlertSources,
+  type Firing,
+} from './firings';
+import {
+  compareWallTimes,
+  firstDayAhead,
   instantOf,
-  readClock,
   splitWallTime,
-  wallTime,
   type Clock,
-  type Moment,
   type Time,
-  type WallTime,
 } from '../clock';
-import { weekdayOf, type Weekday } from '../days';
-import type { FocusSession, Reminder, SalaryReminder } from '../records';
-import {
-  CHECK_IN_OWNER,
-  datedId,
-  FOCUS_OWNER,
-  reminderOwner,
-  SALARY_OWNER,
-  type Alert,
-  type Trigger,
-} from './alert';
-import type { Locale } from '../locale';
+import { weekdayOf, type Day } from '../days';
+import type { FocusSession, Reminder } from '../records';
 import { endsAt } from '../tools/focus';
-import { nextPaydays } from '../tools/payday';
-import { fitsRepeatingTrigger, nextFirings } from '../tools/reminders';
+import { fitsRepeatingTrigger } from '../tools/reminders';
 import { countOf } from '../wording/amounts';
-import { dayTitle } from '../wording/dates';
 
 // iOS keeps 64, and may lose them all when it is given more.
-const MOST_PENDING = 60;
-const DATES_AHEAD = 12;
+export const MOST_PENDING = 60;
 
-export type AlertSources = {
-  weekendDays: Weekday[];
-  reminders: Reminder[];
-  salary: SalaryReminder | null;
-  latestFocus: FocusSession | null;
-  checkIn: { time: Time; comingDays: CalendarDay[]; locale: Locale } | null;
+/** The notifications that should be pending, in the order that they get a slot. */
+export type AlertPlan = {
+  /** The focus timer, then every repeating trigger and each item's next firing, soonest first. */
+  essential: Alert[];
+  /** The soonest of the rest. They matter only while the app stays closed. */
+  later: Alert[];
 };
 
 /** With no `repeats`, it fires once. */
-type Firing = Omit<Alert, 'id' | 'trigger'> & { at: WallTime; repeats?: Trigger };
+type PlannedFiring = Firing & { repeats?: Trigger };
 
-function repeatingTrigger(at: WallTime, isDaily: boolean): Trigger {
-  const { day, time } = splitWallTime(at);
-  return isDaily ? { type: 'daily', time } : { type: 'weekly', weekday: weekdayOf(day), time };
+export function datedAlert({ at, ...content }: Firing, instant: number): Alert {
+  return { id: datedId(content.owner, at), ...content, trigger: { type: 'date', at: instant } };
 }
 
-function reminderFirings(reminder: Reminder, weekendDays: Weekday[], now: Moment): Firing[] {
-  if (!reminder.enabled) return [];
-  const { id, title, repeat } = reminder;
-  const content = {
-    owner: reminderOwner(id),
-    title,
-    body: 'Reminder',
-    opens: 'Reminders',
-  } as const;
-
-  if (!fitsRepeatingTrigger(reminder, weekendDays, now)) {
-    return nextFirings(reminder, weekendDays, now, DATES_AHEAD).map((at) => ({ ...content, at }));
-  }
-  const triggers = repeat === 'weekdays' ? 7 - weekendDays.length : 1;
-  return nextFirings(reminder, weekendDays, now, triggers).map((at) => ({
-    ...content,
-    at,
-    repeats: repeatingTrigger(at, repeat === 'daily'),
-  }));
-}
-
-function salaryFirings({ salary, weekendDays }: AlertSources, now: Moment): Firing[] {
-  if (!salary?.enabled) return [];
-  return nextPaydays(salary, weekendDays, now.today, DATES_AHEAD).map((day) => ({
-    owner: SALARY_OWNER,
-    title: 'Payday',
-    body: 'Your salary is due today.',
-    opens: 'Salary',
-    at: wallTime(day, salary.time),
-  }));
-}
-
-function checkInFirings({ checkIn }: AlertSources): Firing[] {
-  if (!checkIn) return [];
-  return checkIn.comingDays
-    .filter(({ kind }) => kind === 'open' || kind === 'planned')
-    .map(({ date }) => ({
-      owner: CHECK_IN_OWNER,
-      title: 'Where did you work?',
-      body: dayTitle(date, checkIn.locale),
-      opens: 'Today',
-      asksAbout: date,
-      at: wallTime(date, checkIn.time),
-    }));
-}
-
-function alertFor({ at, repeats, ...content }: Firing, zone: string): Alert {
-  if (!repeats)
-    return {
-      id: datedId(content.owner, at),
-      ...content,
-      trigger: { type: 'date', at: instantOf(at, zone) },
-    };
+function alertFor({ repeats, ...firing }: PlannedFiring, zone: string): Alert {
+  if (!repeats) return datedAlert(firing, instantOf(firing.at, zone));
+  const { at, ...content } = firing;
   const slot = repeats.type === 'weekly' ? repeats.weekday : 'daily';
   return { id: `${content.owner}:${slot}`, ...content, trigger: repeats, zone };
 }
 
-function focusAlerts(session: FocusSession | null, now: Date): Alert[] {
-  const runsToItsEnd = session?.state === 'running' || session?.state === 'done';
-  if (!runsToItsEnd || endsAt(session) <= now.getTime()) return [];
-  const body = `${countOf(session.plannedMin, 'minute')} done. Time for a break.`;
-  return [
-    {
-      id: FOCUS_OWNER,
-      owner: FOCUS_OWNER,
-      title: 'Focus session finished',
-      body,
-      opens: 'Focus',
-      trigger: { type: 'date', at: endsAt(session) },
-    },
-  ];
+export function focusAlert(session: FocusSession | null): Alert | null {
+  if (session?.state !== 'running' && session?.state !== 'done') return null;
+  return {
+    id: FOCUS_OWNER,
+    owner: FOCUS_OWNER,
+    title: 'Focus session finished',
+    body: `${countOf(session.plannedMin, 'minute')} done. Time for a break.`,
+    opens: 'Focus',
+    trigger: { type: 'date', at: endsAt(session) },
+  };
 }
 
-/**
- * The notifications that should be pending. When there are too many, the focus timer comes first,
- * then every item's next firing from the soonest, then every item's second, and so on.
- */
-export function plannedAlerts(sources: AlertSources, clock: Clock): Alert[] {
-  const now = readClock(clock);
+function repeatingTrigger({ at }: Firing, { repeat }: Reminder): Trigger {
+  const { day, time } = splitWallTime(at);
+  if (repeat === 'daily') return { type: 'daily', time };
+  return { type: 'weekly', weekday: weekdayOf(day), time };
+}
+
+/** `fired` has the ids of firings that have come. After a flight west, their time is ahead again. */
+export function plannedAlerts(sources: AlertSources, clock: Clock, fired: string[]): AlertPlan {
+  const { weekendDays, latestFocus } = sources;
   const zone = clock.timeZone();
-  const focus = focusAlerts(sources.latestFocus, clock.now());
+  const now = clock.now();
+  const firstDay = (time: Time): Day => firstDayAhead(time, now, zone);
+  const isToCome = ({ owner, at }: Firing): boolean => !fired.includes(datedId(owner, at));
 
-  const others = [
-    ...sources.reminders.map((reminder) => reminderFirings(reminder, sources.weekendDays, now)),
-    salaryFirings(sources, now),
-    checkInFirings(sources),
-  ]
-    .map((firings) => firings.filter(({ at }) => at > wallTime(now.today, now.time)))
-    .flatMap((firings) => firings.map((firing, turn) => ({ firing, turn })))
-    .sort((a, b) => a.turn - b.turn || Date.parse(a.firing.at) - Date.parse(b.firing.at))
-    .slice(0, MOST_PENDING - focus.length)
-    .map(({ firing }) => alertFor(firing, zone))
-    // In the hour that the clocks repeat, a time can lie ahead and yet have fired.
-    .filter(({ trigger }) => trigger.type !== 'date' || trigger.at > clock.now().getTime());
+  function planReminder(reminder: Reminder): PlannedFiring[] {
+    const triggers = reminder.repeat === 'weekdays' ? 7 - weekendDays.length : 1;
+    const from = firstDay(splitWallTime(reminder.at).time);
+    const next = reminderFirings(reminder, weekendDays, () => from, triggers);
+    // A repeating trigger can't skip a firing that has come.
+    if (fitsRepeatingTrigger(reminder, weekendDays, from) && next.every(isToCome))
+      return next.map((firing) => ({ ...firing, repeats: repeatingTrigger(firing, reminder) }));
+    return reminderFirings(reminder, weekendDays, () => from);
+  }
 
-  return [...focus, ...others];
+  const items: PlannedFiring[][] = [
+    ...sources.reminders.map(planReminder),
+    salaryFirings(sources, firstDay),
+    checkInFirings(sources, firstDay),
+  ];
+  const essential: PlannedFiring[] = [];
+  const later: PlannedFiring[] = [];
+  for (const firings of items) {
+    for (const [index, firing] of firings.filter(isToCome).entries())
+      (index === 0 || firing.repeats ? essential : later).push(firing);
+  }
+
+  const bySoonest = (a: Firing, b: Firing): number => compareWallTimes(a.at, b.at);
+  const toAlert = (firing: PlannedFiring): Alert => alertFor(firing, zone);
+  const focus = latestFocus && endsAt(latestFocus) > now.getTime() ? focusAlert(latestFocus) : null;
+  const room = Math.max(0, MOST_PENDING - essential.length);
+  return {
+    essential: [...(focus ? [focus] : []), ...essential.sort(bySoonest).map(toAlert)],
+    later: later.sort(bySoonest).slice(0, room).map(toAlert),
+  };
 }

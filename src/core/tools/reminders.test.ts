@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { firstDayAhead } from '../clock';
 import { daysFrom, shiftDay } from '../days';
 import { nextFirings, nextFullHour, REPEATS } from './reminders';
 
@@ -35,7 +36,8 @@ test('the next firings equal a plain day-by-day search', () => {
           .map((day) => `${day}T${time}`)
           .filter((at) => at > `${NOW.today}T${NOW.time}`);
 
-        expect(nextFirings({ at: `${start}T${time}`, repeat }, weekendDays, NOW, 6)).toEqual(
+        const from = firstDayAhead(time, new Date(`${NOW.today}T${NOW.time}Z`), 'UTC');
+        expect(nextFirings({ at: `${start}T${time}`, repeat }, weekendDays, from, 6)).toEqual(
           plain.slice(0, 6),
         );
       },

@@ -29,11 +29,6 @@ function weekdaysOf({ at, repeat }: Schedule, weekendDays: Weekday[]): Weekday[]
   return repeat === 'weekly' ? [weekdayOf(splitWallTime(at).day)] : null;
 }
 
-/** The first day on which that time of day still lies ahead. */
-function earliestDay(at: WallTime, now: Moment): Day {
-  return splitWallTime(at).time > now.time ? now.today : shiftDay(now.today, 1);
-}
-
 function nextOfWeekdays(from: Day, weekdays: Weekday[]): Day {
   const start = weekdayOf(from);
   return shiftDay(from, Math.min(...weekdays.map((weekday) => (weekday - start + 7) % 7)));
@@ -49,18 +44,17 @@ function firingDayFrom(from: Day, schedule: Schedule, weekendDays: Weekday[]): D
   return inMonth >= from ? inMonth : dayOrLastIn(shiftMonth(monthOf(from), 1), dayOfMonth(start));
 }
 
-/** Up to `count` firings that lie ahead, none before the reminder's start. */
+/** Up to `count` firings from the given day on, none before the reminder's start. */
 export function nextFirings(
   schedule: Schedule,
   weekendDays: Weekday[],
-  now: Moment,
+  from: Day,
   count: number,
 ): WallTime[] {
   const { day: start, time } = splitWallTime(schedule.at);
-  const earliest = earliestDay(schedule.at, now);
   const firings: WallTime[] = [];
 
-  let day = firingDayFrom(start > earliest ? start : earliest, schedule, weekendDays);
+  let day = firingDayFrom(start > from ? start : from, schedule, weekendDays);
   while (day !== null && firings.length < count) {
     firings.push(wallTime(day, time));
     day = firingDayFrom(shiftDay(day, 1), schedule, weekendDays);
@@ -72,13 +66,10 @@ export function nextFirings(
 export function fitsRepeatingTrigger(
   schedule: Schedule,
   weekendDays: Weekday[],
-  now: Moment,
+  from: Day,
 ): boolean {
   const weekdays = weekdaysOf(schedule, weekendDays);
-  return (
-    weekdays !== null &&
-    nextOfWeekdays(earliestDay(schedule.at, now), weekdays) >= splitWallTime(schedule.at).day
-  );
+  return weekdays !== null && nextOfWeekdays(from, weekdays) >= splitWallTime(schedule.at).day;
 }
 
 export function whyNotSchedule({ at, repeat }: Schedule, now: Moment): string | null {

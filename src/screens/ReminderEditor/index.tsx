@@ -39,7 +39,8 @@ export default function ReminderEditorScreen({
 
   function save(): void {
     const title = parseRequiredText(draft.title, 'title');
-    const timeError = whyNotSchedule(draft, readClock(clock));
+    const keepsSchedule = draft.at === existing?.at && draft.repeat === existing.repeat;
+    const timeError = keepsSchedule ? null : whyNotSchedule(draft, readClock(clock));
     setErrors({ title: title.error, time: timeError });
     if (!title.ok || timeError) return;
     // Giving a reminder a new time turns it on. Other edits leave the switch alone.

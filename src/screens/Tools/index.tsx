@@ -6,9 +6,11 @@ import { Tile } from './components/Tile';
 import type { IconName } from '../../components/UI/Icon';
 import { IconButton } from '../../components/UI/IconButton';
 import { Screen } from '../../components/UI/Screen';
+import { NOT_SCHEDULED } from '../../core/notifications/alert';
 import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
 import { useCoffee } from '../../state/coffee';
-import { useToolLines, type Tool } from '../../state/toolLines';
+import { useNotifications } from '../../state/notifications';
+import { useToolLines, type Tool, type ToolLine } from '../../state/toolLines';
 import type { Hue } from '../../theme/palette';
 
 const ROWS: { tool: Tool; name: string; icon: IconName; hue: Hue }[][] = [
@@ -30,7 +32,12 @@ export default function ToolsScreen(): ReactElement {
   const navigation = useNavigation();
   const coffee = useCoffee();
   const source = useToolLines();
+  const { unscheduled } = useNotifications();
   usePausedOffScreen(source);
+
+  function warningFor({ owner, warning }: ToolLine): string | undefined {
+    return owner && unscheduled.includes(owner) ? NOT_SCHEDULED : warning;
+  }
 
   return (
     <Screen title="Tools" source={source}>
@@ -40,7 +47,8 @@ export default function ToolsScreen(): ReactElement {
             <Tile
               key={tool}
               {...look}
-              line={source.view?.[tool] ?? ''}
+              line={source.view?.[tool].text ?? ''}
+              warning={source.view ? warningFor(source.view[tool]) : undefined}
               onPress={() => navigation.navigate(tool)}
               shortcut={
                 tool === 'Coffee' && (

@@ -23,7 +23,7 @@ type Props = ReminderLine & {
 export function ReminderCard({ reminder, next, today, onOpen, onToggle }: Props): ReactElement {
   const { title, at, repeat, enabled, notificationId } = reminder;
   const when = nearTimeText(splitWallTime(next ?? at), today, useLocale());
-  const upcoming = enabled ? `Next: ${when}` : 'Off';
+  const upcoming = `${enabled ? 'Next' : 'Off'}: ${when}`;
   const repeats = REPEATS.find(({ value }) => value === repeat)?.label;
   const line = next ? `${upcoming} · ${repeats}` : `Passed: ${when}`;
   const isUnscheduled = enabled && next !== null && notificationId === null;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/UI/Card';
 import { Icon, type IconName } from '../../../components/UI/Icon';
+import { Remark } from '../../../components/UI/Remark';
 import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
 import type { Hue } from '../../../theme/palette';
@@ -12,18 +13,23 @@ import { themedStyles, usePalette } from '../../../theme/useTheme';
 type Props = {
   name: string;
   line: string;
+  warning?: string;
   icon: IconName;
   hue: Hue;
   onPress: () => void;
   shortcut: ReactNode;
 };
 
-export function Tile({ name, line, icon, hue, onPress, shortcut }: Props): ReactElement {
+export function Tile({ name, line, warning, icon, hue, onPress, shortcut }: Props): ReactElement {
   const styles = useStyles();
   const { tint, ink } = usePalette()[hue];
   return (
     <Card style={styles.tile}>
-      <Tappable aria-label={`${name}, ${line}`} onPress={onPress} style={styles.face}>
+      <Tappable
+        aria-label={[name, line, warning].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.face}
+      >
         <View style={[styles.picture, { backgroundColor: tint }]}>
           <View style={styles.disc}>
             <Icon name={icon} size={28} tone={hue} />
@@ -36,6 +42,7 @@ export function Tile({ name, line, icon, hue, onPress, shortcut }: Props): React
           <Text tone="muted" tight>
             {line}
           </Text>
+          {warning && <Remark icon="warning" tone="warning" text={warning} />}
         </View>
       </Tappable>
       {shortcut && <View style={[styles.shortcut, dashed(ink)]}>{shortcut}</View>}

@@ -1,0 +1,78 @@
+import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER, type Alert } from './alert';
+import type { CalendarDay } from '../calendar';
+import { splitWallTime, wallTime, type Time, type WallTime } from '../clock';
+import type { Day, Weekday } from '../days';
+import type { Locale } from '../locale';
+import type { FocusSession, Reminder, SalaryReminder } from '../records';
+import { nextPaydays } from '../tools/payday';
+import { nextFirings } from '../tools/reminders';
+import { dayTitle } from '../wording/dates';
+
+const DATES_AHEAD = 12;
+
+export type AlertSources = {
+  weekendDays: Weekday[];
+  reminders: Reminder[];
+  salary: SalaryReminder | null;
+  latestFocus: FocusSession | null;
+  checkIn: { time: Time; days: CalendarDay[]; locale: Locale } | null;
+};
+
+/** One time on the wall clock at which a record notifies. */
+export type Firing = Omit<Alert, 'id' | 'trigger'> & { at: WallTime };
+
+/** The day to start from, for a record that notifies at the given time. */
+type FirstDay = (time: Time) => Day;
+
+export function reminderFirings(
+  reminder: Reminder,
+  weekendDays: Weekday[],
+  firstDay: FirstDay,
+  count = DATES_AHEAD,
+): Firing[] {
+  if (!reminder.enabled) return [];
+  const from = firstDay(splitWallTime(reminder.at).time);
+  return nextFirings(reminder, weekendDays, from, count).map((at) => ({
+    owner: reminderOwner(reminder.id),
+    title: reminder.title,
+    body: 'Reminder',
+    opens: 'Reminders',
+    at,
+  }));
+}
+
+export function salaryFirings({ salary, weekendDays }: AlertSources, firstDay: FirstDay): Firing[] {
+  if (!salary?.enabled) return [];
+  return nextPaydays(salary, weekendDays, firstDay(salary.time), DATES_AHEAD).map((day) => ({
+    owner: SALARY_OWNER,
+    title: 'Payday',
+    body: 'Your salary is due today.',
+    opens: 'Salary',
+    at: wallTime(day, salary.time),
+  }));
+}
+
+export function checkInFirings({ checkIn }: AlertSources, firstDay: FirstDay): Firing[] {
+  if (!checkIn) return [];
+  const from = firstDay(checkIn.time);
+  return checkIn.days
+    .filter(({ date, kind }) => date >= from && ['open', 'planned', 'unlogged'].includes(kind))
+    .map(({ date }) => ({
+      owner: CHECK_IN_OWNER,
+      title: 'Where did you work?',
+      body: dayTitle(date, checkIn.locale),
+      opens: 'Today',
+      asksAbout: date,
+      at: wallTime(date, checkIn.time),
+    }));
+}
+
+/** The owner's firing at that time, if the records call for one. */
+export function firingAt(sources: AlertSources, owner: string, at: WallTime): Firing | undefined {
+  const firstDay = (): Day => splitWallTime(at).day;
+  const reminder = sources.reminders.find(({ id }) => reminderOwner(id) === owner);
+  const firings = reminder
+    ? reminderFirings(reminder, sources.weekendDays, firstDay, 1)
+    : [...salaryFirings(sources, firstDay), ...checkInFirings(sources, firstDay)];
+  return firings.find((firing) => firing.owner === owner && firing.at === at);
+}

@@ -1,0 +1,67 @@
+// A change of zone skips some hours of the wall clock, or repeats them. A firing in those hours
+// must still come exactly once.
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+
+import { datedId, repeatsAround, type Alert, type DeliveredAlert } from './alert';
+import { firingAt, type AlertSources } from './firings';
+import { AT_ONCE_MS } from './pending';
+import { datedAlert } from './plan';
+import { instantOf, readClock, type Clock } from '../clock';
+
+/** The dates of two zones are never further apart. */
+export const ZONE_GAP_DAYS = 2;
+
+/** When each firing came, or is set to come, by its dated id. The phone keeps no such record. */
+export type FiringTimes = Record<string, number>;
+
+export function firingTimesOf(alerts: Alert[]): FiringTimes {
+  return Object.fromEntries(
+    alerts.flatMap(({ id, trigger }) => (trigger.type === 'date' ? [[id, trigger.at]] : [])),
+  );
+}
+
+/** Those that have come, and whose time a flight west could still bring back. */
+export function recentlyFired(times: FiringTimes, now: Date): FiringTimes {
+  const earliest = now.getTime() - ZONE_GAP_DAYS * millisecondsInDay;
+  return Object.fromEntries(
+    Object.entries(times).filter(([, at]) => at > earliest && at <= now.getTime()),
+  );
+}
+
+export type PhoneAlerts = { pending: Alert[]; tray: DeliveredAlert[]; repeatsFollowZone: boolean };
+
+/**
+ * For the repeating alerts that were set in another zone: the firings that have come though their
+ * time is ahead here, and the alerts owed for those whose time was skipped. Nothing says when the
+ * zone changed, so a firing that may not have come is taken as still due.
+ */
+export function repeatsAfterTravel(
+  { pending, tray, repeatsFollowZone }: PhoneAlerts,
+  sources: AlertSources,
+  clock: Clock,
+): { fired: FiringTimes; owed: Alert[] } {
+  const now = clock.now().getTime();
+  const zoneHere = clock.timeZone();
+  const fired: FiringTimes = {};
+  const owed: Alert[] = [];
+
+  for (const { id, owner, trigger, zone = zoneHere, setAt = 0 } of pending) {
+    if (trigger.type === 'date' || zone === zoneHere) continue;
+    const period = trigger.type === 'daily' ? millisecondsInDay : millisecondsInWeek;
+    const keptZoneUntil = repeatsFollowZone ? setAt : setAt + period;
+
+    for (const at of repeatsAround(trigger, readClock(clock).today, ZONE_GAP_DAYS)) {
+      const firing = firingAt(sources, owner, at);
+      if (!firing) continue;
+      const there = instantOf(at, zone);
+      const here = instantOf(at, zoneHere);
+      const hasCome =
+        there <= Math.min(now, keptZoneUntil) ||
+        tray.some((shown) => shown.alert.id === id && shown.at.getTime() >= Math.min(there, here));
+
+      if (hasCome && here > now) fired[datedId(owner, at)] = there;
+      if (!hasCome && here <= now && there > now) owed.push(datedAlert(firing, now + AT_ONCE_MS));
+    }
+  }
+  return { fired, owed };
+}
