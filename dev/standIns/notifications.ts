@@ -73,7 +73,9 @@ export function createNotifier(clock: Clock): NotifierStandIn {
     repeatsFollowZone: false,
     isAllowed: async () => notifier.permission === 'granted',
     async requestPermission() {
-      if (notifier.permission === 'unasked') notifier.permission = notifier.answer;
+      if (notifier.permission !== 'unasked') return false;
+      notifier.permission = notifier.answer;
+      return true;
     },
     isExact: async () => notifier.exact,
     async requestExact() {

@@ -13,8 +13,8 @@ export type AlertResponse = { alert: Alert; button: string };
 
 export type Notifier = {
   isAllowed: () => Promise<boolean>;
-  /** Has the system ask, if it still will. */
-  requestPermission: () => Promise<void>;
+  /** Has the system ask, if it still will. Returns whether it asked. */
+  requestPermission: () => Promise<boolean>;
   /** False on an Android phone that may deliver late. */
   isExact: () => Promise<boolean>;
   requestExact: () => Promise<unknown>;
@@ -75,7 +75,9 @@ export const phoneNotifier: Notifier = {
     // Android asks only once a channel exists.
     await ensureChannel();
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+    if (granted || !canAskAgain) return false;
+    await Notifications.requestPermissionsAsync();
+    return true;
   },
   isExact: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
   requestExact: Notifications.requestExactAlarmPermissionsAsync,

@@ -13,7 +13,7 @@ type NotificationsState = {
   renew: () => Promise<unknown>;
   /** Has the system ask, if anything is waiting to notify. */
   requestPermission: () => Promise<unknown>;
-  /** Asks, and opens the phone's settings if that doesn't help. */
+  /** Has the system ask, or opens the phone's settings if it no longer will. */
   allow: () => Promise<unknown>;
   requestExact: () => Promise<unknown>;
 };
@@ -48,8 +48,8 @@ export const notificationsStore: StoreDefinition<NotificationsState> = (tools) =
       }),
     allow: () =>
       sync('changes', async () => {
-        await notifier.requestPermission();
-        if (!(await notifier.isAllowed())) await systemUi.openSettings();
+        const wasAsked = await notifier.requestPermission();
+        if (!wasAsked && !(await notifier.isAllowed())) await systemUi.openSettings();
       }),
     requestExact: () => sync('renew', notifier.requestExact),
   };

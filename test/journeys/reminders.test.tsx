@@ -126,6 +126,17 @@ describe('with notification permission denied', () => {
     expect(open).toHaveBeenCalled();
   });
 
+  test('refusing the banner’s own prompt doesn’t open the phone’s settings', async () => {
+    const phone = await saveAndDeny();
+    const open = jest.spyOn(phone.systemUi, 'openSettings');
+    phone.notifier.permission = 'unasked';
+
+    await tap('Settings');
+
+    expect(phone.notifier.permission).toBe('denied');
+    expect(open).not.toHaveBeenCalled();
+  });
+
   test('it is scheduled once permission arrives', async () => {
     const phone = await saveAndDeny();
 
