@@ -1,4 +1,4 @@
-import { OFFICE, SAMPLE } from '../sample';
+import { OFFICE, SAMPLE, VISITED } from '../sample';
 import { store } from '../sample/store';
 import { createPhone, type Phone } from '../standIns';
 
@@ -15,6 +15,10 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
     store(phone, { settings: { mode: 'auto' }, offices: [OFFICE] });
     phone.locator.fix = { ...OFFICE, accuracyM: 20 };
     phone.locator.permission = data === 'arrived' ? 'granted' : 'whileInUse';
+  }
+  if (data === 'visited') {
+    store(phone, VISITED);
+    phone.locator.fix = { ...OFFICE, accuracyM: 20 };
   }
   return phone;
 }

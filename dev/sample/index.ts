@@ -48,3 +48,19 @@ export const SAMPLE: Stored = {
   ],
   holidays: [{ date: '2026-12-25', name: 'Christmas Day' }],
 };
+
+/** Auto mode saw yesterday from start to end, and today is booked as leave. */
+export const VISITED: Stored = {
+  settings: { mode: 'auto' },
+  offices: [OFFICE],
+  entries: [
+    {
+      ...entryOn('2026-09-15', 'office'),
+      source: 'auto',
+      officeName: OFFICE.name,
+      arrivedAt: '08:52',
+      leftAt: '17:31',
+    },
+  ],
+  plans: [planOn('2026-09-16', 'leave')],
+};
