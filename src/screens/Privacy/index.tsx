@@ -11,7 +11,7 @@ const STATEMENT = [
   },
   {
     title: 'Location is optional',
-    text: 'Only your office’s pin is stored, never your own position. While the office map is open, Apple or Google sends its tiles and so sees the area that you look at.',
+    text: 'Your own position is never stored: only your office’s pin, and when Auto mode saw you arrive and leave. While the office map is open, Apple or Google sends its tiles and so sees the area that you look at.',
   },
   {
     title: 'Secrets',
