@@ -1,6 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 
-import { HOLD_MS } from '../src/theme/tokens';
+import { DOUBLE_TAP_MS, HOLD_MS } from '../src/theme/tokens';
 
 export type Step = (page: Page) => Promise<unknown>;
 
@@ -13,8 +13,12 @@ function control(page: Page, name: string | RegExp): Locator {
     .last();
 }
 
+/** It pauses first, as a person does, or two taps on one spot would be a double tap. */
 export function tap(name: string | RegExp): Step {
-  return (page) => control(page, name).click();
+  return async (page) => {
+    await page.waitForTimeout(DOUBLE_TAP_MS);
+    await control(page, name).click();
+  };
 }
 
 export function type(label: string, text: string): Step {

@@ -26,6 +26,9 @@ export const TIGHT_TEXT_SCALE = 1.3;
 /** How long a finger rests before it starts a drag instead of a tap. */
 export const HOLD_MS = 300;
 
+/** Two taps on one spot within this time are a double tap. */
+export const DOUBLE_TAP_MS = 350;
+
 export const DURATION_MS = { control: 200, sheet: 250, progress: 600 };
 
 /** On a day or a chart a dash means "not yet"; on a control, chosen or tappable. */

@@ -1,6 +1,8 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { TOUCH_TARGET } from '../../src/theme/tokens';
 
 type Name = string | RegExp;
 
@@ -26,8 +28,24 @@ export function control(name: Name) {
   throw new Error(`${found.length} controls are named ${name}. In reach:\n${names.join('\n')}`);
 }
 
+const TAP_MS = 130;
+
+// Jest lays nothing out, so where the finger is only matters from one tap to the next.
+const finger = { pageX: 0, pageY: 0 };
+
+/** Taps without moving the finger, on whatever the last tap left under it. */
+export async function tapSameSpot(element, afterMs = 200) {
+  await act(() => jest.advanceTimersByTimeAsync(afterMs));
+  await fireEvent.press(element, { timeStamp: performance.now(), nativeEvent: finger });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Moves the finger to each control in turn, and taps it. */
 export async function tap(...names: Name[]) {
-  for (const name of names) await userEvent.press(control(name));
+  for (const name of names) {
+    finger.pageY += TOUCH_TARGET;
+    await tapSameSpot(control(name), TAP_MS);
+  }
 }
 
 export async function type(label: Name, text: string) {

@@ -1,6 +1,6 @@
 import { awayUntil, openApp, relaunch } from '../helpers/app';
 import { entryOn, weekdaysOf } from '../helpers/records';
-import { tap, text } from '../helpers/user';
+import { control, tap, tapSameSpot, text } from '../helpers/user';
 
 const SINCE_THE_1ST = { entries: [entryOn('2026-09-01', 'office')] };
 
@@ -44,7 +44,8 @@ test('a day missed after the dismissal is asked about', async () => {
 test('a double tap answers one day, not two', async () => {
   await openApp(SINCE_THE_1ST);
 
-  await tap(/as Office$/, /as Office$/);
+  await tap(/as Office$/);
+  await tapSameSpot(control(/as Office$/));
 
   expect(text('Mon 14 Sep')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Snackbar } from './Snackbar';
+import { useTapGuard } from './useTapGuard';
 import { themedStyles } from '../../theme/useTheme';
 
 type Props = { place: 'flex-end' | 'center'; onClose: () => void; children: ReactNode };
@@ -19,6 +20,7 @@ export function Overlay({ place, onClose, children }: Props): ReactElement {
   // A tapped notification can open another screen, which this must not cover.
   const isFocused = useIsFocused();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  const handleScrimPress = useTapGuard(() => onClose());
 
   return (
     <Modal
@@ -29,7 +31,13 @@ export function Overlay({ place, onClose, children }: Props): ReactElement {
       animationType={animation}
       onRequestClose={() => onClose()}
     >
-      <Pressable aria-hidden accessible={false} onPress={() => onClose()} style={styles.scrim} />
+      <Pressable
+        testID="scrim"
+        aria-hidden
+        accessible={false}
+        onPress={handleScrimPress}
+        style={styles.scrim}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View
           collapsable={false}

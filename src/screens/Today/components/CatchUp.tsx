@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusChips } from '../../../components/days/StatusChips';
@@ -6,27 +6,15 @@ import { Card } from '../../../components/UI/Card';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/days';
-import type { Status } from '../../../core/records';
 import { dayTitle } from '../../../core/wording/dates';
 import { useDayEdits } from '../../../state/dayEdits';
 import { useLocale } from '../../../state/locale';
 import { RADIUS } from '../../../theme/tokens';
 
-const DOUBLE_TAP_MS = 300;
-
 /** It sits above the ring, where the snackbar from one answer can't cover the next question. */
 export function CatchUp({ date, onDismiss }: { date: Day; onDismiss: () => void }): ReactElement {
   const { log } = useDayEdits();
   const name = dayTitle(date, useLocale(), 'abbreviated');
-
-  const answeredAt = useRef(-Infinity);
-
-  // The next day takes this one's place at once, where a double tap's second half would log it.
-  function answer(status: Status): void {
-    if (performance.now() - answeredAt.current < DOUBLE_TAP_MS) return;
-    log([date], status);
-    answeredAt.current = performance.now();
-  }
 
   return (
     <Card style={styles.card}>
@@ -37,7 +25,7 @@ export function CatchUp({ date, onDismiss }: { date: Day; onDismiss: () => void 
             isn’t logged
           </Text>
         </View>
-        <StatusChips subject={name} onPick={answer} />
+        <StatusChips subject={name} onPick={(status) => log([date], status)} />
       </View>
       <IconButton icon="close" label="Stop asking about missed days" onPress={onDismiss} />
     </Card>
