@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -51,12 +52,14 @@ function alertIn({ content }: Notifications.NotificationRequest): Alert {
   return JSON.parse(String(content.data?.alert)) as Alert;
 }
 
-async function ensureChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
+/** Returns the channel's id. Expo Go rejects a new channel, and has a default one instead. */
+async function ensureChannel(): Promise<string | undefined> {
+  if (Platform.OS !== 'android' || isRunningInExpoGo()) return undefined;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
+  return CHANNEL;
 }
 
 async function ensureCheckInButtons(): Promise<void> {
@@ -92,7 +95,7 @@ export const phoneNotifier: Notifier = {
   pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn),
   async schedule(alert) {
     const { id, title, body, trigger, asksAbout } = alert;
-    await ensureChannel();
+    const channelId = await ensureChannel();
     if (asksAbout) await ensureCheckInButtons();
     return Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -103,7 +106,7 @@ export const phoneNotifier: Notifier = {
         ...(asksAbout && { categoryIdentifier: CHECK_IN }),
         data: { alert: JSON.stringify(alert) },
       },
-      trigger: { ...nativeTrigger(trigger), channelId: CHANNEL },
+      trigger: { ...nativeTrigger(trigger), channelId },
     });
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
