@@ -17,12 +17,25 @@ async function cached(folder: string, name: string, text: string) {
   return file.uri;
 }
 
+const CANCELLED = { canceled: true, assets: null };
+
+async function pickerOptions() {
+  jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLED);
+  await phoneFiles.pick();
+  return jest.mocked(getDocumentAsync).mock.lastCall[0];
+}
+
 beforeEach(() => phoneFiles.clearCache());
 
-test('a PDF is written from base64, under its own name', async () => {
+test('a file is written under its own name', async () => {
   const { uri } = await phoneFiles.write('report.pdf', btoa('%PDF'), 'pdf');
 
   expect(uri).toMatch(/\/report\.pdf$/);
+});
+
+test('a PDF is written from base64', async () => {
+  const { uri } = await phoneFiles.write('report.pdf', btoa('%PDF'), 'pdf');
+
   expect(await new File(uri).text()).toBe('%PDF');
 });
 
@@ -55,15 +68,18 @@ test('clearing the cache removes exports, prints and picked copies', async () =>
   expect(uris.filter((uri) => new File(uri).exists)).toEqual([]);
 });
 
-test('the picker takes any type of file, and gives null when cancelled', async () => {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+test('a cancelled pick gives null', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLED);
 
   await expect(phoneFiles.pick()).resolves.toBeNull();
+});
 
-  expect(getDocumentAsync).toHaveBeenCalledWith({
-    type: '*/*',
-    copyToCacheDirectory: Platform.OS === 'ios',
-  });
+test('the picker takes any type of file', async () => {
+  expect((await pickerOptions()).type).toBe('*/*');
+});
+
+test('only iOS copies a pick to the cache', async () => {
+  expect((await pickerOptions()).copyToCacheDirectory).toBe(Platform.OS === 'ios');
 });
 
 test('a shared file carries its type for both platforms', async () => {
