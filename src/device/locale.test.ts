@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import { readPhoneLocale } from './locale';
 
@@ -8,8 +9,9 @@ jest.mock('expo-localization', () => ({
   Weekday: { MONDAY: 2 },
 }));
 
-function phoneSays(languageTag, calendar) {
-  jest.mocked(getLocales).mockReturnValue([{ languageTag, regionCode: languageTag.slice(3) }]);
+function phoneSays(languageTag, { regionCode = languageTag.slice(3), ...calendar } = {}) {
+  const languageCode = languageTag.slice(0, 2);
+  jest.mocked(getLocales).mockReturnValue([{ languageTag, languageCode, regionCode }]);
   jest.mocked(getCalendars).mockReturnValue([calendar]);
 }
 
@@ -34,4 +36,35 @@ test('a phone that doesn’t say gets Monday and the 24-hour clock', () => {
   phoneSays('de-DE', { firstWeekday: null, uses24hourClock: null });
 
   expect(readPhoneLocale()).toMatchObject({ firstWeekday: 1, uses24HourClock: true });
+});
+
+test('American English in the British Region puts the day first, on iOS only', () => {
+  phoneSays('en-US', { regionCode: 'GB' });
+
+  expect(readPhoneLocale().dayFirst).toBe(Platform.OS === 'ios');
+});
+
+test('British English in the American Region puts the month first, on iOS only', () => {
+  phoneSays('en-GB', { regionCode: 'US' });
+
+  expect(readPhoneLocale().dayFirst).toBe(Platform.OS !== 'ios');
+});
+
+test.each(['AQ', null])(
+  'the Region %s has no date order, so the language’s stands',
+  (regionCode) => {
+    phoneSays('en-GB', { regionCode });
+
+    expect(readPhoneLocale().dayFirst).toBe(true);
+  },
+);
+
+test('reading the same locale again builds no formatter', () => {
+  phoneSays('fr-FR');
+  readPhoneLocale();
+  const build = jest.spyOn(Intl, 'DateTimeFormat');
+
+  readPhoneLocale();
+
+  expect(build).not.toHaveBeenCalled();
 });
