@@ -33,8 +33,8 @@ export default function Editor({
     onChange(html);
   }
 
-  // iOS may end the page's process in the background, which leaves it blank.
-  function loadAgain(): void {
+  // The system may end the page's process in the background, which leaves the web view dead.
+  function handleProcessGone(): void {
     setLoad({ count: load.count + 1, html: latestHtml.current });
   }
 
@@ -49,7 +49,8 @@ export default function Editor({
       editorStyle={look}
       useContainer={false}
       onChange={report}
-      onContentProcessDidTerminate={loadAgain}
+      onContentProcessDidTerminate={handleProcessGone}
+      onRenderProcessGone={handleProcessGone}
       editorInitializedCallback={listenToSelection}
     />
   );
