@@ -1,8 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
 
+// Both stores want a higher number with each upload.
+const BUILD_NUMBER = 1;
+
 const ICONS = './src/assets/icons';
 
 const mapsKey: string | undefined = process.env.GOOGLE_MAPS_API_KEY;
+
+// What the libraries declare in their own privacy manifests, which Apple can miss in a static pod.
+const API_REASONS = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Lanyard',
@@ -12,9 +23,24 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${ICONS}/icon.png`,
-  ios: { bundleIdentifier: 'app.lanyard.attendance' },
+  ios: {
+    bundleIdentifier: 'app.lanyard.attendance',
+    buildNumber: String(BUILD_NUMBER),
+    // The keychain and the PIN's hash use only the system's own cryptography.
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
     package: 'app.lanyard.attendance',
+    versionCode: BUILD_NUMBER,
     // Keeps the records out of Google's cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -51,7 +77,13 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: `${ICONS}/notification.png`, color: '#2a5cd6', enableRemoteNotifications: false },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its own backup rules would leave the database behind on a move to a new phone.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withDeviceTransfer',
+    './plugins/withoutBackgroundModes',
+    ['./plugins/withAccentColor', { light: '#2a5cd6', dark: '#6ea8fe' }],
+    // The words are English, so an Arabic or Hebrew phone must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     [
       'expo-splash-screen',

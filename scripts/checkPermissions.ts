@@ -1,18 +1,33 @@
-// Checks that the generated native config asks for nothing beyond what the app uses.
+// Checks the generated native config: it asks only for what the app uses, and suits both stores.
+import type { ExpoConfig } from 'expo/config';
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
 
-type Tag = { $: Record<string, string> };
+import { DARK, LIGHT } from '../src/theme/palette';
+
+type Tag = { $: Record<string, string>; _?: string };
+type Colors = { resources: { color: Tag[] } };
 type Generated = {
-  android: { manifest: { manifest: { 'uses-permission': Tag[]; application: Tag[] } } };
+  android: {
+    manifest: { manifest: { 'uses-permission': Tag[]; application: Tag[] } };
+    colors: Colors;
+    colorsNight: Colors;
+    styles: { resources: { style: (Tag & { item: Tag[] })[] } };
+  };
   ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
 };
 
-const config = JSON.parse(
+const config: ExpoConfig & { _internal: { modResults: Generated } } = JSON.parse(
   execSync('npx expo config --type introspect --json', { encoding: 'utf8' }),
 );
-const { android, ios }: Generated = config._internal.modResults;
+const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
+const application = manifest.application[0]?.$ ?? {};
+
+function named<Found extends Tag>(tags: Found[] | undefined, name: string): Found | undefined {
+  return tags?.find(({ $ }) => $.name === name);
+}
 
 const permissions = manifest['uses-permission']
   .filter(({ $ }) => $['tools:node'] !== 'remove')
@@ -27,7 +42,18 @@ assert.deepEqual(permissions.sort(), [
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
 ]);
-assert.equal(manifest.application[0]?.$['android:allowBackup'], 'false');
+
+assert.equal(application['android:allowBackup'], 'false');
+assert.equal(application['android:fullBackupContent'], undefined);
+assert.equal(application['android:dataExtractionRules'], '@xml/data_extraction_rules');
+
+assert.equal(application['android:supportsRtl'], 'false');
+assert.equal(ios.infoPlist.ExpoLocalization_supportsRTL, false);
+
+const appTheme = named(android.styles.resources.style, 'AppTheme');
+assert.equal(named(appTheme?.item, 'colorAccent')?._, '@color/colorAccent');
+assert.equal(named(android.colors.resources.color, 'colorAccent')?._, LIGHT.primary.ink);
+assert.equal(named(android.colorsNight.resources.color, 'colorAccent')?._, DARK.primary.ink);
 
 const purposes = Object.keys(ios.infoPlist).filter((key) => key.includes('UsageDescription'));
 assert.deepEqual(purposes.sort(), [
@@ -36,8 +62,19 @@ assert.deepEqual(purposes.sort(), [
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
 ]);
-// The task manager's plugin always adds `fetch`. A geofence needs no `location` mode.
-assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['fetch']);
+assert.equal(ios.infoPlist.UIBackgroundModes, undefined);
 assert.deepEqual(ios.entitlements, {});
 
-console.log('The native config asks only for what the app uses.');
+assert.equal(ios.infoPlist.CFBundleVersion, String(config.android?.versionCode));
+assert.equal(ios.infoPlist.ITSAppUsesNonExemptEncryption, false);
+
+const privacy = config.ios?.privacyManifests;
+const declaredApis = privacy?.NSPrivacyAccessedAPITypes?.map((api) => api.NSPrivacyAccessedAPIType);
+const libraryApis = globSync('node_modules/**/PrivacyInfo.xcprivacy').flatMap(
+  (file) => readFileSync(file, 'utf8').match(/NSPrivacyAccessedAPICategory\w+/g) ?? [],
+);
+assert.deepEqual(new Set(declaredApis), new Set(libraryApis));
+assert.equal(privacy?.NSPrivacyTracking, false);
+assert.deepEqual(privacy?.NSPrivacyCollectedDataTypes, []);
+
+console.log('The native config asks only for what the app uses, and suits both stores.');
