@@ -35,7 +35,9 @@ export function prepareDatabase(db: Database, migrations: string[][] = MIGRATION
   }
 
   pragma(db, 'busy_timeout = 5000');
-  pragma(db, 'journal_mode = WAL');
+  // Not WAL, whose file keeps deleted text for hundreds of writes. With one connection, it would
+  // add no concurrency.
+  pragma(db, 'journal_mode = TRUNCATE');
   pragma(db, 'secure_delete = ON');
 
   migrations.forEach((statements, index) => {
@@ -43,11 +45,10 @@ export function prepareDatabase(db: Database, migrations: string[][] = MIGRATION
   });
 }
 
-/** Empties every table, then the free pages and the journal that still hold the old bytes. */
+/** Empties every table, then gives the free pages back. */
 export function eraseDatabase(db: Database): void {
   db.transaction((tx) => {
     for (const table of Object.values(tables)) tx.delete(table).run();
   });
   db.run(sql`VACUUM`);
-  pragma(db, 'wal_checkpoint(TRUNCATE)');
 }
