@@ -1,6 +1,7 @@
+import { tryBookkeeping } from './bookkeeping';
 import type { Services } from './services';
 import { readClock } from '../core/clock';
-import { stopped } from '../core/tools/focus';
+import { cutShort } from '../core/tools/focus';
 import { prepareDatabase, SCHEMA_VERSION } from '../db/database';
 import { firstEntryDate } from '../db/entries';
 import { openFocusSession, putFocusSession } from '../db/focus';
@@ -27,12 +28,12 @@ async function launchFromFlags({ flags, clock, logError }: Services): Promise<La
 
 /** Opens the records and works out where the app starts. */
 export async function launch(services: Services): Promise<Launch> {
-  const { db, flags, files, clock, logError } = services;
+  const { db, flags, files, logError } = services;
   prepareDatabase(db);
 
   // A session that is open now was cut short when the app was killed.
   const session = openFocusSession(db);
-  if (session) putFocusSession(db, stopped(session, clock.now()));
+  if (session) tryBookkeeping(services, () => putFocusSession(db, cutShort(session)));
 
   const hasRecords = hasSettings(db) || firstEntryDate(db) !== null;
   const { onboarded, lastTab } = await launchFromFlags(services);

@@ -1,4 +1,4 @@
-import { desc, gte, inArray, sum } from 'drizzle-orm/sql';
+import { desc, eq, gte, inArray, sum } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { focusSessions } from './schema';
@@ -36,4 +36,8 @@ export function putFocusSession(db: Database, session: FocusSession): void {
     .values(session)
     .onConflictDoUpdate({ target: focusSessions.id, set: session })
     .run();
+}
+
+export function deleteFocusSession(db: Database, id: string): void {
+  db.delete(focusSessions).where(eq(focusSessions.id, id)).run();
 }

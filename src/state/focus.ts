@@ -1,6 +1,7 @@
 import type { FocusSession } from '../core/records';
 import { finishedIfDue, paused, remainingMs, resumed, started, stopped } from '../core/tools/focus';
 import {
+  deleteFocusSession,
   focusSecondsToday,
   latestFocusSessions,
   openFocusSession,
@@ -18,6 +19,7 @@ type FocusState = PagedView<FocusView> & {
   pause: () => void;
   resume: () => void;
   stop: () => void;
+  remove: (id: string) => void;
 };
 
 export const useFocus = defineStore<FocusState>((tools) => {
@@ -58,5 +60,6 @@ export const useFocus = defineStore<FocusState>((tools) => {
     pause: () => change(paused),
     resume: () => change(resumed),
     stop: () => change(stopped),
+    remove: (id) => write(tools, 'focus', () => deleteFocusSession(db, id)),
   };
 });

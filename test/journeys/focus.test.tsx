@@ -85,14 +85,53 @@ test('a custom length can be started', async () => {
   expect(text('left of 180 min')).toBeOnTheScreen();
 });
 
-test('a session of a killed app is closed as stopped, with no more than its planned time', async () => {
-  const phone = await startSession();
-  await kill(phone);
+describe('a session of a killed app', () => {
+  async function killAndReopen(phone) {
+    await kill(phone);
+    phone.clock.setTime('2026-09-16T15:00+01:00');
+    await launch(phone);
+    await openTool('Focus Timer');
+  }
 
-  phone.clock.setTime('2026-09-16T15:00+01:00');
-  await launch(phone);
+  test('is closed as stopped', async () => {
+    const phone = await startSession();
 
-  expect(rowsOf(phone, 'focusSessions')).toMatchObject([{ state: 'stopped', actualSec: 1500 }]);
+    await killAndReopen(phone);
+
+    expect(rowsOf(phone, 'focusSessions')).toMatchObject([{ state: 'stopped', actualSec: 0 }]);
+  });
+
+  test('says that it ended while Lanyard was closed', async () => {
+    await killAndReopen(await startSession());
+
+    expect(text('today 09:41 · Ended while Lanyard was closed')).toBeOnTheScreen();
+  });
+
+  test('claims no focus time', async () => {
+    await killAndReopen(await startSession());
+
+    expect(text('25 min planned')).toBeOnTheScreen();
+    expect(text('0 min today')).toBeOnTheScreen();
+  });
+
+  test('keeps its time if it was paused', async () => {
+    const phone = await startSession();
+    await awayUntil(phone, '2026-09-16T09:53:30+01:00');
+    await tap('Pause');
+
+    await killAndReopen(phone);
+
+    expect(text('12 min of 25 min')).toBeOnTheScreen();
+  });
+});
+
+test('a deleted session leaves the history and today’s total', async () => {
+  await awayUntil(await startSession(), NOON);
+
+  await tap('Delete the session of today 09:41', 'Delete');
+
+  expect(text('Your sessions will be listed here.')).toBeOnTheScreen();
+  expect(text('0 min today')).toBeOnTheScreen();
 });
 
 test.each(['0', '181'])('%s minutes gets an error at the field', async (minutes) => {

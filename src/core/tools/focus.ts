@@ -58,6 +58,12 @@ export function stopped(session: FocusSession, now: Date): FocusSession {
   return { ...session, state: 'stopped', pausedAt: null, actualSec };
 }
 
+/** For a session that the app was killed in. Unless it was paused, no focus time is known. */
+export function cutShort(session: FocusSession): FocusSession {
+  const knownUntil = new Date(session.pausedAt ?? session.startedAt);
+  return { ...stopped(session, knownUntil), endedWhileClosed: true };
+}
+
 export function finishedIfDue(session: FocusSession, now: Date): FocusSession {
   return remainingMs(session, now) > 0 ? session : { ...stopped(session, now), state: 'done' };
 }
@@ -72,4 +78,12 @@ export function countdownClock(milliseconds: number): string {
 export function durationText(seconds: number): string {
   const minutes = Math.floor(seconds / 60);
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+/** "25 min" when done, "12 min of 25 min" when stopped, "25 min planned" when that is unknown. */
+export function sessionLengthText(session: FocusSession): string {
+  const { state, actualSec, plannedMin, endedWhileClosed } = session;
+  if (state === 'done') return durationText(actualSec);
+  if (endedWhileClosed && actualSec === 0) return `${plannedMin} min planned`;
+  return `${durationText(actualSec)} of ${plannedMin} min`;
 }

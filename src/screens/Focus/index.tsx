@@ -29,7 +29,11 @@ export default function FocusScreen(): ReactElement {
         items={rows.filter((session) => !isOpen(session))}
         keyOf={(session) => session.id}
         renderItem={(session) => (
-          <HistoryCard session={session} when={whenText(session.startedAt)} />
+          <HistoryCard
+            session={session}
+            when={whenText(session.startedAt)}
+            onDelete={() => source.remove(session.id)}
+          />
         )}
         onEndReached={source.showMore}
         header={header}

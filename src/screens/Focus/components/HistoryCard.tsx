@@ -1,30 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { Dialog } from '../../../components/UI/Dialog';
 import { Group } from '../../../components/UI/Group';
+import { IconButton } from '../../../components/UI/IconButton';
 import { Row } from '../../../components/UI/Row';
 import { Text } from '../../../components/UI/Text';
 import type { FocusSession } from '../../../core/records';
-import { durationText } from '../../../core/tools/focus';
+import { sessionLengthText } from '../../../core/tools/focus';
 
-export function HistoryCard({
-  session,
-  when,
-}: {
-  session: FocusSession;
-  when: string;
-}): ReactElement {
-  const length = durationText(session.actualSec);
+type Props = { session: FocusSession; when: string; onDelete: () => void };
+
+export function HistoryCard({ session, when, onDelete }: Props): ReactElement {
+  const [isAsking, setAsking] = useState(false);
+  const isDone = session.state === 'done';
+
+  function handleConfirm(): void {
+    setAsking(false);
+    onDelete();
+  }
+
   return (
-    <Group>
-      {session.state === 'done' ? (
-        <Row icon="checkmark" hue="success" label={length} hint={when}>
-          <Text tone="success">Done</Text>
+    <>
+      <Group>
+        <Row
+          icon={isDone ? 'checkmark' : 'stop'}
+          hue={isDone ? 'success' : 'slate'}
+          label={sessionLengthText(session)}
+          hint={session.endedWhileClosed ? `${when} · Ended while Lanyard was closed` : when}
+        >
+          <Text tone={isDone ? 'success' : 'muted'}>{isDone ? 'Done' : 'Stopped'}</Text>
+          <IconButton
+            icon="trash-outline"
+            label={`Delete the session of ${when}`}
+            onPress={() => setAsking(true)}
+          />
         </Row>
-      ) : (
-        <Row icon="stop" hue="slate" label={`${length} of ${session.plannedMin} min`} hint={when}>
-          <Text tone="muted">Stopped</Text>
-        </Row>
+      </Group>
+      {isAsking && (
+        <Dialog
+          question="Delete this session?"
+          consequence="Its time will no longer count as focus."
+          confirm={{ label: 'Delete', hue: 'danger', onPress: handleConfirm }}
+          onCancel={() => setAsking(false)}
+        />
       )}
-    </Group>
+    </>
   );
 }
