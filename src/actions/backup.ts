@@ -1,9 +1,12 @@
+import { recordBackup } from './backupStatus';
+import { inTurn } from './inTurn';
 import { backupText, MOST_BYTES, type Backup } from '../core/backup/format';
 import { merged } from '../core/backup/merge';
 import { notRecognized, parseBackup, refuseIfTooLarge } from '../core/backup/parse';
 import { readClock } from '../core/clock';
 import { Refusal } from '../core/refusal';
 import { isOpen, stopped } from '../core/tools/focus';
+import { firstEntryDate } from '../db/entries';
 import { readEverything, replaceEverything } from '../db/everything';
 import { deleteAllSecrets, listSecrets, putSecrets, type Secret } from '../db/secrets';
 import type { PickedFile } from '../device/files';
@@ -24,9 +27,10 @@ export async function buildBackup(services: Services, withSecrets: boolean): Pro
 
 export async function shareBackup(services: Services, withSecrets: boolean): Promise<void> {
   const name = `lanyard-backup-${readClock(services.clock).today}.json`;
-  const size = await shareFile(services, name, await buildBackup(services, withSecrets), 'json');
+  const size = await shareFile(services, name, () => buildBackup(services, withSecrets), 'json');
   if (size > MOST_BYTES)
     throw new Refusal('That file is over 50 MB, which is too large to import again.');
+  recordBackup(services, services.clock.now().toISOString());
 }
 
 export async function readBackup({ logError }: Services, file: PickedFile): Promise<Backup> {
@@ -42,12 +46,7 @@ export async function readBackup({ logError }: Services, file: PickedFile): Prom
   }
 }
 
-/** All or nothing. A file with secrets needs the caller to have passed the PIN gate. */
-export async function importBackup(
-  services: Services,
-  backup: Backup,
-  mode: ImportMode,
-): Promise<void> {
+async function writeBackup(services: Services, backup: Backup, mode: ImportMode): Promise<void> {
   const { db, clock } = services;
   const { today } = readClock(clock);
   // A timer that ran during the export does not start running here.
@@ -71,4 +70,13 @@ export async function importBackup(
   if ((await readGate(services)).state !== 'locked')
     throw new Refusal('Set a PIN for the secrets first.');
   await storeSecrets(services, secrets, commit);
+}
+
+/** All or nothing. A file with secrets needs the caller to have passed the PIN gate. */
+export function importBackup(services: Services, backup: Backup, mode: ImportMode): Promise<void> {
+  return inTurn(services.db, async () => {
+    const isWhollyInFile = mode === 'replace' || firstEntryDate(services.db) === null;
+    await writeBackup(services, backup, mode);
+    if (isWhollyInFile) recordBackup(services, backup.exportedAt);
+  });
 }

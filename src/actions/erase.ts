@@ -1,24 +1,34 @@
+import { inTurn } from './inTurn';
 import { eraseDatabase } from '../db/database';
-import { readMemo } from '../db/memos';
 import { clearFlags } from '../kv/flags';
+import { clearCopiedSecret } from './secrets/clipboard';
 import { eraseVault } from './secrets/vault';
 import type { Services } from './services';
 
-/** Every part is tried even if one fails, and running it again finishes the job. */
-export async function eraseAll(services: Services): Promise<void> {
-  const { db, flags, notifier, geofence, files, clipboard } = services;
-  const holdsCopiedSecret = readMemo(db, 'clipboardDeadline') !== null;
-
+async function eraseEachPart(services: Services): Promise<void> {
+  const { db, flags, notifier, geofence, files } = services;
   const results = await Promise.allSettled([
-    // In a promise, so that a throw here can't skip the parts below.
-    Promise.resolve(db).then(eraseDatabase),
-    clearFlags(flags),
     eraseVault(services),
+    clearCopiedSecret(services),
     notifier.clearAll(),
     geofence.stop(),
     files.clearCache(),
-    holdsCopiedSecret && clipboard.clear(),
   ]);
+  // The flags and the database go last, and take with them whatever was saved during the wait.
+  try {
+    await clearFlags(flags);
+  } finally {
+    eraseDatabase(db);
+  }
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
+}
+
+/**
+ * Waits for work on the records, the geofence and the notifications, and holds back any more.
+ * Every part is tried even if one fails, and running it again finishes the job.
+ */
+export function eraseAll(services: Services): Promise<void> {
+  const { db, geofence, notifier } = services;
+  return inTurn(db, () => inTurn(geofence, () => inTurn(notifier, () => eraseEachPart(services))));
 }

@@ -36,6 +36,6 @@ export async function shareReport(
 ): Promise<void> {
   const { printer, readLocale } = services;
   const html = buildReportHtml(services, period, withNotes);
-  const printed = await printer.print(html, paperFor(readLocale().region));
-  await shareFile(services, `lanyard-${periodKey(period)}.pdf`, printed, 'pdf');
+  const print = (): Promise<string> => printer.print(html, paperFor(readLocale().region));
+  await shareFile(services, `lanyard-${periodKey(period)}.pdf`, print, 'pdf');
 }

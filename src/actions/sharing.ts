@@ -1,26 +1,34 @@
+import { inTurn } from './inTurn';
 import type { Services } from './services';
-import { readMemo, writeMemo } from '../db/memos';
-import type { FileKind } from '../device/files';
+import type { FileKind, Files } from '../device/files';
 
 // Not removed as the sheet closes, since the receiving app may read its file later.
 const KEPT_MS = 10 * 60_000;
+
+// Memory is enough, because each launch empties the cache.
+const lastWrittenAt = new WeakMap<Files, number>();
 
 /** Returns the file's size in bytes. */
 export async function shareFile(
   { db, files, clock }: Services,
   name: string,
-  content: string,
+  buildContent: () => Promise<string>,
   kind: FileKind,
 ): Promise<number> {
-  writeMemo(db, 'cacheDeadline', clock.now().getTime() + KEPT_MS);
-  const { uri, size } = await files.write(name, content, kind);
+  const { uri, size } = await inTurn(db, async () => {
+    lastWrittenAt.set(files, clock.now().getTime());
+    return files.write(name, await buildContent(), kind);
+  });
   await files.share(uri, kind);
   return size;
 }
 
-export async function clearSharedFilesWhenDue({ db, files, clock }: Services): Promise<void> {
-  const deadline = readMemo(db, 'cacheDeadline');
-  if (deadline === null || deadline > clock.now().getTime()) return;
+export async function clearSharedFilesWhenDue({ files, clock }: Services): Promise<void> {
+  const writtenAt = lastWrittenAt.get(files);
+  if (writtenAt === undefined) return;
+  // The age is negative once the clock has been set back.
+  const age = clock.now().getTime() - writtenAt;
+  if (age >= 0 && age < KEPT_MS) return;
   await files.clearCache();
-  writeMemo(db, 'cacheDeadline', null);
+  lastWrittenAt.delete(files);
 }

@@ -9,6 +9,7 @@ export type Topic =
   | 'coffee'
   | 'focus'
   | 'hints'
+  | 'backup'
   // Which reminders have a notification pending.
   | 'scheduling'
   // The clock has reached a new minute.

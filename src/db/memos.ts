@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { memos } from './schema';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
+import type { Day } from '../core/days';
 import type { FiringTimes } from '../core/notifications/travel';
 
 /** What the app notes for itself between launches. It belongs to this phone, not to a backup. */
@@ -12,8 +13,8 @@ type Memos = {
   lastArrival: Arrival;
   /** Whatever an earlier install left in the secure store has been removed. */
   ownsVault: true;
-  clipboardDeadline: number;
-  cacheDeadline: number;
+  lastBackupAt: string;
+  backupOfferAnsweredOn: Day;
   firingTimes: FiringTimes;
   holidayHintSeen: true;
 };

@@ -1,9 +1,11 @@
-import { readMemo, writeMemo } from '../db/memos';
 import type { StoreDefinition } from './base/defineStore';
 import { attempt } from './base/write';
 import { snackbarStore } from './snackbar';
+import { clearCopiedSecretWhenDue, copySecret } from '../actions/secrets/clipboard';
 
-const KEPT_MS = 30_000;
+// Android reports a return to the app a moment before it lets the app read the clipboard.
+const READ_TRIES = 5;
+const RETRY_MS = 500;
 
 type ClipboardState = {
   copyBriefly: (text: string) => Promise<void>;
@@ -11,33 +13,24 @@ type ClipboardState = {
 };
 
 export const clipboardStore: StoreDefinition<ClipboardState> = (tools) => {
-  const { db, clock, clipboard } = tools.services;
+  const { services } = tools;
   const { show } = tools.storeOf(snackbarStore).getState();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  // The deadline is stored, because the timer stops in the background and dies with the app.
-  const clearWhenDue = (): Promise<unknown> =>
+  const clearWhenDue = (triesLeft = READ_TRIES): Promise<unknown> =>
     attempt(tools, 'Couldn’t clear the clipboard.', async () => {
+      const outcome = await clearCopiedSecretWhenDue(services);
       clearTimeout(timer);
-      const deadline = readMemo(db, 'clipboardDeadline');
-      if (deadline === null) return;
-
-      const wait = deadline - clock.now().getTime();
-      if (wait > 0 && wait <= KEPT_MS) {
-        timer = setTimeout(clearWhenDue, wait);
-      } else {
-        await clipboard.clear();
-        writeMemo(db, 'clipboardDeadline', null);
-      }
+      if (outcome.state === 'kept') timer = setTimeout(() => clearWhenDue(), outcome.leftMs);
+      if (outcome.state === 'unreadable' && triesLeft > 1)
+        timer = setTimeout(() => clearWhenDue(triesLeft - 1), RETRY_MS);
     });
 
   return {
     clearWhenDue,
     async copyBriefly(text) {
-      const deadline = clock.now().getTime() + KEPT_MS;
-      if (!clipboard.expiresByItself) writeMemo(db, 'clipboardDeadline', deadline);
-      await clipboard.copySecret(text, new Date(deadline));
-      const orLater = clipboard.expiresByItself ? '' : ', or when you next return here';
+      await copySecret(services, text);
+      const orLater = services.clipboard.expiresByItself ? '' : ', or when you next return here';
       show({ message: `Copied. It clears in 30 s${orLater}.`, tone: 'done' });
       await clearWhenDue();
     },

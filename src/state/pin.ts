@@ -1,5 +1,6 @@
 import { defineStore } from './base/defineStore';
 import { attemptAlone } from './base/write';
+import { inTurn } from '../actions/inTurn';
 import { readGate, setPin, tryPin, type Gate } from '../actions/secrets/pin';
 import { eraseVault } from '../actions/secrets/vault';
 
@@ -30,7 +31,7 @@ export const usePin = defineStore<PinState>((tools) => {
 
   /** One at a time, or two tries sent together would count as one. */
   async function change(work: () => Promise<void>): Promise<boolean> {
-    const isDone = await attemptAlone(tools, NO_SECURE_STORE, work);
+    const isDone = await attemptAlone(tools, NO_SECURE_STORE, () => inTurn(services.db, work));
     await refresh();
     services.changes.announce('secrets');
 

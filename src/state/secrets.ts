@@ -1,3 +1,4 @@
+import { inTurn } from '../actions/inTurn';
 import { openSecret, removeSecret, storeSecrets } from '../actions/secrets/vault';
 import type { OpenSecret } from '../core/records';
 import { listSecrets, putSecrets, type Secret } from '../db/secrets';
@@ -27,7 +28,7 @@ export const useSecrets = defineStore<SecretsState>((tools) => {
     attempt(tools, NO_SECURE_STORE, async () => show((await openSecret(services, secret)).value));
 
   async function change(work: () => Promise<void>): Promise<boolean> {
-    const saved = await attemptAlone(tools, NOT_SAVED, work);
+    const saved = await attemptAlone(tools, NOT_SAVED, () => inTurn(db, work));
     changes.announce('secrets');
 
     return saved;

@@ -3,7 +3,7 @@ import { awayUntil, openApp } from '../helpers/app';
 import { exportData, tapAndFinish } from '../helpers/backup';
 import { expectLoggedErrors } from '../helpers/phone';
 import { DOOR_CODE, enterPin, keepDoorCode, reopenSecrets } from '../helpers/secrets';
-import { control, tap, text } from '../helpers/user';
+import { control, tap, text, type } from '../helpers/user';
 
 let phone;
 
@@ -84,6 +84,39 @@ test.each([
   await awayUntil(phone, `2026-09-16T${time}+01:00`);
 
   expect(phone.files.cache.size).toBe(count);
+});
+
+test('setting the clock back doesn’t keep an export in the cache', async () => {
+  await tap('Back');
+  await exportData(phone);
+
+  await awayUntil(phone, '2025-09-16T10:00+01:00');
+
+  expect(phone.files.cache.size).toBe(0);
+});
+
+describe('an export with secrets leaves the cache', () => {
+  beforeEach(async () => {
+    await askForSecrets();
+    await enterPin();
+    await tapAndFinish('Include secrets');
+    await reopenSecrets();
+    await enterPin();
+    await tap('Edit Door');
+  });
+
+  test('when a secret is deleted', async () => {
+    await tap('Delete secret', 'Delete');
+
+    expect(phone.files.cache.size).toBe(0);
+  });
+
+  test('when a secret gets a new value', async () => {
+    await type('Value', 'new-code');
+    await tap('Save secret');
+
+    expect(phone.files.cache.size).toBe(0);
+  });
 });
 
 test('a failed write shows an error', async () => {

@@ -105,6 +105,24 @@ describe('a copied value is cleared', () => {
     expect(phone.clipboard.text).toBe('');
   });
 
+  test('once Android lets the returning app read the clipboard', async () => {
+    phone.clipboard.hasFocus = false;
+    await awayUntil(phone, '2026-09-16T09:50+01:00');
+
+    phone.clipboard.hasFocus = true;
+    await wait(500);
+
+    expect(phone.clipboard.text).toBe('');
+  });
+
+  test('even if its secret has been deleted', async () => {
+    await tap('Edit Door', 'Delete secret', 'Delete');
+
+    await wait(30_000);
+
+    expect(phone.clipboard.text).toBe('');
+  });
+
   test('at the next launch, if the app was killed', async () => {
     phone.clock.setTime('2026-09-16T09:50+01:00');
 
@@ -112,6 +130,33 @@ describe('a copied value is cleared', () => {
 
     expect(phone.clipboard.text).toBe('');
   });
+});
+
+test('what the user copied after a secret stays on the clipboard', async () => {
+  await tap('Copy Door');
+  phone.clipboard.text = '12 High Street';
+
+  await awayUntil(phone, '2026-09-16T15:00+01:00');
+
+  expect(phone.clipboard.text).toBe('12 High Street');
+});
+
+test('copying a secret writes nothing to the database', async () => {
+  const before = phone.sqlite.bytes();
+
+  await tap('Copy Door');
+
+  expect(Buffer.compare(phone.sqlite.bytes(), before)).toBe(0);
+});
+
+test('an iPhone’s clipboard is never read', async () => {
+  phone.clipboard.expiresByItself = true;
+  const read = jest.spyOn(phone.clipboard, 'read');
+  await tap('Copy Door');
+
+  await awayUntil(phone, '2026-09-16T15:00+01:00');
+
+  expect(read).not.toHaveBeenCalled();
 });
 
 test('a label whose value is lost says so', async () => {

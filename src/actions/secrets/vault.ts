@@ -38,7 +38,9 @@ export async function storeSecrets(
   secrets: OpenSecret[],
   commit: (rows: Secret[]) => void,
 ): Promise<void> {
-  const { secureStore, logError } = services;
+  const { secureStore, files, logError } = services;
+  // An export in the cache may hold a value that this replaces.
+  await files.clearCache();
   const used = keysInUse(services);
   const rows: Secret[] = [];
   let slot = 0;
@@ -68,6 +70,8 @@ export async function openSecret(
 }
 
 export async function removeSecret(services: Services, id: string): Promise<void> {
+  // An export in the cache may hold its value.
+  await services.files.clearCache();
   deleteSecret(services.db, id);
   // If this fails, the sweep at the next launch takes the value.
   await sweepVault(services).catch(services.logError);

@@ -24,7 +24,10 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
   const [withNotes, setWithNotes] = useState(false);
 
   const name = parseOptionalText(nameText, 'name');
-  const saveName = (): boolean => name.ok && settings.update({ reportName: name.value });
+  // An unchanged name is not written, so that a full disk doesn't stop the export.
+  const saveName = (): boolean =>
+    name.ok &&
+    (name.value === settings.view?.reportName || settings.update({ reportName: name.value }));
 
   useEffect(() => navigation.addListener('beforeRemove', saveName));
   useLayoutEffect(() => showPeriod(route.params), [showPeriod, route.params]);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EraseRow } from './components/EraseRow';
+import { ExportRow } from './components/ExportRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
@@ -62,13 +63,7 @@ export default function SettingsScreen(): ReactElement {
         <ThemeRow theme={settings.theme} onChange={(theme) => source.update({ theme })} />
       </Group>
       <Group caption="Data">
-        <LinkRow
-          icon="share-outline"
-          hue="secondary"
-          label="Export data"
-          value="JSON"
-          onPress={() => navigation.navigate('Export')}
-        />
+        <ExportRow />
         <LinkRow
           icon="download-outline"
           hue="secondary"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AutoNoticeBanner } from './components/AutoNoticeBanner';
+import { BackupOffer } from './components/BackupOffer';
 import { BadgeCard } from './components/BadgeCard';
 import { CatchUp } from './components/CatchUp';
 import { LogButtons } from './components/LogButtons';
@@ -28,6 +29,7 @@ export default function TodayScreen(): ReactElement {
       {missedDay && <CatchUp date={missedDay} onDismiss={source.dismissCatchUp} />}
       <BadgeCard figures={figures} />
       <WeekCard week={week} today={today.date} />
+      <BackupOffer />
     </Screen>
   );
 }

@@ -1,0 +1,30 @@
+import { tryBookkeeping } from './bookkeeping';
+import type { Services } from './services';
+import { readClock } from '../core/clock';
+import { daysFromTo } from '../core/days';
+import { countLoggedSince } from '../db/loggedDays';
+import { readMemo, writeMemo } from '../db/memos';
+
+const LOGGED_DAYS_AT_RISK = 20;
+const DAYS_BETWEEN_OFFERS = 31;
+
+export function recordBackup(services: Services, madeAt: string): void {
+  tryBookkeeping(services, () => writeMemo(services.db, 'lastBackupAt', madeAt));
+  services.changes.announce('backup');
+}
+
+/** A date in the future was stored under a wrong clock, and silences nothing. */
+export function shouldOfferBackup({ db, clock }: Services): boolean {
+  const { today, timestamp } = readClock(clock);
+  const answeredOn = readMemo(db, 'backupOfferAnsweredOn');
+  if (answeredOn && answeredOn <= today && daysFromTo(answeredOn, today) < DAYS_BETWEEN_OFFERS)
+    return false;
+
+  const lastBackupAt = readMemo(db, 'lastBackupAt');
+  const since = lastBackupAt && lastBackupAt <= timestamp ? lastBackupAt : null;
+  return countLoggedSince(db, since) >= LOGGED_DAYS_AT_RISK;
+}
+
+export function dismissBackupOffer({ db, clock }: Services): void {
+  writeMemo(db, 'backupOfferAnsweredOn', readClock(clock).today);
+}

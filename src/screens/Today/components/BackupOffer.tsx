@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/UI/Banner';
+import { useBackupOffer, useShouldOfferBackup } from '../../../state/backupStatus';
+
+export function BackupOffer(): ReactElement | null {
+  const navigation = useNavigation();
+  const { data: shouldOffer } = useShouldOfferBackup();
+  const { dismiss } = useBackupOffer();
+  if (!shouldOffer) return null;
+
+  function handleBackUp(): void {
+    dismiss();
+    navigation.navigate('Export');
+  }
+
+  return (
+    <Banner
+      icon="share-outline"
+      hue="secondary"
+      title="Recent days have no backup."
+      action={{ label: 'Back up', onPress: handleBackUp }}
+      onDismiss={dismiss}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { logDays } from '../../src/actions/editDays';
+import { logDays } from '../../src/actions/editDays';
+import { awayUntil, openApp, relaunch } from '../helpers/app';
+import { exportData , tapAndFinish } from '../helpers/backup';
+import { expectLoggedErrors } from '../helpers/phone';
+import { entryOn, weekdaysOf } from '../helpers/records';
+import { control, tap, text } from '../helpers/user';
+
+const OFFER = 'Recent days have no backup.';
+
+function openWithLoggedDays(count: number) {
+  const dates = weekdaysOf('2026-08').slice(0, count);
+  return openApp({ entries: dates.map((date) => entryOn(date, 'office')) });
+}
+
+describe('Settings', () => {
+  test('says when the last backup was made', async () => {
+    await exportData(await openApp());
+
+    expect(text('Last backup: today 09:41')).toBeOnTheScreen();
+  });
+
+  test('doesn’t count a failed export as a backup', async () => {
+    const phone = await openApp();
+    jest.spyOn(phone.files, 'share').mockRejectedValue(new Error('No share sheet'));
+    expectLoggedErrors();
+
+    await tapAndFinish('Settings', /^Export data/, 'Export');
+    await tap('Back');
+
+    expect(text('No backup yet')).toBeOnTheScreen();
+  });
+});
+
+test('19 logged days bring no offer', async () => {
+  await openWithLoggedDays(19);
+
+  expect(text(OFFER)).toBeNull();
+});
+
+test('20 logged days bring an offer, which leads to the export', async () => {
+  await openWithLoggedDays(20);
+
+  await tap('Back up');
+
+  expect(control('Export')).toBeOnTheScreen();
+});
+
+test('a backup ends the offer', async () => {
+  await exportData(await openWithLoggedDays(20));
+
+  await tap('Today');
+
+  expect(text(OFFER)).toBeNull();
+});
+
+test('past days that were filled in after the backup count', async () => {
+  const phone = await openApp();
+  await exportData(phone);
+  phone.clock.setTime('2026-09-17T09:00+01:00');
+
+  logDays(phone, weekdaysOf('2026-07'), 'wfh');
+  await relaunch(phone);
+
+  expect(text(OFFER)).toBeOnTheScreen();
+});
+
+describe('a dismissed offer', () => {
+  async function dismissAndReturnOn(day: string) {
+    const phone = await openWithLoggedDays(20);
+    await tap(`Dismiss: ${OFFER}`);
+    await awayUntil(phone, `${day}T09:00+01:00`);
+  }
+
+  test('stays away for a month', async () => {
+    await dismissAndReturnOn('2026-10-16');
+
+    expect(text(OFFER)).toBeNull();
+  });
+
+  test('returns after that', async () => {
+    await dismissAndReturnOn('2026-10-17');
+
+    expect(text(OFFER)).toBeOnTheScreen();
+  });
+
+  test('returns if the clock was ahead at the time', async () => {
+    await dismissAndReturnOn('2026-09-01');
+
+    expect(text(OFFER)).toBeOnTheScreen();
+  });
+});
+
+test('a log tap doesn’t count the days again', async () => {
+  const phone = await openWithLoggedDays(19);
+
+  await tap('Office');
+
+  expect(phone.sqlite.statements.filter((source) => source.includes('rowid'))).toHaveLength(1);
+});
