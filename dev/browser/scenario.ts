@@ -1,5 +1,6 @@
 import { OFFICE, SAMPLE, VISITED } from '../sample';
 import { store } from '../sample/store';
+import { focusAt } from '../sample/tools';
 import { createPhone, type Phone } from '../standIns';
 
 async function storedPhone(query: URLSearchParams): Promise<Phone> {
@@ -9,7 +10,20 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
 
   const phone = await createPhone({ now: query.get('now') ?? undefined });
   const data = query.get('data') ?? 'sample';
-  if (data === 'sample') store(phone, SAMPLE);
+  if (data === 'sample')
+    store(phone, {
+      ...SAMPLE,
+      memos: [{ key: 'lastBackupAt', value: '2026-08-28T16:30:00.000Z' }],
+    });
+  if (data === 'neglected') {
+    const running = focusAt('2026-09-16T08:30Z', {
+      state: 'running',
+      plannedMin: 180,
+      actualSec: 0,
+    });
+    store(phone, { ...SAMPLE, focusSessions: [running, ...(SAMPLE.focusSessions ?? [])] });
+    phone.notifier.permission = 'denied';
+  }
   if (data === 'empty') store(phone, {});
   if (data === 'arrived' || data === 'revoked') {
     store(phone, { settings: { mode: 'auto' }, offices: [OFFICE] });

@@ -3,6 +3,7 @@ import { holdAndDrag, scrollTo, tap, type, type Step } from '../pageActions';
 export type Shot = { name: string; query?: string; steps?: Step[] };
 
 const EMPTY = 'data=empty';
+const NEGLECTED = 'data=neglected';
 const RING = /^September: /;
 
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
@@ -102,6 +103,22 @@ export const SHOTS: Shot[] = [
   { name: 'tools-note', steps: [...tool('Notes'), tap(/^Planning day/)] },
   { name: 'tools-note-in-calendar', steps: [tap('Calendar'), tap(/^Tuesday 22 September/)] },
   { name: 'tools-reminder-error', steps: [...tool('Reminders'), tap('New'), tap('Save reminder')] },
+  { name: 'neglected-today', query: NEGLECTED, steps: [scrollTo('Recent days have no backup.')] },
+  {
+    name: 'neglected-settings',
+    query: NEGLECTED,
+    steps: [tap('Settings'), scrollTo('Erase all data')],
+  },
+  {
+    name: 'neglected-tools',
+    query: NEGLECTED,
+    steps: [tap('Tools'), tap('Add a cup'), tap('Add a cup'), tap('Add a cup')],
+  },
+  {
+    name: 'neglected-focus',
+    query: NEGLECTED,
+    steps: [...tool('Focus Timer'), scrollTo('12 min of 25 min')],
+  },
   { name: 'tools-focus-running', steps: [...tool('Focus Timer'), tap('Start')] },
   { name: 'tools-secrets-new-pin', steps: tool('Secrets') },
   { name: 'tools-secrets-empty', steps: [...tool('Secrets'), ...SET_PIN] },

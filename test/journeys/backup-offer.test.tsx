@@ -1,7 +1,7 @@
 import { logDays } from '../../src/actions/editDays';
 import { logDays } from '../../src/actions/editDays';
 import { awayUntil, openApp, relaunch } from '../helpers/app';
-import { exportData , tapAndFinish } from '../helpers/backup';
+import { exportData, tapAndFinish } from '../helpers/backup';
 import { expectLoggedErrors } from '../helpers/phone';
 import { entryOn, weekdaysOf } from '../helpers/records';
 import { control, tap, text } from '../helpers/user';
