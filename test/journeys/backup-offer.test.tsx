@@ -1,5 +1,4 @@
 import { logDays } from '../../src/actions/editDays';
-import { logDays } from '../../src/actions/editDays';
 import { awayUntil, openApp, relaunch } from '../helpers/app';
 import { exportData, tapAndFinish } from '../helpers/backup';
 import { expectLoggedErrors } from '../helpers/phone';
