@@ -35,9 +35,7 @@ export function prepareDatabase(db: Database, migrations: string[][] = MIGRATION
   }
 
   pragma(db, 'busy_timeout = 5000');
-  // Not WAL, whose file keeps deleted text for hundreds of writes. With one connection, it would
-  // add no concurrency.
-  pragma(db, 'journal_mode = TRUNCATE');
+  pragma(db, 'journal_mode = WAL');
   pragma(db, 'secure_delete = ON');
 
   migrations.forEach((statements, index) => {
@@ -45,10 +43,16 @@ export function prepareDatabase(db: Database, migrations: string[][] = MIGRATION
   });
 }
 
-/** Empties every table, then gives the free pages back. */
+/** Deleted text is overwritten in the database, but stays in the journal until this runs. */
+export function emptyJournal(db: Database): void {
+  pragma(db, 'wal_checkpoint(TRUNCATE)');
+}
+
+/** Empties every table, then the free pages and the journal that still hold the old bytes. */
 export function eraseDatabase(db: Database): void {
   db.transaction((tx) => {
     for (const table of Object.values(tables)) tx.delete(table).run();
   });
   db.run(sql`VACUUM`);
+  emptyJournal(db);
 }

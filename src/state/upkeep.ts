@@ -1,6 +1,8 @@
 import { autoModeStore } from './autoMode';
+import { tryBookkeeping } from '../actions/bookkeeping';
 import { fillLaterHolidays } from '../actions/holidayLists';
 import { STATUSES } from '../core/calendar';
+import { emptyJournal } from '../db/database';
 import type { AlertResponse } from '../device/notifications';
 import { defineStore } from './base/defineStore';
 import { attempt } from './base/write';
@@ -25,6 +27,10 @@ export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
     void storeOf(clipboardStore).getState().clearWhenDue();
   }
 
+  function dropDeletedText(): void {
+    tryBookkeeping(services, () => emptyJournal(services.db));
+  }
+
   function respond({ alert, button }: AlertResponse): void {
     const status = STATUSES.find((each) => each === button);
     if (alert.asksAbout && status)
@@ -40,6 +46,9 @@ export const useUpkeep = defineStore<{ start: () => () => void }>((tools) => {
       const stops = [
         services.lifecycle.onForeground(catchUpWithThePhone),
         services.notifier.onResponse(respond),
+        // Attendance waits until the app is left, so that a log tap writes to the disk only once.
+        services.changes.subscribe(['notes', 'reminders', 'secrets', 'settings'], dropDeletedText),
+        services.lifecycle.onBackground(dropDeletedText),
       ];
       return () => stops.forEach((stop) => stop());
     },
