@@ -27,9 +27,9 @@ export default function TodayScreen(): ReactElement {
       <AutoNoticeBanner />
       <StatusBanner today={today} />
       {missedDay && <CatchUp date={missedDay} onDismiss={source.dismissCatchUp} />}
+      <BackupOffer />
       <BadgeCard figures={figures} />
       <WeekCard week={week} today={today.date} />
-      <BackupOffer />
     </Screen>
   );
 }

@@ -28,7 +28,9 @@ export function HistoryCard({ session, when, onDelete }: Props): ReactElement {
           label={sessionLengthText(session)}
           hint={session.endedWhileClosed ? `${when} · Ended while Lanyard was closed` : when}
         >
-          <Text tone={isDone ? 'success' : 'muted'}>{isDone ? 'Done' : 'Stopped'}</Text>
+          {!session.endedWhileClosed && (
+            <Text tone={isDone ? 'success' : 'muted'}>{isDone ? 'Done' : 'Stopped'}</Text>
+          )}
           <IconButton
             icon="trash-outline"
             label={`Delete the session of ${when}`}

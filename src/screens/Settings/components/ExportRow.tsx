@@ -16,7 +16,6 @@ export function ExportRow(): ReactElement {
       icon="share-outline"
       hue="secondary"
       label="Export data"
-      value="JSON"
       hint={readFailed ? undefined : lastBackup}
       onPress={() => navigation.navigate('Export')}
     />
