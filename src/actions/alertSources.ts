@@ -2,7 +2,6 @@ import type { Services } from './services';
 import { calendarDays, type CalendarDay } from '../core/calendar';
 import { readClock, wallTime } from '../core/clock';
 import { monthOf, shiftDay, type Day } from '../core/days';
-import { FOCUS_OWNER, type Alert } from '../core/notifications/alert';
 import type { AlertSources } from '../core/notifications/firings';
 import { ZONE_GAP_DAYS } from '../core/notifications/travel';
 import type { Database } from '../db/database';
@@ -27,24 +26,33 @@ function readCheckInDays(db: Database, first: Day, today: Day): CalendarDay[] {
     .filter(({ date }) => date >= first && date <= last);
 }
 
-export function readAlertSources(
-  { db, clock, readLocale }: Services,
-  pending: Alert[],
-): StoredSources {
+/** A firing of the last days may still be owed. */
+function firstDayOwed(today: Day): Day {
+  return shiftDay(today, -ZONE_GAP_DAYS);
+}
+
+/** What the check-in depends on, with the other items left out. */
+export function readCheckInSources({ db, clock, readLocale }: Services): StoredSources {
   const { weekendDays, checkIn, checkInTime } = readSettings(db);
   const { today } = readClock(clock);
-  // A firing of the last days may still be owed.
-  const first = shiftDay(today, -ZONE_GAP_DAYS);
-  // A finished session matters only while the phone has yet to announce its end.
-  const awaitsFocus = pending.some(({ owner }) => owner === FOCUS_OWNER);
+  const first = firstDayOwed(today);
   return {
     weekendDays,
     checkIn: checkIn
       ? { time: checkInTime, days: readCheckInDays(db, first, today), locale: readLocale() }
       : null,
-    reminders: remindersAfter(db, wallTime(first, '00:00')),
+    reminders: [],
+    salary: null,
+    latestFocus: null,
+  };
+}
+
+export function readAlertSources(services: Services): StoredSources {
+  const { db, clock } = services;
+  return {
+    ...readCheckInSources(services),
+    reminders: remindersAfter(db, wallTime(firstDayOwed(readClock(clock).today), '00:00')),
     salary: readSalary(db),
-    latestFocus:
-      openFocusSession(db) ?? (awaitsFocus ? (latestFocusSessions(db, 1)[0] ?? null) : null),
+    latestFocus: openFocusSession(db) ?? latestFocusSessions(db, 1)[0] ?? null,
   };
 }

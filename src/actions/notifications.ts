@@ -1,9 +1,10 @@
-import { readAlertSources, type StoredSources } from './alertSources';
+import { readAlertSources, readCheckInSources, type StoredSources } from './alertSources';
 import { tryBookkeeping } from './bookkeeping';
 import { inTurn } from './inTurn';
 import type { Services } from './services';
 import { stoppedClock } from '../core/clock';
 import {
+  CHECK_IN_OWNER,
   reminderOwner,
   SALARY_OWNER,
   type Alert,
@@ -40,7 +41,7 @@ function storeIds(
 }
 
 function storeFiringTimes(services: Services, stored: FiringTimes, times: FiringTimes): void {
-  if (JSON.stringify(times) === JSON.stringify(stored)) return;
+  if (Object.keys({ ...stored, ...times }).every((id) => stored[id] === times[id])) return;
   tryBookkeeping(services, () => writeMemo(services.db, 'firingTimes', times));
 }
 
@@ -90,17 +91,24 @@ async function dismissAnsweredCheckIns(
   }
 }
 
-async function matchPhone(services: Services, mode: SyncMode): Promise<Outcome> {
+/** Pending alerts that the sources don't cover stay as they are, and keep their slots. */
+async function matchPhone(
+  services: Services,
+  sources: StoredSources,
+  mode: SyncMode,
+  isCovered: (alert: Alert) => boolean = () => true,
+): Promise<Outcome> {
   const { db, notifier } = services;
-  const [isAllowed, pending, tray] = await Promise.all([
+  const [isAllowed, allPending, tray] = await Promise.all([
     notifier.isAllowed(),
     notifier.pending(),
     notifier.tray(),
   ]);
+  const pending = allPending.filter(isCovered);
+  const others = allPending.filter((alert) => !isCovered(alert));
   const phone = { pending, tray, repeatsFollowZone: notifier.repeatsFollowZone };
   // One reading, or a firing could fall between the overdue and the planned.
   const clock = stoppedClock(services.clock);
-  const sources = readAlertSources({ ...services, clock }, pending);
   const times = readMemo(db, 'firingTimes') ?? {};
 
   const travel = repeatsAfterTravel(phone, sources, clock);
@@ -110,13 +118,13 @@ async function matchPhone(services: Services, mode: SyncMode): Promise<Outcome> 
   );
   const { essential, later } = plannedAlerts(sources, clock, Object.keys(fired));
   const all = [...overdueAlerts(pending, sources, clock), ...travel.owed, ...essential, ...later];
-  const wanted = isAllowed ? all.slice(0, MOST_PENDING) : [];
+  const wanted = isAllowed ? all.slice(0, MOST_PENDING - others.length) : [];
 
   const held = await replacePending(services, pending, wanted, mode);
   const unscheduled = essential.filter((alert) => !held.includes(alert)).map(({ owner }) => owner);
   const scheduled = essential.filter(({ owner }) => !unscheduled.includes(owner));
 
-  storeFiringTimes(services, times, { ...fired, ...firingTimesOf(held) });
+  storeFiringTimes(services, times, { ...fired, ...firingTimesOf([...others, ...held]) });
   storeIds(
     services,
     sources,
@@ -131,9 +139,18 @@ export function syncNotifications(
   services: Services,
   mode: SyncMode = 'changes',
 ): Promise<Outcome> {
-  return inTurn(services.notifier, () => matchPhone(services, mode));
+  return inTurn(services.notifier, () => matchPhone(services, readAlertSources(services), mode));
+}
+
+/** The part of the sync that attendance bears on. Null while the check-in is off. */
+export function syncCheckIn(services: Services): Promise<Outcome | null> {
+  return inTurn(services.notifier, async () => {
+    const sources = readCheckInSources(services);
+    if (!sources.checkIn) return null;
+    return matchPhone(services, sources, 'changes', ({ owner }) => owner === CHECK_IN_OWNER);
+  });
 }
 
 export function wantsNotifications(services: Services): boolean {
-  return plannedAlerts(readAlertSources(services, []), services.clock, []).essential.length > 0;
+  return plannedAlerts(readAlertSources(services), services.clock, []).essential.length > 0;
 }

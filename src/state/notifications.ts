@@ -1,7 +1,12 @@
-import { syncNotifications, wantsNotifications, type SyncMode } from '../actions/notifications';
-import { readSettings } from '../db/settings';
+import {
+  syncCheckIn,
+  syncNotifications,
+  wantsNotifications,
+  type SyncMode,
+} from '../actions/notifications';
 import { defineStore, type StoreDefinition } from './base/defineStore';
 import { attempt } from './base/write';
+import { CHECK_IN_OWNER } from '../core/notifications/alert';
 
 const NOT_UPDATED = 'Couldn’t update your notifications.';
 
@@ -19,8 +24,8 @@ type NotificationsState = {
 };
 
 export const notificationsStore: StoreDefinition<NotificationsState> = (tools) => {
-  const { services, set } = tools;
-  const { db, notifier, changes, systemUi } = services;
+  const { services, set, get } = tools;
+  const { notifier, changes, systemUi } = services;
 
   function sync(mode: SyncMode, first?: () => Promise<unknown>): Promise<boolean> {
     return attempt(tools, NOT_UPDATED, async () => {
@@ -33,7 +38,10 @@ export const notificationsStore: StoreDefinition<NotificationsState> = (tools) =
   // Only the check-in depends on attendance, and a log tap must stay cheap.
   changes.subscribe(['attendance'], () =>
     attempt(tools, NOT_UPDATED, async () => {
-      if (readSettings(db).checkIn) await sync('changes');
+      const outcome = await syncCheckIn(services);
+      if (!outcome) return;
+      const others = get().unscheduled.filter((owner) => owner !== CHECK_IN_OWNER);
+      set({ unscheduled: [...others, ...outcome.unscheduled] });
     }),
   );
 

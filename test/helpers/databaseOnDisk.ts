@@ -1,9 +1,8 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-
-import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 
 /** Node's own SQLite under the phone's driver. Unlike sql.js, it has real files. */
 export function createDatabaseOnDisk() {

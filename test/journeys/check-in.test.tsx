@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { reminderAt } from '../../dev/sample/tools';
 import { awayUntil, kill, launch, openApp } from '../helpers/app';
 import { AUTO, enter } from '../helpers/auto';
 import { firedBy, rowsOf } from '../helpers/phone';
@@ -117,6 +118,22 @@ test('while it is off, a log tap leaves the notifications alone', async () => {
   await tap('Office');
 
   expect(pending).not.toHaveBeenCalled();
+});
+
+test('a log tap leaves a reminder pending', async () => {
+  const phone = await openApp({ ...ON, reminders: [reminderAt('2026-09-16T16:00', 'Timesheet')] });
+
+  await tap('Office');
+
+  expect(firedBy(phone, TONIGHT)).toEqual(['2026-09-16 16:00 Timesheet']);
+});
+
+test('undoing a log brings today’s back', async () => {
+  const phone = await openApp(ON);
+
+  await tap('Office', 'Undo');
+
+  expect(firedBy(phone, TONIGHT)).toHaveLength(1);
 });
 
 test('with permission denied, it reads “not scheduled”', async () => {
