@@ -3,20 +3,21 @@ import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
 import { whyNotWeekend } from './logging';
+import { LINE_LIMIT } from './parsed';
 
 const MONTH = String.raw`(19|2\d)\d\d-(0[1-9]|1[0-2])`;
-const DAY = String.raw`${MONTH}-\d\d`;
+const DAY = String.raw`${MONTH}-(0[1-9]|[12]\d|3[01])`;
 const TIME = String.raw`([01]\d|2[0-3]):[0-5]\d`;
+const STORED_FORM = /^.{10}T.{12}Z$/;
 
 function dayExists(text: string): boolean {
-  return isExists(
-    Number(text.slice(0, 4)),
-    Number(text.slice(5, 7)) - 1,
-    Number(text.slice(8, 10)),
+  const dayOfMonth = Number(text.slice(8, 10));
+  return (
+    dayOfMonth <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, dayOfMonth)
   );
 }
 
-function shaped(
+export function shaped(
   pattern: string,
   message: string,
   holds: (text: string) => boolean = () => true,
@@ -29,14 +30,21 @@ function shaped(
 }
 
 export const text = v.string('is not text');
+
+export function textUpTo(limit: number): v.GenericSchema<string> {
+  return v.pipe(text, v.maxLength(limit, `is over ${limit} characters`));
+}
+
+/** A name, a title, a label or an id. */
+export const line = textUpTo(LINE_LIMIT);
 export const flag = v.boolean('is not true or false');
 export const month = shaped(MONTH, 'is not a month');
 export const day = shaped(DAY, 'is not a date', dayExists);
 export const time = shaped(TIME, 'is not a time of day');
 
 export const wallTime = v.pipe(
-  shaped(String.raw`${DAY}T${TIME}(:00(\.0+)?)?`, 'is not a local time with no zone', dayExists),
-  v.transform((at) => at.slice(0, 16)),
+  shaped(String.raw`${DAY}[T ]${TIME}(:00(\.0+)?)?`, 'is not a local time with no zone', dayExists),
+  v.transform((at) => at.slice(0, 16).replace(' ', 'T')),
 );
 
 /** Stored in one form, so that timestamps compare and sort as text. */
@@ -46,7 +54,8 @@ export const timestamp = v.pipe(
     'is not a time with a zone',
     dayExists,
   ),
-  v.transform((at) => new Date(at.replace(' ', 'T')).toISOString()),
+  v.transform((at) => (STORED_FORM.test(at) ? at : new Date(at.replace(' ', 'T')).toISOString())),
+  v.check((at) => at >= '1900' && at < '3000', 'is outside the years 1900 to 2999'),
 );
 
 export function between(min: number, max: number): v.GenericSchema<number> {

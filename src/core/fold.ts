@@ -12,11 +12,14 @@ const PLAIN: Record<string, string> = {
   '‘': "'",
 };
 
+// Normalising sorts each run of accents in quadratic time, so long text goes a piece at a time.
+const PIECE = /.{1,500}/gu;
+
 /** Text as a search compares it: no case, no accents, no stray spaces. */
 export function fold(text: string): string {
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .replace(PIECE, (piece) => piece.normalize('NFD'))
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđıς’‘]/g, (letter) => PLAIN[letter] ?? letter)
     .replace(/\s+/g, ' ')

@@ -4,7 +4,7 @@ import { parseOptionalText, type Parsed } from './parsed';
 import { Refusal } from './refusal';
 
 export const WEEKEND_MESSAGE = 'Weekend – not logged';
-const NOTE_LIMIT = 500;
+export const NOTE_LIMIT = 500;
 
 const REFUSALS = {
   'already logged': 'That day is already logged.',

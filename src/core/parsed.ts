@@ -21,7 +21,7 @@ export function parseWholeNumber(
 }
 
 /** The most characters in a name, a title or a label. */
-const LINE_LIMIT = 120;
+export const LINE_LIMIT = 120;
 
 /** Trims the text. Nothing typed is null. */
 export function parseOptionalText(

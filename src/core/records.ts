@@ -5,18 +5,21 @@ import * as v from 'valibot';
 import { RADIUS_M } from './auto/coordinates';
 import type { Month, Weekday } from './days';
 import * as field from './fields';
+import { NOTE_LIMIT } from './logging';
+import { LINE_LIMIT } from './parsed';
 import { LONGEST_FOCUS_MIN } from './tools/focus';
+import { BODY_LIMIT, fitsBodyLimit } from './tools/notes';
 import { parseSecretValue } from './tools/secrets';
 
 export const dayEntry = v.object({
   date: field.day,
   status: field.oneOf('office', 'wfh', 'leave'),
   source: field.oneOf('manual', 'auto'),
-  note: field.orNull(field.text),
+  note: field.orNull(field.textUpTo(NOTE_LIMIT)),
   createdAt: field.timestamp,
   updatedAt: field.timestamp,
   /** Where and when Auto mode saw the user. */
-  officeName: field.orNull(field.text),
+  officeName: field.orNull(field.line),
   arrivedAt: field.orNull(field.time),
   leftAt: field.orNull(field.time),
 });
@@ -33,7 +36,7 @@ export type Plan = v.InferOutput<typeof plan>;
 
 export const holiday = v.object({
   date: field.day,
-  name: field.text,
+  name: field.line,
   fromList: v.nullish(field.flag, false),
 });
 export type Holiday = v.InferOutput<typeof holiday>;
@@ -57,11 +60,14 @@ export const monthTarget = v.variant(
 export type MonthTarget = v.InferOutput<typeof monthTarget>;
 export type Target = Omit<Exclude<MonthTarget, { type: 'none' }>, 'month'>;
 
+// Capitals only, so that a code never names something that every object has, such as `constructor`.
+const areaCode = field.shaped('[A-Z0-9-]{1,20}', 'is not a country or region code');
+
 /** The country's list that was chosen, the holidays ticked in it, and how far it is stored. */
 const holidayList = v.object({
-  country: field.text,
-  region: field.orNull(field.text),
-  observed: v.array(field.text, 'is not a list'),
+  country: areaCode,
+  region: field.orNull(areaCode),
+  observed: v.array(field.line, 'is not a list'),
   /** Its days that the user removed. */
   unmarked: v.array(field.day, 'is not a list'),
   filledTo: field.day,
@@ -71,8 +77,8 @@ export type HolidayList = v.InferOutput<typeof holidayList>;
 export const settings = v.object({
   mode: field.oneOf('manual', 'auto'),
   weekendDays: field.weekend,
-  coffeeLimit: field.orNull(field.whole(0)),
-  reportName: field.orNull(field.text),
+  coffeeLimit: field.orNull(field.whole(0, 99)),
+  reportName: field.orNull(field.line),
   holidayList: field.orNull(holidayList),
   usualDays: v.nullish(field.weekdays, []),
   /** Today stops asking about this day and those before it. */
@@ -84,8 +90,8 @@ export const settings = v.object({
 export type Settings = v.InferOutput<typeof settings>;
 
 export const officeLocation = v.object({
-  id: field.text,
-  name: field.text,
+  id: field.line,
+  name: field.line,
   lat: field.between(-90, 90),
   lon: field.between(-180, 180),
   radiusM: field.between(RADIUS_M.min, RADIUS_M.max),
@@ -93,9 +99,13 @@ export const officeLocation = v.object({
 export type OfficeLocation = v.InferOutput<typeof officeLocation>;
 
 export const note = v.object({
-  id: field.text,
-  title: field.text,
-  bodyHtml: field.text,
+  id: field.line,
+  // The editor measures a title without the spaces round it, but stores them.
+  title: v.pipe(
+    field.textUpTo(BODY_LIMIT),
+    v.check((title) => title.trim().length <= LINE_LIMIT, `is over ${LINE_LIMIT} characters`),
+  ),
+  bodyHtml: v.pipe(field.text, v.check(fitsBodyLimit, `is over ${BODY_LIMIT} characters`)),
   linkedDate: field.orNull(field.day),
   createdAt: field.timestamp,
   updatedAt: field.timestamp,
@@ -103,8 +113,8 @@ export const note = v.object({
 export type Note = v.InferOutput<typeof note>;
 
 export const reminder = v.object({
-  id: field.text,
-  title: field.text,
+  id: field.line,
+  title: field.line,
   at: field.wallTime,
   repeat: field.oneOf('none', 'daily', 'weekdays', 'weekly', 'monthly'),
   enabled: field.flag,
@@ -123,10 +133,10 @@ export const coffeeDay = v.object({ date: field.day, count: field.whole(0) });
 export type CoffeeDay = v.InferOutput<typeof coffeeDay>;
 
 export const focusSession = v.object({
-  id: field.text,
+  id: field.line,
   startedAt: field.timestamp,
   plannedMin: field.whole(1, LONGEST_FOCUS_MIN),
-  actualSec: field.whole(0),
+  actualSec: field.whole(0, LONGEST_FOCUS_MIN * 60),
   state: field.oneOf('running', 'paused', 'done', 'stopped'),
   pausedAt: field.orNull(field.timestamp),
   /** The pauses that have ended. It is negative if the clock was set back during one. */
@@ -138,8 +148,8 @@ export type FocusSession = v.InferOutput<typeof focusSession>;
 
 /** A secret with its value, as it exists only in memory and in a backup that includes secrets. */
 export const openSecret = v.object({
-  id: field.text,
-  label: field.text,
+  id: field.line,
+  label: field.line,
   value: v.pipe(
     field.text,
     v.check((value) => parseSecretValue(value).ok, 'is empty or too long'),

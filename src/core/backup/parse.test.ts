@@ -1,10 +1,21 @@
 import { parseBackup } from './parse';
+import { noteOn, reminderAt } from '../../../dev/sample/tools';
 import { bytesOf, fileWith } from '../../../test/helpers/backupFile';
 import { entryOn } from '../../../test/helpers/records';
 
 const ENTRY = entryOn('2026-09-01', 'office', { note: 'Café' });
 const CLEAN = fileWith({ entries: [ENTRY] });
 const NOT_JSON = 'it is not JSON in UTF-8, or it was cut short';
+const REMINDER = reminderAt('2026-09-18T16:00', 'Timesheet');
+const NOTE = noteOn('2026-09-01', 'Minutes');
+const listOf = (country, region) =>
+  fileWith({
+    settings: {
+      mode: 'manual',
+      weekendDays: [0, 6],
+      holidayList: { country, region, observed: [], unmarked: [], filledTo: '2027-12-31' },
+    },
+  });
 const parse = (text) => parseBackup(bytesOf(text));
 
 test.each([
@@ -50,6 +61,42 @@ test.each([
     fileWith({ secrets: [{ id: 'a', label: 'Door', value: 4821 }] }),
     'secrets, record 1, value is not text',
   ],
+  [
+    'an object as its version',
+    fileWith({ schemaVersion: { toString: 1, valueOf: 1 } }),
+    'its schemaVersion is not 1',
+  ],
+  ['millions of empty records', `[${'{},'.repeat(1_600_000)}{}]`, 'it holds too many records'],
+  [
+    'a title that no form allows',
+    fileWith({ reminders: [{ ...REMINDER, title: 'a'.repeat(121) }] }),
+    `reminders, record 1, title “${'a'.repeat(40)}” is over 120 characters`,
+  ],
+  [
+    'a day’s note that no form allows',
+    fileWith({ entries: [{ ...ENTRY, note: 'a'.repeat(501) }] }),
+    `entries, record 1, note “${'a'.repeat(40)}” is over 500 characters`,
+  ],
+  [
+    'a note that the editor would not save',
+    fileWith({ notes: [{ ...NOTE, bodyHtml: 'a'.repeat(200_001) }] }),
+    `notes, record 1, bodyHtml “${'a'.repeat(40)}” is over 200000 characters`,
+  ],
+  [
+    'a country that is no code',
+    listOf('__proto__', null),
+    'settings, holidayList, country “__proto__” is not a country or region code',
+  ],
+  [
+    'a region that is no code',
+    listOf('GB', 'constructor'),
+    'settings, holidayList, region “constructor” is not a country or region code',
+  ],
+  [
+    'a time whose zone takes it past 2999',
+    fileWith({ entries: [{ ...ENTRY, updatedAt: '2999-12-31T23:30-05:00' }] }),
+    'entries, record 1, updatedAt “3000-01-01T04:30:00.000Z” is outside the years 1900 to 2999',
+  ],
 ])('refuses %s', (_case, text, cause) => {
   expect(() => parse(text)).toThrow(`File not recognized: ${cause}.`);
 });
@@ -71,4 +118,18 @@ test.each([
   ['timestamps with no milliseconds', CLEAN.replaceAll('.000Z', 'Z')],
 ])('reads a file with %s as the clean one', (_case, text) => {
   expect(parse(text)).toEqual(parse(CLEAN));
+});
+
+test('a reminder’s time may have a space, as a timestamp may', () => {
+  const { reminders } = parse(fileWith({ reminders: [{ ...REMINDER, at: '2026-09-18 16:00' }] }));
+
+  expect(reminders).toEqual([REMINDER]);
+});
+
+test.each([
+  ['a full title with a space after it', { title: `${'a'.repeat(120)} ` }],
+  ['a full body that sanitising lengthened', { bodyHtml: '&gt;'.repeat(200_000) }],
+  ['brackets after quotes and backslashes', { title: '\\', bodyHtml: `"${'['.repeat(50)}` }],
+])('a note may have %s', (_case, fields) => {
+  expect(parse(fileWith({ notes: [{ ...NOTE, ...fields }] })).notes).toMatchObject([fields]);
 });

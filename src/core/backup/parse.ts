@@ -2,8 +2,13 @@ import * as v from 'valibot';
 
 import { Refusal } from '../refusal';
 import { APP, backup, MOST_BYTES, VERSION, type Backup } from './format';
+import { measureJson } from './measure';
 
 const DEEPEST = 32;
+// More than 50 MB of real records hold, and few enough to fit in a phone's memory once parsed.
+const MOST_VALUES = 3_000_000;
+
+const header = v.object({ app: v.literal(APP), schemaVersion: v.optional(v.unknown()) });
 
 export function notRecognized(cause: string): Refusal {
   return new Refusal(`File not recognized: ${cause}.`);
@@ -13,19 +18,23 @@ export function refuseIfTooLarge(bytes: number): void {
   if (bytes > MOST_BYTES) throw notRecognized('it is over 50 MB');
 }
 
-function jsonIn(bytes: Uint8Array): unknown {
-  if (bytes.length === 0) throw notRecognized('it is empty');
+/** The engine's own messages quote the file, which may hold secrets. */
+function orNotJson<Value>(read: () => Value): Value {
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return read();
   } catch {
-    // The engine's own message quotes the file, which may hold secrets.
     throw notRecognized('it is not JSON in UTF-8, or it was cut short');
   }
 }
 
-function nestsDeeperThan(levels: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
+function jsonIn(bytes: Uint8Array): unknown {
+  if (bytes.length === 0) throw notRecognized('it is empty');
+  const text = orNotJson(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+
+  const { depth, values } = measureJson(bytes);
+  if (depth > DEEPEST) throw notRecognized('it is nested too deeply');
+  if (values > MOST_VALUES) throw notRecognized('it holds too many records');
+  return orNotJson(() => JSON.parse(text));
 }
 
 /** "entries, record 4, date "2026-02-30" is not a date" */
@@ -42,10 +51,8 @@ function faultText({ path, input, message, type }: v.BaseIssue<unknown>): string
 /** Checks the whole file, and refuses it with the first fault found. */
 export function parseBackup(bytes: Uint8Array): Backup {
   const json = jsonIn(bytes);
-  if (nestsDeeperThan(DEEPEST, json)) throw notRecognized('it is nested too deeply');
-  if (!v.is(v.looseObject({ app: v.literal(APP) }), json))
-    throw notRecognized('it is another app’s file');
-  if (Number(json.schemaVersion) > VERSION)
+  if (!v.is(header, json)) throw notRecognized('it is another app’s file');
+  if (typeof json.schemaVersion === 'number' && json.schemaVersion > VERSION)
     throw notRecognized('it was made by a newer version of Lanyard');
   if (json.schemaVersion !== VERSION) throw notRecognized(`its schemaVersion is not ${VERSION}`);
 

@@ -5,26 +5,37 @@ import { fold } from '../fold';
 import { parseOptionalText } from '../parsed';
 import type { Note } from '../records';
 
-const BODY_LIMIT = 200_000;
+export const BODY_LIMIT = 200_000;
 const PREVIEW_LENGTH = 140;
 const INLINE_TAGS = ['b', 'strong', 'i', 'em', 'u', 's', 'strike', 'code', 'span'];
 const BLOCK_TAGS = ['p', 'div', 'br', 'h1', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'pre'];
+const TAGS = [...INLINE_TAGS, ...BLOCK_TAGS];
+const INLINE_TAG = new RegExp(`</?(?:${INLINE_TAGS.join('|')})>`, 'g');
+const BARE_TAG = new RegExp(`</?(?:${TAGS.join('|')})>`, 'g');
 
 // No attributes, links or images: the editor would run their scripts and load their addresses.
 const sanitiser = new FilterXSS({
-  allowList: Object.fromEntries([...INLINE_TAGS, ...BLOCK_TAGS].map((tag) => [tag, []])),
+  allowList: Object.fromEntries(TAGS.map((tag) => [tag, []])),
   stripIgnoreTag: true,
   stripIgnoreTagBody: ['script', 'style'],
+  // Skips the library's attribute parser, which takes quadratic time on a run of spaces.
+  onTag: (tag, _html, { isWhite, isClosing }) =>
+    isWhite ? `<${isClosing ? '/' : ''}${tag}>` : undefined,
 });
 
 export function sanitise(html: string): string {
-  return sanitiser.process(html);
+  // Text between bare, allowed tags has nothing to remove, and nearly every note is just that.
+  const isClean = !/[<>]/.test(html.replace(BARE_TAG, ''));
+  return isClean ? html : sanitiser.process(html);
+}
+
+/** What the sanitiser writes counts as one character, so a body that fits still does once stored. */
+export function fitsBodyLimit(html: string): boolean {
+  return html.replace(/&lt;|&gt;|\[removed\]/g, '_').length <= BODY_LIMIT;
 }
 
 function visibleText(sanitised: string): string {
-  const spaced = sanitised.replace(/<\/?(\w+)[^>]*>/g, (_tag, name: string) =>
-    INLINE_TAGS.includes(name) ? '' : ' ',
-  );
+  const spaced = sanitised.replace(INLINE_TAG, '').replace(BARE_TAG, ' ');
   return decodeHTML(spaced).replace(/\s+/g, ' ').trim();
 }
 
@@ -46,8 +57,7 @@ export function isBlank({ title, preview, linkedDate }: IndexedNote): boolean {
 export function faultsOf({ title, bodyHtml }: Note): { title?: string; body?: string } {
   return {
     title: parseOptionalText(title, 'title').error,
-    body:
-      bodyHtml.length > BODY_LIMIT ? 'This note is too long to save. Split it in two.' : undefined,
+    body: fitsBodyLimit(bodyHtml) ? undefined : 'This note is too long to save. Split it in two.',
   };
 }
 
