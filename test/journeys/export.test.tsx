@@ -1,4 +1,5 @@
 import { SAMPLE } from '../../dev/sample';
+import { eraseVault } from '../../src/actions/secrets/vault';
 import { awayUntil, openApp } from '../helpers/app';
 import { exportData, tapAndFinish } from '../helpers/backup';
 import { expectLoggedErrors } from '../helpers/phone';
@@ -126,4 +127,12 @@ test('a failed write shows an error', async () => {
   await tapAndFinish('Back', 'Settings', /^Export data/, 'Export');
 
   expect(text('Couldn’t export. Your records are unchanged.')).toBeOnTheScreen();
+});
+
+test('with no secrets stored, none are mentioned', async () => {
+  await eraseVault(phone);
+
+  await tap('Back', 'Settings', /^Export data/);
+
+  expect(text(/secret/i)).toBeNull();
 });

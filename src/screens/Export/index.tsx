@@ -66,9 +66,12 @@ export default function ExportScreen(): ReactElement {
         only other copy.
       </Text>
       <Card title="In the file">
-        {counts?.map(({ name, label, onPhone }) => (
-          <Fact key={name} label={label} value={name === 'secrets' ? 'Left out' : onPhone} />
-        ))}
+        {counts
+          ?.filter(({ name }) => name !== 'secrets')
+          .map(({ name, label, onPhone }) => (
+            <Fact key={name} label={label} value={onPhone} />
+          ))}
+        {hasSecrets && <Fact label="Secrets" value="Left out" />}
       </Card>
     </Screen>
   );
