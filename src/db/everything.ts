@@ -1,4 +1,4 @@
-import { count, sql } from 'drizzle-orm/sql';
+import { count, sql, type SQL } from 'drizzle-orm/sql';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { getTableColumns } from 'drizzle-orm/utils';
 
@@ -7,7 +7,7 @@ import { readOffice } from './office';
 import * as tables from './schema';
 import { readSettings, updateSettings } from './settings';
 import { targetIn } from './targets';
-import type { Everything } from '../core/backup/format';
+import { usableSettings, type Everything } from '../core/backup/format';
 import type { MonthTarget } from '../core/records';
 import { indexNote } from '../core/tools/notes';
 
@@ -44,44 +44,52 @@ export function readEverything(db: Database): Everything {
   };
 }
 
-/** One prepared statement serves every row: building the SQL costs more than running it. */
-function refill<Table extends SQLiteTable>(
+const BATCH_SIZE = 1000;
+
+// A list crosses into SQLite as one JSON value: binding each field costs more than storing it.
+function jsonEach(list: unknown[]): SQL {
+  return sql`json_each(cast(${new TextEncoder().encode(JSON.stringify(list))} as text))`;
+}
+
+/** Makes the table hold just these rows. A field that a row lacks is stored as null. */
+function replaceRows<Table extends SQLiteTable>(
   db: Database,
   table: Table,
-  rows: Table['$inferSelect'][],
+  rows: (Table['$inferInsert'] & Record<string, unknown>)[],
 ): void {
-  const columns = Object.keys(getTableColumns(table));
-  const placeholders = Object.fromEntries(columns.map((name) => [name, sql.placeholder(name)]));
-  const insert = db.insert<SQLiteTable>(table).values(placeholders).prepare();
+  const columns = Object.values(getTableColumns<SQLiteTable>(table));
+  const names = columns.map(({ name }) => sql.identifier(name));
+  const fields = sql.join(
+    columns.map(({ name }) => sql`value ->> ${`$.${name}`}`),
+    sql`, `,
+  );
+  const key = columns.find(({ primary }) => primary);
 
-  db.delete(table).run();
-  for (const row of rows) insert.run(row);
+  // Rows that stay are overwritten instead, so that they aren't remembered as deleted.
+  const isGone =
+    key && sql`${key} not in (select value from ${jsonEach(rows.map((row) => row[key.name]))})`;
+  db.delete(table).where(isGone).run();
+  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+    const batch = jsonEach(rows.slice(start, start + BATCH_SIZE));
+    db.run(sql`insert or replace into ${table} ${names} select ${fields} from ${batch}`);
+  }
 }
 
 /** For import, inside its transaction. It skips the date checks: the rows were legal once. */
 export function replaceEverything(tx: Database, all: Everything): void {
   const { officeLocation: office, salaryReminder: salary } = all;
-  const unscheduled = { notificationId: null };
 
-  updateSettings(tx, office ? all.settings : { ...all.settings, mode: 'manual' });
-  refill(tx, tables.entries, all.entries);
-  refill(tx, tables.plans, all.plans);
-  refill(
-    tx,
-    tables.targets,
-    all.targets.map((target) => ({ value: null, ...target })),
-  );
-  refill(tx, tables.holidays, all.holidays);
-  refill(tx, tables.pastWeekends, all.pastWeekends);
-  refill(tx, tables.overruledDays, all.overruledDays);
-  refill(tx, tables.offices, office ? [office] : []);
-  refill(tx, tables.notes, all.notes.map(indexNote));
-  refill(
-    tx,
-    tables.reminders,
-    all.reminders.map((reminder) => ({ ...reminder, ...unscheduled })),
-  );
-  refill(tx, tables.coffeeDays, all.coffeeDays);
-  refill(tx, tables.focusSessions, all.focusSessions);
-  refill(tx, tables.salaryReminders, salary ? [{ ...salary, ...unscheduled }] : []);
+  updateSettings(tx, usableSettings(all.settings, office));
+  replaceRows(tx, tables.entries, all.entries);
+  replaceRows(tx, tables.plans, all.plans);
+  replaceRows(tx, tables.targets, all.targets);
+  replaceRows(tx, tables.holidays, all.holidays);
+  replaceRows(tx, tables.pastWeekends, all.pastWeekends);
+  replaceRows(tx, tables.overruledDays, all.overruledDays);
+  replaceRows(tx, tables.offices, office ? [office] : []);
+  replaceRows(tx, tables.notes, all.notes.map(indexNote));
+  replaceRows(tx, tables.reminders, all.reminders);
+  replaceRows(tx, tables.coffeeDays, all.coffeeDays);
+  replaceRows(tx, tables.focusSessions, all.focusSessions);
+  replaceRows(tx, tables.salaryReminders, salary ? [salary] : []);
 }
