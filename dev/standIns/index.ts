@@ -48,8 +48,8 @@ export async function createPhone({
   locale,
   database,
 }: PhoneOptions = {}): Promise<Phone> {
-  const sqlite = await createSqlite(database);
   const clock = createClock(now, zone);
+  const sqlite = await createSqlite(database, clock);
   const locator = createLocator(clock);
   const files = createFiles();
   return {

@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import type { Database as Engine, Statement } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
+import type { Clock } from '../../src/core/clock';
 import type { Database } from '../../src/db/database';
 
 export type SqliteStandIn = {
@@ -16,7 +17,7 @@ export type SqliteStandIn = {
 };
 
 /** Real SQLite, compiled to WebAssembly, that counts its reads and can be made to fail. */
-export async function createSqlite(file?: Uint8Array): Promise<SqliteStandIn> {
+export async function createSqlite(file?: Uint8Array, clock?: Clock): Promise<SqliteStandIn> {
   const engine = new (await initSqlJs()).Database(file);
   const db = drizzle({ prepare } as Engine);
   const sqlite: SqliteStandIn = { db, engine, failWhen: null, statements: [], rowsRead: 0, bytes };
@@ -50,11 +51,19 @@ export async function createSqlite(file?: Uint8Array): Promise<SqliteStandIn> {
     };
   }
 
-  // Exporting closes every statement.
-  function bytes(): Uint8Array {
-    kept.clear();
-    return engine.export();
+  // On a phone, SQLite and the app read the same clock.
+  function shareClock(): void {
+    if (clock) engine.create_function('unixepoch', (_subsec) => clock.now().getTime() / 1000);
   }
 
+  // Exporting closes every statement, and forgets the clock.
+  function bytes(): Uint8Array {
+    kept.clear();
+    const exported = engine.export();
+    shareClock();
+    return exported;
+  }
+
+  shareClock();
   return sqlite;
 }

@@ -1,21 +1,26 @@
 import { recordBackup } from './backupStatus';
 import { inTurn } from './inTurn';
 import { backupText, MOST_BYTES, type Backup } from '../core/backup/format';
-import { merged } from '../core/backup/merge';
+import type { PhoneData } from '../core/backup/history';
+import { merged, secretsToAdd } from '../core/backup/merge';
 import { notRecognized, parseBackup, refuseIfTooLarge } from '../core/backup/parse';
-import { readClock } from '../core/clock';
+import { mergePreviews, type MergePreviews } from '../core/backup/preview';
+import { currentMonth, readClock } from '../core/clock';
 import { Refusal } from '../core/refusal';
 import { isOpen, stopped } from '../core/tools/focus';
+import type { Database } from '../db/database';
+import { listDeletions } from '../db/deletions';
 import { firstEntryDate } from '../db/entries';
 import { readEverything, replaceEverything } from '../db/everything';
 import { deleteAllSecrets, listSecrets, putSecrets, type Secret } from '../db/secrets';
+import { readChangedSettings } from '../db/settings';
 import type { PickedFile } from '../device/files';
 import { readGate } from './secrets/pin';
 import { openSecret, storeSecrets } from './secrets/vault';
 import type { Services } from './services';
 import { shareFile } from './sharing';
 
-export type ImportMode = 'merge' | 'replace';
+export type ImportMode = 'merge' | 'mergeWithDeleted' | 'replace';
 
 export async function buildBackup(services: Services, withSecrets: boolean): Promise<string> {
   const { db, clock } = services;
@@ -46,21 +51,36 @@ export async function readBackup({ logError }: Services, file: PickedFile): Prom
   }
 }
 
+function readPhoneData(db: Database): PhoneData {
+  return {
+    ...readEverything(db),
+    secrets: listSecrets(db),
+    changedSettings: readChangedSettings(db),
+    deletions: listDeletions(db),
+  };
+}
+
+export function previewMerge({ db, clock }: Services, backup: Backup): MergePreviews {
+  return mergePreviews(readPhoneData(db), backup, currentMonth(clock));
+}
+
 async function writeBackup(services: Services, backup: Backup, mode: ImportMode): Promise<void> {
   const { db, clock } = services;
-  const { today } = readClock(clock);
+  const options = { thisMonth: currentMonth(clock), restoresDeleted: mode === 'mergeWithDeleted' };
   // A timer that ran during the export does not start running here.
   const focusSessions = backup.focusSessions.map((session) =>
     isOpen(session) ? stopped(session, new Date(backup.exportedAt)) : session,
   );
   const file = { ...backup, focusSessions };
 
-  const kept = mode === 'merge' ? listSecrets(db).map(({ id }) => id) : [];
-  const secrets = backup.secrets.filter(({ id }) => !kept.includes(id));
+  const secrets =
+    mode === 'replace'
+      ? file.secrets
+      : secretsToAdd({ secrets: listSecrets(db), deletions: listDeletions(db) }, file, options);
 
   function commit(secretRows: Secret[]): void {
     db.transaction((tx) => {
-      replaceEverything(tx, mode === 'merge' ? merged(readEverything(tx), file, today) : file);
+      replaceEverything(tx, mode === 'replace' ? file : merged(readPhoneData(tx), file, options));
       if (mode === 'replace' && secretRows.length > 0) deleteAllSecrets(tx);
       putSecrets(tx, secretRows);
     });

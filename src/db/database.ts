@@ -52,6 +52,8 @@ export function emptyJournal(db: Database): void {
 export function eraseDatabase(db: Database): void {
   db.transaction((tx) => {
     for (const table of Object.values(tables)) tx.delete(table).run();
+    // Emptying the other tables has filled this one again.
+    tx.delete(tables.deletions).run();
   });
   db.run(sql`VACUUM`);
   emptyJournal(db);

@@ -1,4 +1,4 @@
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Weekday } from '../core/days';
 import type { HolidayList } from '../core/records';
@@ -136,4 +136,22 @@ export const focusSessions = sqliteTable(
     endedWhileClosed: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('focusByStart').on(table.startedAt), index('focusByState').on(table.state)],
+);
+
+/** The settings that were ever changed on this phone. A merge leaves them alone. */
+export const changedSettings = sqliteTable('changedSettings', { name: text().primaryKey() });
+
+/**
+ * When each record was last deleted, so that a merge doesn't bring it back. Triggers fill it: see
+ * drizzle/0003_track_changes.sql. A new or rebuilt table needs a trigger of its own.
+ */
+export const deletions = sqliteTable(
+  'deletions',
+  {
+    /** The record's part of a backup, such as `notes`. */
+    part: text().notNull(),
+    key: text().notNull(),
+    deletedAt: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.part, table.key] })],
 );

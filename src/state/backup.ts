@@ -1,7 +1,15 @@
 import { autoModeStore } from './autoMode';
-import { importBackup, readBackup, shareBackup, type ImportMode } from '../actions/backup';
+import {
+  importBackup,
+  previewMerge,
+  readBackup,
+  shareBackup,
+  type ImportMode,
+} from '../actions/backup';
 import type { Backup } from '../core/backup/format';
+import type { MergePreviews } from '../core/backup/preview';
 import { Refusal } from '../core/refusal';
+import { PART_LABELS } from '../core/wording/backupParts';
 import { countRows, type ListName } from '../db/everything';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
@@ -12,20 +20,22 @@ import { snackbarStore } from './snackbar';
 
 export type { ImportMode };
 
-const LISTS: { name: ListName; label: string }[] = [
-  { name: 'entries', label: 'Logged days' },
-  { name: 'plans', label: 'Plans' },
-  { name: 'targets', label: 'Targets' },
-  { name: 'holidays', label: 'Holidays' },
-  { name: 'notes', label: 'Notes' },
-  { name: 'reminders', label: 'Reminders' },
-  { name: 'coffeeDays', label: 'Coffee days' },
-  { name: 'focusSessions', label: 'Focus sessions' },
-  { name: 'secrets', label: 'Secrets' },
-];
+const LISTS = [
+  'entries',
+  'plans',
+  'targets',
+  'holidays',
+  'notes',
+  'reminders',
+  'coffeeDays',
+  'focusSessions',
+  'secrets',
+] as const;
 
 export type PhoneCount = { name: ListName; label: string; onPhone: number };
-export type Picked = { backup: Backup; refusal?: never } | { backup?: never; refusal: string };
+export type Picked =
+  | { backup: Backup; previews: MergePreviews; refusal?: never }
+  | { backup?: never; refusal: string };
 
 type BackupState = LiveView<PhoneCount[]> & {
   isBusy: boolean;
@@ -40,7 +50,11 @@ export const useBackup = defineStore<BackupState>((tools) => {
 
   return {
     ...liveView(tools, [], () =>
-      LISTS.map((list) => ({ ...list, onPhone: countRows(services.db, list.name) })),
+      LISTS.map((name) => ({
+        name,
+        label: PART_LABELS[name],
+        onPhone: countRows(services.db, name),
+      })),
     ),
     isBusy: false,
     share: (withSecrets) =>
@@ -48,10 +62,12 @@ export const useBackup = defineStore<BackupState>((tools) => {
         shareBackup(services, withSecrets),
       ),
     pick: (onPicked) =>
-      attemptBlocking(tools, 'Couldn’t open the file picker.', async () => {
+      attemptBlocking(tools, 'Couldn’t open the file.', async () => {
         const file = await services.files.pick();
+        if (!file) return;
         try {
-          if (file) onPicked({ backup: await readBackup(services, file) });
+          const backup = await readBackup(services, file);
+          onPicked({ backup, previews: previewMerge(services, backup) });
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
           onPicked({ refusal: error.message });

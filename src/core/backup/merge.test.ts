@@ -6,7 +6,24 @@ import { entryOn, planOn } from '../../../test/helpers/records';
 
 const DAY = '2026-09-01';
 const holding = (parts) => parseBackup(bytesOf(fileWith(parts)));
-const merge = (phone, file) => merged(holding(phone), holding(file), '2026-09-16');
+const settingsWith = (change) => ({ mode: 'manual', weekendDays: [0, 6], ...change });
+
+/** The phone's user has changed the settings that are given for it. */
+function merge({ settings = {}, ...phone }, file) {
+  const history = { changedSettings: new Set(Object.keys(settings)), deletions: [] };
+  return merged(
+    { ...holding({ ...phone, settings: settingsWith(settings) }), ...history },
+    holding({ ...file, settings: settingsWith(file.settings) }),
+    { thisMonth: '2026-09', restoresDeleted: false },
+  );
+}
+
+const loggedOn = (...dates) => dates.map((date) => entryOn(date, 'office'));
+const days = (month, value) => ({ month, type: 'days', value });
+const listed = (date) => ({ date, name: 'Bank holiday', fromList: true });
+const listFor = (region) => ({
+  holidayList: { country: 'GB', region, observed: [], unmarked: [], filledTo: '2027-12-31' },
+});
 const entry = (note, source, hour) =>
   entryOn(DAY, 'office', { note, source, updatedAt: `${DAY}T${hour}:00:00.000Z` });
 
@@ -50,36 +67,126 @@ test('a day that ends up logged keeps no plan', () => {
   expect(merge({ plans: [planOn(DAY)] }, { entries: [entryOn(DAY, 'wfh')] }).plans).toEqual([]);
 });
 
-test.each([
-  [[entryOn(DAY, 'wfh')], [0, 6]],
-  [[], [5, 6]],
-])(
-  'the file’s settings are taken only by a phone with no entries (case %#)',
-  (entries, weekendDays) => {
-    const { settings } = merge({ entries }, { settings: { mode: 'manual', weekendDays: [5, 6] } });
+test('a day’s note outlives a later entry that has none', () => {
+  const { entries } = merge(
+    { entries: [entry('Client visit', 'manual', 10)] },
+    { entries: [entry(null, 'manual', 12)] },
+  );
 
-    expect(settings.weekendDays).toEqual(weekendDays);
-  },
-);
-
-test('past months that come from the file keep the file’s weekend', () => {
-  const file = {
-    entries: [entryOn('2026-07-05', 'office')],
-    settings: { mode: 'manual', weekendDays: [5, 6] },
-  };
-
-  expect(merge({ entries: [entryOn(DAY, 'wfh')] }, file).pastWeekends).toEqual([
-    { month: '2026-07', weekendDays: [5, 6] },
-  ]);
+  expect(entries).toMatchObject([{ note: 'Client visit' }]);
 });
 
-test('the file’s weekend also beats one that the phone kept for a month it never logged', () => {
-  const phone = {
-    entries: [entryOn(DAY, 'wfh')],
-    pastWeekends: [{ month: '2026-07', weekendDays: [0] }],
+test('each setting is the phone’s if it was changed there, or else the file’s', () => {
+  const { settings } = merge(
+    { settings: { theme: 'light' } },
+    { settings: { theme: 'dark', checkIn: true } },
+  );
+
+  expect(settings).toMatchObject({ theme: 'light', checkIn: true });
+});
+
+describe('the weekend', () => {
+  const weekendIn = ({ pastWeekends, settings }, month) =>
+    (pastWeekends.find((row) => row.month === month) ?? settings).weekendDays;
+  const FILE = { entries: loggedOn('2026-07-05'), settings: { weekendDays: [5, 6] } };
+
+  test.each([
+    ['2026-07', [5, 6]],
+    ['2026-08', [0, 6]],
+    ['2026-09', [5, 6]],
+  ])(
+    'if never set is the file’s, but for a past month that only the phone logged (%s)',
+    (month, weekend) => {
+      expect(weekendIn(merge({ entries: loggedOn('2026-08-03', DAY) }, FILE), month)).toEqual(
+        weekend,
+      );
+    },
+  );
+
+  test.each([
+    ['2026-07', [5, 6]],
+    ['2026-08', [0]],
+    ['2026-09', [0]],
+  ])('once set is the file’s only before the phone’s first entry (%s)', (month, weekend) => {
+    const phone = { entries: loggedOn('2026-08-03'), settings: { weekendDays: [0] } };
+
+    expect(weekendIn(merge(phone, FILE), month)).toEqual(weekend);
+  });
+
+  test('of the file beats one that the phone kept for a month before its first entry', () => {
+    const phone = {
+      entries: loggedOn(DAY),
+      pastWeekends: [{ month: '2026-07', weekendDays: [0] }],
+    };
+
+    expect(weekendIn(merge(phone, { entries: loggedOn('2026-07-06') }), '2026-07')).toEqual([0, 6]);
+  });
+});
+
+describe('the file’s target', () => {
+  test('does not cut off one that the phone carries', () => {
+    const phone = { entries: loggedOn('2026-03-02'), targets: [days('2026-03', 12)] };
+
+    expect(merge(phone, { targets: [days('2026-06', 8)] }).targets).toEqual(phone.targets);
+  });
+
+  test('stops at the month of the phone’s first entry', () => {
+    const { targets } = merge(
+      { entries: loggedOn('2026-07-01'), targets: [days('2026-09', 12)] },
+      { entries: loggedOn('2026-03-02'), targets: [days('2026-03', 8)] },
+    );
+
+    expect(targets).toEqual([
+      days('2026-03', 8),
+      { month: '2026-07', type: 'none' },
+      days('2026-09', 12),
+    ]);
+  });
+
+  test('on a phone with none, skips a past month that only the phone logged', () => {
+    const { targets } = merge(
+      { entries: loggedOn('2026-07-01') },
+      { targets: [days('2026-03', 8)] },
+    );
+
+    expect(targets).toEqual([
+      days('2026-03', 8),
+      { month: '2026-07', type: 'none' },
+      days('2026-08', 8),
+    ]);
+  });
+});
+
+describe('before the phone’s first entry', () => {
+  const ENGLAND = {
+    entries: loggedOn('2026-07-01'),
+    holidays: ['2026-08-31', '2027-08-30'].map(listed),
+    settings: listFor('ENG'),
+  };
+  const datesAfter = (phone, file) =>
+    merge(phone, file)
+      .holidays.map(({ date }) => date)
+      .sort();
+  const SCOTLAND = {
+    entries: loggedOn(DAY),
+    holidays: ['2026-08-03', '2027-08-02'].map(listed),
+    settings: listFor('SCT'),
   };
 
-  expect(merge(phone, { entries: [entryOn('2026-07-06', 'office')] }).pastWeekends).toEqual([
-    { month: '2026-07', weekendDays: [0, 6] },
-  ]);
+  test('the file’s holiday list takes the place of the phone’s', () => {
+    expect(datesAfter(SCOTLAND, ENGLAND)).toEqual(['2026-08-31', '2027-08-02']);
+  });
+
+  test('the phone’s holiday list stays if the file has none', () => {
+    expect(datesAfter(SCOTLAND, { entries: ENGLAND.entries })).toEqual([
+      '2026-08-03',
+      '2027-08-02',
+    ]);
+  });
+
+  test('a holiday marked by hand on the phone stays', () => {
+    const phone = { entries: loggedOn(DAY), holidays: [{ date: '2026-08-14', name: 'Closed' }] };
+
+    expect(datesAfter(phone, ENGLAND)).toEqual(['2026-08-14', '2026-08-31']);
+  });
 });

@@ -1,75 +1,73 @@
-import type { DayEntry } from '../records';
-import type { Everything } from './format';
-import { monthOf, type Day, type Month, type Weekday } from '../days';
-import { sameWeekdays } from '../weeks';
+import { fileMonths } from './fileMonths';
+import { usableSettings, type Backup, type Everything } from './format';
+import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
+import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
+import { mergedTargets } from './mergeTargets';
+import { mergedWeekends } from './mergeWeekends';
+import { byKey, union } from './rows';
+import type { Month } from '../days';
+import type { DayEntry, OpenSecret, Settings } from '../records';
 
-/** Where both hold a record, the phone's stays unless `fileWins`. */
-function union<Row>(
-  key: keyof Row,
-  phone: Row[],
-  file: Row[],
-  fileWins?: (inFile: Row, onPhone: Row) => boolean,
-): Row[] {
-  const rows = new Map(phone.map((row) => [row[key], row]));
-  for (const row of file) {
-    const onPhone = rows.get(row[key]);
-    if (!onPhone || fileWins?.(row, onPhone)) rows.set(row[key], row);
-  }
-  return [...rows.values()];
+export type MergeOptions = { thisMonth: Month; restoresDeleted: boolean };
+
+function later<Row extends { updatedAt: string }>(onPhone: Row, inFile: Row): Row {
+  return inFile.updatedAt > onPhone.updatedAt ? inFile : onPhone;
 }
 
-function isLater(a: { updatedAt: string }, b: { updatedAt: string }): boolean {
-  return a.updatedAt > b.updatedAt;
+function mergedEntry(onPhone: DayEntry, inFile: DayEntry): DayEntry {
+  const manual = inFile.source === 'manual' ? inFile : onPhone;
+  const winner = onPhone.source === inFile.source ? later(onPhone, inFile) : manual;
+  return { ...winner, note: winner.note || onPhone.note };
 }
 
-function entryBeats(a: DayEntry, b: DayEntry): boolean {
-  return a.source === b.source ? isLater(a, b) : a.source === 'manual';
+function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Settings> {
+  return Object.fromEntries(Object.entries(settings).filter(([name]) => changedSettings.has(name)));
 }
 
-/** Past months that only the file has logged keep the file's weekend, so their reports stand. */
-function mergedWeekends(
-  phone: Everything,
-  file: Everything,
-  current: Weekday[],
-  today: Day,
-): Everything['pastWeekends'] {
-  const monthsOf = ({ entries }: Everything): Set<Month> =>
-    new Set(entries.map(({ date }) => monthOf(date)));
-  const weekendIn = (rows: Everything['pastWeekends'], month: Month): Weekday[] | undefined =>
-    rows.find((row) => row.month === month)?.weekendDays;
+/** Adds what the phone never had, and undoes nothing that the user did since the file was made. */
+export function merged(phone: PhoneData, backup: Backup, options: MergeOptions): Everything {
+  const file = options.restoresDeleted ? backup : withoutDeleted(backup, phone);
+  const months = fileMonths(phone, file, options.thisMonth);
 
-  const rows = union('month', phone.pastWeekends, file.pastWeekends);
-  const onPhone = monthsOf(phone);
-  const corrections = [...monthsOf(file)]
-    .filter((month) => month < monthOf(today) && !onPhone.has(month))
-    .map((month) => ({
-      month,
-      weekendDays: weekendIn(file.pastWeekends, month) ?? file.settings.weekendDays,
-    }))
-    .filter(
-      ({ month, weekendDays }) => !sameWeekdays(weekendDays, weekendIn(rows, month) ?? current),
-    );
-  return union('month', corrections, rows);
-}
+  const { weekendDays, pastWeekends } = mergedWeekends(phone, file, months);
+  const marked = mergedHolidays(phone, file, months);
+  const { holidays, holidayList } = options.restoresDeleted
+    ? withHolidaysRestored(
+        marked,
+        file,
+        keysDeletedSince(phone.deletions, 'holidays', file.exportedAt),
+      )
+    : marked;
+  const settings = { ...file.settings, ...settingsChangedOn(phone), weekendDays, holidayList };
 
-export function merged(phone: Everything, file: Everything, today: Day): Everything {
-  const settings = phone.entries.length > 0 ? phone.settings : file.settings;
-  const entries = union('date', phone.entries, file.entries, entryBeats);
-  const logged = new Set(entries.map(({ date }) => date));
+  const entries = union('date', phone.entries, file.entries, mergedEntry);
+  const logged = byKey('date', entries);
+  const officeLocation = phone.officeLocation ?? file.officeLocation;
 
   return {
-    settings,
+    settings: usableSettings(settings, officeLocation),
     entries,
     plans: union('date', phone.plans, file.plans).filter(({ date }) => !logged.has(date)),
-    targets: union('month', phone.targets, file.targets),
-    holidays: union('date', phone.holidays, file.holidays),
-    pastWeekends: mergedWeekends(phone, file, settings.weekendDays, today),
+    targets: mergedTargets(phone, file, months),
+    holidays,
+    pastWeekends,
     overruledDays: union('date', phone.overruledDays, file.overruledDays),
-    officeLocation: phone.officeLocation ?? file.officeLocation,
-    notes: union('id', phone.notes, file.notes, isLater),
+    officeLocation,
+    notes: union('id', phone.notes, file.notes, later),
     reminders: union('id', phone.reminders, file.reminders),
     coffeeDays: union('date', phone.coffeeDays, file.coffeeDays),
     focusSessions: union('id', phone.focusSessions, file.focusSessions),
     salaryReminder: phone.salaryReminder ?? file.salaryReminder,
   };
+}
+
+/** The file's secrets that a merge adds. They go apart, because the secure store keeps them. */
+export function secretsToAdd(
+  phone: Pick<PhoneData, 'secrets' | 'deletions'>,
+  file: Backup,
+  { restoresDeleted }: MergeOptions,
+): OpenSecret[] {
+  const held = byKey('id', phone.secrets);
+  const deleted = keysDeletedSince(phone.deletions, 'secrets', file.exportedAt);
+  return file.secrets.filter(({ id }) => !held.has(id) && (restoresDeleted || !deleted.has(id)));
 }

@@ -2,9 +2,12 @@ import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 
 import { Comparison } from './components/Comparison';
 import { MergeOrReplace } from './components/MergeOrReplace';
+import { MergeOutcome } from './components/MergeOutcome';
 import { PinGate } from '../../components/pin/PinGate';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
+import { Group } from '../../components/UI/Group';
+import { SwitchRow } from '../../components/UI/Row';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
 import type { Backup } from '../../core/backup/format';
@@ -19,6 +22,7 @@ export default function ImportScreen({ navigation }: StackProps<'Import'>): Reac
   const { reload, isBusy } = source;
   const [picked, setPicked] = useState<Picked | null>(null);
   const [awaitingPin, setAwaitingPin] = useState<ImportMode | null>(null);
+  const [restoresDeleted, setRestoresDeleted] = useState(false);
   const [isDone, setDone] = useState(false);
 
   useLayoutEffect(reload, [reload]);
@@ -59,7 +63,7 @@ export default function ImportScreen({ navigation }: StackProps<'Import'>): Reac
     );
   }
 
-  const { backup } = picked;
+  const { backup, previews } = picked;
   if (awaitingPin) {
     return (
       <Screen title={TITLE} onBack={() => setAwaitingPin(null)}>
@@ -75,8 +79,27 @@ export default function ImportScreen({ navigation }: StackProps<'Import'>): Reac
     <Screen
       title={TITLE}
       source={source}
-      footer={<MergeOrReplace isBusy={isBusy} onChoose={choose} />}
+      footer={
+        <MergeOrReplace
+          isBusy={isBusy}
+          onMerge={() => choose(restoresDeleted ? 'mergeWithDeleted' : 'merge')}
+          onReplace={() => choose('replace')}
+        />
+      }
     >
+      <MergeOutcome
+        {...(restoresDeleted && previews.restoring ? previews.restoring : previews.usual)}
+      />
+      {previews.restoring && (
+        <Group>
+          <SwitchRow
+            label="Bring them back"
+            hint="Records that you deleted after this backup was made"
+            value={restoresDeleted}
+            onChange={setRestoresDeleted}
+          />
+        </Group>
+      )}
       <Comparison backup={backup} counts={source.view ?? []} />
     </Screen>
   );

@@ -46,8 +46,8 @@ export function Comparison({
         ))}
       </Card>
       <Text tone="muted">
-        <Text strong>Merge</Text> adds what the phone lacks. For a day or a note in both, the newer
-        one wins, and a manual day beats an automatic one.
+        <Text strong>Merge</Text> adds what the phone never had. For a day or a note in both, the
+        newer one wins, and a manual day beats an automatic one.
       </Text>
       <Text tone="muted">
         <Text strong>Replace</Text> keeps only what is in the file

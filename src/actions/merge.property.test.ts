@@ -1,0 +1,190 @@
+import * as fc from 'fast-check';
+
+import { removeOffice, setMode } from './autoMode';
+import { buildBackup, importBackup, previewMerge } from './backup';
+import { emptyDays, logDays, planDays, setDayNote } from './editDays';
+import { chooseHolidayList, holidayData } from './holidayLists';
+import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
+import { OFFICE } from '../../dev/sample';
+import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
+import { bytesOf } from '../../test/helpers/backupFile';
+import { phoneWith } from '../../test/helpers/phone';
+import { parseBackup } from '../core/backup/parse';
+import { readClock } from '../core/clock';
+import { monthOf } from '../core/days';
+import { ticksFor } from '../core/holidays';
+import { Refusal } from '../core/refusal';
+import { addCups } from '../db/coffee';
+import { addEntries } from '../db/entries';
+import { putFocusSession } from '../db/focus';
+import { setHoliday } from '../db/holidays';
+import { readMonth } from '../db/months';
+import { deleteNote, putNote } from '../db/notes';
+import { replaceOffice } from '../db/office';
+import { deleteReminder, putReminder } from '../db/reminders';
+import { putSalary } from '../db/salary';
+import { putSecrets } from '../db/secrets';
+import { updateSettings } from '../db/settings';
+import { saveTarget } from '../db/targets';
+import { changeWeekend } from '../db/weekends';
+
+// Few keys, so that edits often meet on one record. 31 August is a holiday in England alone.
+const pastDay = fc.constantFrom('2026-03-02', '2026-07-03', '2026-08-31', '2026-09-16');
+const comingDay = fc.constantFrom('2026-09-16', '2026-09-17');
+const day = fc.oneof(pastDay, comingDay);
+const id = fc.constantFrom('a', 'b');
+const words = fc.constantFrom('One', 'Two');
+const status = fc.constantFrom('office', 'wfh', 'leave');
+const targetChange = fc.record({
+  month: fc.constantFrom('2026-02', '2026-07', '2026-09', '2026-11'),
+  target: fc.constantFrom(null, { type: 'days', value: 8 }, { type: 'percent', value: 33.33 }),
+  carryForward: fc.boolean(),
+});
+const settingsChange = fc.record(
+  { theme: fc.constantFrom('system', 'dark'), checkIn: fc.boolean(), reportName: fc.option(words) },
+  { requiredKeys: [] },
+);
+
+/** Each edit that a user can make: what it does, and then its arguments. */
+const EDITS = {
+  log: [(phone, date, to) => logDays(phone, [date], to), pastDay, status],
+  detect: [
+    ({ db, clock }, date) =>
+      addEntries(db, [date], { status: 'office', source: 'auto' }, readClock(clock)),
+    pastDay,
+  ],
+  dayNote: [setDayNote, pastDay, fc.option(words, { freq: 2 })],
+  plan: [
+    (phone, date, to) => planDays(phone, [date], to),
+    comingDay,
+    fc.constantFrom('office', 'leave'),
+  ],
+  clear: [(phone, date) => emptyDays(phone, [date]), day],
+  undo: [(phone) => phone.lastEdit?.undo?.()],
+  markHoliday: [
+    ({ db }, date, name) => setHoliday(db, date, { date, name, fromList: false }),
+    day,
+    words,
+  ],
+  removeHoliday: [({ db }, date) => setHoliday(db, date, null), day],
+  chooseList: [
+    chooseList,
+    fc.constantFrom('ENG', 'SCT'),
+    fc.constantFrom('2026-01-01', '2026-09-01'),
+  ],
+  weekend: [
+    ({ db }, days, from) => changeWeekend(db, days, from),
+    fc.constantFrom([0, 6], [5, 6], [0]),
+    fc.constantFrom(null, '2026-09'),
+  ],
+  target: [({ db }, change) => saveTarget(db, change, '2026-09'), targetChange],
+  settings: [({ db }, change) => updateSettings(db, change), settingsChange],
+  mode: [({ db }, mode) => setMode(db, mode), fc.constantFrom('auto', 'manual')],
+  office: [({ db }, name) => replaceOffice(db, { ...OFFICE, name }), words],
+  removeOffice: [removeOffice],
+  note: [
+    ({ db, clock }, id, title) =>
+      putNote(db, noteOn('2026-09-01', title, { id, updatedAt: clock.now().toISOString() })),
+    id,
+    words,
+  ],
+  deleteNote: [({ db }, id) => deleteNote(db, id), id],
+  reminder: [
+    ({ db }, id, title) => putReminder(db, { ...reminderAt('2026-09-18T16:00', title), id }),
+    id,
+    words,
+  ],
+  deleteReminder: [({ db }, id) => deleteReminder(db, id), id],
+  coffee: [({ db }, change) => addCups(db, '2026-09-16', change), fc.constantFrom(1, -1)],
+  focus: [({ db }, id) => putFocusSession(db, focusAt('2026-09-16T08:00Z', { id })), id],
+  payday: [
+    ({ db }, enabled) => putSalary(db, { payday: 26, time: '09:00', shiftWeekend: true, enabled }),
+    fc.boolean(),
+  ],
+  secret: [
+    (phone, id, value) =>
+      storeSecrets(phone, [{ id, label: id, value }], (rows) => putSecrets(phone.db, rows)),
+    id,
+    words,
+  ],
+  deleteSecret: [removeSecret, id],
+  forgetPin: [eraseVault],
+};
+
+function chooseList(phone, region, from) {
+  const area = { country: 'GB', region, unmarked: [] };
+  const observed = ticksFor(holidayData(), area, from).map(({ name }) => name);
+  chooseHolidayList(phone, { ...area, observed }, from);
+}
+
+const anyEdits = fc.array(
+  fc.oneof(
+    ...Object.keys(EDITS).map((name) => fc.tuple(fc.constant(name), ...EDITS[name].slice(1))),
+  ),
+  { maxLength: 40, size: 'max' },
+);
+
+/** Makes the edits a second apart. One that the app refuses changes nothing, as for a user. */
+async function edited(phone, edits) {
+  for (const [name, ...values] of edits) {
+    phone.clock.setTime(new Date(phone.clock.now().getTime() + 1000).toISOString());
+    try {
+      phone.lastEdit = await EDITS[name][0](phone, ...values);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return phone;
+}
+
+const exportOf = async (phone) => parseBackup(bytesOf(await buildBackup(phone, true)));
+
+async function contentOn(phone) {
+  const { exportedAt, ...parts } = await exportOf(phone);
+  return Object.entries(parts).map(([name, part]) => [
+    name,
+    Array.isArray(part) ? new Set<unknown>(part) : part,
+  ]);
+}
+
+const forAnyEdits = (check) =>
+  fc.assert(fc.asyncProperty(anyEdits, anyEdits, check), { numRuns: 60 });
+
+test('after any edits, merging the phone’s own earlier backup changes nothing', () =>
+  forAnyEdits(async (earlier, later) => {
+    const phone = await edited(await phoneWith(), earlier);
+    const file = await exportOf(phone);
+    const before = await contentOn(await edited(phone, later));
+
+    await importBackup(phone, file, 'merge');
+
+    expect(await contentOn(phone)).toEqual(before);
+  }));
+
+async function phoneAndOtherFile(own, other) {
+  const file = await exportOf(await edited(await phoneWith(), other));
+  return { phone: await edited(await phoneWith(), own), file: { ...file, secrets: [] } };
+}
+
+test('once another phone’s backup is merged, it has nothing more to add or change', () =>
+  forAnyEdits(async (own, other) => {
+    const { phone, file } = await phoneAndOtherFile(own, other);
+
+    await importBackup(phone, file, 'merge');
+
+    expect(previewMerge(phone, file).usual).toMatchObject({ added: [], changed: [] });
+  }));
+
+test('a past month that only the phone has logged keeps all that decides its figures', () =>
+  forAnyEdits(async (own, other) => {
+    const { phone, file } = await phoneAndOtherFile(own, other);
+    const monthsIn = ({ entries }) => entries.map(({ date }) => monthOf(date));
+    const months = monthsIn(await exportOf(phone)).filter(
+      (month) => month < '2026-09' && !monthsIn(file).includes(month),
+    );
+    const before = months.map((month) => readMonth(phone.db, month));
+
+    await importBackup(phone, file, 'merge');
+
+    expect(months.map((month) => readMonth(phone.db, month))).toEqual(before);
+  }));

@@ -1,0 +1,45 @@
+// The weekend, holidays and targets decide a month's figures. So in a merge, a month takes each
+// of them whole from one side.
+import type { Everything } from './format';
+import { monthOf, monthsBetween, yearOf, type Month } from '../days';
+
+export type FileMonths = {
+  /** Every month at which the side can change, in order. */
+  span: Month[];
+  /** For a rule never set on the phone: all but the past months that only the phone has logged. */
+  ifUnset: (month: Month) => boolean;
+  /** For a rule that the phone has, with rows of its own in the given months. */
+  ifSet: (phoneRows: Month[]) => (month: Month) => boolean;
+  /** The months of the file's history that end before the phone's begins. */
+  earlier: Month[];
+};
+
+function earliest(months: Iterable<Month>, latest: Month): Month {
+  return [...months].reduce((first, month) => (month < first ? month : first), latest);
+}
+
+function loggedMonths({ entries }: Everything): Set<Month> {
+  return new Set(entries.map(({ date }) => monthOf(date)));
+}
+
+/** Which months take a rule from the file. */
+export function fileMonths(phone: Everything, file: Everything, thisMonth: Month): FileMonths {
+  const onPhone = loggedMonths(phone);
+  const inFile = loggedMonths(file);
+  const phoneStart = earliest(onPhone, thisMonth);
+  const start = earliest(inFile, phoneStart);
+  const fileStartsFirst = start < phoneStart;
+  // From January, so that quarter and year reports stand too.
+  const span = monthsBetween(`${yearOf(start)}-01`, thisMonth);
+
+  return {
+    span,
+    ifUnset: (month) => month >= thisMonth || !onPhone.has(month) || inFile.has(month),
+    ifSet(phoneRows) {
+      // A file with no earlier days may be this phone's own, so it overrides none of its rows.
+      const end = fileStartsFirst ? phoneStart : earliest(phoneRows, phoneStart);
+      return (month) => month < end;
+    },
+    earlier: fileStartsFirst ? span.filter((month) => month < phoneStart) : [],
+  };
+}

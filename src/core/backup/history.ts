@@ -1,0 +1,60 @@
+import type { Backup, Everything } from './format';
+import { byKey } from './rows';
+
+/** `part` is a key of the backup. The office and the payday are single, so their `key` is empty. */
+export type Deletion = { part: string; key: string; deletedAt: string };
+
+/** What the phone holds, and what it remembers of the user's changes. */
+export type PhoneData = Everything & {
+  secrets: { id: string }[];
+  changedSettings: Set<string>;
+  deletions: Deletion[];
+};
+
+export function keysDeletedSince(
+  deletions: Deletion[],
+  part: keyof Backup,
+  since: string,
+): Set<string> {
+  const later = deletions.filter((row) => row.part === part && row.deletedAt >= since);
+  return new Set(later.map(({ key }) => key));
+}
+
+/** Whether the phone has any such record, or ever had. */
+export function everHeld(phone: PhoneData, part: 'pastWeekends' | 'holidays' | 'targets'): boolean {
+  return phone[part].length > 0 || phone.deletions.some((row) => row.part === part);
+}
+
+/** The file, with each record deleted since it was made giving way to what took its place. */
+export function withoutDeleted(file: Backup, phone: PhoneData): Backup {
+  const deletedIn = (part: keyof Backup): Set<string> =>
+    keysDeletedSince(phone.deletions, part, file.exportedAt);
+
+  function remaining<Key extends string, Row extends Record<Key, string>>(
+    part: keyof Backup,
+    key: Key,
+    rowsOf: (side: Everything) => Row[],
+  ): Row[] {
+    const deleted = deletedIn(part);
+    const onPhone = byKey(key, rowsOf(phone));
+    return rowsOf(file).flatMap((row) =>
+      deleted.has(row[key]) ? (onPhone.get(row[key]) ?? []) : row,
+    );
+  }
+
+  // Past weekends are left in: they are no records, but how the file's months are counted.
+  return {
+    ...file,
+    entries: remaining('entries', 'date', (side) => side.entries),
+    plans: remaining('plans', 'date', (side) => side.plans),
+    targets: remaining('targets', 'month', (side) => side.targets),
+    holidays: remaining('holidays', 'date', (side) => side.holidays),
+    overruledDays: remaining('overruledDays', 'date', (side) => side.overruledDays),
+    notes: remaining('notes', 'id', (side) => side.notes),
+    reminders: remaining('reminders', 'id', (side) => side.reminders),
+    coffeeDays: remaining('coffeeDays', 'date', (side) => side.coffeeDays),
+    focusSessions: remaining('focusSessions', 'id', (side) => side.focusSessions),
+    officeLocation: deletedIn('officeLocation').size > 0 ? null : file.officeLocation,
+    salaryReminder: deletedIn('salaryReminder').size > 0 ? null : file.salaryReminder,
+  };
+}

@@ -1,0 +1,71 @@
+import type { FileMonths } from './fileMonths';
+import type { Everything } from './format';
+import { everHeld, type PhoneData } from './history';
+import { byKey, union } from './rows';
+import { monthOf, yearOf, type Day } from '../days';
+import type { Holiday, HolidayList } from '../records';
+
+type Holidays = { holidays: Holiday[]; holidayList: HolidayList | null };
+
+const isListed = ({ fromList }: Holiday): boolean => fromList;
+
+/** A list runs from the month of its first day to the end of the year of its last. */
+function coveredByList(holidays: Holiday[]): (date: Day) => boolean {
+  const dates = holidays
+    .filter(isListed)
+    .map(({ date }) => date)
+    .sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  if (!first || !last) return () => false;
+  return (date) => monthOf(date) >= monthOf(first) && yearOf(date) <= yearOf(last);
+}
+
+export function mergedHolidays(phone: PhoneData, file: Everything, months: FileMonths): Holidays {
+  const isSet = phone.changedSettings.has('holidayList') || everHeld(phone, 'holidays');
+  const isFromFile = isSet
+    ? months.ifSet(phone.holidays.filter(isListed).map(({ date }) => monthOf(date)))
+    : months.ifUnset;
+  const taken = file.holidays.filter(({ date }) => isFromFile(monthOf(date)));
+
+  // Where the file's list applies, the phone's gives way. Days marked by hand always stay.
+  const isCovered = coveredByList(file.holidays);
+  const kept = phone.holidays.filter(
+    ({ date, fromList }) => !(fromList && isCovered(date) && isFromFile(monthOf(date))),
+  );
+
+  return {
+    holidays: union('date', kept, taken),
+    holidayList: (isSet ? phone : file).settings.holidayList,
+  };
+}
+
+/** The list that lets the file's listed days return, or null if that would mix two lists. */
+function listRestoring({ holidays, holidayList }: Holidays, file: Everything): HolidayList | null {
+  const fileList = file.settings.holidayList;
+  const inFile = byKey('date', file.holidays);
+  if (!holidayList)
+    return holidays.filter(isListed).every(({ date }) => inFile.has(date)) ? fileList : null;
+  if (holidayList.country !== fileList?.country || holidayList.region !== fileList.region)
+    return null;
+
+  return {
+    ...holidayList,
+    observed: [...new Set([...holidayList.observed, ...fileList.observed])],
+    unmarked: holidayList.unmarked.filter((date) => !inFile.has(date)),
+  };
+}
+
+/** Brings back the file's holidays on the deleted dates. */
+export function withHolidaysRestored(
+  current: Holidays,
+  file: Everything,
+  deleted: Set<Day>,
+): Holidays {
+  const held = byKey('date', current.holidays);
+  const missing = file.holidays.filter(({ date }) => deleted.has(date) && !held.has(date));
+  const list = missing.some(isListed) ? listRestoring(current, file) : null;
+  return {
+    holidays: [...current.holidays, ...missing.filter(({ fromList }) => list || !fromList)],
+    holidayList: list ?? current.holidayList,
+  };
+}

@@ -1,0 +1,29 @@
+import type { FileMonths } from './fileMonths';
+import type { Everything } from './format';
+import { everHeld, type PhoneData } from './history';
+import { union } from './rows';
+import type { Month, Weekday } from '../days';
+import { sameWeekdays } from '../weeks';
+
+export function mergedWeekends(
+  phone: PhoneData,
+  file: Everything,
+  months: FileMonths,
+): { weekendDays: Weekday[]; pastWeekends: Everything['pastWeekends'] } {
+  const isSet = phone.changedSettings.has('weekendDays') || everHeld(phone, 'pastWeekends');
+  const isFromFile = isSet ? (month: Month) => months.earlier.includes(month) : months.ifUnset;
+  const { weekendDays } = (isSet ? phone : file).settings;
+
+  const kept = [
+    ...phone.pastWeekends.filter(({ month }) => !isFromFile(month)),
+    ...file.pastWeekends.filter(({ month }) => isFromFile(month)),
+  ];
+  // A month that followed its side's current weekend needs a row where the other side's won.
+  const differing = months.span
+    .map((month) => ({
+      month,
+      weekendDays: (isFromFile(month) ? file : phone).settings.weekendDays,
+    }))
+    .filter((row) => !sameWeekdays(row.weekendDays, weekendDays));
+  return { weekendDays, pastWeekends: union('month', kept, differing) };
+}
