@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from './src/actions/services';
@@ -15,9 +16,12 @@ export default function App({ services, views }: Props): ReactElement {
     <StoresProvider services={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <NativeViewsContext value={views}>
-            <Launcher />
-          </NativeViewsContext>
+          {/* Preloading would start the keyboard at each launch, and most launches need none. */}
+          <KeyboardProvider preload={false}>
+            <NativeViewsContext value={views}>
+              <Launcher />
+            </NativeViewsContext>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </StoresProvider>

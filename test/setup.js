@@ -7,6 +7,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () => {
+  const mock = require('react-native-keyboard-controller/jest');
+  // The library's own mock leaves this method out.
+  mock.KeyboardAwareScrollView.prototype.assureFocusedInputVisible = () => {};
+  return mock;
+});
 require('react-native-reanimated').setUpTests();
 require('fast-check').configureGlobal({ seed: 20260916 });
 

@@ -62,6 +62,16 @@ export async function swipeMonth(translationX: number) {
   );
 }
 
+export async function dragSheet(translationY: number, velocityY = 0) {
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.BEGAN, translationY: 0 },
+      { state: State.ACTIVE, translationY },
+      { state: State.END, translationY, velocityY },
+    ]),
+  );
+}
+
 export function text(words: Name) {
   return screen.queryByText(words);
 }

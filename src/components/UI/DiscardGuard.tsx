@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 type Props = {
   hasChanges: boolean;
@@ -13,18 +13,23 @@ type Props = {
 export function DiscardGuard({ hasChanges, isDone = false }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const isGuarding = hasChanges && !isDone;
 
-  usePreventRemove(hasChanges && !isDone, ({ data }) => setLeaving(data.action));
+  usePreventRemove(isGuarding, ({ data }) => setLeaving(data.action));
+  // iOS can freeze if a dialog opens while it is cancelling a back swipe.
+  useEffect(() => {
+    if (!isGuarding) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isGuarding, navigation]);
   useEffect(() => {
     if (isDone) navigation.goBack();
   }, [isDone, navigation]);
 
   if (!leaving) return null;
   return (
-    <Dialog
-      question="Discard your changes?"
-      consequence="They have not been saved."
-      confirm={{ label: 'Discard', hue: 'danger', onPress: () => navigation.dispatch(leaving) }}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(leaving)}
       onCancel={() => setLeaving(null)}
     />
   );

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldError } from './FieldError';
-import { useKeepInView, type Box } from './Scroller';
+import { useScrollToInput, type Input } from './Scroller';
 import { Text } from './Text';
 import { RADIUS, TYPE } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/useTheme';
@@ -17,27 +17,25 @@ type Props = Omit<TextInputProps, 'style'> & {
 export function Field({ label, error, unit, button, ...input }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const box = useRef<Box>(null);
-  const keepInView = useKeepInView();
+  const inputRef = useRef<Input>(null);
+  const scrollToInput = useScrollToInput();
+
+  // An error makes the field taller, so this runs once there is something to scroll to.
+  function handleLayout(): void {
+    if (error && inputRef.current) scrollToInput(inputRef.current);
+  }
 
   return (
-    <View
-      ref={box}
-      onLayout={() => {
-        if (error) keepInView(box.current);
-      }}
-      style={styles.field}
-    >
+    <View onLayout={handleLayout} style={styles.field}>
       <Text strong aria-hidden>
         {label}
       </Text>
       <View style={[styles.box, Boolean(error) && styles.wrong]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.muted}
-          onFocus={() => keepInView(box.current)}
-          onBlur={() => keepInView(null)}
           style={styles.input}
           {...input}
         />

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,23 +33,27 @@ export function Overlay({ place, onClose, children }: Props): ReactElement {
       animationType={animation}
       onRequestClose={() => onClose()}
     >
-      <Pressable
-        testID="scrim"
-        aria-hidden
-        accessible={false}
-        onPress={handleScrimPress}
-        style={styles.scrim}
-      />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View
-          collapsable={false}
-          onAccessibilityEscape={() => onClose()}
-          style={[styles.layer, { justifyContent: place, paddingTop: top + 12 }]}
-        >
-          <Snackbar />
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a window of its own, which the app's root view doesn't reach. */}
+      <GestureHandlerRootView>
+        <Pressable
+          testID="scrim"
+          aria-hidden
+          accessible={false}
+          onPress={handleScrimPress}
+          style={styles.scrim}
+        />
+        {/* A sheet's Scroller makes its own room for the keyboard. */}
+        <KeyboardAvoidingView enabled={place === 'center'} behavior="padding" style={styles.layer}>
+          <View
+            collapsable={false}
+            onAccessibilityEscape={() => onClose()}
+            style={[styles.layer, { justifyContent: place, paddingTop: top + 12 }]}
+          >
+            <Snackbar />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

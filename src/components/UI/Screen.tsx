@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -9,6 +10,7 @@ import { ReadError } from './ReadError';
 import { Scroller } from './Scroller';
 import { Snackbar } from './Snackbar';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 import type { Query } from '../../state/query';
 import { GUTTER, tabBarHeight } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
@@ -23,6 +25,7 @@ type Props = {
   footer?: ReactNode;
   /** For content that scrolls by itself: a list, a map, an editor. */
   fixed?: boolean;
+  /** Replaces going back, for the header's arrow and Android's Back button. */
   onBack?: () => void;
   children?: ReactNode;
 };
@@ -42,17 +45,17 @@ export function Screen({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const [measuredFooter, setMeasuredFooter] = useState(0);
+  useHardwareBack(isFocused ? onBack : undefined);
 
   const clearance = isTab ? tabBarHeight(insets.bottom) + 4 : insets.bottom + 8;
   const bodyClearance = footer ? 0 : clearance;
+  const footerHeight = footer ? measuredFooter : 0;
+  // The keyboard covers the home bar, so the room kept for that is given back.
+  const stickyOffset = { opened: insets.bottom };
 
   return (
-    // The keyboard covers the home bar, so the room kept for that is given back.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       {title !== undefined && (
         <View style={[styles.header, { marginTop: insets.top }]}>
           {!isTab && (
@@ -71,20 +74,40 @@ export function Screen({
           <ReadError onRetry={source.reload} />
         </View>
       )}
-      <View style={styles.fill}>
-        {fixed ? (
+      {fixed ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footerHeight - insets.bottom}
+          style={styles.fill}
+        >
           <View style={[styles.fill, { paddingBottom: bodyClearance }]}>{children}</View>
-        ) : (
-          <Scroller contentStyle={[styles.content, { paddingBottom: bodyClearance + 8 }]}>
+        </KeyboardAvoidingView>
+      ) : (
+        <View style={styles.fill}>
+          <Scroller
+            footerHeight={footerHeight}
+            contentStyle={[styles.content, { paddingBottom: bodyClearance + 8 }]}
+          >
             {children}
           </Scroller>
-        )}
-        <View style={[styles.snackbar, { bottom: bodyClearance }]}>
-          {isFocused && <Snackbar />}
         </View>
-      </View>
-      {footer ? <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+      )}
+      <KeyboardStickyView
+        offset={stickyOffset}
+        style={[styles.snackbar, { bottom: footerHeight + bodyClearance }]}
+      >
+        {isFocused && <Snackbar />}
+      </KeyboardStickyView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={stickyOffset}
+          onLayout={({ nativeEvent }) => setMeasuredFooter(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: clearance }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
   );
 }
 
@@ -103,6 +126,11 @@ const useStyles = themedStyles((palette) =>
     readError: { paddingHorizontal: GUTTER, paddingBottom: 8 },
     content: { gap: 12, paddingHorizontal: GUTTER },
     snackbar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-    footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+    footer: {
+      gap: 8,
+      paddingHorizontal: GUTTER,
+      paddingTop: 4,
+      backgroundColor: palette.background,
+    },
   }),
 );

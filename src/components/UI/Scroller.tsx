@@ -7,57 +7,62 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type ViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-const MARGIN = 12;
+/** For the rest of a field's box and two lines of error. */
+const ROOM_BELOW_CARET = 72;
+/** For a field's label, and the field before it, which may be wrong too. */
+const ROOM_ABOVE_INPUT = 160;
 
-export type Box = ComponentRef<typeof View>;
+export type Input = ComponentRef<typeof TextInput>;
 
-const KeepInViewContext = createContext<(box: Box | null) => void>(() => {});
+const ScrollToInputContext = createContext<(input: Input) => void>(() => {});
 
-/** Has the enclosing Scroller keep a box in view, until it is called with another or with null. */
-export function useKeepInView(): (box: Box | null) => void {
-  return use(KeepInViewContext);
+/** Has the enclosing Scroller bring an input into view. */
+export function useScrollToInput(): (input: Input) => void {
+  return use(ScrollToInputContext);
 }
 
-type Props = { contentStyle: ViewProps['style']; children: ReactNode };
+type Props = Pick<KeyboardAwareScrollViewProps, 'mode'> & {
+  contentStyle: ViewProps['style'];
+  /** The height of a footer that rides on the keyboard. */
+  footerHeight?: number;
+  children: ReactNode;
+};
 
-/** Scrolls so that a focused field, or its error, stays above the keyboard and the footer. */
-export function Scroller({ contentStyle, children }: Props): ReactElement {
-  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
-  const content = useRef<Box>(null);
-  const kept = useRef<Box | null>(null);
-  const shown = useRef({ top: 0, height: 0 });
+/** Keeps the focused field, and its error, above the keyboard and the footer. */
+export function Scroller({ contentStyle, footerHeight = 0, mode, children }: Props): ReactElement {
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<ComponentRef<typeof View>>(null);
 
-  const keepInView = useCallback((box: Box | null) => {
-    kept.current = box;
-    if (!box || !content.current) return;
-    box.measureLayout(content.current, (_left, top, _width, height) => {
-      const least = top + height + MARGIN - shown.current.height;
-      const y = Math.max(least, Math.min(shown.current.top, top));
-      if (y !== shown.current.top) scroll.current?.scrollTo({ y });
-    });
+  const scrollToInput = useCallback((input: Input) => {
+    if (input.isFocused()) {
+      scroll.current?.assureFocusedInputVisible();
+    } else if (content.current) {
+      input.measureLayout(content.current, (_left, top) => {
+        scroll.current?.scrollTo({ y: Math.max(0, top - ROOM_ABOVE_INPUT) });
+      });
+    }
   }, []);
 
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       ref={scroll}
+      mode={mode}
+      bottomOffset={footerHeight + ROOM_BELOW_CARET}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={styles.grow}
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) => {
-        shown.current.top = nativeEvent.contentOffset.y;
-      }}
-      onLayout={({ nativeEvent }) => {
-        shown.current.height = nativeEvent.layout.height;
-        keepInView(kept.current);
-      }}
     >
       <View ref={content} collapsable={false} style={[styles.grow, contentStyle]}>
-        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
+        <ScrollToInputContext value={scrollToInput}>{children}</ScrollToInputContext>
       </View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 
