@@ -6,6 +6,7 @@ import { readSettings, updateSettings } from './settings';
 import type { Day } from '../core/days';
 import type { NamedDay } from '../core/holidays';
 import type { Holiday } from '../core/records';
+import { Refusal } from '../core/refusal';
 
 export function holidaysInYear(db: Database, year: string): Holiday[] {
   return db
@@ -29,6 +30,13 @@ export function setHoliday(db: Database, date: Day, holiday: Holiday | null): vo
       holidayList: { ...list, unmarked: holiday ? others : [...others, date] },
     });
   });
+}
+
+/** Marks a day by hand, unless it is a holiday already. */
+export function insertHoliday(db: Database, { date, name }: NamedDay): void {
+  const existing = db.select().from(holidays).where(eq(holidays.date, date)).get();
+  if (existing) throw new Refusal(`That day is already a holiday: ${existing.name}`);
+  setHoliday(db, date, { date, name, fromList: false });
 }
 
 /** A date that is a holiday already keeps its name. */

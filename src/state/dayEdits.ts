@@ -13,7 +13,7 @@ import type { Holiday, Plan, Status } from '../core/records';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
 import { KIND_NAMES, skippedText } from '../core/wording/days';
-import { setHoliday } from '../db/holidays';
+import { insertHoliday, setHoliday } from '../db/holidays';
 import { defineStore, type StoreDefinition } from './base/defineStore';
 import { write } from './base/write';
 import { snackbarStore } from './snackbar';
@@ -74,7 +74,7 @@ export const dayEditsStore: StoreDefinition<DayEdits> = (tools) => {
       ),
     clear: (dates) => edit('cleared', () => emptyDays(services, dates)),
     markHoliday: (date, name) =>
-      write(tools, 'attendance', () => setHoliday(db, date, { date, name, fromList: false })),
+      write(tools, 'attendance', () => insertHoliday(db, { date, name })),
     unmarkHoliday: (holiday) =>
       write(tools, 'attendance', () => {
         setHoliday(db, holiday.date, null);

@@ -32,8 +32,8 @@ export const useNoteEditor = defineStore<NoteEditorState>((tools) => {
     save: (note) =>
       write(tools, 'notes', () => {
         const row = indexNote({ ...note, updatedAt: clock.now().toISOString() });
-        if (isBlank(row)) deleteNote(db, row.id);
-        else putNote(db, row);
+        // A new note is stored once it holds something. After that, only Delete removes it.
+        if (!isBlank(row) || readNote(db, row.id)) putNote(db, row);
       }),
     remove: (id) => write(tools, 'notes', () => deleteNote(db, id)),
   };

@@ -5,6 +5,7 @@ import { HolidayButton } from './HolidayButton';
 import { LinkedNotes } from './LinkedNotes';
 import { OfficeVisit } from './OfficeVisit';
 import { StatusButtons } from './StatusButtons';
+import { useHolidayName } from './useHolidayName';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
 import { isPlanOffered, parseDayNote, whyNotSetStatus } from '../../core/logging';
@@ -26,6 +27,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   const storedNote = day.entry?.note ?? null;
   const [noteText, setNoteText] = useState(storedNote ?? '');
   const [isNoteStranded, setNoteStranded] = useState(false);
+  const holidayName = useHolidayName();
 
   const status = dayStatusText(day, day.date === today);
   const note = parseDayNote(noteText);
@@ -34,8 +36,10 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   const clearPlanLabel = day.plan?.plannedStatus === 'leave' ? 'Clear leave' : 'Clear plan';
   const needsStatus = isNoteStranded && !day.entry;
 
-  function closeIf(saved: boolean): void {
-    if (saved) onClose();
+  function closeIf(saved: boolean): boolean {
+    const canClose = saved && holidayName.requestClose();
+    if (canClose) onClose();
+    return canClose;
   }
 
   function log(picked: Status): void {
@@ -43,20 +47,27 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   }
 
   // Closing keeps what was typed. If it can't be kept, the sheet stays and offers to discard it.
-  function close(): boolean {
+  function keepNote(): boolean {
     const isKept =
       note.ok &&
       (note.value === storedNote ||
         (day.entry !== undefined && edits.saveNote(day.date, note.value)));
     setNoteStranded(!isKept);
-    closeIf(isKept);
     return isKept;
+  }
+
+  const close = (): boolean => closeIf(keepNote());
+
+  function discardNote(revertTo: string | null): void {
+    setNoteText(revertTo ?? '');
+    setNoteStranded(false);
+    closeIf(true);
   }
 
   // A deleted entry takes its note with it. Clearing a plan leaves a typed note to be dealt with.
   function clear(): void {
     if (!edits.clear([day.date])) return;
-    if (day.entry) onClose();
+    if (day.entry) discardNote(null);
     else close();
   }
 
@@ -85,7 +96,9 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           />
         </>
       )}
-      {isNoteStranded && <Button label="Discard note" look="dashed" onPress={onClose} />}
+      {isNoteStranded && (
+        <Button label="Discard note" look="dashed" onPress={() => discardNote(storedNote)} />
+      )}
       {canPlan && day.kind !== 'planned' && (
         <Button
           label="Plan office day"
@@ -103,7 +116,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
         />
       )}
       <LinkedNotes date={day.date} onOpen={openNote} />
-      <HolidayButton day={day} onDone={close} />
+      <HolidayButton day={day} name={holidayName} onDone={() => keepNote() && onClose()} />
       {(day.entry ?? day.plan) && (
         <Button
           label={day.entry ? 'Delete entry' : clearPlanLabel}

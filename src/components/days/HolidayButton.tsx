@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { HolidayForm } from './HolidayForm';
+import type { HolidayName } from './useHolidayName';
 import type { CalendarDay } from '../../core/calendar';
 import { useDayEdits } from '../../state/dayEdits';
 import { Button } from '../UI/Button';
 
-export function HolidayButton({
-  day: { date, holiday },
-  onDone,
-}: {
-  day: CalendarDay;
-  onDone: () => void;
-}): ReactElement {
+type Props = { day: CalendarDay; name: HolidayName; onDone: () => void };
+
+export function HolidayButton({ day: { date, holiday }, name, onDone }: Props): ReactElement {
   const { unmarkHoliday } = useDayEdits();
   const [isNaming, setNaming] = useState(false);
 
@@ -25,7 +22,8 @@ export function HolidayButton({
         onPress={() => unmarkHoliday(holiday) && onDone()}
       />
     );
-  if (isNaming) return <HolidayForm date={date} onDone={onDone} />;
+  if (isNaming)
+    return <HolidayForm date={date} name={name} onSaved={onDone} onDiscarded={onDone} />;
   return (
     <Button
       label="Mark as holiday"

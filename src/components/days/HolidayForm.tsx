@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import type { HolidayName } from './useHolidayName';
 import type { Day } from '../../core/days';
 import { parseOptionalText } from '../../core/parsed';
 import { KIND_NAMES } from '../../core/wording/days';
@@ -7,13 +8,21 @@ import { useDayEdits } from '../../state/dayEdits';
 import { Button } from '../UI/Button';
 import { Field } from '../UI/Field';
 
-export function HolidayForm({ date, onDone }: { date: Day; onDone: () => void }): ReactElement {
-  const { markHoliday } = useDayEdits();
-  const [text, setText] = useState('');
-  const name = parseOptionalText(text, 'name');
+type Props = { date: Day; name: HolidayName; onSaved: () => void; onDiscarded: () => void };
 
-  function save(): void {
-    if (name.ok && markHoliday(date, name.value ?? KIND_NAMES.holiday)) onDone();
+export function HolidayForm({ date, name, onSaved, onDiscarded }: Props): ReactElement {
+  const { markHoliday } = useDayEdits();
+  const parsed = parseOptionalText(name.text, 'name');
+
+  function handleSave(): void {
+    if (!parsed.ok || !markHoliday(date, parsed.value ?? KIND_NAMES.holiday)) return;
+    name.setText('');
+    onSaved();
+  }
+
+  function handleDiscard(): void {
+    name.setText('');
+    onDiscarded();
   }
 
   return (
@@ -22,12 +31,15 @@ export function HolidayForm({ date, onDone }: { date: Day; onDone: () => void })
         label="Holiday name"
         placeholder="Optional"
         returnKeyType="done"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={save}
-        error={name.error}
+        value={name.text}
+        onChangeText={name.setText}
+        onSubmitEditing={handleSave}
+        error={parsed.error ?? (name.isAsking ? 'Save the holiday to keep this name.' : null)}
       />
-      <Button label="Save holiday" icon="flag" look="dashed" onPress={save} />
+      <Button label="Save holiday" icon="flag" look="dashed" onPress={handleSave} />
+      {name.isAsking && (
+        <Button label="Discard name" look="plain" hue="danger" onPress={handleDiscard} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 
 import { NewPinForm } from './NewPinForm';
 import { UnlockForm } from './UnlockForm';
@@ -17,6 +17,14 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
   const { gate, readGate, reset } = usePin();
   useLayoutEffect(() => void readGate(), [readGate]);
 
+  // It opens through state, so that a check that ends after the gate has gone opens nothing.
+  const [isOpen, setOpen] = useState(false);
+  const handleOpen = useEffectEvent(onOpen);
+  useEffect(() => {
+    if (isOpen) handleOpen();
+  }, [isOpen]);
+  const open = (): void => setOpen(true);
+
   if (gate === null) return null;
   if (gate === 'unreadable') {
     return (
@@ -28,7 +36,7 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
       />
     );
   }
-  if (gate.state === 'unset') return <NewPinForm title="Set a PIN" onDone={onOpen} />;
+  if (gate.state === 'unset') return <NewPinForm title="Set a PIN" onDone={open} />;
   if (gate.state === 'orphaned') {
     return (
       <>
@@ -44,7 +52,7 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
   }
   return (
     <>
-      <UnlockForm tries={gate.tries} onOpen={onOpen} />
+      <UnlockForm tries={gate.tries} onOpen={open} />
       <ConfirmedButton label="Forgot PIN?" {...RESET} onConfirm={reset} />
     </>
   );

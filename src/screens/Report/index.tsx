@@ -4,6 +4,7 @@ import { DayList } from './components/DayList';
 import { Summary } from './components/Summary';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { Button } from '../../components/UI/Button';
+import { DiscardGuard } from '../../components/UI/DiscardGuard';
 import { Field } from '../../components/UI/Field';
 import { Group } from '../../components/UI/Group';
 import { SwitchRow } from '../../components/UI/Row';
@@ -70,6 +71,7 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
         />
       </Group>
       <DayList key={periodKey(period)} days={listedDays(report)} withNotes={withNotes} />
+      <DiscardGuard hasChanges={!name.ok} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { HolidayForm } from '../../../components/days/HolidayForm';
+import { useHolidayName } from '../../../components/days/useHolidayName';
 import { Button } from '../../../components/UI/Button';
 import { PickerRow } from '../../../components/UI/PickerRow';
 import { Sheet } from '../../../components/UI/Sheet';
@@ -14,9 +15,11 @@ export function AddHoliday({
   onAdded: (year: string) => void;
 }): ReactElement {
   const [date, setDate] = useState<Day | null>(null);
+  const name = useHolidayName();
+  const close = (): void => setDate(null);
 
   function finish(added: Day): void {
-    setDate(null);
+    close();
     onAdded(yearOf(added));
   }
 
@@ -24,9 +27,9 @@ export function AddHoliday({
     <>
       <Button label="Add a holiday" icon="add" look="dashed" onPress={() => setDate(today)} />
       {date && (
-        <Sheet title="Add a holiday" onClose={() => setDate(null)}>
+        <Sheet title="Add a holiday" onClose={() => name.requestClose() && close()}>
           <PickerRow mode="date" label="Date" value={date} onChange={setDate} />
-          <HolidayForm date={date} onDone={() => finish(date)} />
+          <HolidayForm date={date} name={name} onSaved={() => finish(date)} onDiscarded={close} />
         </Sheet>
       )}
     </>

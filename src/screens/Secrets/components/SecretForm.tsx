@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
-import { DiscardGuard } from '../../../components/UI/DiscardGuard';
 import { Field } from '../../../components/UI/Field';
 import { IconButton } from '../../../components/UI/IconButton';
 import { parseRequiredText } from '../../../core/parsed';
@@ -13,18 +12,13 @@ import { useSecrets } from '../../../state/secrets';
 /** A new secret has no id yet. */
 export type SecretDraft = { id?: string; label: string; value: string };
 
-export function SecretForm({
-  opened,
-  onDone,
-}: {
-  opened: SecretDraft;
-  onDone: () => void;
-}): ReactElement {
+type Props = { draft: SecretDraft; onChange: (draft: SecretDraft) => void; onDone: () => void };
+
+export function SecretForm({ draft, onChange, onDone }: Props): ReactElement {
   const secrets = useSecrets();
-  const [draft, setDraft] = useState(opened);
   const [isMasked, setMasked] = useState(true);
   const [triedToSave, setTriedToSave] = useState(false);
-  const { id } = opened;
+  const { id } = draft;
   const label = parseRequiredText(draft.label, 'label');
   const value = parseSecretValue(draft.value);
 
@@ -47,7 +41,7 @@ export function SecretForm({
       <Field
         label="Label"
         value={draft.label}
-        onChangeText={(text) => setDraft({ ...draft, label: text })}
+        onChangeText={(text) => onChange({ ...draft, label: text })}
         error={triedToSave ? label.error : null}
       />
       <Field
@@ -58,7 +52,7 @@ export function SecretForm({
         autoCorrect={false}
         importantForAutofill="no"
         value={draft.value}
-        onChangeText={(text) => setDraft({ ...draft, value: text })}
+        onChangeText={(text) => onChange({ ...draft, value: text })}
         error={triedToSave ? value.error : null}
         button={
           <IconButton
@@ -78,7 +72,6 @@ export function SecretForm({
           onConfirm={() => remove(id)}
         />
       )}
-      <DiscardGuard hasChanges={draft !== opened} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { SecretForm, type SecretDraft } from './SecretForm';
 import { SecretRow } from './SecretRow';
@@ -9,15 +9,26 @@ import { Group } from '../../../components/UI/Group';
 import { useSecrets, type Secret } from '../../../state/secrets';
 import { useSnackbar } from '../../../state/snackbar';
 
-export function Vault(): ReactElement {
+export type VaultForm =
+  { type: 'pin' } | { type: 'secret'; opened: SecretDraft; draft: SecretDraft };
+
+type Props = {
+  /** Null shows the list. */
+  form: VaultForm | null;
+  onFormChange: (form: VaultForm | null) => void;
+  onCancel: () => void;
+};
+
+export function Vault({ form, onFormChange, onCancel }: Props): ReactElement {
   const { view: secrets, reveal } = useSecrets();
   const { show } = useSnackbar();
-  const [task, setTask] = useState<SecretDraft | 'changePin' | null>(null);
-  const backToList = (): void => setTask(null);
+  const backToList = (): void => onFormChange(null);
+  const openForm = (draft: SecretDraft): void =>
+    onFormChange({ type: 'secret', opened: draft, draft });
 
   // A secret whose value can't be read still opens, so that it can be retyped or deleted.
   async function edit(secret: Secret): Promise<void> {
-    const open = (value: string): void => setTask({ id: secret.id, label: secret.label, value });
+    const open = (value: string): void => openForm({ id: secret.id, label: secret.label, value });
     if (!(await reveal(secret, open))) open('');
   }
 
@@ -26,15 +37,19 @@ export function Vault(): ReactElement {
     backToList();
   }
 
-  if (task) {
+  if (form) {
     return (
       <>
-        {task === 'changePin' ? (
+        {form.type === 'pin' ? (
           <NewPinForm title="Change the PIN" onDone={confirmPinChange} />
         ) : (
-          <SecretForm opened={task} onDone={backToList} />
+          <SecretForm
+            draft={form.draft}
+            onChange={(draft) => onFormChange({ ...form, draft })}
+            onDone={backToList}
+          />
         )}
-        <Button label="Cancel" look="plain" onPress={backToList} />
+        <Button label="Cancel" look="plain" onPress={onCancel} />
       </>
     );
   }
@@ -55,8 +70,8 @@ export function Vault(): ReactElement {
           detail="Keep a door code or a Wi-Fi password here."
         />
       )}
-      <Button label="Add a secret" icon="add" onPress={() => setTask({ label: '', value: '' })} />
-      <Button label="Change PIN" look="plain" onPress={() => setTask('changePin')} />
+      <Button label="Add a secret" icon="add" onPress={() => openForm({ label: '', value: '' })} />
+      <Button label="Change PIN" look="plain" onPress={() => onFormChange({ type: 'pin' })} />
     </>
   );
 }
