@@ -5,35 +5,40 @@ import { Icon } from './Icon';
 import { Link } from './Link';
 import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSnackbar } from '../../state/snackbar';
+import { useSnackbar, type Notice } from '../../state/snackbar';
 import { GUTTER, RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
-/** Each screen and sheet places one clear of its own buttons, and the topmost one shows. */
-export function Snackbar(): ReactElement | null {
+function Bar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }): ReactElement {
   const styles = useStyles();
-  const id = useId();
-  const { notice, hosts, addHost, dismiss } = useSnackbar();
-  const shown = hosts.at(-1) === id ? notice : null;
+  useAnnouncement(notice.message);
 
-  useEffect(() => addHost(id), [addHost, id]);
-  useAnnouncement(shown?.message);
-  if (!shown) return null;
-
-  function undo(): void {
-    dismiss();
-    shown?.undo?.();
+  function handleUndo(): void {
+    onDismiss();
+    notice.undo?.();
   }
 
   return (
     <View style={styles.bar}>
-      <Icon name={shown.tone === 'done' ? 'checkmark-circle' : 'alert-circle'} tone="onFill" />
+      <Icon name={notice.tone === 'done' ? 'checkmark-circle' : 'alert-circle'} tone="onFill" />
       <Text tone="onFill" role="alert" style={styles.message}>
-        {shown.message}
+        {notice.message}
       </Text>
-      {shown.undo && <Link label="Undo" tone="onFill" onPress={undo} />}
+      {notice.undo && <Link label="Undo" tone="onFill" onPress={handleUndo} />}
     </View>
   );
+}
+
+/** Each screen and sheet places one clear of its own buttons, and the topmost one shows. */
+export function Snackbar(): ReactElement[] | null {
+  const id = useId();
+  const { notices, hosts, addHost, dismiss } = useSnackbar();
+
+  useEffect(() => addHost(id), [addHost, id]);
+  if (hosts.at(-1) !== id) return null;
+  return notices.map((notice) => (
+    <Bar key={notice.tone} notice={notice} onDismiss={() => dismiss(notice)} />
+  ));
 }
 
 const useStyles = themedStyles((palette) =>
