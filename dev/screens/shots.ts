@@ -201,6 +201,21 @@ export const SHOTS: Shot[] = [
   },
   { name: 'holidays-add', steps: [...HOLIDAYS, tap('Add a holiday')] },
   { name: 'holidays-list', steps: [...HOLIDAYS, ...ENGLAND] },
+  {
+    name: 'holidays-list-removed-day',
+    query: EMPTY,
+    steps: [
+      ...HOLIDAYS,
+      ...ENGLAND,
+      tap('Save holidays'),
+      tap('Remove Good Friday'),
+      tap(/^Country’s list/),
+    ],
+  },
+  {
+    name: 'holidays-add-unsaved',
+    steps: [...HOLIDAYS, tap('Add a holiday'), type('Holiday name', 'Diwali'), tap('Close')],
+  },
   { name: 'holidays-country', steps: [...HOLIDAYS, tap(/^Country’s list/), tap(/^Country,/)] },
   {
     name: 'settings-usual-days',

@@ -15,17 +15,27 @@ export function holidayData(): HolidayData {
   return require('../assets/data/holidays.json');
 }
 
-/** Replaces any list's days from the given day on. Days marked or unmarked by hand stay so. */
+/** Replaces any list's days from the given day on. Days marked by hand stay. */
 export function chooseHolidayList({ db, clock }: Services, choice: HolidayChoice, from: Day): void {
   const earlier = readSettings(db).holidayList;
   const isSameArea = earlier?.country === choice.country && earlier.region === choice.region;
-  const unmarked = isSameArea ? earlier.unmarked : [];
+  // An earlier day is not put back, so it must go on showing as removed.
+  const outOfReach = isSameArea ? earlier.unmarked.filter((date) => date < from) : [];
+  const unmarked = [...new Set([...outOfReach, ...choice.unmarked])];
   const list = { ...choice, unmarked, filledTo: fillHorizon(readClock(clock).today) };
 
   db.transaction((tx) => {
     removeListedHolidaysFrom(tx, from);
     addListedHolidays(tx, observedHolidays(holidayData(), list, from));
     updateSettings(tx, { holidayList: list });
+  });
+}
+
+/** Drops the list, and its days from the given day on. Days marked by hand stay. */
+export function removeHolidayList({ db }: Services, from: Day): void {
+  db.transaction((tx) => {
+    removeListedHolidaysFrom(tx, from);
+    updateSettings(tx, { holidayList: null });
   });
 }
 

@@ -16,7 +16,7 @@ export type HolidayData = Record<
 >;
 
 type Area = Pick<HolidayList, 'country' | 'region'>;
-export type HolidayChoice = Area & Pick<HolidayList, 'observed'>;
+export type HolidayChoice = Area & Pick<HolidayList, 'observed' | 'unmarked'>;
 export type NamedDay = Pick<Holiday, 'date' | 'name'>;
 
 /** An area's holidays between two days, in order. Two of them may share a date. */
@@ -38,11 +38,21 @@ function tickName({ name }: NamedDay): string {
   return name.replace(' (substitute day)', '');
 }
 
-/** This year's and next year's holidays by the name that the user ticks, each with its first date. */
-export function ticksFor(data: HolidayData, area: Area, today: Day): NamedDay[] {
+/** This year's and next year's holidays, by the name that the user ticks. */
+function tickableDays(data: HolidayData, area: Area, today: Day): NamedDay[] {
   const holidays = holidaysOf(data, area, `${yearOf(today)}-01-01`, fillHorizon(today));
-  const ticks = holidays.map((holiday) => ({ date: holiday.date, name: tickName(holiday) }));
+  return holidays.map((holiday) => ({ date: holiday.date, name: tickName(holiday) }));
+}
+
+/** Each name that can be ticked, with its first date. */
+export function ticksFor(data: HolidayData, area: Area, today: Day): NamedDay[] {
+  const ticks = tickableDays(data, area, today);
   return ticks.filter((tick, index) => ticks.findIndex(({ name }) => name === tick.name) === index);
+}
+
+/** The days of a list that were removed one by one, by the name that the user ticks. */
+export function removedDays(data: HolidayData, choice: HolidayChoice, today: Day): NamedDay[] {
+  return tickableDays(data, choice, today).filter(({ date }) => choice.unmarked.includes(date));
 }
 
 export function observedHolidays(data: HolidayData, list: HolidayList, from: Day): NamedDay[] {

@@ -1,7 +1,7 @@
-import { chooseHolidayList, holidayData } from '../actions/holidayLists';
+import { chooseHolidayList, holidayData, removeHolidayList } from '../actions/holidayLists';
 import { readClock } from '../core/clock';
 import { monthOf, yearOf, type Day } from '../core/days';
-import { listStart, type HolidayChoice, type HolidayData } from '../core/holidays';
+import { EPOCH, listStart, type HolidayChoice, type HolidayData } from '../core/holidays';
 import type { Holiday, HolidayList } from '../core/records';
 import { firstEntryDate, hasEntriesBefore } from '../db/entries';
 import { holidaysInYear } from '../db/holidays';
@@ -24,6 +24,7 @@ type HolidaysState = LiveView<HolidaysView> & {
   /** Null follows today. */
   showYear: (year: string | null) => void;
   chooseList: (choice: HolidayChoice, reach: Reach) => boolean;
+  removeList: (reach: Reach) => boolean;
 };
 
 export const useHolidays = defineStore<HolidaysState>((tools) => {
@@ -51,6 +52,10 @@ export const useHolidays = defineStore<HolidaysState>((tools) => {
       write(tools, 'settings', () => {
         const from = listStart(reach, readClock(clock).today, firstEntryDate(db));
         chooseHolidayList(tools.services, choice, from);
+      }),
+    removeList: (reach) =>
+      write(tools, 'settings', () => {
+        removeHolidayList(tools.services, listStart(reach, readClock(clock).today, EPOCH));
       }),
   };
 });

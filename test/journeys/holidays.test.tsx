@@ -180,6 +180,82 @@ test('“All months” removes the days of every earlier list, and none added by
   ).toEqual(['2026-08-03', '2026-08-14']);
 });
 
+test('adding a holiday on a date that has one says so, and renames nothing', async () => {
+  const phone = await openApp({ holidays: [{ date: '2026-11-09', name: 'Diwali' }] });
+  await tap('Settings', /^Public holidays/, 'Add a holiday');
+
+  await pick('Date', '2026-11-09');
+  await type('Holiday name', 'Closed');
+  await tap('Save holiday');
+
+  expect(text('That day is already a holiday: Diwali')).toBeOnTheScreen();
+  expect(rowsOf(phone, 'holidays')).toMatchObject([{ name: 'Diwali' }]);
+});
+
+describe('a listed holiday removed with its bin', () => {
+  test('shows unticked in the list', async () => {
+    await openApp();
+    await openEngland();
+
+    await tap('Save holidays', 'Remove Good Friday', /^Country’s list/);
+
+    expect(control('Good Friday')).not.toBeChecked();
+  });
+
+  test('comes back when it is ticked', async () => {
+    const phone = await openApp();
+    await openEngland();
+    await tap('Save holidays', 'Remove Good Friday');
+
+    await tap(/^Country’s list/, 'Good Friday', 'Save holidays');
+
+    expect(storedDates(phone)).toContain('2026-04-03');
+  });
+
+  test('keeps next year’s date when the list is saved again', async () => {
+    const phone = await openApp();
+    await openEngland();
+    await tap('Save holidays', 'Remove Good Friday');
+
+    await tap(/^Country’s list/, 'Save holidays');
+
+    expect(storedDates(phone)).toContain('2027-03-26');
+  });
+
+  test('stays unticked if its month is left as it was reported', async () => {
+    await openApp({ entries: [entryOn('2026-04-01', 'office')] });
+    await openEngland();
+    await tap('Save holidays', 'All months', 'Remove Good Friday');
+
+    await tap(/^Country’s list/, 'Good Friday', 'Save holidays', 'From this month on');
+    await tap(/^Country’s list/);
+
+    expect(control('Good Friday')).not.toBeChecked();
+  });
+});
+
+describe('removing the list', () => {
+  test('leaves only the days added by hand, in later years too', async () => {
+    const phone = await openApp({ holidays: [{ date: '2026-08-14', name: 'Closed' }] });
+    await openEngland();
+
+    await tap('Save holidays', /^Country’s list/, 'Remove list', 'Remove');
+    await awayUntil(phone, '2028-02-01T09:00Z');
+
+    expect(storedDates(phone)).toEqual(['2026-08-14']);
+  });
+
+  test('from this month on keeps earlier months’ holidays', async () => {
+    const phone = await openApp({ entries: [entryOn('2026-04-01', 'office')] });
+    await openEngland();
+    await tap('Save holidays', 'All months');
+
+    await tap(/^Country’s list/, 'Remove list', 'From this month on');
+
+    expect(storedDates(phone).sort().at(-1)).toBe('2026-08-31');
+  });
+});
+
 test('a day removed from one list comes back with another', async () => {
   const phone = await openApp();
   await openEngland();

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { AreaRow } from './AreaRow';
+import { RemoveListButton } from './RemoveListButton';
 import { ReachDialog } from '../../../components/ReachDialog';
 import { Button } from '../../../components/UI/Button';
 import { DiscardGuard } from '../../../components/UI/DiscardGuard';
@@ -8,7 +9,8 @@ import { Group } from '../../../components/UI/Group';
 import { Remark } from '../../../components/UI/Remark';
 import { CheckRow } from '../../../components/UI/Row';
 import { Screen } from '../../../components/UI/Screen';
-import { ticksFor, type HolidayData } from '../../../core/holidays';
+import type { Day } from '../../../core/days';
+import { removedDays, ticksFor, type HolidayData } from '../../../core/holidays';
 import type { Reach } from '../../../core/periods';
 import { fullDate } from '../../../core/wording/dates';
 import { useHolidays, type HolidaysView } from '../../../state/holidays';
@@ -22,7 +24,10 @@ type Draft = {
   regionCode: string | null;
   /** Null while every holiday is ticked. */
   observed: string[] | null;
+  unmarked: Day[];
 };
+
+const ALL_TICKED = { observed: null, unmarked: [] };
 
 export function ListForm({
   view: { today, list, hasEarlierEntries },
@@ -32,13 +37,14 @@ export function ListForm({
   data: HolidayData;
 }): ReactElement {
   const locale = useLocale();
-  const { chooseList } = useHolidays();
+  const { chooseList, removeList } = useHolidays();
   const [edited, setEdited] = useState<Draft | null>(null);
   const [isAsking, setAsking] = useState(false);
   const [isDone, setDone] = useState(false);
 
-  const suggested = { country: locale.region, regionCode: null, observed: null };
-  const draft = edited ?? (list ? { ...list, regionCode: list.region ?? NATIONAL } : suggested);
+  const suggested = { country: locale.region, regionCode: null, ...ALL_TICKED };
+  const draft: Draft =
+    edited ?? (list ? { ...list, regionCode: list.region ?? NATIONAL } : suggested);
   const { country, regionCode } = draft;
   const regions = data[country ?? '']?.regions;
   const hasRegions = Object.keys(regions ?? {}).length > 0;
@@ -47,37 +53,58 @@ export function ListForm({
   const area = { country: country ?? '', region: regionCode === NATIONAL ? null : regionCode };
   const ticks = ticksFor(data, area, today);
   const observed = draft.observed ?? ticks.map(({ name }) => name);
+  const choice = { ...area, observed, unmarked: draft.unmarked };
+  const removed = removedDays(data, choice, today);
+
+  const removedDates = (name: string): Day[] =>
+    removed.filter((day) => day.name === name).map(({ date }) => date);
+  const isTicked = (name: string): boolean =>
+    observed.includes(name) && removedDates(name).length === 0;
+
+  function hintFor(name: string, firstDate: Day): string {
+    const dates = removedDates(name).map((date) => fullDate(date, locale));
+    return dates.length > 0 ? `Removed: ${dates.join(', ')}` : fullDate(firstDate, locale);
+  }
 
   function toggle(name: string): void {
     const others = observed.filter((other) => other !== name);
-    setEdited({ ...draft, observed: observed.includes(name) ? others : [...others, name] });
+    const unmarked = draft.unmarked.filter((date) => !removedDates(name).includes(date));
+    setEdited({ ...draft, observed: isTicked(name) ? others : [...others, name], unmarked });
   }
 
   function store(reach: Reach): void {
     setAsking(false);
-    setDone(chooseList({ ...area, observed }, reach));
+    setDone(chooseList(choice, reach));
   }
 
   const save = (): void => (hasEarlierEntries ? setAsking(true) : store('allMonths'));
 
+  const footer = (
+    <>
+      <Button label="Save holidays" disabled={!isPlaced} onPress={save} />
+      {list && (
+        <RemoveListButton
+          hasEarlierEntries={hasEarlierEntries}
+          onRemove={(reach) => setDone(removeList(reach))}
+        />
+      )}
+    </>
+  );
   return (
-    <Screen
-      title="Country’s list"
-      footer={<Button label="Save holidays" disabled={!isPlaced} onPress={save} />}
-    >
+    <Screen title="Country’s list" footer={footer}>
       <Group>
         <AreaRow
           label="Country"
           areas={data}
           code={country}
-          onChange={(code) => setEdited({ country: code, regionCode: null, observed: null })}
+          onChange={(code) => setEdited({ country: code, regionCode: null, ...ALL_TICKED })}
         />
         {hasRegions && (
           <AreaRow
             label="Region"
             areas={{ [NATIONAL]: { name: 'National days only' }, ...regions }}
             code={regionCode}
-            onChange={(code) => setEdited({ country, regionCode: code, observed: null })}
+            onChange={(code) => setEdited({ country, regionCode: code, ...ALL_TICKED })}
           />
         )}
       </Group>
@@ -88,8 +115,8 @@ export function ListForm({
               key={name}
               role="checkbox"
               label={name}
-              hint={fullDate(date, locale)}
-              checked={observed.includes(name)}
+              hint={hintFor(name, date)}
+              checked={isTicked(name)}
               onPress={() => toggle(name)}
             />
           ))}
