@@ -111,7 +111,7 @@ describe.each([150, 250])('a second tap on the same spot, %i ms later,', (gap) =
     expect(labelled('2 cups today')).toBeOnTheScreen();
   });
 
-  test.each([[['Calendar']], [['Insights']], [['Insights', 'Export PDF']]])(
+  test.each([[['Calendar']], [['Insights']], [['Insights', 'Export PDF']], [[/^September: /]]])(
     'steps a second month in %p',
     async (path) => {
       await openApp({ entries: [entryOn('2026-06-01', 'office'), entryOn('2026-09-01', 'wfh')] });
