@@ -19,7 +19,7 @@ const STATEMENT = [
   },
   {
     title: 'Your phone’s own backup',
-    text: 'An iPhone’s iCloud or computer backup includes your records. On Android they are kept out of Google’s cloud backup.',
+    text: 'An iPhone’s iCloud or computer backup includes your records. On Android they are kept out of Google’s cloud backup, and can move in a phone-to-phone transfer from Android 12 on.',
   },
   {
     title: 'Bundled data',
