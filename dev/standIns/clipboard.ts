@@ -1,18 +1,26 @@
+import type { Clock } from '../../src/core/clock';
 import type { Clipboard } from '../../src/device/clipboard';
 
 export type ClipboardStandIn = Clipboard & { text: string; hasFocus: boolean };
 
-/** Android's clipboard, the stricter of the two: it never expires anything. */
-export function createClipboard(): ClipboardStandIn {
+/** iOS drops a secret at its expiry. Android never expires anything. */
+export function createClipboard(clock: Clock, os: 'ios' | 'android'): ClipboardStandIn {
+  let held = { text: '', expiresAt: Infinity };
+
   const clipboard: ClipboardStandIn = {
-    text: '',
+    get text() {
+      return clock.now().getTime() < held.expiresAt ? held.text : '';
+    },
+    set text(text) {
+      held = { text, expiresAt: Infinity };
+    },
     hasFocus: true,
-    expiresByItself: false,
-    async copySecret(text) {
-      clipboard.text = text;
+    expiresByItself: os === 'ios',
+    async copySecret(text, expiresAt) {
+      held = { text, expiresAt: os === 'ios' ? expiresAt.getTime() : Infinity };
     },
     async read() {
-      if (clipboard.expiresByItself) throw new Error('iOS would ask the user to allow a paste.');
+      if (os === 'ios') throw new Error('iOS would ask the user to allow a paste.');
       return clipboard.hasFocus ? clipboard.text : '';
     },
     async clear() {

@@ -50,10 +50,10 @@ export function createFiles(): FilesStandIn {
   return files;
 }
 
-export function createPrinter({ cache }: FilesStandIn): Printer {
+export function createPrinter({ cache }: FilesStandIn, os: 'ios' | 'android'): Printer {
   let printed = 0;
   return {
-    needsCssPaper: true,
+    needsCssPaper: os === 'android',
     async print(content, paper) {
       printed += 1;
       const uri = `Print/${printed}.pdf`;

@@ -35,6 +35,8 @@ export type Phone = Services & {
 };
 
 export type PhoneOptions = {
+  /** Whose clipboard and printer to imitate. */
+  os?: 'ios' | 'android';
   now?: string;
   zone?: string;
   locale?: Partial<Locale>;
@@ -43,6 +45,7 @@ export type PhoneOptions = {
 
 /** Unless told otherwise, it is 09:41 on Wednesday 16 September 2026 in London. */
 export async function createPhone({
+  os = 'android',
   now = '2026-09-16T09:41+01:00',
   zone = 'Europe/London',
   locale,
@@ -61,7 +64,7 @@ export async function createPhone({
     readLocale: () => ({ ...BRITISH, ...locale }),
     lifecycle: createLifecycle(),
     files,
-    printer: createPrinter(files),
+    printer: createPrinter(files, os),
     locator,
     geofence: createGeofence(locator),
     network: { isOnline: async () => true, onChange: () => () => {} },
@@ -69,7 +72,7 @@ export async function createPhone({
     notifier: createNotifier(clock),
     secureStore: createSecureStore(),
     crypto: webCrypto,
-    clipboard: createClipboard(),
+    clipboard: createClipboard(clock, os),
     screenGuard: { raise: async () => {}, lower: async () => {} },
     haptics: { tick: async () => {} },
     systemUi: { hideSplash: () => {}, matchTheme: async () => {}, openSettings: async () => {} },

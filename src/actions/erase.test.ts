@@ -83,7 +83,8 @@ test('a check-in answered meanwhile leaves no entry', async () => {
   expect(rowsOf(phone, 'entries')).toEqual([]);
 });
 
-test('a second try clears a clipboard that the first could not', async () => {
+test('on Android, a second try clears a clipboard that the first could not', async () => {
+  phone = await phoneWith({}, { os: 'android' });
   await copySecret(phone, '4821');
   jest.spyOn(phone.clipboard, 'clear').mockRejectedValueOnce(new Error('Clipboard busy'));
   await expect(eraseAll(phone)).rejects.toThrow('Clipboard busy');

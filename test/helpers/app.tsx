@@ -1,9 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { phoneWith } from './phone';
+import { emptyPhone, phoneWith } from './phone';
 import App from '../../App';
 import type { Stored } from '../../dev/sample/store';
-import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
+import type { Phone, PhoneOptions } from '../../dev/standIns';
 import { STAND_IN_VIEWS } from '../../dev/standIns/views';
 import { createChanges } from '../../src/core/changes';
 
@@ -22,7 +22,7 @@ export async function launch(phone: Phone, views = {}) {
 
 /** The app's very first launch. */
 export async function install(options?: PhoneOptions) {
-  return launch(await createPhone(options));
+  return launch(await emptyPhone(options));
 }
 
 /** Opens the app on a phone that is past onboarding and holds the given rows. */

@@ -1,10 +1,17 @@
+import { Platform } from 'react-native';
+
 import { store, type Stored } from '../../dev/sample/store';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
 import { wallClockAt } from '../../src/core/clock';
 import * as tables from '../../src/db/schema';
 
+/** A phone with nothing stored, of the platform that Jest is running as. */
+export function emptyPhone(options?: PhoneOptions) {
+  return createPhone({ os: Platform.OS, ...options });
+}
+
 export async function phoneWith(stored: Stored = {}, options?: PhoneOptions) {
-  const phone = await createPhone(options);
+  const phone = await emptyPhone(options);
   store(phone, stored);
   return phone;
 }

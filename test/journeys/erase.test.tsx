@@ -1,6 +1,8 @@
+import { Platform } from 'react-native';
+
 import { SAMPLE } from '../../dev/sample';
 import * as tables from '../../src/db/schema';
-import { openApp, relaunch } from '../helpers/app';
+import { openApp, relaunch, wait } from '../helpers/app';
 import { eraseAllData, exportData } from '../helpers/backup';
 import { breakStatements, databaseHolds, rowsOf } from '../helpers/phone';
 import { keepDoorCode } from '../helpers/secrets';
@@ -31,9 +33,16 @@ test('nothing is left anywhere on the phone', async () => {
     ...phone.files.cache,
     ...(await phone.notifier.pending()),
     phone.geofence.region,
-    phone.clipboard.text,
   ];
   expect(left.filter(Boolean)).toEqual([]);
+});
+
+test('a copied secret leaves Android’s clipboard at once, and iOS’s at its expiry', async () => {
+  await eraseAllData();
+
+  await wait(Platform.select({ android: 0, ios: 30_000 }));
+
+  expect(phone.clipboard.text).toBe('');
 });
 
 test('a note’s text is gone from the database’s bytes', async () => {

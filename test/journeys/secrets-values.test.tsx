@@ -1,4 +1,5 @@
 import { inspect } from 'node:util';
+import { Platform } from 'react-native';
 
 import { awayUntil, openApp, relaunch, wait } from '../helpers/app';
 import { breakStatements, databaseHolds, expectLoggedErrors, rowsOf } from '../helpers/phone';
@@ -149,14 +150,13 @@ test('copying a secret writes nothing to the database', async () => {
   expect(Buffer.compare(phone.sqlite.bytes(), before)).toBe(0);
 });
 
-test('an iPhone’s clipboard is never read', async () => {
-  phone.clipboard.expiresByItself = true;
+test('only Android’s clipboard is ever read', async () => {
   const read = jest.spyOn(phone.clipboard, 'read');
   await tap('Copy Door');
 
   await awayUntil(phone, '2026-09-16T15:00+01:00');
 
-  expect(read).not.toHaveBeenCalled();
+  expect(read).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('a label whose value is lost says so', async () => {
