@@ -1,5 +1,4 @@
 import { launchApp, usedPhone } from './phone';
-import { noteOn } from '../../dev/sample/tools';
 import { eraseAllData } from '../helpers/backup';
 import { expectLoggedErrors } from '../helpers/phone';
 import { entryOn } from '../helpers/records';
@@ -33,12 +32,13 @@ test('a holiday list that fails halfway stores none of its days', async () => {
   expect(phone.sqlite.rows('holidays')).toEqual([]);
 });
 
-test('after an erase, neither the database nor its journal holds a note’s text', async () => {
-  const phone = await usedPhone({ notes: [noteOn('2026-09-15', 'Salary talk')] });
+test('after an erase, neither the database nor its journal holds a day’s note', async () => {
+  const phone = await usedPhone({ entries: [entryOn('2026-09-16', 'wfh', { note: 'Dentist' })] });
   await launchApp();
-  expect(phone.sqlite.filesHolding('Salary talk')).toEqual(['lanyard.db']);
+  await tap('Leave');
+  expect(phone.sqlite.filesHolding('Dentist')).toEqual(['lanyard.db', 'lanyard.db-wal']);
 
   await eraseAllData();
 
-  expect(phone.sqlite.filesHolding('Salary talk')).toEqual([]);
+  expect(phone.sqlite.filesHolding('Dentist')).toEqual([]);
 });
