@@ -174,6 +174,22 @@ export const SHOTS: Shot[] = [
     ],
   },
   {
+    name: 'data-import-deleted',
+    steps: [
+      tap('Settings'),
+      tap(/^Export data/),
+      tap('Export'),
+      tap('Back'),
+      tap('Calendar'),
+      tap(/^Tuesday 8 September/),
+      tap('Delete entry'),
+      tap('Settings'),
+      tap('Import data'),
+      tap('Choose a file'),
+    ],
+  },
+  { name: 'data-export-empty', query: EMPTY, steps: [tap('Settings'), tap(/^Export data/)] },
+  {
     name: 'data-import-refused',
     steps: [tap('Settings'), tap('Import data'), tap('Choose a file')],
   },
