@@ -1,8 +1,9 @@
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
 
-import { prepareDatabase } from './database';
+import { eraseDatabase, prepareDatabase } from './database';
 import * as tables from './schema';
 import { createSqlite } from '../../dev/standIns/sqlite';
+import { createDatabaseOnDisk } from '../../test/helpers/databaseOnDisk';
 
 const FIRST = ['create table kept (word text)', "insert into kept values ('safe')"];
 const valuesOf = (engine, query) => engine.exec(query)[0]?.values.flat() ?? [];
@@ -44,4 +45,23 @@ test('a database made by a newer version is refused untouched', async () => {
 
   expect(() => prepareDatabase(db)).toThrow('saved by a newer version');
   expect(bytes()).toEqual(before);
+});
+
+describe('on disk', () => {
+  let disk;
+
+  beforeEach(() => {
+    disk = createDatabaseOnDisk();
+    prepareDatabase(disk.db);
+  });
+  afterEach(() => disk.remove());
+
+  test('erasing empties the write-ahead log', () => {
+    disk.db.insert(tables.holidays).values({ date: '2026-09-18', name: 'Founders’ Day' }).run();
+    expect(disk.filesHolding('Founders')).toEqual(['lanyard.db-wal']);
+
+    eraseDatabase(disk.db);
+
+    expect(disk.filesHolding('Founders')).toEqual([]);
+  });
 });
