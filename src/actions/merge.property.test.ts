@@ -4,7 +4,7 @@ import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
 import { emptyDays, logDays, planDays, setDayNote } from './editDays';
-import { chooseHolidayList, holidayData } from './holidayLists';
+import { chooseHolidayList, holidayData, removeHolidayList } from './holidayLists';
 import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 import { OFFICE } from '../../dev/sample';
 import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
@@ -76,6 +76,7 @@ const EDITS = {
     fc.constantFrom('ENG', 'SCT'),
     fc.constantFrom('2026-01-01', '2026-09-01'),
   ],
+  removeList: [removeHolidayList, fc.constantFrom('2026-01-01', '2026-09-01')],
   weekend: [
     ({ db }, days, from) => changeWeekend(db, days, from),
     fc.constantFrom([0, 6], [5, 6], [0]),

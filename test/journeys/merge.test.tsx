@@ -2,7 +2,7 @@ import { OFFICE } from '../../dev/sample';
 import { noteOn, reminderAt } from '../../dev/sample/tools';
 import { buildBackup } from '../../src/actions/backup';
 import { emptyDays, logDays } from '../../src/actions/editDays';
-import { chooseHolidayList } from '../../src/actions/holidayLists';
+import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidayLists';
 import { readReport } from '../../src/actions/report';
 import { removeSecret } from '../../src/actions/secrets/vault';
 import { parsePeriodKey } from '../../src/core/periods';
@@ -163,6 +163,25 @@ describe('a backup with England’s holidays', () => {
     await tapAndFinish('Bring them back', 'Merge');
 
     expect(holidays()).toEqual(['2026-08-03']);
+  });
+
+  test('leaves a removed list removed', async () => {
+    removeHolidayList(phone, '2026-01-01');
+
+    await merge(file);
+
+    expect(holidays()).toEqual([]);
+    expect(readSettings(phone.db).holidayList).toBeNull();
+  });
+
+  test('can bring back a removed list', async () => {
+    removeHolidayList(phone, '2026-01-01');
+    await choose(file);
+
+    await tapAndFinish('Bring them back', 'Merge');
+
+    expect(holidays()).toEqual(['2026-08-31']);
+    expect(readSettings(phone.db).holidayList).toMatchObject({ region: 'ENG' });
   });
 
   test('can bring back one that was removed', async () => {

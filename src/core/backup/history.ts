@@ -26,7 +26,7 @@ export function everHeld(phone: PhoneData, part: 'pastWeekends' | 'holidays' | '
 }
 
 /** The file, with each record deleted since it was made giving way to what took its place. */
-export function withoutDeleted(file: Backup, phone: PhoneData): Backup {
+export function withoutDeleted(file: Backup, phone: PhoneData): Everything {
   const deletedIn = (part: keyof Backup): Set<string> =>
     keysDeletedSince(phone.deletions, part, file.exportedAt);
 
@@ -42,9 +42,10 @@ export function withoutDeleted(file: Backup, phone: PhoneData): Backup {
     );
   }
 
-  // Past weekends are left in: they are no records, but how the file's months are counted.
   return {
-    ...file,
+    settings: file.settings,
+    // These stay whole, because the file's months can't be counted without them.
+    pastWeekends: file.pastWeekends,
     entries: remaining('entries', 'date', (side) => side.entries),
     plans: remaining('plans', 'date', (side) => side.plans),
     targets: remaining('targets', 'month', (side) => side.targets),

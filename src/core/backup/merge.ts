@@ -35,7 +35,7 @@ export function merged(phone: PhoneData, backup: Backup, options: MergeOptions):
     ? withHolidaysRestored(
         marked,
         file,
-        keysDeletedSince(phone.deletions, 'holidays', file.exportedAt),
+        keysDeletedSince(phone.deletions, 'holidays', backup.exportedAt),
       )
     : marked;
   const settings = { ...file.settings, ...settingsChangedOn(phone), weekendDays, holidayList };
