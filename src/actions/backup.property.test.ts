@@ -61,7 +61,9 @@ test('merging twice equals merging once', () =>
 function failWrite(phone, nth) {
   let writes = 0;
   const isDue = () => ++writes === nth;
-  phone.sqlite.failWhen = (source) => /^(begin|insert|delete|commit)/.test(source) && isDue();
+  // The date of the last backup is noted in a memo afterwards, and is no part of the import.
+  phone.sqlite.failWhen = (source) =>
+    /^(begin|insert|delete|commit)/.test(source) && !source.includes('"memos"') && isDue();
   const set = (key, value) =>
     isDue() ? Promise.reject(new Error('Keystore busy')) : phone.secureStore.set(key, value);
   return { ...phone, secureStore: { ...phone.secureStore, set } };
