@@ -37,8 +37,9 @@ async function phoneHolding(file: string, today: string | undefined): Promise<Ph
 }
 
 function figuresText(phone: Phone, period: Period): string {
-  const { figures, today } = readReport(phone, period);
-  const { workingDays, office, wfh, leave, plannedOffice, daysLeft, officePct, result } = figures;
+  const { summary, today } = readReport(phone, period);
+  const { workingDays, office, wfh, leave, plannedOffice, daysLeft, officePct } = summary.counts;
+  const { total } = summary;
   return JSON.stringify({
     workingDays,
     office,
@@ -47,8 +48,8 @@ function figuresText(phone: Phone, period: Period): string {
     plannedOffice,
     daysLeft,
     officePct,
-    required: result && result.required,
-    met: result && result.verdict === 'met',
+    required: total && total.required,
+    met: total && total.verdict === 'met',
     nextPayday: readNextPayday(phone.db, today),
   });
 }

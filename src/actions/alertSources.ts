@@ -1,12 +1,10 @@
 import type { Services } from './services';
-import { calendarDays, type CalendarDay } from '../core/calendar';
 import { readClock, wallTime } from '../core/clock';
-import { monthOf, shiftDay, type Day } from '../core/days';
+import { shiftDay, type Day } from '../core/days';
 import type { AlertSources } from '../core/notifications/firings';
 import { ZONE_GAP_DAYS } from '../core/notifications/travel';
-import type { Database } from '../db/database';
+import { readDays } from '../db/days';
 import { latestFocusSessions, openFocusSession } from '../db/focus';
-import { readMonths } from '../db/months';
 import { remindersAfter, type StoredReminder } from '../db/reminders';
 import { readSalary, type StoredSalary } from '../db/salary';
 import { readSettings } from '../db/settings';
@@ -19,13 +17,6 @@ export type StoredSources = Omit<AlertSources, 'reminders' | 'salary'> & {
   salary: StoredSalary | null;
 };
 
-function readCheckInDays(db: Database, first: Day, today: Day): CalendarDay[] {
-  const last = shiftDay(today, CHECK_IN_DAYS - 1);
-  return readMonths(db, monthOf(first), monthOf(last))
-    .flatMap((records) => calendarDays(records, today))
-    .filter(({ date }) => date >= first && date <= last);
-}
-
 /** A firing of the last days may still be owed. */
 function firstDayOwed(today: Day): Day {
   return shiftDay(today, -ZONE_GAP_DAYS);
@@ -35,11 +26,11 @@ function firstDayOwed(today: Day): Day {
 export function readCheckInSources({ db, clock, readLocale }: Services): StoredSources {
   const { weekendDays, checkIn, checkInTime } = readSettings(db);
   const { today } = readClock(clock);
-  const first = firstDayOwed(today);
+  const range = { first: firstDayOwed(today), last: shiftDay(today, CHECK_IN_DAYS - 1) };
   return {
     weekendDays,
     checkIn: checkIn
-      ? { time: checkInTime, days: readCheckInDays(db, first, today), locale: readLocale() }
+      ? { time: checkInTime, days: readDays(db, range, today), locale: readLocale() }
       : null,
     reminders: [],
     salary: null,

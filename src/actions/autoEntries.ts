@@ -2,9 +2,9 @@ import type { Services } from './services';
 import { hasJustArrived, resultOfArrival, type ArrivalResult } from '../core/auto/detection';
 import type { Moment } from '../core/clock';
 import { restoreDays } from '../db/dayRows';
+import { readDates } from '../db/days';
 import { addEntries, amendEntries } from '../db/entries';
 import { readMemo, writeMemo } from '../db/memos';
-import { readDays } from '../db/months';
 import { wasOverruled } from '../db/overruledDays';
 
 /** `isCrossing` is true if the user came in just now, and false if they were found there. */
@@ -14,7 +14,7 @@ export function logArrival(
   { db, changes, logError }: Services,
   { officeName, at, isCrossing }: Sighting,
 ): ArrivalResult {
-  const [day] = readDays(db, [at.today], at.today);
+  const [day] = readDates(db, [at.today], at.today);
   if (!day) return 'notSaved';
 
   // Back from lunch: the earlier Exit was not the end of the day.
@@ -45,7 +45,7 @@ export function logArrival(
 export function withdrawArrival({ db, changes }: Services, at: Moment): boolean {
   const arrival = readMemo(db, 'lastArrival');
   if (!arrival || wasOverruled(db, arrival.day)) return false;
-  const [day] = readDays(db, [arrival.day], at.today);
+  const [day] = readDates(db, [arrival.day], at.today);
   if (!day || !hasJustArrived(day, arrival, at)) return false;
 
   restoreDays(db, [{ ...day, entry: undefined, plan: arrival.plan }]);
@@ -55,7 +55,7 @@ export function withdrawArrival({ db, changes }: Services, at: Moment): boolean 
 
 /** Stores the time of leaving on the day's automatic entry. Returns whether there was one. */
 export function logDeparture({ db, changes }: Services, at: Moment): boolean {
-  const [day] = readDays(db, [at.today], at.today);
+  const [day] = readDates(db, [at.today], at.today);
   if (day?.entry?.source !== 'auto') return false;
 
   amendEntries(db, [day.date], { leftAt: at.time }, at);

@@ -6,8 +6,8 @@ import { refuseIfAny, whyNotPlan, whyNotSetStatus, type Obstacle } from '../core
 import type { Plan, Status } from '../core/records';
 import type { Database } from '../db/database';
 import { clearDays, restoreDays } from '../db/dayRows';
+import { readDates } from '../db/days';
 import { addEntries, amendEntries } from '../db/entries';
-import { readDays } from '../db/months';
 import { markOverruled } from '../db/overruledDays';
 import { setPlans } from '../db/plans';
 
@@ -26,7 +26,7 @@ const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
 function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, write }: Steps): Edit {
   const now = readClock(clock);
-  const days = readDays(db, dates, now.today);
+  const days = readDates(db, dates, now.today);
   const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
   if (skipped.length === days.length) refuseIfAny(skipped);
 

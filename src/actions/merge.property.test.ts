@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { readSummary } from './attendance';
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
@@ -15,10 +16,10 @@ import { readClock } from '../core/clock';
 import { monthOf } from '../core/days';
 import { ticksFor } from '../core/holidays';
 import { Refusal } from '../core/refusal';
+import { monthRange } from '../core/time/ranges';
 import { addCups } from '../db/coffee';
 import { deleteFocusSession, putFocusSession } from '../db/focus';
 import { setHoliday } from '../db/holidays';
-import { readMonth } from '../db/months';
 import { deleteNote, putNote } from '../db/notes';
 import { replaceOffice } from '../db/office';
 import { deleteReminder, putReminder } from '../db/reminders';
@@ -188,9 +189,11 @@ test('a past month that only the phone has logged keeps all that decides its fig
     const months = monthsIn(await exportOf(phone)).filter(
       (month) => month < '2026-09' && !monthsIn(file).includes(month),
     );
-    const before = months.map((month) => readMonth(phone.db, month));
+    const before = months.map((month) => readSummary(phone.db, monthRange(month), '2026-09-16'));
 
     await importBackup(phone, file, 'merge');
 
-    expect(months.map((month) => readMonth(phone.db, month))).toEqual(before);
+    expect(months.map((month) => readSummary(phone.db, monthRange(month), '2026-09-16'))).toEqual(
+      before,
+    );
   }));

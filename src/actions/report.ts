@@ -1,21 +1,30 @@
+import { readAttendance } from './attendance';
 import type { Services } from './services';
 import { shareFile } from './sharing';
 import { readClock } from '../core/clock';
-import { monthFigures, periodFigures } from '../core/figures';
-import { lastMonthOf, periodKey, type Period } from '../core/periods';
+import { monthsBetween } from '../core/days';
+import { lastMonthOf, periodKey, periodRange, type Period } from '../core/periods';
 import type { Report } from '../core/report/content';
 import { reportHtml } from '../core/report/html';
 import { paperFor } from '../core/report/paper';
+import { summarize } from '../core/targets/summary';
+import { monthRange } from '../core/time/ranges';
 import { firstEntryDate } from '../db/entries';
-import { readMonths } from '../db/months';
 import { readSettings } from '../db/settings';
 
 export function readReport({ db, clock }: Services, period: Period): Report {
   const { today } = readClock(clock);
-  const months = readMonths(db, period.first, lastMonthOf(period)).map((records) =>
-    monthFigures(records, today),
-  );
-  return { period, today, figures: periodFigures(months, today), firstEntry: firstEntryDate(db) };
+  const range = periodRange(period);
+  const attendance = readAttendance(db, range, today);
+  return {
+    period,
+    today,
+    firstEntry: firstEntryDate(db),
+    summary: summarize(attendance, range),
+    months: monthsBetween(period.first, lastMonthOf(period)).map((month) =>
+      summarize(attendance, monthRange(month)),
+    ),
+  };
 }
 
 export function buildReportHtml(services: Services, period: Period, withNotes: boolean): string {

@@ -1,5 +1,6 @@
-import { datesOf, dayOfMonth, type Day, type Weekday } from './days';
-import type { DayEntry, Holiday, MonthRecords, Plan, Status } from './records';
+import { monthOf, type Day, type Month, type Weekday } from './days';
+import type { DayEntry, Holiday, Plan, Status } from './records';
+import { datesIn, type DayRange } from './time/ranges';
 
 export const STATUSES: Status[] = ['office', 'wfh', 'leave'];
 
@@ -16,11 +17,18 @@ export type CalendarDay = {
   holiday: Holiday | undefined;
 };
 
-/** One month's rows, each at its day's index: the 1st is at 0. */
-function byDayIndex<Row extends { date: Day }>(rows: Row[]): Row[] {
-  const indexed: Row[] = [];
-  for (const row of rows) indexed[dayOfMonth(row.date) - 1] = row;
-  return indexed;
+/** The stored rows that decide what each date of a range is. */
+export type DayRecords = {
+  range: DayRange;
+  weekendDays: Weekday[];
+  pastWeekends: { month: Month; weekendDays: Weekday[] }[];
+  entries: DayEntry[];
+  plans: Plan[];
+  holidays: Holiday[];
+};
+
+function byDate<Row extends { date: Day }>(rows: Row[]): Map<Day, Row> {
+  return new Map(rows.map((row) => [row.date, row]));
 }
 
 function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKind {
@@ -30,19 +38,21 @@ function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKin
   return plan ? 'planned' : 'open';
 }
 
-export function calendarDays(records: MonthRecords, today: Day): CalendarDay[] {
-  const entries = byDayIndex(records.entries);
-  const plans = byDayIndex(records.plans);
-  const holidays = byDayIndex(records.holidays);
+export function calendarDays(records: DayRecords, today: Day): CalendarDay[] {
+  const entries = byDate(records.entries);
+  const plans = byDate(records.plans);
+  const holidays = byDate(records.holidays);
+  const pastWeekends = new Map(records.pastWeekends.map((row) => [row.month, row.weekendDays]));
 
-  return datesOf(records.month).map(({ date, weekday }, index) => {
-    const entry = entries[index];
-    const plan = plans[index];
-    const holiday = holidays[index];
+  return datesIn(records.range).map(({ date, weekday }) => {
+    const entry = entries.get(date);
+    const plan = plans.get(date);
+    const holiday = holidays.get(date);
+    const weekendDays = pastWeekends.get(monthOf(date)) ?? records.weekendDays;
 
     let kind: DayKind;
     if (entry) kind = entry.status;
-    else if (records.weekendDays.includes(weekday)) kind = 'weekend';
+    else if (weekendDays.includes(weekday)) kind = 'weekend';
     else if (holiday) kind = 'holiday';
     else kind = kindOfWorkingDay(date, plan, today);
 

@@ -1,16 +1,16 @@
-import { monthOf, shiftMonth, type Day, type Month } from './days';
-import { monthFigures, periodFigures, type MonthFigures, type PeriodFigures } from './figures';
-import { lastMonthOf, shiftPeriod, type Period } from './periods';
-import type { MonthRecords } from './records';
+import { monthOf, monthsBetween, shiftMonth, type Day, type Month } from './days';
+import { lastMonthOf, periodRange, shiftPeriod, type Period } from './periods';
+import { summarize, type Attendance, type Summary } from './targets/summary';
+import { monthRange, type DayRange } from './time/ranges';
 
 const TREND_LENGTH = 6;
 
-export type TrendPoint = { period: Period; figures: PeriodFigures; isRunning: boolean };
+export type TrendPoint = { period: Period; summary: Summary; isRunning: boolean };
 
 export type Insights = {
-  figures: PeriodFigures;
+  summary: Summary;
   /** The months for the bar chart. */
-  bars: MonthFigures[];
+  bars: Summary[];
   /** Ends with the chosen period. */
   trend: TrendPoint[];
 };
@@ -20,31 +20,28 @@ export function insightsFor(
   period: Period,
   firstEntry: Day,
   today: Day,
-  readMonths: (first: Month, last: Month) => MonthRecords[],
+  readAttendance: (range: DayRange) => Attendance,
 ): Insights {
   const thisMonth = monthOf(today);
-  const trackedFrom = monthOf(firstEntry < today ? firstEntry : today);
+  const firstTracked = monthOf(firstEntry < today ? firstEntry : today);
+  const trackedFrom = (month: Month): Month => (month > firstTracked ? month : firstTracked);
   const periods = Array.from({ length: TREND_LENGTH }, (_, index) =>
     shiftPeriod(period, index + 1 - TREND_LENGTH),
-  ).filter((each) => lastMonthOf(each) >= trackedFrom);
+  ).filter((each) => lastMonthOf(each) >= firstTracked);
 
-  const months = readMonths((periods[0] ?? period).first, lastMonthOf(period)).map((records) =>
-    monthFigures(records, today),
-  );
-  const tracked = months.filter(({ month }) => month >= trackedFrom);
+  const attendance = readAttendance(monthRange((periods[0] ?? period).first, lastMonthOf(period)));
   const firstBar =
     period.type === 'month' ? shiftMonth(period.first, 1 - TREND_LENGTH) : period.first;
 
   return {
-    figures: periodFigures(
-      months.filter(({ month }) => month >= period.first),
-      today,
-    ),
-    bars: tracked.filter(({ month }) => month >= firstBar && month <= thisMonth),
-    trend: periods.map((each) => {
-      const last = lastMonthOf(each);
-      const within = tracked.filter(({ month }) => month >= each.first && month <= last);
-      return { period: each, figures: periodFigures(within, today), isRunning: last >= thisMonth };
-    }),
+    summary: summarize(attendance, periodRange(period)),
+    bars: monthsBetween(trackedFrom(firstBar), lastMonthOf(period))
+      .filter((month) => month <= thisMonth)
+      .map((month) => summarize(attendance, monthRange(month))),
+    trend: periods.map((each) => ({
+      period: each,
+      summary: summarize(attendance, monthRange(trackedFrom(each.first), lastMonthOf(each))),
+      isRunning: lastMonthOf(each) >= thisMonth,
+    })),
   };
 }

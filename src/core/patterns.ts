@@ -1,5 +1,5 @@
+import type { CalendarDay } from './calendar';
 import type { Weekday } from './days';
-import type { PeriodFigures } from './figures';
 import type { TrendPoint } from './insights';
 import { weekOrder } from './weeks';
 import { listText, percentText } from './wording/amounts';
@@ -9,17 +9,15 @@ import { periodTitle } from './wording/periods';
 type WeekdayHabit = { weekday: Weekday; office: number; worked: number };
 
 /** For each weekday that was worked at all, how often it was an office day. */
-export function weekdayHabits({ months }: PeriodFigures, firstWeekday: Weekday): WeekdayHabit[] {
-  const worked = months
-    .flatMap(({ days }) => days)
-    .filter(({ kind }) => kind === 'office' || kind === 'wfh');
+export function weekdayHabits(days: CalendarDay[], firstWeekday: Weekday): WeekdayHabit[] {
+  const worked = days.filter(({ kind }) => kind === 'office' || kind === 'wfh');
   return weekOrder(firstWeekday)
     .map((weekday) => {
-      const days = worked.filter((day) => day.weekday === weekday);
+      const onWeekday = worked.filter((day) => day.weekday === weekday);
       return {
         weekday,
-        office: days.filter(({ kind }) => kind === 'office').length,
-        worked: days.length,
+        office: onWeekday.filter(({ kind }) => kind === 'office').length,
+        worked: onWeekday.length,
       };
     })
     .filter((habit) => habit.worked > 0);
@@ -34,12 +32,12 @@ export function habitsText(habits: WeekdayHabit[]): string {
 
 /** Compares shares of days worked, which is fair to a period that is still running. */
 export function changeText(trend: TrendPoint[]): string {
-  const now = trend.at(-1)?.figures.workedPct ?? null;
+  const now = trend.at(-1)?.summary.counts.workedPct ?? null;
   if (now === null) return 'No days worked in this period.';
 
   const share = `${percentText(now)} of days worked were in the office`;
   const earlier = trend.at(-2);
-  const before = earlier?.figures.workedPct ?? null;
+  const before = earlier?.summary.counts.workedPct ?? null;
   if (!earlier || before === null) return `${share}. The period before has none to compare.`;
   if (now === before) return `${share}, the same as in ${periodTitle(earlier.period)}.`;
   return `${share}, ${now > before ? 'up' : 'down'} from ${percentText(before)} in ${periodTitle(earlier.period)}.`;

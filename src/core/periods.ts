@@ -1,4 +1,5 @@
 import { monthsIntoYear, shiftMonth, yearOf, type Month } from './days';
+import { monthRange, type DayRange } from './time/ranges';
 
 export type PeriodType = 'month' | 'quarter' | 'year';
 
@@ -20,6 +21,10 @@ export function shiftPeriod({ type, first }: Period, count: number): Period {
 
 export function lastMonthOf({ type, first }: Period): Month {
   return shiftMonth(first, LENGTH[type] - 1);
+}
+
+export function periodRange(period: Period): DayRange {
+  return monthRange(period.first, lastMonthOf(period));
 }
 
 export function quarterOf(month: Month): number {

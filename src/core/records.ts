@@ -3,7 +3,6 @@
 import * as v from 'valibot';
 
 import { RADIUS_M } from './auto/coordinates';
-import type { Month, Weekday } from './days';
 import * as field from './fields';
 import { NOTE_LIMIT } from './logging';
 import { LINE_LIMIT } from './parsed';
@@ -156,14 +155,3 @@ export const openSecret = v.object({
   ),
 });
 export type OpenSecret = v.InferOutput<typeof openSecret>;
-
-/** All that decides one month's figures. */
-export type MonthRecords = {
-  month: Month;
-  weekendDays: Weekday[];
-  entries: DayEntry[];
-  plans: Plan[];
-  holidays: Holiday[];
-  /** The month's own target, or the one that it inherits. */
-  target: Target | null;
-};

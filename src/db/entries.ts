@@ -1,7 +1,7 @@
 import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
-import { readDays } from './months';
+import { readDates } from './days';
 import { entries, plans } from './schema';
 import type { Moment } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
@@ -24,7 +24,7 @@ export function hasEntriesBefore(db: Database, month: Month): boolean {
 /** Logs the days and removes their plans. Refuses a weekend, a future day and a second entry. */
 export function addEntries(db: Database, dates: Day[], fields: EntryFields, now: Moment): void {
   if (dates.length === 0) return;
-  refuseIfAny(readDays(db, dates, now.today).map((day) => whyNotLog(day, now.today)));
+  refuseIfAny(readDates(db, dates, now.today).map((day) => whyNotLog(day, now.today)));
 
   const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp };
   const rows = dates.map((date) => ({ date, ...fields, ...stamps }));

@@ -1,5 +1,5 @@
 import type { Database } from './database';
-import { readDays } from './months';
+import { readDates } from './days';
 import { plans } from './schema';
 import type { Moment } from '../core/clock';
 import type { Day } from '../core/days';
@@ -14,7 +14,7 @@ export function setPlans(
   now: Moment,
 ): void {
   if (dates.length === 0) return;
-  refuseIfAny(readDays(db, dates, now.today).map((day) => whyNotPlan(day, now.today)));
+  refuseIfAny(readDates(db, dates, now.today).map((day) => whyNotPlan(day, now.today)));
 
   const fields = { plannedStatus, createdAt: now.timestamp };
   db.insert(plans)

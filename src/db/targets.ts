@@ -1,10 +1,10 @@
-import { between, desc, gt, lte } from 'drizzle-orm/sql';
+import { desc, gt, gte, lte, max, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { targets } from './schema';
 import type { Month } from '../core/days';
-import type { Target } from '../core/records';
-import { monthToShield, type TargetChange } from '../core/targets';
+import type { MonthTarget, Target } from '../core/records';
+import { resumeMonth, type TargetChange } from '../core/targets/carryForward';
 
 export function targetIn({ type, value }: typeof targets.$inferSelect): Target | null {
   return type === 'none' || value === null ? null : { type, value };
@@ -22,25 +22,19 @@ export function targetFor(db: Database, month: Month): Target | null {
   return row ? targetIn(row) : null;
 }
 
-/** The same for a run of months. */
-export function readTargets(
-  db: Database,
-  first: Month,
-  last: Month,
-): (month: Month) => Target | null {
-  const atFirst = targetFor(db, first);
-  if (first === last) return () => atFirst;
-
-  const rows = db
+/** The target in force in that month and all later ones, in order. */
+export function readTargetsFrom(db: Database, month: Month): MonthTarget[] {
+  const inForce = db
+    .select({ month: max(targets.month) })
+    .from(targets)
+    .where(lte(targets.month, month));
+  return db
     .select()
     .from(targets)
-    .where(between(targets.month, first, last))
+    .where(gte(targets.month, sql`coalesce((${inForce}), ${month})`))
     .orderBy(targets.month)
-    .all();
-  return (month) => {
-    const latest = rows.findLast((row) => row.month <= month);
-    return latest ? targetIn(latest) : atFirst;
-  };
+    .all()
+    .map((row) => ({ month: row.month, ...(targetIn(row) ?? { type: 'none' }) }));
 }
 
 /** The next month with a target of its own: where this month's stops carrying forward. */
@@ -59,8 +53,8 @@ function putTarget(db: Database, month: Month, target: Target | null): void {
 
 export function saveTarget(db: Database, change: TargetChange, thisMonth: Month): void {
   db.transaction((tx) => {
-    const shielded = monthToShield(change, thisMonth);
-    if (shielded) putTarget(tx, shielded, targetFor(tx, shielded));
+    const resumed = resumeMonth(change, thisMonth);
+    if (resumed) putTarget(tx, resumed, targetFor(tx, resumed));
     putTarget(tx, change.month, change.target);
   });
 }

@@ -1,10 +1,19 @@
-import { readMonth } from './months';
+import { readDays } from './days';
 import { changeWeekend } from './weekends';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn, planOn } from '../../test/helpers/records';
+import { monthRange } from '../core/time/ranges';
 
 const SINCE_MAY = { entries: [entryOn('2026-05-08', 'office')] };
-const weekendsOf = (db, months) => months.map((month) => readMonth(db, month).weekendDays);
+
+function weekendsOf(db, months) {
+  return months.map((month) => {
+    const weekend = readDays(db, monthRange(month), '2026-09-16').filter(
+      ({ kind }) => kind === 'weekend',
+    );
+    return [...new Set(weekend.map(({ weekday }) => weekday))].sort();
+  });
+}
 
 test('a change from this month on leaves every earlier month of a tracked year', async () => {
   const { db } = await phoneWith(SINCE_MAY);

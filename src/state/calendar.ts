@@ -1,14 +1,15 @@
 import { createQueryHook } from './query';
+import { readSummary } from '../actions/attendance';
 import { readClock } from '../core/clock';
 import { monthOf, type Month } from '../core/days';
-import { monthFigures } from '../core/figures';
-import { readMonth } from '../db/months';
+import { monthRange } from '../core/time/ranges';
 
 /** Null follows today, also into a new month. */
 export const useMonth = createQueryHook(
   ['attendance', 'settings'],
-  ({ db, clock }, month: Month | null) => {
+  ({ db, clock }, chosen: Month | null) => {
     const { today } = readClock(clock);
-    return { today, figures: monthFigures(readMonth(db, month ?? monthOf(today)), today) };
+    const month = chosen ?? monthOf(today);
+    return { today, month, summary: readSummary(db, monthRange(month), today) };
   },
 );

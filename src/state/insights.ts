@@ -1,10 +1,10 @@
 import { createQueryHook } from './query';
+import { readAttendance } from '../actions/attendance';
 import { readClock } from '../core/clock';
 import { monthOf, type Month } from '../core/days';
 import { insightsFor } from '../core/insights';
 import { periodAround, type PeriodType } from '../core/periods';
 import { firstEntryDate } from '../db/entries';
-import { readMonths } from '../db/months';
 
 /** With no month, it follows today. There are no insights until the first entry. */
 export const useInsights = createQueryHook(
@@ -16,7 +16,7 @@ export const useInsights = createQueryHook(
     const insights =
       firstEntry === null
         ? null
-        : insightsFor(period, firstEntry, today, (first, last) => readMonths(db, first, last));
+        : insightsFor(period, firstEntry, today, (range) => readAttendance(db, range, today));
     return { today, period, insights };
   },
 );

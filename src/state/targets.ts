@@ -1,20 +1,22 @@
+import { snackbarStore } from './snackbar';
+import { readSummary } from '../actions/attendance';
 import { currentMonth, readClock } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
-import type { MonthRecords } from '../core/records';
-import type { TargetChange } from '../core/targets';
 import { monthName } from '../core/wording/dates';
-import { readMonth } from '../db/months';
 import { nextMonthWithOwnTarget, saveTarget } from '../db/targets';
 import { defineStore } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
 import { write } from './base/write';
-import { snackbarStore } from './snackbar';
+import type { TargetChange } from '../core/targets/carryForward';
+import type { Summary } from '../core/targets/summary';
+import { monthRange } from '../core/time/ranges';
 import { readMemo, writeMemo } from '../db/memos';
 import { readSettings } from '../db/settings';
 
 export type TargetsView = {
   today: Day;
-  records: MonthRecords;
+  month: Month;
+  summary: Summary;
   carriesUntil: Month | null;
   hintsAtHolidays: boolean;
 };
@@ -37,7 +39,8 @@ export const useTargets = defineStore<TargetsState>((tools) => {
       const month = wanted ?? monthOf(today);
       return {
         today,
-        records: readMonth(db, month),
+        month,
+        summary: readSummary(db, monthRange(month), today),
         carriesUntil: nextMonthWithOwnTarget(db, month),
         hintsAtHolidays: !readSettings(db).holidayList && !readMemo(db, 'holidayHintSeen'),
       };

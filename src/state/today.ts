@@ -1,12 +1,14 @@
+import { readAttendance } from '../actions/attendance';
 import type { Services } from '../actions/services';
+import { countDays, type DayCounts } from '../core/attendance/counts';
 import type { CalendarDay } from '../core/calendar';
 import { dayToCatchUp } from '../core/catchUp';
 import { readClock } from '../core/clock';
 import { monthOf, shiftDay, shiftMonth, type Day } from '../core/days';
-import { monthFigures, type MonthFigures } from '../core/figures';
+import type { JudgedPeriod } from '../core/targets/judge';
+import { isInRange, monthRange, rangeAround, sliceDays } from '../core/time/ranges';
 import { weekAround } from '../core/weeks';
 import { firstEntryDate } from '../db/entries';
-import { readMonths } from '../db/months';
 import { readSettings, updateSettings } from '../db/settings';
 import { defineStore, type StoreDefinition } from './base/defineStore';
 import { liveView, type LiveView } from './base/liveView';
@@ -15,27 +17,31 @@ import { write } from './base/write';
 type TodayView = {
   today: CalendarDay;
   week: CalendarDay[];
-  figures: MonthFigures;
+  period: JudgedPeriod | null;
+  monthCounts: DayCounts;
   missedDay: Day | null;
 };
 
 function readToday({ db, clock, readLocale }: Services, askedAbout: Day | null): TodayView {
   const { today: date } = readClock(clock);
   const weekDates = weekAround(date, readLocale().firstWeekday);
-  // From last month, for catching up, to wherever this week ends.
-  const months = readMonths(db, shiftMonth(monthOf(date), -1), monthOf(shiftDay(date, 6))).map(
-    (records) => monthFigures(records, date),
+  const thisMonth = monthRange(monthOf(date));
+  // Last month is read too, for catching up.
+  const lastMonth = monthRange(shiftMonth(monthOf(date), -1));
+  const { days, periods } = readAttendance(
+    db,
+    rangeAround([lastMonth.first, thisMonth.last, ...weekDates]),
+    date,
   );
-  const days = months.flatMap((month) => month.days);
 
   const today = days.find((day) => day.date === date);
-  const figures = months.find(({ month }) => month === monthOf(date));
-  if (!today || !figures) throw new Error(`The months around ${date} lack that day.`);
+  if (!today) throw new Error(`The days around ${date} lack that day.`);
 
   const asked = days.find((day) => day.date === askedAbout && day.kind === 'unlogged');
   return {
     today,
-    figures,
+    period: periods.find(({ range }) => isInRange(date, range)) ?? null,
+    monthCounts: countDays(sliceDays(days, thisMonth)),
     week: days.filter((day) => weekDates.includes(day.date)),
     missedDay:
       asked?.date ??

@@ -1,8 +1,13 @@
 import * as fc from 'fast-check';
 
 import { entryOn, planOn } from '../../dev/sample/attendance';
+import { calendarDays } from '../../src/core/calendar';
 import { datesOf, dayIn, shiftMonth } from '../../src/core/days';
-import type { MonthRecords, Status } from '../../src/core/records';
+import type { Status } from '../../src/core/records';
+import { judgePeriods } from '../../src/core/targets/judge';
+import { periodsIn } from '../../src/core/targets/periods';
+import { summarize } from '../../src/core/targets/summary';
+import { datesIn } from '../../src/core/time/ranges';
 
 export { entryOn, planOn };
 
@@ -17,16 +22,13 @@ export function weekdaysOf(month: string) {
     .map(({ date }) => date);
 }
 
-export function monthWith(month: string, records: Partial<MonthRecords> = {}): MonthRecords {
-  return {
-    month,
-    weekendDays: [0, 6],
-    entries: [],
-    plans: [],
-    holidays: [],
-    target: null,
-    ...records,
-  };
+const NO_RECORDS = { weekendDays: [0, 6], pastWeekends: [], entries: [], plans: [], holidays: [] };
+
+/** The range's figures from the given rows, with no database. */
+export function summaryOf(range, { targets = [], ...records }, today) {
+  const days = calendarDays({ range, ...NO_RECORDS, ...records }, today);
+  const periods = judgePeriods(periodsIn(targets, range), days, today);
+  return summarize({ today, days, periods }, range);
 }
 
 export const anyMonth = fc
@@ -38,25 +40,27 @@ export function anyDayIn(month: string) {
 }
 
 const anyTarget = fc.oneof(
-  fc.constant(null),
+  fc.constant({ type: 'none' }),
   fc.integer({ min: 1, max: 31 }).map((value) => ({ type: 'days', value })),
   fc.integer({ min: 100, max: 10_000 }).map((value) => ({ type: 'percent', value: value / 100 })),
 );
 
 /** Any rows at all, even entries and plans that share a date, as a merged backup could leave. */
-export function anyRecordsIn(month: string) {
-  const someDates = fc.subarray(datesOf(month).map(({ date }) => date));
+export function anyRecordsIn(range) {
+  const month = range.first.slice(0, 7);
+  const weekendDays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 });
+  const someDates = fc.subarray(datesIn(range).map(({ date }) => date));
   const rows = (kinds, make) =>
     someDates.chain((dates) =>
       fc.tuple(...dates.map((date) => fc.constantFrom(...kinds).map((kind) => make(date, kind)))),
     );
 
   return fc.record({
-    month: fc.constant(month),
-    weekendDays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 }),
+    weekendDays,
+    pastWeekends: fc.array(fc.record({ month: fc.constant(month), weekendDays }), { maxLength: 1 }),
     entries: rows(['office', 'wfh', 'leave'], entryOn),
     plans: rows(['office', 'leave'], planOn),
     holidays: rows(['Holiday'], (date, name) => ({ date, name })),
-    target: anyTarget,
+    targets: anyTarget.map((target) => [{ month, ...target }]),
   });
 }

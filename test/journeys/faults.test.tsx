@@ -1,4 +1,4 @@
-import * as advice from '../../src/core/advice';
+import * as advice from '../../src/core/targets/advice';
 import { launch, openApp } from '../helpers/app';
 import {
   breakStatements,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Progress } from '../../core/progress';
+import type { Progress } from '../../core/targets/progress';
 import { dashed } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 

@@ -1,15 +1,23 @@
 // What a report says. The preview and the PDF both show these, so they can't disagree.
-import { leaveShortfall } from '../advice';
+import type { DayCounts } from '../attendance/counts';
 import type { CalendarDay, DayKind } from '../calendar';
 import { monthOf, type Day } from '../days';
-import type { Figures, MonthFigures, PeriodFigures } from '../figures';
 import type { Locale } from '../locale';
 import type { Period } from '../periods';
+import { leaveShortfall } from '../targets/advice';
+import type { JudgedPeriod, TargetResult } from '../targets/judge';
+import type { Summary } from '../targets/summary';
 import { countOf, percentText } from '../wording/amounts';
 import { fullDate, monthName } from '../wording/dates';
 import { holidayName } from '../wording/days';
 
-export type Report = { period: Period; figures: PeriodFigures; firstEntry: Day | null; today: Day };
+export type Report = {
+  period: Period;
+  summary: Summary;
+  months: Summary[];
+  firstEntry: Day | null;
+  today: Day;
+};
 
 const VERDICTS = { met: 'Met', inProgress: 'In progress', notMet: 'Not met' };
 
@@ -25,7 +33,7 @@ const KIND_WORDS: Record<DayKind, string> = {
   holiday: 'Holiday',
 };
 
-export function verdictText({ result }: Figures): string {
+export function verdictText(result: TargetResult | null): string {
   return result ? VERDICTS[result.verdict] : 'No target';
 }
 
@@ -43,53 +51,48 @@ export function sourceText(day: CalendarDay): string {
   return isLeave(day) ? 'Booked' : '–';
 }
 
-export function workedShareText({ workedPct, office, daysWorked }: Figures): string {
+export function workedShareText({ workedPct, office, daysWorked }: DayCounts): string {
   if (workedPct === null) return 'No days worked';
   return `${percentText(workedPct)} of days worked (${office} of ${daysWorked})`;
 }
 
-export function formulaLines({ office, workingDays, leave, officePct }: Figures): string[] {
+export function formulaLines({ office, workingDays, leave, officePct }: DayCounts): string[] {
   const words = 'Office days divided by working days not on leave';
   if (officePct === null) return [`${words}.`, 'This period has no such days.'];
   return [`${words}:`, `${office} ÷ (${workingDays} − ${leave}) × 100, to one decimal place.`];
 }
 
-function basisOf({ target, countedDays, workingDays }: MonthFigures): string {
-  if (target?.type === 'percent') return ` (${target.value}% of ${countedDays}, rounded up)`;
-  return target && target.value > workingDays ? ' (capped at the working days)' : '';
+function basisOf({ target, counts: { countedDays, workingDays } }: JudgedPeriod): string {
+  if (target.type === 'percent') return ` (${target.value}% of ${countedDays}, rounded up)`;
+  return target.value > workingDays ? ' (capped at the working days)' : '';
 }
 
 /** The sentences under the verdict. */
-export function targetLines({ period, figures }: Report): string[] {
-  const { result, months } = figures;
-  if (!result) return ['No target was set for this period.'];
+export function targetLines({ period, summary, months }: Report): string[] {
+  const { total, periods } = summary;
+  if (!total) return ['No target was set for this period.'];
 
-  const targeted = months.filter((month) => month.result);
-  const basis = period.type === 'month' ? targeted.map(basisOf).join('') : '';
-  const lines = [`${result.office} of ${countOf(result.required, 'required office day')}${basis}.`];
-  if (targeted.length < months.length) lines.push('Only the months that have a target count.');
-  if (result.verdict === 'inProgress') {
-    const daysLeft = targeted.reduce((sum, month) => sum + month.daysLeft, 0);
-    lines.push(`${result.stillNeeded} more needed, ${countOf(daysLeft, 'working day')} left.`);
+  const basis = period.type === 'month' ? periods.map(basisOf).join('') : '';
+  const lines = [`${total.done} of ${countOf(total.required, 'required office day')}${basis}.`];
+  if (periods.length < months.length) lines.push('Only the months that have a target count.');
+  if (total.verdict === 'inProgress') {
+    const daysLeft = periods.reduce((sum, { counts }) => sum + counts.daysLeft, 0);
+    lines.push(`${total.stillNeeded} more needed, ${countOf(daysLeft, 'working day')} left.`);
   }
-  for (const month of targeted) {
-    const shortfall = leaveShortfall(month);
-    if (shortfall) lines.push(`${shortfall} in ${monthName(month.month)}.`);
+  for (const judged of periods) {
+    const shortfall = leaveShortfall(judged);
+    if (shortfall) lines.push(`${shortfall} in ${monthName(judged.range.first)}.`);
   }
   return lines;
 }
 
-function allDays({ figures }: Report): CalendarDay[] {
-  return figures.months.flatMap(({ days }) => days);
-}
-
 export function hasEntries(report: Report): boolean {
-  return allDays(report).some((day) => day.entry);
+  return report.summary.days.some((day) => day.entry);
 }
 
 /** Working days since the records begin, and any leave or holiday that the totals depend on. */
 export function listedDays(report: Report): CalendarDay[] {
-  const days = allDays(report).filter(({ kind }) => kind !== 'weekend');
+  const days = report.summary.days.filter(({ kind }) => kind !== 'weekend');
   const from = hasEntries(report) || days.some(isLeave) ? report.firstEntry : null;
   return days.filter(
     (day) => isLeave(day) || day.kind === 'holiday' || (from !== null && day.date >= from),
@@ -98,9 +101,10 @@ export function listedDays(report: Report): CalendarDay[] {
 
 /** A month before the records begin, or still to come, has no percentage rather than 0%. */
 export function shownPercent(
-  { month, office, officePct }: MonthFigures,
+  { range, counts: { office, officePct } }: Summary,
   { firstEntry, today }: Report,
 ): number | null {
+  const month = monthOf(range.first);
   const isTracked = month >= monthOf(firstEntry ?? month) && month <= monthOf(today);
   return isTracked || office > 0 ? officePct : null;
 }
@@ -109,7 +113,7 @@ export function shownPercent(
 export function recordsBeginText(report: Report, locale: Locale): string | null {
   const { firstEntry } = report;
   if (firstEntry === null) return null;
-  const earlier = allDays(report).filter((day) => day.date < firstEntry);
+  const earlier = report.summary.days.filter((day) => day.date < firstEntry);
   if (earlier.length === 0) return null;
 
   const begin = `Records begin on ${fullDate(firstEntry, locale)}.`;

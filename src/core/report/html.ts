@@ -1,5 +1,4 @@
 import type { Time } from '../clock';
-import type { Figures } from '../figures';
 import type { Locale } from '../locale';
 import {
   formulaLines,
@@ -16,6 +15,7 @@ import { dayTables } from './dayTables';
 import { markup, type Markup } from './markup';
 import type { Paper } from './paper';
 import { STYLES } from './styles';
+import type { Summary } from '../targets/summary';
 import { percentText, targetText } from '../wording/amounts';
 import { fullDate, monthName, timeText } from '../wording/dates';
 import { periodTitle } from '../wording/periods';
@@ -43,15 +43,15 @@ function header({ period, today }: Report, { name, madeAt, locale }: Options): M
     </header>`;
 }
 
-function summary(report: Report): Markup {
-  const { figures } = report;
+function summaryTable(report: Report): Markup {
+  const { counts, total } = report.summary;
   const totals = [
-    ['Working days', figures.workingDays],
-    ['Office', figures.office],
-    ['Work from home', figures.wfh],
-    ['Leave', figures.leave],
-    ['Not logged', figures.unlogged],
-    ['Still to come', figures.daysLeft],
+    ['Working days', counts.workingDays],
+    ['Office', counts.office],
+    ['Work from home', counts.wfh],
+    ['Leave', counts.leave],
+    ['Not logged', counts.unlogged],
+    ['Still to come', counts.daysLeft],
   ].map(
     ([label, count]) =>
       markup`<td><p class="quiet">${label}</p><p class="figure">${count}</p></td>`,
@@ -64,32 +64,37 @@ function summary(report: Report): Markup {
       <tr>
         <td colspan="3">
           <p class="quiet">Office percentage, whole ${report.period.type}</p>
-          <p class="figure">${percentText(figures.officePct)}</p>
-          ${formulaLines(figures).map((line) => markup`<p>${line}</p>`)}
-          <p class="quiet">${workedShareText(figures)}</p>
+          <p class="figure">${percentText(counts.officePct)}</p>
+          ${formulaLines(counts).map((line) => markup`<p>${line}</p>`)}
+          <p class="quiet">${workedShareText(counts)}</p>
         </td>
         <td colspan="3">
           <p class="quiet">Target</p>
-          <p class="figure">${verdictText(figures)}</p>
+          <p class="figure">${verdictText(total)}</p>
           ${targetLines(report).map((line) => markup`<p>${line}</p>`)}
         </td>
       </tr>
     </table>`;
 }
 
-function monthCells(name: string, target: string, figures: Figures): Markup[] {
-  const { workingDays, office, wfh, leave, unlogged, officePct, result } = figures;
-  const counts = [workingDays, office, wfh, leave, unlogged, percentText(officePct)];
-  const cells = [name, ...counts, target, result?.required ?? '–', verdictText(figures)];
+function monthCells(
+  name: string,
+  target: string,
+  percent: number | null,
+  { counts, total }: Summary,
+): Markup[] {
+  const { workingDays, office, wfh, leave, unlogged } = counts;
+  const figures = [workingDays, office, wfh, leave, unlogged, percentText(percent)];
+  const cells = [name, ...figures, target, total?.required ?? '–', verdictText(total)];
   return cells.map((cell) => markup`<td>${cell}</td>`);
 }
 
 function monthTable(report: Report): Markup {
-  const { figures } = report;
-  const rows = figures.months.map((each) => {
-    const target = each.target ? targetText(each.target) : '–';
-    const shown = { ...each, officePct: shownPercent(each, report) };
-    return markup`<tr>${monthCells(monthName(each.month), target, shown)}</tr>`;
+  const { summary, months } = report;
+  const rows = months.map((month) => {
+    const target = month.periods[0] ? targetText(month.periods[0].target) : '–';
+    const name = monthName(month.range.first);
+    return markup`<tr>${monthCells(name, target, shownPercent(month, report), month)}</tr>`;
   });
   return markup`
     <section>
@@ -99,7 +104,7 @@ function monthTable(report: Report): Markup {
           <th>Month</th><th>Working days</th><th>Office</th><th>WFH</th><th>Leave</th>
           <th>Not logged</th><th>Office %</th><th>Target</th><th>Required</th><th>Result</th>
         </tr></thead>
-        <tbody>${rows}<tr class="total">${monthCells('Total', '', figures)}</tr></tbody>
+        <tbody>${rows}<tr class="total">${monthCells('Total', '', summary.counts.officePct, summary)}</tr></tbody>
       </table>
     </section>`;
 }
@@ -120,7 +125,7 @@ export function reportHtml(report: Report, options: Options): string {
       </head>
       <body>
         ${header(report, options)}
-        ${summary(report)}
+        ${summaryTable(report)}
         ${!hasEntries(report) && markup`<p class="notice figure">No entries</p>`}
         ${recordsBegin && markup`<p class="notice">${recordsBegin}</p>`}
         ${report.period.type !== 'month' && monthTable(report)}

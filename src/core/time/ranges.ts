@@ -1,4 +1,14 @@
-import { dayIn, dayOrLastIn, type Day, type Month } from '../days';
+import {
+  datesOf,
+  dayIn,
+  dayOrLastIn,
+  daysFromTo,
+  monthOf,
+  monthsBetween,
+  type Day,
+  type Month,
+  type Weekday,
+} from '../days';
 
 /** A run of days, both ends included. */
 export type DayRange = { first: Day; last: Day };
@@ -13,4 +23,23 @@ export function rangeAround(dates: Day[]): DayRange {
     first: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
     last: dates.reduce((latest, date) => (date > latest ? date : latest)),
   };
+}
+
+export function isInRange(date: Day, { first, last }: DayRange): boolean {
+  return date >= first && date <= last;
+}
+
+export function datesIn({ first, last }: DayRange): { date: Day; weekday: Weekday }[] {
+  return monthsBetween(monthOf(first), monthOf(last))
+    .flatMap(datesOf)
+    .filter(({ date }) => date >= first && date <= last);
+}
+
+/** The part of an unbroken run of days that lies in the range. */
+export function sliceDays<Dated extends { date: Day }>(days: Dated[], range: DayRange): Dated[] {
+  const start = days[0]?.date ?? range.first;
+  return days.slice(
+    Math.max(0, daysFromTo(start, range.first)),
+    Math.max(0, daysFromTo(start, range.last) + 1),
+  );
 }

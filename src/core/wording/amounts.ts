@@ -1,5 +1,5 @@
-import type { Figures } from '../figures';
 import type { Target } from '../records';
+import type { Summary } from '../targets/summary';
 
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : plural}`;
@@ -14,10 +14,10 @@ export function percentText(percent: number | null): string {
 }
 
 /** "6 of 10 office days", or "6 office days" with no target. */
-export function officeDaysText({ office, result }: Figures): string {
-  return result
-    ? `${result.office} of ${countOf(result.required, 'office day')}`
-    : countOf(office, 'office day');
+export function officeDaysText({ counts, total }: Pick<Summary, 'counts' | 'total'>): string {
+  return total
+    ? `${total.done} of ${countOf(total.required, 'office day')}`
+    : countOf(counts.office, 'office day');
 }
 
 /** "a, b and c" */

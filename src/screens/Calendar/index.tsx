@@ -25,14 +25,14 @@ export default function CalendarScreen({
 
   if (!source.data) return <Screen title="Calendar" source={source} />;
 
-  const { today, figures } = source.data;
-  const showMonth = (month: Month): void =>
-    navigation.setParams({ month: month === monthOf(today) ? null : month });
+  const { today, month, summary } = source.data;
+  const showMonth = (next: Month): void =>
+    navigation.setParams({ month: next === monthOf(today) ? null : next });
   const actions = selection ? (
     <Button label="Cancel" icon="close" look="dashed" small onPress={() => select(null)} />
   ) : (
     <>
-      {figures.month !== monthOf(today) && (
+      {month !== monthOf(today) && (
         <IconButton
           icon="today-outline"
           label="Back to today"
@@ -54,14 +54,15 @@ export default function CalendarScreen({
       }
     >
       <MonthCard
-        figures={figures}
+        month={month}
+        days={summary.days}
         today={today}
         selection={selection}
         onSelect={select}
         onShowMonth={showMonth}
       />
-      {!selection && <UsualDaysButton days={figures.days} />}
-      {!selection && <MonthSummary figures={figures} today={today} />}
+      {!selection && <UsualDaysButton days={summary.days} />}
+      {!selection && <MonthSummary summary={summary} today={today} />}
     </Screen>
   );
 }

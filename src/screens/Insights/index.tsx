@@ -57,7 +57,7 @@ export default function InsightsScreen(): ReactElement {
     );
   }
 
-  const { figures, bars, trend } = insights;
+  const { summary, bars, trend } = insights;
   return (
     <Screen title="Insights" source={source} headerAction={exportButton}>
       <PeriodPicker period={period} today={today} onChange={handlePeriodChange} />
@@ -65,8 +65,8 @@ export default function InsightsScreen(): ReactElement {
         <EmptyState icon="hourglass-outline" message="Your records begin after this period." />
       ) : (
         <>
-          <StatTiles figures={figures} type={period.type} />
-          <StatusPie figures={figures} />
+          <StatTiles summary={summary} type={period.type} />
+          <StatusPie counts={summary.counts} />
           <MonthBars months={bars} today={today} />
           <Trend points={trend} />
           <Patterns insights={insights} />

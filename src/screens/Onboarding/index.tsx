@@ -7,8 +7,9 @@ import { Button } from '../../components/UI/Button';
 import { Heading } from '../../components/UI/Heading';
 import { Remark } from '../../components/UI/Remark';
 import { Screen } from '../../components/UI/Screen';
+import { monthOf } from '../../core/days';
 import type { Settings } from '../../core/records';
-import { parseTarget, type TargetDraft } from '../../core/targets';
+import { parseTarget, type TargetDraft } from '../../core/targets/draft';
 import type { StackProps } from '../../navigation/routes';
 import { useSession } from '../../state/session';
 import { useToday } from '../../state/today';
@@ -20,7 +21,7 @@ export default function OnboardingScreen({ navigation }: StackProps<'Onboarding'
   const [draft, setDraft] = useState<TargetDraft | null>(null);
   const [error, setError] = useState<string>();
   if (!source.view) return <Screen source={source} />;
-  const { figures } = source.view;
+  const { today, monthCounts } = source.view;
 
   function edit(next: TargetDraft | null): void {
     setDraft(next);
@@ -28,7 +29,7 @@ export default function OnboardingScreen({ navigation }: StackProps<'Onboarding'
   }
 
   function start(): void {
-    const target = draft && parseTarget(draft, figures);
+    const target = draft && parseTarget(draft, { ...monthCounts, month: monthOf(today.date) });
     if (target?.error) setError(target.error);
     else finishOnboarding(mode, target?.value ?? null);
   }

@@ -17,7 +17,7 @@ export default function TodayScreen(): ReactElement {
   const source = useToday();
   if (!source.view) return <Screen title="Today" source={source} />;
 
-  const { today, week, figures, missedDay } = source.view;
+  const { today, week, period, monthCounts, missedDay } = source.view;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
@@ -28,7 +28,7 @@ export default function TodayScreen(): ReactElement {
       <StatusBanner today={today} />
       {missedDay && <CatchUp date={missedDay} onDismiss={source.dismissCatchUp} />}
       <BackupOffer />
-      <BadgeCard figures={figures} />
+      <BadgeCard today={today.date} period={period} monthCounts={monthCounts} />
       <WeekCard week={week} today={today.date} />
     </Screen>
   );

@@ -10,7 +10,6 @@ import { Card } from '../../../components/UI/Card';
 import { Pager } from '../../../components/UI/Pager';
 import type { CalendarDay } from '../../../core/calendar';
 import { shiftMonth, type Day, type Month } from '../../../core/days';
-import type { MonthFigures } from '../../../core/figures';
 import { datesUnderHeading, toggleDates } from '../../../core/selection';
 import { monthRange } from '../../../core/time/ranges';
 import { inWeeks } from '../../../core/weeks';
@@ -21,7 +20,8 @@ import { useLocale } from '../../../state/locale';
 import { useDragToSelect } from '../useDragToSelect';
 
 type Props = {
-  figures: MonthFigures;
+  month: Month;
+  days: CalendarDay[];
   today: Day;
   selection: Day[] | null;
   onSelect: (dates: Day[]) => void;
@@ -29,7 +29,8 @@ type Props = {
 };
 
 export function MonthCard({
-  figures: { month, days },
+  month,
+  days,
   today,
   selection,
   onSelect,

@@ -5,33 +5,31 @@ import { TargetPips } from '../../../components/targets/TargetPips';
 import { Card } from '../../../components/UI/Card';
 import { Counts } from '../../../components/UI/Counts';
 import { Remark } from '../../../components/UI/Remark';
-import { monthOf, type Day } from '../../../core/days';
-import type { MonthFigures } from '../../../core/figures';
-import { progressOf } from '../../../core/progress';
+import type { Day } from '../../../core/days';
+import { progressOf } from '../../../core/targets/progress';
+import type { Summary } from '../../../core/targets/summary';
+import { isInRange } from '../../../core/time/ranges';
 import { officeDaysText } from '../../../core/wording/amounts';
 import { dayAndMonth, monthName } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/locale';
 
-export function MonthSummary({
-  figures,
-  today,
-}: {
-  figures: MonthFigures;
-  today: Day;
-}): ReactElement {
+type Props = { summary: Summary; today: Day };
+
+export function MonthSummary({ summary, today }: Props): ReactElement {
+  const { range, days, counts, total } = summary;
   const locale = useLocale();
-  const title = figures.month === monthOf(today) ? 'Month so far' : monthName(figures.month);
+  const title = isInRange(today, range) ? 'Month so far' : monthName(range.first);
   return (
-    <Card title={title} aside={officeDaysText(figures)}>
-      {figures.result && <TargetPips progress={progressOf(figures)} />}
+    <Card title={title} aside={officeDaysText(summary)}>
+      {total && <TargetPips progress={progressOf(total)} />}
       <Counts
         counts={[
-          ...statusCounts(figures),
-          { label: 'Planned', value: figures.plannedOffice, tone: 'primary' },
-          { label: 'Not logged', value: figures.unlogged, tone: 'warning' },
+          ...statusCounts(counts),
+          { label: 'Planned', value: counts.plannedOffice, tone: 'primary' },
+          { label: 'Not logged', value: counts.unlogged, tone: 'warning' },
         ]}
       />
-      {figures.days.map(
+      {days.map(
         ({ date, holiday }) =>
           holiday && (
             <Remark

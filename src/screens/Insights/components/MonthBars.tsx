@@ -2,26 +2,27 @@ import type { ReactElement } from 'react';
 
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { Card } from '../../../components/UI/Card';
-import { monthOf, type Day } from '../../../core/days';
-import type { MonthFigures } from '../../../core/figures';
+import type { Day } from '../../../core/days';
+import type { Summary } from '../../../core/targets/summary';
+import { isInRange } from '../../../core/time/ranges';
 import { officeDaysText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
 
 const TITLE = 'Office days per month';
 
-export function MonthBars({ months, today }: { months: MonthFigures[]; today: Day }): ReactElement {
-  const spoken = months.map((figures) => `${monthName(figures.month)} ${officeDaysText(figures)}`);
-  const columns = months.map(({ month, office, plannedOffice, result }) => ({
-    label: monthName(month, months.length > 6 ? 'narrow' : 'abbreviated'),
-    count: office,
-    planned: plannedOffice,
-    line: result?.required ?? null,
+export function MonthBars({ months, today }: { months: Summary[]; today: Day }): ReactElement {
+  const spoken = months.map((month) => `${monthName(month.range.first)} ${officeDaysText(month)}`);
+  const columns = months.map(({ range, counts, total }) => ({
+    label: monthName(range.first, months.length > 6 ? 'narrow' : 'abbreviated'),
+    count: counts.office,
+    planned: counts.plannedOffice,
+    line: total?.required ?? null,
     hue: 'primary' as const,
-    isCurrent: month === monthOf(today),
+    isCurrent: isInRange(today, range),
   }));
 
   return (
-    <Card title={TITLE} aside={months.some(({ result }) => result) ? '— Target' : undefined}>
+    <Card title={TITLE} aside={months.some(({ total }) => total) ? '— Target' : undefined}>
       <ColumnChart columns={columns} summary={`${TITLE}: ${spoken.join(', ')}`} />
     </Card>
   );

@@ -11,7 +11,7 @@ import { weekdayName } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/locale';
 
 export function Patterns({ insights }: { insights: Insights }): ReactElement {
-  const habits = weekdayHabits(insights.figures, useLocale().firstWeekday);
+  const habits = weekdayHabits(insights.summary.days, useLocale().firstWeekday);
   return (
     <Card title="Work patterns">
       <Text>{habitsText(habits)}</Text>

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/UI/Card';
 import { Text } from '../../../components/UI/Text';
-import type { Figures } from '../../../core/figures';
 import type { PeriodType } from '../../../core/periods';
+import type { Summary } from '../../../core/targets/summary';
 import { percentText } from '../../../core/wording/amounts';
 import { RADIUS } from '../../../theme/tokens';
 
@@ -14,15 +14,15 @@ const TARGET_CAPTIONS = {
   notMet: 'Not met',
 };
 
-export function StatTiles({ figures, type }: { figures: Figures; type: PeriodType }): ReactElement {
-  const { officePct, workedPct, result } = figures;
+export function StatTiles({ summary, type }: { summary: Summary; type: PeriodType }): ReactElement {
+  const { counts, total } = summary;
   const tiles = [
-    { value: percentText(officePct), caption: `of the ${type}` },
-    { value: percentText(workedPct), caption: 'of days worked' },
-    result
+    { value: percentText(counts.officePct), caption: `of the ${type}` },
+    { value: percentText(counts.workedPct), caption: 'of days worked' },
+    total
       ? {
-          value: `${result.office} of ${result.required}`,
-          caption: TARGET_CAPTIONS[result.verdict],
+          value: `${total.done} of ${total.required}`,
+          caption: TARGET_CAPTIONS[total.verdict],
         }
       : { value: '–', caption: 'No target' },
   ];

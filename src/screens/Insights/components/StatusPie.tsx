@@ -6,21 +6,21 @@ import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Card } from '../../../components/UI/Card';
 import { IconChip } from '../../../components/UI/IconChip';
 import { Text } from '../../../components/UI/Text';
+import type { DayCounts } from '../../../core/attendance/counts';
 import { STATUSES } from '../../../core/calendar';
-import type { Figures } from '../../../core/figures';
 import { countOf } from '../../../core/wording/amounts';
 import { KIND_NAMES } from '../../../core/wording/days';
 import { usePalette } from '../../../theme/useTheme';
 
-export function StatusPie({ figures }: { figures: Figures }): ReactElement {
+export function StatusPie({ counts }: { counts: DayCounts }): ReactElement {
   const palette = usePalette();
-  const total = figures.daysWorked + figures.leave;
-  const slices = STATUSES.filter((status) => figures[status] > 0).map((status) => ({
-    value: figures[status],
+  const total = counts.daysWorked + counts.leave;
+  const slices = STATUSES.filter((status) => counts[status] > 0).map((status) => ({
+    value: counts[status],
     color: palette[STATUS_LOOKS[status].hue].graphic,
   }));
   const summary = STATUSES.map(
-    (status) => `${KIND_NAMES[status]} ${countOf(figures[status], 'day')}`,
+    (status) => `${KIND_NAMES[status]} ${countOf(counts[status], 'day')}`,
   ).join(', ');
 
   const middle = (): ReactElement => (
@@ -51,7 +51,7 @@ export function StatusPie({ figures }: { figures: Figures }): ReactElement {
           <View key={status} style={styles.line}>
             <IconChip {...STATUS_LOOKS[status]} />
             <Text style={styles.name}>{KIND_NAMES[status]}</Text>
-            <Text strong>{countOf(figures[status], 'day')}</Text>
+            <Text strong>{countOf(counts[status], 'day')}</Text>
           </View>
         ))}
       </View>

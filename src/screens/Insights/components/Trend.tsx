@@ -4,6 +4,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { BARE_PLOT, ChartFrame } from '../../../components/charts/ChartFrame';
 import { Card } from '../../../components/UI/Card';
 import { Text } from '../../../components/UI/Text';
+import { monthOf } from '../../../core/days';
 import type { TrendPoint } from '../../../core/insights';
 import { percentText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
@@ -14,8 +15,8 @@ import { usePalette } from '../../../theme/useTheme';
 const TITLE = 'Office percentage';
 
 function lateStartText([first]: TrendPoint[]): string | null {
-  const from = first?.figures.months[0]?.month;
-  if (!first || !from || from === first.period.first) return null;
+  const from = first?.summary.range.first;
+  if (!first || !from || monthOf(from) === first.period.first) return null;
   return `Here, ${periodTitle(first.period)} counts from ${monthName(from)}, when your records begin.`;
 }
 
@@ -26,17 +27,17 @@ export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
   const running = points.find(({ isRunning }) => isRunning);
   const lateStart = lateStartText(points);
 
-  const percents = points.map(({ figures }) => figures.officePct);
+  const percents = points.map(({ summary }) => summary.counts.officePct);
   const top = Math.max(10, ...percents.map((value) => value ?? 0));
   // Zero sits a little above the plot's edge, which would cut its dot in half.
   const lift = top / 20;
   const spoken = points.map(
-    ({ period, figures, isRunning }) =>
-      `${periodTitle(period)} ${percentText(figures.officePct)}${isRunning ? ' so far' : ''}`,
+    ({ period, summary, isRunning }) =>
+      `${periodTitle(period)} ${percentText(summary.counts.officePct)}${isRunning ? ' so far' : ''}`,
   );
-  const ticks = points.map(({ period, figures, isRunning }) => ({
+  const ticks = points.map(({ period, summary, isRunning }) => ({
     label: periodTick(period),
-    value: percentText(figures.officePct),
+    value: percentText(summary.counts.officePct),
     isCurrent: isRunning,
   }));
   // A period spent wholly on leave has no percentage, so the line breaks there.

@@ -6,7 +6,7 @@ import { Choices } from '../../../components/UI/Choices';
 import { Field } from '../../../components/UI/Field';
 import { Heading } from '../../../components/UI/Heading';
 import { Text } from '../../../components/UI/Text';
-import type { TargetDraft } from '../../../core/targets';
+import type { TargetDraft } from '../../../core/targets/draft';
 
 type Preset = { label: string; draft: TargetDraft | null; hint: string };
 

@@ -21,42 +21,43 @@ import { monthName } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/locale';
 
 export function Summary({ report }: { report: Report }): ReactElement {
-  const { figures, period } = report;
+  const { period, months } = report;
+  const { counts, total } = report.summary;
   const recordsBegin = recordsBeginText(report, useLocale());
 
   return (
     <Card
       title={hasEntries(report) ? 'Summary' : 'No entries'}
-      aside={countOf(figures.workingDays, 'working day')}
+      aside={countOf(counts.workingDays, 'working day')}
       style={styles.card}
     >
       <Counts
         counts={[
-          ...statusCounts(figures),
-          { label: 'Not logged', value: figures.unlogged, tone: 'warning' },
-          { label: 'To come', value: figures.daysLeft, tone: 'muted' },
+          ...statusCounts(counts),
+          { label: 'Not logged', value: counts.unlogged, tone: 'warning' },
+          { label: 'To come', value: counts.daysLeft, tone: 'muted' },
         ]}
       />
       <Divider />
       <Fact
         label={`Office, whole ${period.type}`}
-        value={percentText(figures.officePct)}
+        value={percentText(counts.officePct)}
         hue="primary"
       />
-      <Text tone="muted">{workedShareText(figures)}</Text>
+      <Text tone="muted">{workedShareText(counts)}</Text>
       <Divider />
       <Fact
         label="Target"
-        value={verdictText(figures)}
-        hue={figures.result?.verdict === 'met' ? 'success' : 'primary'}
+        value={verdictText(total)}
+        hue={total?.verdict === 'met' ? 'success' : 'primary'}
       />
       <Text tone="muted">{targetLines(report).join(' ')}</Text>
       {period.type !== 'month' &&
-        figures.months.map((month) => (
+        months.map((month) => (
           <Fact
-            key={month.month}
-            label={`${monthName(month.month, 'abbreviated')} · ${officeDaysText(month)}`}
-            value={verdictText(month)}
+            key={month.range.first}
+            label={`${monthName(month.range.first, 'abbreviated')} · ${officeDaysText(month)}`}
+            value={verdictText(month.total)}
           />
         ))}
       {recordsBegin && <Remark icon="information-circle-outline" text={recordsBegin} />}

@@ -7,7 +7,7 @@ import { Choices } from '../../../components/UI/Choices';
 import { FieldError } from '../../../components/UI/FieldError';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Text } from '../../../components/UI/Text';
-import { stepTarget, type TargetDraft } from '../../../core/targets';
+import { stepTarget, type TargetDraft } from '../../../core/targets/draft';
 import { RADIUS, TIGHT_TEXT_SCALE, TYPE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 

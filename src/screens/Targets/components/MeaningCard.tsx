@@ -7,33 +7,36 @@ import { Divider } from '../../../components/UI/Divider';
 import { Fact } from '../../../components/UI/Fact';
 import { Remark } from '../../../components/UI/Remark';
 import { Text } from '../../../components/UI/Text';
-import { leaveShortfall } from '../../../core/advice';
-import type { MonthFigures } from '../../../core/figures';
-import { progressOf } from '../../../core/progress';
+import type { DayCounts } from '../../../core/attendance/counts';
+import { leaveShortfall } from '../../../core/targets/advice';
+import type { JudgedPeriod } from '../../../core/targets/judge';
+import { progressOf } from '../../../core/targets/progress';
 import { countOf } from '../../../core/wording/amounts';
 
+type Props = { counts: DayCounts; period: JudgedPeriod | null };
+
 /** What the target in the form would come to. */
-export function MeaningCard({ figures }: { figures: MonthFigures }): ReactElement {
-  const { target, office, plannedOffice, workingDays, leave, countedDays } = figures;
-  const progress = progressOf(figures);
-  const shortfall = leaveShortfall(figures);
-  const isPercent = target?.type === 'percent';
+export function MeaningCard({ counts, period }: Props): ReactElement {
+  const { workingDays, leave, countedDays } = counts;
+  const shortfall = period && leaveShortfall(period);
+  const isPercent = period?.target.type === 'percent';
 
   return (
     <Card title="What that means" style={styles.card}>
       <Fact label="Working days" value={workingDays} />
       {isPercent && leave > 0 && <Fact label="Less leave" value={`− ${leave}`} />}
       <Divider />
-      {target ? (
+      {period ? (
         <>
           <Fact
-            label={isPercent ? `${target.value}% of ${countedDays}` : 'Required'}
-            value={countOf(progress.goal, 'office day')}
+            label={isPercent ? `${period.target.value}% of ${countedDays}` : 'Required'}
+            value={countOf(period.required, 'office day')}
             hue="primary"
           />
-          <TargetPips progress={progress} />
+          <TargetPips progress={progressOf(period)} />
           <Text variant="caption" tone="muted">
-            {office} done · {plannedOffice} planned · {progress.unplanned} more needed
+            {period.done} done · {period.planned} planned · {progressOf(period).unplanned} more
+            needed
           </Text>
           {shortfall && <Remark icon="warning" tone="warning" text={shortfall} />}
         </>

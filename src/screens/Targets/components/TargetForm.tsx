@@ -13,29 +13,29 @@ import { Remark } from '../../../components/UI/Remark';
 import { SwitchRow } from '../../../components/UI/Row';
 import { Screen } from '../../../components/UI/Screen';
 import { monthOf, shiftMonth } from '../../../core/days';
-import { monthFigures } from '../../../core/figures';
 import type { Target } from '../../../core/records';
-import { draftOf, parseTarget, type TargetDraft } from '../../../core/targets';
+import { draftOf, parseTarget, type TargetDraft } from '../../../core/targets/draft';
+import { judgePeriod } from '../../../core/targets/judge';
 import { monthName, monthTitle } from '../../../core/wording/dates';
 import { useTargets, type TargetsView } from '../../../state/targets';
 
 type Props = { view: TargetsView; thisMonthOnly: boolean };
 
 export function TargetForm({
-  view: { today, records, carriesUntil, hintsAtHolidays },
+  view: { today, month, summary, carriesUntil, hintsAtHolidays },
   thisMonthOnly,
 }: Props): ReactElement {
   const targets = useTargets();
-  const stored = monthFigures(records, today);
+  const { range, counts, periods } = summary;
+  const stored = { month, target: periods[0]?.target ?? null, workingDays: counts.workingDays };
   const [edited, setDraft] = useState<TargetDraft | null>(null);
   const [isDone, setDone] = useState(false);
   const [carryForward, setCarryForward] = useState(!thisMonthOnly);
   const [triedToSave, setTriedToSave] = useState(false);
 
-  const { month } = records;
   const draft = edited ?? draftOf(stored);
   const parsed = parseTarget(draft, stored);
-  const preview = monthFigures({ ...records, target: parsed.value ?? null }, today);
+  const preview = parsed.ok ? judgePeriod({ target: parsed.value, range }, counts, today) : null;
   const error = triedToSave || draft.text !== '' ? parsed.error : undefined;
 
   function store(target: Target | null): void {
@@ -64,9 +64,9 @@ export function TargetForm({
         draft={draft}
         onChange={setDraft}
         error={error}
-        workingDays={preview.workingDays}
+        workingDays={counts.workingDays}
       />
-      <MeaningCard figures={preview} />
+      <MeaningCard counts={counts} period={preview} />
       {hintsAtHolidays && <HolidayHint />}
       {month < monthOf(today) ? (
         <Remark icon="information-circle-outline" text={`This changes ${monthName(month)} only.`} />
@@ -85,7 +85,7 @@ export function TargetForm({
           />
         </Group>
       )}
-      {records.target && (
+      {stored.target && (
         <Button label="Remove target" look="plain" hue="danger" onPress={() => store(null)} />
       )}
       <DiscardGuard hasChanges={draft.text !== draftOf(stored, draft.type).text} isDone={isDone} />

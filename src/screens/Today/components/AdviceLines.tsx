@@ -5,15 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/UI/Icon';
 import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
-import { adviceFor } from '../../../core/advice';
-import type { MonthFigures } from '../../../core/figures';
+import type { Advice } from '../../../core/targets/advice';
 import { dashed, RADIUS } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 
-export function AdviceLines({ figures }: { figures: MonthFigures }): ReactElement {
+export function AdviceLines({ advice }: { advice: Advice }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { headline, detail, nextStep } = adviceFor(figures);
+  const { headline, detail, nextStep } = advice;
 
   function takeStep(): void {
     if (nextStep?.leadsTo === 'calendar') {

@@ -9,19 +9,24 @@ import { Icon } from '../../../components/UI/Icon';
 import { Ring } from '../../../components/UI/Ring';
 import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
-import type { MonthFigures } from '../../../core/figures';
-import { ringShares } from '../../../core/progress';
+import type { DayCounts } from '../../../core/attendance/counts';
+import type { Day } from '../../../core/days';
+import { adviceFor } from '../../../core/targets/advice';
+import type { JudgedPeriod } from '../../../core/targets/judge';
+import { ringShares } from '../../../core/targets/progress';
 import { officeDaysText, targetText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
 import { RADIUS, TYPE } from '../../../theme/tokens';
 
-/** The month at a glance, drawn as an office badge. */
-export function BadgeCard({ figures }: { figures: MonthFigures }): ReactElement {
+type Props = { today: Day; period: JudgedPeriod | null; monthCounts: DayCounts };
+
+/** The running period at a glance, drawn as an office badge. */
+export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
   const navigation = useNavigation();
   const ringSize = useWindowDimensions().height < 900 ? 148 : 192;
-  const { month, target, office, plannedOffice, result } = figures;
-  const targetLine = target ? `Target ${targetText(target)}` : 'No target';
-  const spoken = `${monthName(month)}: ${officeDaysText(figures)}, ${plannedOffice} planned. ${targetLine}`;
+  const { office, plannedOffice } = monthCounts;
+  const targetLine = period ? `Target ${targetText(period.target)}` : 'No target';
+  const spoken = `${monthName(today)}: ${officeDaysText({ counts: monthCounts, total: period })}, ${plannedOffice} planned. ${targetLine}`;
 
   return (
     <Card style={styles.card}>
@@ -34,7 +39,7 @@ export function BadgeCard({ figures }: { figures: MonthFigures }): ReactElement 
       >
         <View style={styles.heading}>
           <Text variant="cardTitle" tight style={styles.month}>
-            {monthName(month)}
+            {monthName(today)}
           </Text>
           <Text tone="muted" tight>
             {targetLine}
@@ -43,29 +48,29 @@ export function BadgeCard({ figures }: { figures: MonthFigures }): ReactElement 
         </View>
         <View style={styles.ring}>
           <Ring
-            {...ringShares(figures)}
+            {...ringShares(period, monthCounts)}
             size={ringSize}
-            hue={result?.verdict === 'met' ? 'success' : 'primary'}
+            hue={period?.verdict === 'met' ? 'success' : 'primary'}
           >
             <Text variant="hero" tight numberOfLines={1} adjustsFontSizeToFit>
               {office}
-              {result && (
+              {period && (
                 <Text
                   variant="row"
                   tone="muted"
                   strong
                   tight
                   style={styles.required}
-                >{` of ${result.required}`}</Text>
+                >{` of ${period.required}`}</Text>
               )}
             </Text>
             <Text variant="caption" tone="muted" tight>
-              {(result?.required ?? office) === 1 ? 'office day' : 'office days'}
+              {(period?.required ?? office) === 1 ? 'office day' : 'office days'}
             </Text>
           </Ring>
         </View>
       </Tappable>
-      <AdviceLines figures={figures} />
+      <AdviceLines advice={adviceFor(period, monthCounts)} />
     </Card>
   );
 }

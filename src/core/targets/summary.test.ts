@@ -1,11 +1,16 @@
-import { monthFigures, percentOf, periodFigures } from './figures';
-import { entriesOn, entryOn, monthWith, planOn, weekdaysOf } from '../../test/helpers/records';
+import { entriesOn, entryOn, planOn, summaryOf, weekdaysOf } from '../../../test/helpers/records';
+import { percentOf } from '../attendance/counts';
+import { monthRange } from '../time/ranges';
 
 const TODAY = '2026-09-16';
 const percent = (value) => ({ type: 'percent', value });
 const days = (value) => ({ type: 'days', value });
-const figuresOf = (month, records = {}, today = TODAY) =>
-  monthFigures(monthWith(month, records), today);
+
+function figuresOf(month, { target, ...records } = {}, today = TODAY) {
+  const targets = target ? [{ month, ...target }] : [];
+  const { counts, total } = summaryOf(monthRange(month), { ...records, targets }, today);
+  return { ...counts, result: total };
+}
 
 describe('worked cases', () => {
   test('September 2026 with 2 leave, 8 office and 40% is met', () => {
@@ -57,15 +62,11 @@ describe('worked cases', () => {
   });
 
   test('8 days first set for February 2026 requires 16 in Q1', () => {
-    const months = [
-      figuresOf('2026-01'),
-      figuresOf('2026-02', { target: days(8) }),
-      figuresOf('2026-03', { target: days(8) }),
-    ];
+    const targets = [{ month: '2026-02', ...days(8) }];
 
-    expect(periodFigures(months, TODAY)).toMatchObject({
-      workingDays: 64,
-      result: { required: 16 },
+    expect(summaryOf(monthRange('2026-01', '2026-03'), { targets }, TODAY)).toMatchObject({
+      counts: { workingDays: 64 },
+      total: { required: 16 },
     });
   });
 
@@ -129,13 +130,13 @@ test.each([
 });
 
 test('office days in a month with no target don’t count toward the quarter’s', () => {
-  const months = [
-    figuresOf('2026-01', { entries: entriesOn('2026-01', [5, 6], 'office') }),
-    figuresOf('2026-02', { target: days(2) }),
-  ];
+  const records = {
+    entries: entriesOn('2026-01', [5, 6], 'office'),
+    targets: [{ month: '2026-02', ...days(2) }],
+  };
 
-  expect(periodFigures(months, TODAY)).toMatchObject({
-    office: 2,
-    result: { office: 0, verdict: 'notMet' },
+  expect(summaryOf(monthRange('2026-01', '2026-03'), records, TODAY)).toMatchObject({
+    counts: { office: 2 },
+    total: { done: 0, verdict: 'notMet' },
   });
 });

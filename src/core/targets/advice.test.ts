@@ -1,12 +1,11 @@
 import { adviceFor } from './advice';
-import { monthFigures } from './figures';
-import { entriesOn, entryOn, monthWith, planOn, weekdaysOf } from '../../test/helpers/records';
+import { entriesOn, entryOn, planOn, summaryOf, weekdaysOf } from '../../../test/helpers/records';
+import { monthRange } from '../time/ranges';
 
 function advise(today, required, records = {}) {
-  const target = required && { type: 'days', value: required };
-  const { headline, detail, nextStep } = adviceFor(
-    monthFigures(monthWith('2026-09', { target, ...records }), today),
-  );
+  const targets = required ? [{ month: '2026-09', type: 'days', value: required }] : [];
+  const { periods, counts } = summaryOf(monthRange('2026-09'), { targets, ...records }, today);
+  const { headline, detail, nextStep } = adviceFor(periods[0] ?? null, counts);
   return [headline, detail, nextStep?.label];
 }
 

@@ -1,27 +1,6 @@
-import * as fc from 'fast-check';
-
-import { parseTarget, requiredDays, stepTarget } from './targets';
+import { parseTarget, stepTarget } from './draft';
 
 const parse = (type, text) => parseTarget({ type, text }, { month: '2026-09', workingDays: 22 });
-
-test.each([
-  [28, 7],
-  [56, 14],
-])('%i percent of 25 days requires exactly %i', (value, required) => {
-  expect(requiredDays({ type: 'percent', value }, 25, 0)).toBe(required);
-});
-
-test('a percent target requires the fewest days that reach it', () => {
-  return fc.assert(
-    fc.property(fc.integer({ min: 100, max: 10_000 }), fc.nat(31), (hundredths, days) => {
-      const required = requiredDays({ type: 'percent', value: hundredths / 100 }, days, 0);
-
-      expect(required * 10_000).toBeGreaterThanOrEqual(hundredths * days);
-      expect((required - 1) * 10_000).toBeLessThan(hundredths * days);
-    }),
-    { numRuns: 2000 },
-  );
-});
 
 test.each([
   ['days', ' 22 ', 22],

@@ -1,14 +1,7 @@
-import { shiftMonth, type Month } from './days';
-import { invalid, parseWholeNumber, valid, type Parsed } from './parsed';
-import type { Target } from './records';
-import { monthName } from './wording/dates';
-
-export function requiredDays(target: Target, workingDays: number, leave: number): number {
-  if (target.type === 'days') return Math.min(target.value, workingDays);
-  // Whole hundredths of a percent: in floating point, 28% of 25 is a little over 7.
-  const hundredths = Math.round(target.value * 100);
-  return Math.ceil((hundredths * (workingDays - leave)) / 10_000);
-}
+import type { Month } from '../days';
+import { invalid, parseWholeNumber, valid, type Parsed } from '../parsed';
+import type { Target } from '../records';
+import { monthName } from '../wording/dates';
 
 /** A target as it stands in a form. */
 export type TargetDraft = { type: Target['type']; text: string };
@@ -55,13 +48,4 @@ export function stepTarget(
   const current = parseInt(draft.text, 10) || 0;
   const steps = direction > 0 ? Math.floor(current / step) + 1 : Math.ceil(current / step) - 1;
   return { type: draft.type, text: String(Math.max(1, Math.min(max, steps * step))) };
-}
-
-/** A null target removes the month's target. */
-export type TargetChange = { month: Month; target: Target | null; carryForward: boolean };
-
-/** The month that must keep the target it has now, so that the change stops short of it. */
-export function monthToShield(change: TargetChange, thisMonth: Month): Month | null {
-  const carries = change.carryForward && change.month >= thisMonth;
-  return carries ? null : shiftMonth(change.month, 1);
 }

@@ -1,5 +1,6 @@
-import type { Figures } from './figures';
-import { countOf } from './wording/amounts';
+import type { JudgedPeriod } from './judge';
+import type { DayCounts } from '../attendance/counts';
+import { countOf } from '../wording/amounts';
 
 export type Advice = {
   headline: string;
@@ -9,12 +10,12 @@ export type Advice = {
 };
 
 /** Leave never lowers a days target, so it can put the target beyond the days that remain. */
-export function leaveShortfall({ countedDays, result }: Figures): string | null {
-  if (!result || countedDays >= result.required) return null;
+export function leaveShortfall({ counts: { countedDays }, required }: JudgedPeriod): string | null {
+  if (countedDays >= required) return null;
   return `Only ${countOf(countedDays, 'working day')} outside leave`;
 }
 
-function planningStep({ plannedOffice, daysLeft, unlogged }: Figures, needed: number): string {
+function planningStep({ plannedOffice, daysLeft, unlogged }: DayCounts, needed: number): string {
   if (needed > daysLeft) {
     return `${countOf(unlogged, 'earlier day')} ${unlogged === 1 ? 'is' : 'are'} not logged`;
   }
@@ -23,28 +24,28 @@ function planningStep({ plannedOffice, daysLeft, unlogged }: Figures, needed: nu
   return `${plannedOffice} planned. Plan ${needed - plannedOffice} more to be on track.`;
 }
 
-/** Turns the running month's figures into where the user stands and what to do about it. */
-export function adviceFor(figures: Figures): Advice {
-  const { result, daysLeft, unlogged } = figures;
+/** Turns the running period into where the user stands and what to do about it. */
+export function adviceFor(period: JudgedPeriod | null, month: DayCounts): Advice {
+  const { daysLeft, unlogged } = period?.counts ?? month;
   const left = `${countOf(daysLeft, 'working day')} left`;
 
-  if (!result) {
+  if (!period) {
     const nextStep = { label: 'Set a monthly target', leadsTo: 'newTarget' } as const;
     return { headline: 'No target this month', detail: left, nextStep };
   }
-  if (result.verdict === 'met') return { headline: 'Target met', detail: left, nextStep: null };
+  if (period.verdict === 'met') return { headline: 'Target met', detail: left, nextStep: null };
 
-  const needed = result.stillNeeded;
+  const needed = period.stillNeeded;
   if (needed > daysLeft + unlogged) {
     return {
       headline: 'Target out of reach',
-      detail: leaveShortfall(figures) ?? `${needed} more needed, ${left}`,
+      detail: leaveShortfall(period) ?? `${needed} more needed, ${left}`,
       nextStep: { label: 'Change this month’s target', leadsTo: 'thisMonthsTarget' },
     };
   }
   return {
     headline: `${countOf(needed, 'more office day')} needed`,
     detail: left,
-    nextStep: { label: planningStep(figures, needed), leadsTo: 'calendar' },
+    nextStep: { label: planningStep(period.counts, needed), leadsTo: 'calendar' },
   };
 }

@@ -1,0 +1,47 @@
+import { between } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { entries, holidays, pastWeekends, plans } from './schema';
+import { readSettings } from './settings';
+import { calendarDays, type CalendarDay } from '../core/calendar';
+import { monthOf, type Day } from '../core/days';
+import { Refusal } from '../core/refusal';
+import { rangeAround, type DayRange } from '../core/time/ranges';
+
+/** Every query is a range on a primary key, so its cost ignores the rest of the history. */
+export function readDays(db: Database, range: DayRange, today: Day): CalendarDay[] {
+  const { first, last } = range;
+  const months = between(pastWeekends.month, monthOf(first), monthOf(last));
+  return calendarDays(
+    {
+      range,
+      weekendDays: readSettings(db).weekendDays,
+      pastWeekends: db.select().from(pastWeekends).where(months).all(),
+      entries: db
+        .select()
+        .from(entries)
+        .where(between(entries.date, first, last))
+        .all(),
+      plans: db
+        .select()
+        .from(plans)
+        .where(between(plans.date, first, last))
+        .all(),
+      holidays: db
+        .select()
+        .from(holidays)
+        .where(between(holidays.date, first, last))
+        .all(),
+    },
+    today,
+  );
+}
+
+/** The given dates, in calendar order. */
+export function readDates(db: Database, dates: Day[], today: Day): CalendarDay[] {
+  if (dates.length === 0) return [];
+  const wanted = new Set(dates);
+  const days = readDays(db, rangeAround(dates), today).filter(({ date }) => wanted.has(date));
+  if (days.length !== wanted.size) throw new Refusal('That is not a date.');
+  return days;
+}
