@@ -7,13 +7,13 @@ import type { Services } from './src/actions/services';
 import type { NativeViews } from './src/device/views/types';
 import { NativeViewsContext } from './src/hooks/useNativeViews';
 import { Launcher } from './src/navigation/Launcher';
-import { StoresProvider } from './src/state/base/defineStore';
+import { ServicesContext } from './src/state/services';
 
 type Props = { services: Services; views: NativeViews };
 
 export default function App({ services, views }: Props): ReactElement {
   return (
-    <StoresProvider services={services}>
+    <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           {/* Preloading would start the keyboard at each launch, and most launches need none. */}
@@ -24,6 +24,6 @@ export default function App({ services, views }: Props): ReactElement {
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </StoresProvider>
+    </ServicesContext>
   );
 }

@@ -7,11 +7,11 @@ import { is } from 'valibot';
 import { createPhone, type Phone } from './standIns';
 import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
 import { buildReportHtml, readReport } from '../src/actions/report';
+import { readNextPayday } from '../src/actions/salary';
 import { day } from '../src/core/fields';
 import { parsePeriodKey, type Period } from '../src/core/periods';
 import { Refusal } from '../src/core/refusal';
 import { prepareDatabase } from '../src/db/database';
-import { readNextPayday } from '../src/db/salary';
 
 const USAGE = `Usage: npm run -s inspect -- figures|report FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- export FILE [--today YYYY-MM-DD]

@@ -1,6 +1,6 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Settings } from '../../src/core/records';
+import type { Settings } from '../../src/core/settings/settings';
 import { prepareDatabase } from '../../src/db/database';
 import * as tables from '../../src/db/schema';
 import { updateSettings } from '../../src/db/settings';

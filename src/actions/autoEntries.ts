@@ -1,3 +1,4 @@
+import { commit } from './commit';
 import type { Services } from './services';
 import { hasJustArrived, resultOfArrival, type ArrivalResult } from '../core/auto/detection';
 import type { Moment } from '../core/clock';
@@ -11,16 +12,16 @@ import { wasOverruled } from '../db/overruledDays';
 type Sighting = { officeName: string; at: Moment; isCrossing: boolean };
 
 export function logArrival(
-  { db, changes, logError }: Services,
+  services: Services,
   { officeName, at, isCrossing }: Sighting,
 ): ArrivalResult {
+  const { db, logError } = services;
   const [day] = readDates(db, [at.today], at.today);
   if (!day) return 'notSaved';
 
   // Back from lunch: the earlier Exit was not the end of the day.
   if (day.entry?.source === 'auto' && day.entry.leftAt) {
-    amendEntries(db, [day.date], { leftAt: null }, at);
-    changes.announce('attendance');
+    commit(services, 'attendance', (tx) => amendEntries(tx, [day.date], { leftAt: null }, at));
   }
 
   const result = resultOfArrival(day, wasOverruled(db, day.date));
@@ -29,36 +30,37 @@ export function logArrival(
   const arrivedAt = isCrossing ? at.time : null;
   const enteredAt = isCrossing ? at.timestamp : undefined;
   try {
-    db.transaction((tx) => {
-      addEntries(tx, [day.date], { status: 'office', source: 'auto', officeName, arrivedAt }, at);
+    commit(services, 'attendance', (tx) => {
+      addEntries(tx, [day], { status: 'office', source: 'auto', officeName, arrivedAt }, at);
       writeMemo(tx, 'lastArrival', { day: day.date, time: at.time, enteredAt, plan: day.plan });
     });
   } catch (error) {
     logError(error);
     return 'notSaved';
   }
-  changes.announce('attendance');
   return 'logged';
 }
 
 /** Takes back an entry made minutes ago that the user has not touched. Returns whether it did. */
-export function withdrawArrival({ db, changes }: Services, at: Moment): boolean {
+export function withdrawArrival(services: Services, at: Moment): boolean {
+  const { db } = services;
   const arrival = readMemo(db, 'lastArrival');
   if (!arrival || wasOverruled(db, arrival.day)) return false;
   const [day] = readDates(db, [arrival.day], at.today);
   if (!day || !hasJustArrived(day, arrival, at)) return false;
 
-  restoreDays(db, [{ ...day, entry: undefined, plan: arrival.plan }]);
-  changes.announce('attendance');
+  commit(services, 'attendance', (tx) =>
+    restoreDays(tx, [{ ...day, entry: undefined, plan: arrival.plan }]),
+  );
   return true;
 }
 
 /** Stores the time of leaving on the day's automatic entry. Returns whether there was one. */
-export function logDeparture({ db, changes }: Services, at: Moment): boolean {
+export function logDeparture(services: Services, at: Moment): boolean {
+  const { db } = services;
   const [day] = readDates(db, [at.today], at.today);
   if (day?.entry?.source !== 'auto') return false;
 
-  amendEntries(db, [day.date], { leftAt: at.time }, at);
-  changes.announce('attendance');
+  commit(services, 'attendance', (tx) => amendEntries(tx, [day.date], { leftAt: at.time }, at));
   return true;
 }

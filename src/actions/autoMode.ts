@@ -1,9 +1,11 @@
+import { commit } from './commit';
 import { checkPresence, watchedOffice } from './detectArrival';
 import { inTurn } from './inTurn';
 import type { Services } from './services';
 import type { AutoNotice, LocationAccess } from '../core/auto/detection';
-import type { Settings } from '../core/records';
+import type { OfficeLocation } from '../core/records';
 import { Refusal } from '../core/refusal';
+import { isModeAllowed, type Settings } from '../core/settings/settings';
 import type { Database } from '../db/database';
 import { readMemo, writeMemo } from '../db/memos';
 import { readOffice, replaceOffice } from '../db/office';
@@ -11,27 +13,33 @@ import { updateSettings } from '../db/settings';
 import type { Locator } from '../device/location';
 
 export function setMode(
-  db: Database,
+  services: Services,
   mode: Settings['mode'],
   notice: AutoNotice | null = null,
 ): void {
-  if (mode === 'auto' && !readOffice(db)) throw new Refusal('Save an office location first.');
-  db.transaction((tx) => {
+  if (!isModeAllowed(mode, readOffice(services.db)))
+    throw new Refusal('Save an office location first.');
+  commit(services, 'autoMode', (tx) => {
     updateSettings(tx, { mode });
     writeMemo(tx, 'autoNotice', notice);
   });
 }
 
-/** Manual stays on until set-up ends, and Today says so if the user never gets there. */
-export function startAutoSetup(db: Database): void {
-  setMode(db, 'manual', 'setupUnfinished');
+export function saveOffice(services: Services, office: OfficeLocation): void {
+  commit(services, 'autoMode', (tx) => replaceOffice(tx, office));
 }
 
-export function removeOffice({ db }: Services): void {
-  db.transaction((tx) => {
+export function removeOffice(services: Services): void {
+  commit(services, 'autoMode', (tx) => {
     replaceOffice(tx, null);
-    setMode(tx, 'manual');
+    updateSettings(tx, { mode: 'manual' });
+    writeMemo(tx, 'autoNotice', null);
   });
+}
+
+export function setAutoNotice(services: Services, notice: AutoNotice | null): void {
+  if (readMemo(services.db, 'autoNotice') === notice) return;
+  commit(services, 'detection', (tx) => writeMemo(tx, 'autoNotice', notice));
 }
 
 // The switch comes first, because iOS reports every permission as denied while location is off.
@@ -42,19 +50,14 @@ async function unlessOff(
   return (await locator.isSwitchedOn()) ? access() : 'locationOff';
 }
 
-/** Has the system ask. Anything short of precise, all-the-time access leaves Manual on. */
-export function requestAutoMode({ db, locator, geofence, changes }: Services): Promise<void> {
+/** Shows the system's permission prompts. Anything short of precise, all-the-time access leaves Manual on. */
+export function requestAutoMode(services: Services): Promise<void> {
+  const { locator, geofence } = services;
   return inTurn(geofence, async () => {
     const access = await unlessOff(locator, locator.requestAccess);
-    if (access === 'granted') setMode(db, 'auto');
-    else setMode(db, 'manual', access);
-    changes.announce('settings');
+    if (access === 'granted') setMode(services, 'auto');
+    else setMode(services, 'manual', access);
   });
-}
-
-function showNotice({ db, changes }: Services, notice: AutoNotice | null): void {
-  writeMemo(db, 'autoNotice', notice);
-  changes.announce('auto');
 }
 
 function hasAccessNotice(db: Database): boolean {
@@ -63,29 +66,28 @@ function hasAccessNotice(db: Database): boolean {
 }
 
 async function matchGeofence(services: Services): Promise<void> {
-  const { db, locator, geofence, changes, logError } = services;
+  const { db, locator, geofence, logError } = services;
   if (!watchedOffice(db) && !hasAccessNotice(db)) return geofence.stop();
 
   const access = await unlessOff(locator, locator.access);
   const office = watchedOffice(db);
   if (!office) {
     // After a fallback, the banner follows what the user has since changed on the phone.
-    if (hasAccessNotice(db)) showNotice(services, access);
+    if (hasAccessNotice(db)) setAutoNotice(services, access);
     return geofence.stop();
   }
-  if (access === 'locationOff') return showNotice(services, access);
+  if (access === 'locationOff') return setAutoNotice(services, access);
   if (access !== 'granted') {
-    setMode(db, 'manual', access);
-    changes.announce('settings');
+    setMode(services, 'manual', access);
     return geofence.stop();
   }
 
   try {
     await geofence.start(office);
-    showNotice(services, null);
+    setAutoNotice(services, null);
   } catch (error) {
     logError(error);
-    showNotice(services, 'fenceRefused');
+    setAutoNotice(services, 'fenceRefused');
   }
   // Not awaited: a position can take seconds, and nothing here depends on it.
   checkPresence(services).catch(logError);

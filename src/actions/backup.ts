@@ -78,7 +78,7 @@ async function writeBackup(services: Services, backup: Backup, mode: ImportMode)
       ? file.secrets
       : secretsToAdd({ secrets: listSecrets(db), deletions: listDeletions(db) }, file, options);
 
-  function commit(secretRows: Secret[]): void {
+  function storeRows(secretRows: Secret[]): void {
     db.transaction((tx) => {
       replaceEverything(tx, mode === 'replace' ? file : merged(readPhoneData(tx), file, options));
       if (mode === 'replace' && secretRows.length > 0) deleteAllSecrets(tx);
@@ -86,10 +86,10 @@ async function writeBackup(services: Services, backup: Backup, mode: ImportMode)
     });
   }
 
-  if (secrets.length === 0) return commit([]);
+  if (secrets.length === 0) return storeRows([]);
   if ((await readGate(services)).state !== 'locked')
     throw new Refusal('Set a PIN for the secrets first.');
-  await storeSecrets(services, secrets, commit);
+  await storeSecrets(services, secrets, storeRows);
 }
 
 /** All or nothing. A file with secrets needs the caller to have passed the PIN gate. */
@@ -97,6 +97,7 @@ export function importBackup(services: Services, backup: Backup, mode: ImportMod
   return inTurn(services.db, async () => {
     const isWhollyInFile = mode === 'replace' || firstEntryDate(services.db) === null;
     await writeBackup(services, backup, mode);
+    services.changes.announceAll();
     if (isWhollyInFile) recordBackup(services, backup.exportedAt);
   });
 }

@@ -1,4 +1,5 @@
 import { tryBookkeeping } from './bookkeeping';
+import { commit } from './commit';
 import type { Services } from './services';
 import { readClock } from '../core/clock';
 import { daysFromTo } from '../core/days';
@@ -25,6 +26,7 @@ export function shouldOfferBackup({ db, clock }: Services): boolean {
   return countLoggedSince(db, since) >= LOGGED_DAYS_AT_RISK;
 }
 
-export function dismissBackupOffer({ db, clock }: Services): void {
-  writeMemo(db, 'backupOfferAnsweredOn', readClock(clock).today);
+export function dismissBackupOffer(services: Services): void {
+  const { today } = readClock(services.clock);
+  commit(services, 'backup', (tx) => writeMemo(tx, 'backupOfferAnsweredOn', today));
 }

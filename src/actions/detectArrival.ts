@@ -42,7 +42,7 @@ function record({ db, changes }: Services, result: Detection['result'], at: Mome
   if (sawNothing && isLeftToUser(readMemo(db, 'lastDetection'), at.today)) return;
 
   writeMemo(db, 'lastDetection', { day: at.today, time: at.time, result });
-  changes.announce('auto');
+  changes.announce('detection');
 }
 
 /**

@@ -1,3 +1,4 @@
+import { commit } from './commit';
 import type { Services } from './services';
 import type { CalendarDay } from '../core/calendar';
 import { readClock, type Moment } from '../core/clock';
@@ -16,7 +17,7 @@ export type Edit = { changed: Day[]; skipped: Obstacle[]; undo: () => void };
 type Steps = {
   whyNot?: (day: CalendarDay, today: Day) => Obstacle | null;
   isNeeded: (day: CalendarDay) => boolean;
-  write: (tx: Database, days: CalendarDay[], now: Moment) => void;
+  apply: (tx: Database, days: CalendarDay[], now: Moment) => void;
 };
 
 const NO_VISIT = { officeName: null, arrivedAt: null, leftAt: null };
@@ -24,7 +25,8 @@ const NO_VISIT = { officeName: null, arrivedAt: null, leftAt: null };
 const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
-function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, write }: Steps): Edit {
+function editDays(services: Services, dates: Day[], { whyNot, isNeeded, apply }: Steps): Edit {
+  const { db, clock } = services;
   const now = readClock(clock);
   const days = readDates(db, dates, now.today);
   const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
@@ -32,12 +34,13 @@ function editDays({ db, clock }: Services, dates: Day[], { whyNot, isNeeded, wri
 
   const allowed = days.filter((day) => !whyNot?.(day, now.today));
   const before = allowed.filter(isNeeded);
-  db.transaction((tx) => {
-    write(tx, before, now);
+  commit(services, 'attendance', (tx) => {
+    apply(tx, before, now);
     // Confirming a detected day changes nothing in it, but Auto mode must not withdraw it now.
     markOverruled(tx, toDates(allowed.filter(({ entry }) => entry?.source === 'auto')));
   });
-  return { changed: toDates(before), skipped, undo: () => restoreDays(db, before) };
+  const undo = (): void => commit(services, 'attendance', (tx) => restoreDays(tx, before));
+  return { changed: toDates(before), skipped, undo };
 }
 
 /** Logs by hand. Each day keeps its note unless one is given. */
@@ -54,14 +57,14 @@ export function logDays(
       day.kind === 'holiday' && dates.length > 1 ? 'holiday' : whyNotSetStatus(day, today),
     isNeeded: ({ entry }) =>
       entry?.status !== status || (note !== undefined && note !== entry.note),
-    write(tx, days, now) {
+    apply(tx, days, now) {
       const unlogged = days.filter(({ entry }) => !entry);
       const corrected = days.filter(({ entry }) => entry && entry.status !== status);
       // The same status again keeps its source: a detected day is better evidence.
       const confirmed = days.filter(({ entry }) => entry?.status === status);
       amendEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT }, now);
       amendEntries(tx, toDates(confirmed), { note }, now);
-      addEntries(tx, toDates(unlogged), fields, now);
+      addEntries(tx, unlogged, fields, now);
     },
   });
 }
@@ -70,14 +73,14 @@ export function logDays(
 export function answerCheckIn(services: Services, date: Day, status: Status): Edit {
   return editDays(services, [date], {
     isNeeded: () => true,
-    write: (tx, days, now) => addEntries(tx, toDates(days), { status, source: 'manual' }, now),
+    apply: (tx, days, now) => addEntries(tx, days, { status, source: 'manual' }, now),
   });
 }
 
 export function setDayNote(services: Services, date: Day, note: string | null): Edit {
   return editDays(services, [date], {
     isNeeded: ({ entry }) => entry !== undefined,
-    write: (tx, days, now) => amendEntries(tx, toDates(days), { note }, now),
+    apply: (tx, days, now) => amendEntries(tx, toDates(days), { note }, now),
   });
 }
 
@@ -92,13 +95,13 @@ export function planDays(
     whyNot: (day, today) =>
       keepsLeave && day.kind === 'bookedLeave' ? 'on leave' : whyNotPlan(day, today),
     isNeeded: ({ plan }) => plan?.plannedStatus !== plannedStatus,
-    write: (tx, days, now) => setPlans(tx, toDates(days), plannedStatus, now),
+    apply: (tx, days, now) => setPlans(tx, days, plannedStatus, now),
   });
 }
 
 export function emptyDays(services: Services, dates: Day[]): Edit {
   return editDays(services, dates, {
     isNeeded: ({ entry, plan }) => entry !== undefined || plan !== undefined,
-    write: (tx, days) => clearDays(tx, toDates(days)),
+    apply: (tx, days) => clearDays(tx, toDates(days)),
   });
 }

@@ -29,6 +29,8 @@ async function eraseEachPart(services: Services): Promise<void> {
  * Every part is tried even if one fails, and running it again finishes the job.
  */
 export function eraseAll(services: Services): Promise<void> {
-  const { db, geofence, notifier } = services;
-  return inTurn(db, () => inTurn(geofence, () => inTurn(notifier, () => eraseEachPart(services))));
+  const { db, geofence, notifier, changes } = services;
+  return inTurn(db, () =>
+    inTurn(geofence, () => inTurn(notifier, () => eraseEachPart(services))),
+  ).finally(changes.announceAll);
 }

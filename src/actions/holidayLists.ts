@@ -1,13 +1,25 @@
+import { commit } from './commit';
 import type { Services } from './services';
 import { readClock } from '../core/clock';
-import { shiftDay, type Day } from '../core/days';
+import { shiftDay } from '../core/days';
 import {
+  EPOCH,
   fillHorizon,
+  listStart,
   observedHolidays,
   type HolidayChoice,
   type HolidayData,
+  type NamedDay,
 } from '../core/holidays';
-import { addListedHolidays, removeListedHolidaysFrom } from '../db/holidays';
+import type { Reach } from '../core/periods';
+import type { Holiday } from '../core/records';
+import { firstEntryDate } from '../db/entries';
+import {
+  addListedHolidays,
+  insertHoliday,
+  removeListedHolidaysFrom,
+  setHoliday,
+} from '../db/holidays';
 import { readSettings, updateSettings } from '../db/settings';
 
 /** Loaded on first use, not at launch. */
@@ -15,40 +27,55 @@ export function holidayData(): HolidayData {
   return require('../assets/data/holidays.json');
 }
 
-/** Replaces any list's days from the given day on. Days marked by hand stay. */
-export function chooseHolidayList({ db, clock }: Services, choice: HolidayChoice, from: Day): void {
+/** Replaces any list's days. Days marked by hand stay. */
+export function chooseHolidayList(services: Services, choice: HolidayChoice, reach: Reach): void {
+  const { db, clock } = services;
+  const { today } = readClock(clock);
+  const from = listStart(reach, today, firstEntryDate(db));
   const earlier = readSettings(db).holidayList;
   const isSameArea = earlier?.country === choice.country && earlier.region === choice.region;
   // An earlier day is not put back, so it must go on showing as removed.
   const outOfReach = isSameArea ? earlier.unmarked.filter((date) => date < from) : [];
   const unmarked = [...new Set([...outOfReach, ...choice.unmarked])];
-  const list = { ...choice, unmarked, filledTo: fillHorizon(readClock(clock).today) };
+  const list = { ...choice, unmarked, filledTo: fillHorizon(today) };
 
-  db.transaction((tx) => {
+  commit(services, 'settings', (tx) => {
     removeListedHolidaysFrom(tx, from);
     addListedHolidays(tx, observedHolidays(holidayData(), list, from));
     updateSettings(tx, { holidayList: list });
   });
 }
 
-/** Drops the list, and its days from the given day on. Days marked by hand stay. */
-export function removeHolidayList({ db }: Services, from: Day): void {
-  db.transaction((tx) => {
+/** Drops the list, and its days. Days marked by hand stay. */
+export function removeHolidayList(services: Services, reach: Reach): void {
+  const from = listStart(reach, readClock(services.clock).today, EPOCH);
+  commit(services, 'settings', (tx) => {
     removeListedHolidaysFrom(tx, from);
     updateSettings(tx, { holidayList: null });
   });
 }
 
 /** Once a year, adds the next year with the same ticks. Stored days are never rewritten. */
-export function fillLaterHolidays({ db, clock, changes }: Services): void {
+export function fillLaterHolidays(services: Services): void {
+  const { db, clock } = services;
   const earlier = readSettings(db).holidayList;
   const filledTo = fillHorizon(readClock(clock).today);
   if (!earlier || earlier.filledTo >= filledTo) return;
 
   const list = { ...earlier, filledTo };
-  db.transaction((tx) => {
+  commit(services, 'settings', (tx) => {
     addListedHolidays(tx, observedHolidays(holidayData(), list, shiftDay(earlier.filledTo, 1)));
     updateSettings(tx, { holidayList: list });
   });
-  changes.announce('settings');
+}
+
+export function addHoliday(services: Services, holiday: NamedDay): void {
+  commit(services, 'settings', (tx) => insertHoliday(tx, holiday));
+}
+
+export function removeHoliday(services: Services, holiday: Holiday): { undo: () => void } {
+  commit(services, 'settings', (tx) => setHoliday(tx, holiday.date, null));
+  return {
+    undo: () => commit(services, 'settings', (tx) => setHoliday(tx, holiday.date, holiday)),
+  };
 }

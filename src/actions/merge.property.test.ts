@@ -75,9 +75,9 @@ const EDITS = {
   chooseList: [
     chooseList,
     fc.constantFrom('ENG', 'SCT'),
-    fc.constantFrom('2026-01-01', '2026-09-01'),
+    fc.constantFrom('allMonths', 'fromThisMonth'),
   ],
-  removeList: [removeHolidayList, fc.constantFrom('2026-01-01', '2026-09-01')],
+  removeList: [removeHolidayList, fc.constantFrom('allMonths', 'fromThisMonth')],
   weekend: [
     ({ db }, days, from) => changeWeekend(db, days, from),
     fc.constantFrom([0, 6], [5, 6], [0]),
@@ -85,7 +85,7 @@ const EDITS = {
   ],
   target: [({ db }, change) => saveTarget(db, change, '2026-09'), targetChange],
   settings: [({ db }, change) => updateSettings(db, change), settingsChange],
-  mode: [({ db }, mode) => setMode(db, mode), fc.constantFrom('auto', 'manual')],
+  mode: [(phone, mode) => setMode(phone, mode), fc.constantFrom('auto', 'manual')],
   office: [({ db }, name) => replaceOffice(db, { ...OFFICE, name }), words],
   removeOffice: [removeOffice],
   note: [
@@ -118,10 +118,10 @@ const EDITS = {
   forgetPin: [eraseVault],
 };
 
-function chooseList(phone, region, from) {
+function chooseList(phone, region, reach) {
   const area = { country: 'GB', region, unmarked: [] };
   const observed = ticksFor(holidayData(), area, from).map(({ name }) => name);
-  chooseHolidayList(phone, { ...area, observed }, from);
+  chooseHolidayList(phone, { ...area, observed }, reach);
 }
 
 const anyEdits = fc.array(

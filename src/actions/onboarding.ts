@@ -1,20 +1,24 @@
-import { startAutoSetup } from './autoMode';
+import { commit } from './commit';
 import type { Services } from './services';
 import { currentMonth } from '../core/clock';
-import type { Settings, Target } from '../core/records';
+import type { Target } from '../core/records';
+import type { Settings } from '../core/settings/settings';
+import { writeMemo } from '../db/memos';
 import { updateSettings } from '../db/settings';
 import { saveTarget } from '../db/targets';
 import { writeFlag } from '../kv/flags';
 
 export function completeOnboarding(
-  { db, flags, clock, logError }: Services,
+  services: Services,
   mode: Settings['mode'],
   target: Target | null,
 ): void {
+  const { flags, clock, logError } = services;
   const month = currentMonth(clock);
-  db.transaction((tx) => {
+  commit(services, 'settings', (tx) => {
+    // Auto needs an office and permission, so the app starts in Manual and leads there.
     updateSettings(tx, { mode: 'manual' });
-    if (mode === 'auto') startAutoSetup(tx);
+    if (mode === 'auto') writeMemo(tx, 'autoNotice', 'setupUnfinished');
     if (target) saveTarget(tx, { month, target, carryForward: true }, month);
   });
   writeFlag(flags, 'onboarded', true).catch(logError);

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { NotificationBanner } from './NotificationBanner';
+import type { Settings } from '../core/settings/settings';
+import { useSaveSettings } from '../state/settings';
+import { useNotificationStore } from '../state/stores';
 import { Group } from './UI/Group';
 import { PickerRow } from './UI/PickerRow';
 import { SwitchRow } from './UI/Row';
 import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../core/notifications/alert';
-import type { Settings } from '../core/records';
-import { useNotifications } from '../state/notifications';
-import { useSettings } from '../state/settings';
 
 type Props = { caption: string; settings: Settings };
 
 export function CheckInRows({ caption, settings: { checkIn, checkInTime } }: Props): ReactElement {
-  const { update } = useSettings();
-  const { unscheduled, requestPermission } = useNotifications();
+  const saveSettings = useSaveSettings();
+  const unscheduled = useNotificationStore((state) => state.unscheduled);
+  const requestPermission = useNotificationStore((state) => state.requestPermission);
 
   function turn(isOn: boolean): void {
-    if (update({ checkIn: isOn }) && isOn) void requestPermission();
+    if (saveSettings({ checkIn: isOn }) && isOn) void requestPermission();
   }
 
   return (
@@ -38,7 +39,7 @@ export function CheckInRows({ caption, settings: { checkIn, checkInTime } }: Pro
             mode="time"
             label="Check-in time"
             value={checkInTime}
-            onChange={(time) => update({ checkInTime: time })}
+            onChange={(time) => saveSettings({ checkInTime: time })}
           />
         )}
       </Group>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { Trouble } from './Trouble';
-import { useServices } from '../state/base/defineStore';
+import { useServices } from '../state/services';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (

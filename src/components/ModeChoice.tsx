@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Settings } from '../core/records';
+import type { Settings } from '../core/settings/settings';
 import { dashed, RADIUS, solid } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Icon } from './UI/Icon';

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { useNotifications } from '../state/notifications';
+import { useNotificationStore } from '../state/stores';
 import { Banner } from './UI/Banner';
 
 /** Says what keeps notifications from arriving on time, if anything does. */
 export function NotificationBanner(): ReactElement | null {
-  const { isAllowed, isExact, allow, requestExact } = useNotifications();
+  const isAllowed = useNotificationStore((state) => state.isAllowed);
+  const isExact = useNotificationStore((state) => state.isExact);
+  const allow = useNotificationStore((state) => state.allow);
+  const requestExact = useNotificationStore((state) => state.requestExact);
 
   if (!isAllowed)
     return (

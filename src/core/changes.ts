@@ -1,11 +1,15 @@
 export type Topic =
   | 'attendance'
   | 'settings'
-  | 'auto'
+  // The tracking mode, or the office.
+  | 'autoMode'
+  // Auto mode's last check, or its notice.
+  | 'detection'
   | 'notes'
   | 'reminders'
   | 'salary'
   | 'secrets'
+  | 'clipboard'
   | 'coffee'
   | 'focus'
   | 'hints'
@@ -13,12 +17,14 @@ export type Topic =
   // Which reminders have a notification pending.
   | 'scheduling'
   // The clock has reached a new minute.
-  | 'minute';
+  | 'minute'
+  // It may be another day, or another zone. Every query reads again.
+  | 'today';
 
-/** How the stores hear that what they show is out of date, whoever wrote it. */
+/** Tells the screens and the phone's syncs what has changed, whoever changed it. */
 export type Changes = {
   announce: (topic: Topic) => void;
-  /** For what can outdate anything: a new day, a return to the foreground. */
+  /** For an import or an erase. */
   announceAll: () => void;
   subscribe: (topics: Topic[], listener: () => void) => () => void;
   /** A number that grows with each change to any of the topics. */

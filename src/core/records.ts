@@ -6,6 +6,7 @@ import { RADIUS_M } from './auto/coordinates';
 import * as field from './fields';
 import { NOTE_LIMIT } from './logging';
 import { LINE_LIMIT } from './parsed';
+import { DEFAULT_SETTINGS } from './settings/settings';
 import { LONGEST_FOCUS_MIN } from './tools/focus';
 import { BODY_LIMIT, fitsBodyLimit } from './tools/notes';
 import { parseSecretValue } from './tools/secrets';
@@ -79,14 +80,13 @@ export const settings = v.object({
   coffeeLimit: field.orNull(field.whole(0, 99)),
   reportName: field.orNull(field.line),
   holidayList: field.orNull(holidayList),
-  usualDays: v.nullish(field.weekdays, []),
+  usualDays: v.nullish(field.weekdays, DEFAULT_SETTINGS.usualDays),
   /** Today stops asking about this day and those before it. */
   catchUpDismissedAt: field.orNull(field.day),
-  checkIn: v.nullish(field.flag, false),
-  checkInTime: v.nullish(field.time, '17:00'),
-  theme: v.nullish(field.oneOf('system', 'light', 'dark'), 'system'),
+  checkIn: v.nullish(field.flag, DEFAULT_SETTINGS.checkIn),
+  checkInTime: v.nullish(field.time, DEFAULT_SETTINGS.checkInTime),
+  theme: v.nullish(field.oneOf('system', 'light', 'dark'), DEFAULT_SETTINGS.theme),
 });
-export type Settings = v.InferOutput<typeof settings>;
 
 export const officeLocation = v.object({
   id: field.line,

@@ -11,15 +11,13 @@ export function clearDays(db: Database, dates: Day[]): void {
 }
 
 /** For undo. It skips the date checks, because the rows were legal when they were stored. */
-export function restoreDays(db: Database, days: CalendarDay[]): void {
-  db.transaction((tx) => {
-    clearDays(
-      tx,
-      days.map(({ date }) => date),
-    );
-    for (const { entry, plan } of days) {
-      if (entry) tx.insert(entries).values(entry).run();
-      if (plan) tx.insert(plans).values(plan).run();
-    }
-  });
+export function restoreDays(tx: Database, days: CalendarDay[]): void {
+  clearDays(
+    tx,
+    days.map(({ date }) => date),
+  );
+  for (const { entry, plan } of days) {
+    if (entry) tx.insert(entries).values(entry).run();
+    if (plan) tx.insert(plans).values(plan).run();
+  }
 }

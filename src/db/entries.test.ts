@@ -1,15 +1,14 @@
+import { readDates } from './days';
 import { addEntries } from './entries';
 import { breakStatements, phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn, planOn } from '../../test/helpers/records';
 import { readClock } from '../core/clock';
 
-const log = (phone, date) =>
-  addEntries(
-    phone.db,
-    [date],
-    { status: 'office', source: 'manual', note: null },
-    readClock(phone.clock),
-  );
+function log({ db, clock }, date) {
+  const now = readClock(clock);
+  const fields = { status: 'office', source: 'manual' };
+  db.transaction((tx) => addEntries(tx, readDates(tx, [date], now.today), fields, now));
+}
 
 test.each([
   ['a weekend', '2026-09-12', 'Weekend – not logged'],

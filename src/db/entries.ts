@@ -1,8 +1,8 @@
 import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
-import { readDates } from './days';
 import { entries, plans } from './schema';
+import type { CalendarDay } from '../core/calendar';
 import type { Moment } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
 import { refuseIfAny, whyNotLog } from '../core/logging';
@@ -22,16 +22,22 @@ export function hasEntriesBefore(db: Database, month: Month): boolean {
 }
 
 /** Logs the days and removes their plans. Refuses a weekend, a future day and a second entry. */
-export function addEntries(db: Database, dates: Day[], fields: EntryFields, now: Moment): void {
-  if (dates.length === 0) return;
-  refuseIfAny(readDates(db, dates, now.today).map((day) => whyNotLog(day, now.today)));
+export function addEntries(
+  tx: Database,
+  days: CalendarDay[],
+  fields: EntryFields,
+  now: Moment,
+): void {
+  if (days.length === 0) return;
+  refuseIfAny(days.map((day) => whyNotLog(day, now.today)));
 
   const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp };
-  const rows = dates.map((date) => ({ date, ...fields, ...stamps }));
-  db.transaction((tx) => {
-    tx.insert(entries).values(rows).run();
-    tx.delete(plans).where(inArray(plans.date, dates)).run();
-  });
+  tx.insert(entries)
+    .values(days.map(({ date }) => ({ date, ...fields, ...stamps })))
+    .run();
+
+  const planned = days.flatMap(({ plan }) => plan?.date ?? []);
+  if (planned.length > 0) tx.delete(plans).where(inArray(plans.date, planned)).run();
 }
 
 /** A field that is undefined keeps its value. */

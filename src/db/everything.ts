@@ -7,8 +7,9 @@ import { readOffice } from './office';
 import * as tables from './schema';
 import { readSettings, updateSettings } from './settings';
 import { targetIn } from './targets';
-import { usableSettings, type Everything } from '../core/backup/format';
+import { type Everything } from '../core/backup/format';
 import type { MonthTarget } from '../core/records';
+import { usableSettings } from '../core/settings/settings';
 import { indexNote } from '../core/tools/notes';
 
 export type ListName = (keyof Everything & keyof Omit<typeof tables, 'settings'>) | 'secrets';

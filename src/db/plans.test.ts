@@ -1,3 +1,4 @@
+import { readDates } from './days';
 import { setPlans } from './plans';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn } from '../../test/helpers/records';
@@ -14,6 +15,8 @@ test.each([
     holidays: [{ date: '2026-12-25', name: 'Christmas Day' }],
   });
 
-  expect(() => setPlans(phone.db, [date], 'office', readClock(phone.clock))).toThrow(message);
+  const days = readDates(phone.db, [date], '2026-09-16');
+
+  expect(() => setPlans(phone.db, days, 'office', readClock(phone.clock))).toThrow(message);
   expect(rowsOf(phone, 'plans')).toEqual([]);
 });

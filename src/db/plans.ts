@@ -1,24 +1,23 @@
 import type { Database } from './database';
-import { readDates } from './days';
 import { plans } from './schema';
+import type { CalendarDay } from '../core/calendar';
 import type { Moment } from '../core/clock';
-import type { Day } from '../core/days';
 import { refuseIfAny, whyNotPlan } from '../core/logging';
 import type { Plan } from '../core/records';
 
 /** Sets or replaces the days' plans. Refuses a weekend, a holiday, a past day and a logged day. */
 export function setPlans(
   db: Database,
-  dates: Day[],
+  days: CalendarDay[],
   plannedStatus: Plan['plannedStatus'],
   now: Moment,
 ): void {
-  if (dates.length === 0) return;
-  refuseIfAny(readDates(db, dates, now.today).map((day) => whyNotPlan(day, now.today)));
+  if (days.length === 0) return;
+  refuseIfAny(days.map((day) => whyNotPlan(day, now.today)));
 
   const fields = { plannedStatus, createdAt: now.timestamp };
   db.insert(plans)
-    .values(dates.map((date) => ({ date, ...fields })))
+    .values(days.map(({ date }) => ({ date, ...fields })))
     .onConflictDoUpdate({ target: plans.date, set: fields })
     .run();
 }

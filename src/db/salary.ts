@@ -1,9 +1,6 @@
 import type { Database } from './database';
 import { salaryReminders } from './schema';
-import { readSettings } from './settings';
-import type { Day } from '../core/days';
 import type { SalaryReminder } from '../core/records';
-import { nextPaydays } from '../core/tools/payday';
 
 export type StoredSalary = SalaryReminder & { notificationId: string | null };
 
@@ -18,9 +15,4 @@ export function putSalary(db: Database, salary: SalaryReminder): void {
 
 export function setSalaryNotification(db: Database, notificationId: string | null): void {
   db.update(salaryReminders).set({ notificationId }).run();
-}
-
-export function readNextPayday(db: Database, today: Day): Day | null {
-  const salary = readSalary(db);
-  return salary && (nextPaydays(salary, readSettings(db).weekendDays, today, 1)[0] ?? null);
 }

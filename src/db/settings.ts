@@ -2,20 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { Database } from './database';
 import { changedSettings, settings } from './schema';
-import type { Settings } from '../core/records';
-
-const DEFAULT_SETTINGS: Settings = {
-  mode: 'manual',
-  weekendDays: [0, 6],
-  reportName: null,
-  coffeeLimit: null,
-  holidayList: null,
-  usualDays: [],
-  catchUpDismissedAt: null,
-  checkIn: false,
-  checkInTime: '17:00',
-  theme: 'system',
-};
+import { DEFAULT_SETTINGS, type Settings } from '../core/settings/settings';
 
 export function hasSettings(db: Database): boolean {
   return db.select({ id: settings.id }).from(settings).get() !== undefined;

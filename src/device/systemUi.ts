@@ -2,7 +2,7 @@ import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Linking } from 'react-native';
 
-import type { Settings } from '../core/records';
+import type { Settings } from '../core/settings/settings';
 
 /** What the system draws for the app: the splash, the keyboard, pickers and the window behind. */
 export type SystemUi = {

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 
-import { useServices } from '../state/base/defineStore';
+import { useServices } from '../state/services';
 import { DISPLAY_FONT } from '../theme/tokens';
 
 const FONTS = { [DISPLAY_FONT]: require('../assets/fonts/Fredoka-Medium.ttf'), ...Ionicons.font };

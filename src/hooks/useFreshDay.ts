@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
 import { readClock } from '../core/clock';
-import { useServices } from '../state/base/defineStore';
+import { useServices } from '../state/services';
 
 const MINUTE_MS = 60_000;
 
-/** Has every view read again when the day changes, and when the app returns to the foreground. */
+/** Announces each new minute, and `today` at midnight and on each return to the foreground. */
 export function useFreshDay(): void {
   const { clock, changes, lifecycle } = useServices();
 
@@ -15,7 +15,7 @@ export function useFreshDay(): void {
 
     function refresh(): void {
       shownDay = readClock(clock).today;
-      changes.announceAll();
+      changes.announce('today');
     }
 
     // Looking on each minute catches midnight, and also a zone or clock that changes under us.

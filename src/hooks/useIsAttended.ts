@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../state/base/defineStore';
+import { useServices } from '../state/services';
 
 /** Whether this screen is on top with the app in front. An entered PIN lasts only that long. */
 export function useIsAttended(): boolean {

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-import { useServices } from '../state/base/defineStore';
+import { useServices } from '../state/services';
 
 /** The time now. While `ticking`, the calling component renders again each second. */
 export function useNow(ticking: boolean): Date {

@@ -2,21 +2,23 @@ import { useCallback, useState } from 'react';
 
 import type { CalendarDay } from '../core/calendar';
 import type { Day } from '../core/days';
-import { useDayEdits } from '../state/dayEdits';
+import { WEEKEND_MESSAGE } from '../core/logging';
+import { useSnackbarStore } from '../state/stores';
 
 type OpenDay = { day: CalendarDay | null; open: (day: CalendarDay) => void; close: () => void };
 
 /** Which of the days has its sheet open. A weekend with no note to show only gets a message. */
 export function useOpenDay(days: CalendarDay[], datesWithNotes: Day[] | null): OpenDay {
-  const { explainWeekend } = useDayEdits();
+  const show = useSnackbarStore((state) => state.show);
   const [opened, setOpened] = useState<CalendarDay | null>(null);
 
   const open = useCallback(
     (day: CalendarDay) => {
-      if (day.kind === 'weekend' && !datesWithNotes?.includes(day.date)) explainWeekend();
+      if (day.kind === 'weekend' && !datesWithNotes?.includes(day.date))
+        show({ message: WEEKEND_MESSAGE, tone: 'problem' });
       else setOpened(day);
     },
-    [explainWeekend, datesWithNotes],
+    [show, datesWithNotes],
   );
   // The sheet stays, with what was typed in it, even if midnight takes its day off the screen.
   const day = days.find(({ date }) => date === opened?.date) ?? opened;

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { readClock } from '../core/clock';
 import type { Day } from '../core/days';
-import { useServices } from '../state/base/defineStore';
+import { useServices } from '../state/services';
 
 /** Calls back when the app was left on one day and is opened again on another. */
 export function useReturnOnNewDay(onReturn: () => void): void {

@@ -1,7 +1,7 @@
 import { wallClockAt } from '../core/clock';
 import { nearTimeText } from '../core/wording/dates';
-import { useServices } from '../state/base/defineStore';
-import { useLocale } from '../state/locale';
+import { useServices } from '../state/services';
+import { useLocale } from '../state/stores';
 
 /** Words a stored timestamp on the phone's present wall clock: "yesterday 14:10". */
 export function useWhenText(): (timestamp: string) => string {

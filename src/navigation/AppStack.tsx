@@ -1,4 +1,3 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -6,95 +5,74 @@ import { AppTabs } from './AppTabs';
 import type { StackRoutes } from './routes';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { useFreshDay } from '../hooks/useFreshDay';
-import { useSession } from '../state/session';
-import { themedStyles } from '../theme/useTheme';
+import { useSessionStore } from '../state/stores';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function AppStack(): ReactElement {
-  const { phase } = useSession();
+  const phase = useSessionStore((state) => state.phase);
   useFreshDay();
 
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
-      >
-        {phase === 'onboarding' ? (
-          <Stack.Screen
-            name="Onboarding"
-            getComponent={() => require('../screens/Onboarding').default}
-          />
-        ) : (
-          <>
-            <Stack.Screen name="Tabs" component={AppTabs} />
-            <Stack.Screen
-              name="Targets"
-              getComponent={() => require('../screens/Targets').default}
-            />
-            <Stack.Screen
-              name="Weekend"
-              getComponent={() => require('../screens/Weekend').default}
-            />
-            <Stack.Screen name="Report" getComponent={() => require('../screens/Report').default} />
-            <Stack.Screen name="Office" getComponent={() => require('../screens/Office').default} />
-            <Stack.Screen
-              name="AutoSetup"
-              getComponent={() => require('../screens/AutoSetup').default}
-            />
-            <Stack.Screen name="Notes" getComponent={() => require('../screens/Notes').default} />
-            <Stack.Screen
-              name="Reminders"
-              getComponent={() => require('../screens/Reminders').default}
-            />
-            <Stack.Screen
-              name="Secrets"
-              getComponent={() => require('../screens/Secrets').default}
-            />
-            <Stack.Screen name="Coffee" getComponent={() => require('../screens/Coffee').default} />
-            <Stack.Screen name="Focus" getComponent={() => require('../screens/Focus').default} />
-            <Stack.Screen name="Salary" getComponent={() => require('../screens/Salary').default} />
-            <Stack.Screen
-              name="NoteEditor"
-              getComponent={() => require('../screens/NoteEditor').default}
-            />
-            <Stack.Screen
-              name="ReminderEditor"
-              getComponent={() => require('../screens/ReminderEditor').default}
-            />
-            <Stack.Screen name="Export" getComponent={() => require('../screens/Export').default} />
-            <Stack.Screen
-              name="Holidays"
-              getComponent={() => require('../screens/Holidays').default}
-            />
-            <Stack.Screen
-              name="HolidayList"
-              getComponent={() => require('../screens/HolidayList').default}
-            />
-            <Stack.Screen
-              name="UsualDays"
-              getComponent={() => require('../screens/UsualDays').default}
-            />
-            <Stack.Screen
-              name="Privacy"
-              getComponent={() => require('../screens/Privacy').default}
-            />
-          </>
-        )}
-        {/* Open in both phases. The key closes it when an import ends onboarding. */}
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      {phase === 'onboarding' ? (
         <Stack.Screen
-          name="Import"
-          navigationKey={phase}
-          getComponent={() => require('../screens/Import').default}
+          name="Onboarding"
+          getComponent={() => require('../screens/Onboarding').default}
         />
-      </Stack.Navigator>
-    </NavigationContainer>
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={AppTabs} />
+          <Stack.Screen name="Targets" getComponent={() => require('../screens/Targets').default} />
+          <Stack.Screen name="Weekend" getComponent={() => require('../screens/Weekend').default} />
+          <Stack.Screen name="Report" getComponent={() => require('../screens/Report').default} />
+          <Stack.Screen name="Office" getComponent={() => require('../screens/Office').default} />
+          <Stack.Screen
+            name="AutoSetup"
+            getComponent={() => require('../screens/AutoSetup').default}
+          />
+          <Stack.Screen name="Notes" getComponent={() => require('../screens/Notes').default} />
+          <Stack.Screen
+            name="Reminders"
+            getComponent={() => require('../screens/Reminders').default}
+          />
+          <Stack.Screen name="Secrets" getComponent={() => require('../screens/Secrets').default} />
+          <Stack.Screen name="Coffee" getComponent={() => require('../screens/Coffee').default} />
+          <Stack.Screen name="Focus" getComponent={() => require('../screens/Focus').default} />
+          <Stack.Screen name="Salary" getComponent={() => require('../screens/Salary').default} />
+          <Stack.Screen
+            name="NoteEditor"
+            getComponent={() => require('../screens/NoteEditor').default}
+          />
+          <Stack.Screen
+            name="ReminderEditor"
+            getComponent={() => require('../screens/ReminderEditor').default}
+          />
+          <Stack.Screen name="Export" getComponent={() => require('../screens/Export').default} />
+          <Stack.Screen
+            name="Holidays"
+            getComponent={() => require('../screens/Holidays').default}
+          />
+          <Stack.Screen
+            name="HolidayList"
+            getComponent={() => require('../screens/HolidayList').default}
+          />
+          <Stack.Screen
+            name="UsualDays"
+            getComponent={() => require('../screens/UsualDays').default}
+          />
+          <Stack.Screen name="Privacy" getComponent={() => require('../screens/Privacy').default} />
+        </>
+      )}
+      {/* Open in both phases. The key closes it when an import ends onboarding. */}
+      <Stack.Screen
+        name="Import"
+        navigationKey={phase}
+        getComponent={() => require('../screens/Import').default}
+      />
+    </Stack.Navigator>
   );
 }
-
-const useNavigationTheme = themedStyles((palette): Theme => ({
-  ...DefaultTheme,
-  dark: palette.isDark,
-  colors: { ...DefaultTheme.colors, background: palette.background },
-}));

@@ -1,24 +1,37 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
+import { OpenTodayOnNewDay } from './OpenTodayOnNewDay';
 import type { TabRoutes } from './routes';
 import { isTabName, TabBar } from './TabBar';
 import { useDestination } from './useDestination';
+import { useNotificationResponses } from './useNotificationResponses';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { useSession } from '../state/session';
-import { useUpkeep } from '../state/upkeep';
+import { useClipboardExpiry } from '../hooks/background/useClipboardExpiry';
+import { useFocusTimeout } from '../hooks/background/useFocusTimeout';
+import { useGeofenceSync } from '../hooks/background/useGeofenceSync';
+import { useHousekeeping } from '../hooks/background/useHousekeeping';
+import { useNotificationSync } from '../hooks/background/useNotificationSync';
+import { useSessionStore } from '../state/stores';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function AppTabs(): ReactElement {
-  const { lastTab, rememberTab } = useSession();
-  const { start } = useUpkeep();
-  useEffect(() => start(), [start]);
+  const lastTab = useSessionStore((state) => state.lastTab);
+  const rememberTab = useSessionStore((state) => state.rememberTab);
+
+  useHousekeeping();
+  useNotificationSync();
+  useGeofenceSync();
+  useFocusTimeout();
+  useClipboardExpiry();
+  useNotificationResponses();
   useDestination();
 
   return (
     <Tab.Navigator
       initialRouteName={lastTab !== null && isTabName(lastTab) ? lastTab : 'Today'}
+      layout={(props) => <OpenTodayOnNewDay {...props} />}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}

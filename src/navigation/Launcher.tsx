@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import { AppStack } from './AppStack';
@@ -5,14 +6,16 @@ import { ChosenTheme } from './ChosenTheme';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { Trouble } from '../components/Trouble';
 import { useAppFonts } from '../hooks/useAppFonts';
-import { useServices } from '../state/base/defineStore';
-import { useSession } from '../state/session';
+import { useServices } from '../state/services';
+import { useSessionStore } from '../state/stores';
 import { PaletteContext, usePaletteFor } from '../theme/useTheme';
 
 /** Keeps the splash up until the fonts are loaded and the records are open. */
 export function Launcher(): ReactElement | null {
   const { systemUi } = useServices();
-  const { phase, failure, start } = useSession();
+  const phase = useSessionStore((state) => state.phase);
+  const failure = useSessionStore((state) => state.failure);
+  const start = useSessionStore((state) => state.start);
   const systemPalette = usePaletteFor('system');
   const isSettled = useAppFonts() && (phase !== 'starting' || failure !== null);
 
@@ -31,9 +34,11 @@ export function Launcher(): ReactElement | null {
         <Trouble message={failure} onRetry={start} />
       ) : (
         <CrashBoundary>
-          <ChosenTheme>
-            <AppStack />
-          </ChosenTheme>
+          <NavigationContainer>
+            <ChosenTheme>
+              <AppStack />
+            </ChosenTheme>
+          </NavigationContainer>
         </CrashBoundary>
       )}
     </PaletteContext>

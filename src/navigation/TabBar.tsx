@@ -1,12 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { TabActions } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabRoutes } from './routes';
 import { TabPill, type TabIcons } from './TabPill';
-import { useReturnOnNewDay } from '../hooks/useReturnOnNewDay';
 import { tabBarHeight } from '../theme/tokens';
 import { usePalette } from '../theme/useTheme';
 
@@ -27,9 +25,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { background } = usePalette();
   const height = tabBarHeight(insets.bottom);
   const current = state.routes[state.index]?.name;
-
-  // A jump leaves any screen above the tabs open, such as one that a notification just opened.
-  useReturnOnNewDay(() => navigation.dispatch(TabActions.jumpTo('Today')));
 
   return (
     <LinearGradient

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useSession } from '../state/session';
+import { useSessionStore } from '../state/stores';
 
 /** Opens the screen that onboarding or a tapped notification asked for. */
 export function useDestination(): void {
   const navigation = useNavigation();
-  const { destination, setDestination } = useSession();
+  const destination = useSessionStore((state) => state.destination);
+  const setDestination = useSessionStore((state) => state.setDestination);
 
   useEffect(() => {
     if (destination === null) return;

@@ -1,33 +1,43 @@
+import { useRunAsync, useSave } from './mutation';
+import { createQueryHook } from './query';
 import {
   removeOffice,
   requestAutoMode,
+  saveOffice,
+  setAutoNotice,
   setMode,
-  startAutoSetup,
-  syncGeofence,
 } from '../actions/autoMode';
-import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
+import type { AutoNotice } from '../core/auto/detection';
 import type { OfficeLocation } from '../core/records';
-import { readMemo, writeMemo } from '../db/memos';
-import { readOffice, replaceOffice } from '../db/office';
+import { readMemo } from '../db/memos';
+import { readOffice } from '../db/office';
 import { readSettings } from '../db/settings';
-import { defineStore, type StoreDefinition } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { attempt, write } from './base/write';
 
-const NO_LOCATION = 'Couldn’t reach the phone’s location service.';
+export const NO_LOCATION = 'Couldn’t reach the phone’s location service.';
 
-export type AutoView = {
+export type AutoModeData = {
   isOn: boolean;
   office: OfficeLocation | null;
   notice: AutoNotice | null;
-  lastDetection: Detection | null;
-  lastArrival: Arrival | null;
 };
 
-type AutoModeState = LiveView<AutoView> & {
-  sync: () => Promise<unknown>;
+export const useAutoMode = createQueryHook(['autoMode', 'detection'], ({ db }): AutoModeData => ({
+  isOn: readSettings(db).mode === 'auto',
+  office: readOffice(db),
+  notice: readMemo(db, 'autoNotice'),
+}));
+
+/** Null in Manual mode. */
+export const useLastDetection = createQueryHook(['autoMode', 'detection'], ({ db }) =>
+  readSettings(db).mode === 'auto'
+    ? { lastDetection: readMemo(db, 'lastDetection'), lastArrival: readMemo(db, 'lastArrival') }
+    : null,
+);
+
+type AutoModeActions = {
+  /** Manual stays on until set-up ends, and Today says so if the user never gets there. */
   startSetup: () => boolean;
-  turnOn: () => Promise<void>;
+  turnOn: () => Promise<boolean>;
   turnOff: () => boolean;
   dismissNotice: () => void;
   openPhoneSettings: () => void;
@@ -35,37 +45,17 @@ type AutoModeState = LiveView<AutoView> & {
   removeOffice: () => boolean;
 };
 
-export const autoModeStore: StoreDefinition<AutoModeState> = (tools) => {
-  const { services } = tools;
-  const { db } = services;
-  const sync = (): Promise<boolean> => attempt(tools, NO_LOCATION, () => syncGeofence(services));
-
-  function change(work: () => void): boolean {
-    const saved = write(tools, 'settings', work);
-    if (saved) void sync();
-    return saved;
-  }
-
+export function useAutoModeActions(): AutoModeActions {
+  const save = useSave();
+  const run = useRunAsync();
   return {
-    ...liveView(tools, ['auto', 'settings'], () => ({
-      isOn: readSettings(db).mode === 'auto',
-      office: readOffice(db),
-      notice: readMemo(db, 'autoNotice'),
-      lastDetection: readMemo(db, 'lastDetection'),
-      lastArrival: readMemo(db, 'lastArrival'),
-    })),
-    sync,
-    startSetup: () => write(tools, 'auto', () => startAutoSetup(db)),
-    async turnOn() {
-      if (await attempt(tools, NO_LOCATION, () => requestAutoMode(services))) await sync();
-    },
-    turnOff: () => change(() => setMode(db, 'manual')),
-    dismissNotice: () => write(tools, 'auto', () => writeMemo(db, 'autoNotice', null)),
+    startSetup: () => save((services) => setMode(services, 'manual', 'setupUnfinished')),
+    turnOn: () => run(NO_LOCATION, requestAutoMode),
+    turnOff: () => save((services) => setMode(services, 'manual')),
+    dismissNotice: () => save((services) => setAutoNotice(services, null)),
     openPhoneSettings: () =>
-      attempt(tools, 'Couldn’t open the phone’s settings.', services.systemUi.openSettings),
-    saveOffice: (office) => change(() => replaceOffice(db, office)),
-    removeOffice: () => change(() => removeOffice(services)),
+      run('Couldn’t open the phone’s settings.', ({ systemUi }) => systemUi.openSettings()),
+    saveOffice: (office) => save((services) => saveOffice(services, office)),
+    removeOffice: () => save(removeOffice),
   };
-};
-
-export const useAutoMode = defineStore(autoModeStore);
+}

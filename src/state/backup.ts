@@ -1,4 +1,6 @@
-import { autoModeStore } from './autoMode';
+import { nextFrame, useBusyTask } from './mutation';
+import { createQueryHook } from './query';
+import { useNotificationStore, useSessionStore, useSnackbarStore } from './stores';
 import {
   importBackup,
   previewMerge,
@@ -11,12 +13,6 @@ import type { MergePreviews } from '../core/backup/preview';
 import { Refusal } from '../core/refusal';
 import { PART_LABELS } from '../core/wording/backupParts';
 import { countRows, type ListName } from '../db/everything';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { attemptBlocking } from './base/write';
-import { notificationsStore } from './notifications';
-import { sessionStore } from './session';
-import { snackbarStore } from './snackbar';
 
 export type { ImportMode };
 
@@ -37,32 +33,34 @@ export type Picked =
   | { backup: Backup; previews: MergePreviews; refusal?: never }
   | { backup?: never; refusal: string };
 
-type BackupState = LiveView<PhoneCount[]> & {
+export const useRecordCounts = createQueryHook(['attendance', 'secrets'], ({ db }): PhoneCount[] =>
+  LISTS.map((name) => ({ name, label: PART_LABELS[name], onPhone: countRows(db, name) })),
+);
+
+type BackupActions = {
   isBusy: boolean;
   share: (withSecrets: boolean) => Promise<boolean>;
-  /** The file goes to the screen, not the store, so that its secrets leave memory with it. */
+  /** The file goes straight to the screen, so that its secrets leave memory when that closes. */
   pick: (onPicked: (picked: Picked) => void) => Promise<boolean>;
   restore: (backup: Backup, mode: ImportMode) => Promise<boolean>;
 };
 
-export const useBackup = defineStore<BackupState>((tools) => {
-  const { services, storeOf } = tools;
+export function useBackupActions(): BackupActions {
+  const { isBusy, run } = useBusyTask();
+  const show = useSnackbarStore((state) => state.show);
+  const leaveOnboarding = useSessionStore((state) => state.leaveOnboarding);
+  const requestPermission = useNotificationStore((state) => state.requestPermission);
 
   return {
-    ...liveView(tools, [], () =>
-      LISTS.map((name) => ({
-        name,
-        label: PART_LABELS[name],
-        onPhone: countRows(services.db, name),
-      })),
-    ),
-    isBusy: false,
+    isBusy,
     share: (withSecrets) =>
-      attemptBlocking(tools, 'Couldn’t export. Your records are unchanged.', () =>
-        shareBackup(services, withSecrets),
-      ),
+      run('Couldn’t export. Your records are unchanged.', async (services) => {
+        await nextFrame();
+        await shareBackup(services, withSecrets);
+      }),
     pick: (onPicked) =>
-      attemptBlocking(tools, 'Couldn’t open the file.', async () => {
+      run('Couldn’t open the file.', async (services) => {
+        await nextFrame();
         const file = await services.files.pick();
         if (!file) return;
         try {
@@ -74,13 +72,12 @@ export const useBackup = defineStore<BackupState>((tools) => {
         }
       }),
     restore: (backup, mode) =>
-      attemptBlocking(tools, 'Couldn’t import. Nothing was changed.', async () => {
+      run('Couldn’t import. Nothing was changed.', async (services) => {
+        await nextFrame();
         await importBackup(services, backup, mode);
-        services.changes.announceAll();
-        void storeOf(notificationsStore).getState().requestPermission();
-        void storeOf(autoModeStore).getState().sync();
-        storeOf(snackbarStore).getState().show({ message: 'Backup imported', tone: 'done' });
-        storeOf(sessionStore).getState().leaveOnboarding();
+        void requestPermission();
+        show({ message: 'Backup imported', tone: 'done' });
+        leaveOnboarding(null);
       }),
   };
-});
+}

@@ -1,5 +1,4 @@
-import { defineStore } from './base/defineStore';
-import { write } from './base/write';
+import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { dismissBackupOffer, shouldOfferBackup } from '../actions/backupStatus';
 import { readMemo } from '../db/memos';
@@ -11,6 +10,7 @@ export const useLastBackupAt = createQueryHook(['backup'], ({ db }) =>
 // It ignores attendance, so that a log tap costs nothing. The next return to the app catches up.
 export const useShouldOfferBackup = createQueryHook(['backup'], shouldOfferBackup);
 
-export const useBackupOffer = defineStore<{ dismiss: () => void }>((tools) => ({
-  dismiss: () => write(tools, 'backup', () => dismissBackupOffer(tools.services)),
-}));
+export function useDismissBackupOffer(): () => void {
+  const save = useSave();
+  return () => save(dismissBackupOffer);
+}

@@ -1,3 +1,5 @@
+import { useSave } from './mutation';
+import { useServices } from './services';
 import {
   answerCheckIn,
   emptyDays,
@@ -6,82 +8,65 @@ import {
   setDayNote,
   type Edit,
 } from '../actions/editDays';
+import type { Services } from '../actions/services';
 import { readClock } from '../core/clock';
 import type { Day } from '../core/days';
-import { WEEKEND_MESSAGE } from '../core/logging';
-import type { Holiday, Plan, Status } from '../core/records';
+import type { Plan, Status } from '../core/records';
+import { Refusal } from '../core/refusal';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
 import { KIND_NAMES, skippedText } from '../core/wording/days';
-import { insertHoliday, setHoliday } from '../db/holidays';
-import { defineStore, type StoreDefinition } from './base/defineStore';
-import { write } from './base/write';
-import { snackbarStore } from './snackbar';
 
 /** Each edit returns whether it was saved. */
-type DayEdits = {
+type DayActions = {
   logToday: (status: Status) => boolean;
   log: (dates: Day[], status: Status, note?: string | null) => boolean;
   answerCheckIn: (date: Day, status: Status) => boolean;
   saveNote: (date: Day, note: string | null) => boolean;
   plan: (dates: Day[], plannedStatus: Plan['plannedStatus']) => boolean;
   clear: (dates: Day[]) => boolean;
-  markHoliday: (date: Day, name: string) => boolean;
-  unmarkHoliday: (holiday: Holiday) => boolean;
-  explainWeekend: () => void;
 };
 
-export const dayEditsStore: StoreDefinition<DayEdits> = (tools) => {
-  const { services, storeOf, get } = tools;
-  const { db, clock } = services;
-  const { show } = storeOf(snackbarStore).getState();
+function subjectText({ clock, readLocale }: Services, dates: Day[]): string {
+  const [first, ...rest] = dates;
+  if (first === undefined || rest.length > 0) return countOf(dates.length, 'day');
+  return first === readClock(clock).today ? 'Today' : dayTitle(first, readLocale(), 'abbreviated');
+}
 
-  function nameOf(dates: Day[]): string {
-    const [first, ...rest] = dates;
-    if (first === undefined || rest.length > 0) return countOf(dates.length, 'day');
-    return first === readClock(clock).today
-      ? 'Today'
-      : dayTitle(first, services.readLocale(), 'abbreviated');
-  }
+export function useDayActions(): DayActions {
+  const { clock } = useServices();
+  const save = useSave();
 
-  function offerUndo(message: string, undo: () => void): void {
-    show({ message, tone: 'done', undo: () => write(tools, 'attendance', undo) });
-  }
-
-  function edit(outcome: string, work: () => Edit): boolean {
-    return write(tools, 'attendance', () => {
-      const { changed, skipped, undo } = work();
+  function edit(outcome: string, action: (services: Services) => Edit): boolean {
+    return save((services) => {
+      const { changed, skipped, undo } = action(services);
       services.haptics.tick().catch(services.logError);
-      // A double tap's second half says nothing, and leaves the first one's undo in place.
       if (changed.length > 0)
-        offerUndo(`${nameOf(changed)} ${outcome}${skippedText(skipped)}`, undo);
-      else if (skipped.length > 0)
-        show({ message: `Nothing changed${skippedText(skipped)}`, tone: 'problem' });
+        return {
+          message: `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}`,
+          undo,
+        };
+      // With nothing skipped either, it was a double tap, and the first tap's Undo stays.
+      if (skipped.length > 0) throw new Refusal(`Nothing changed${skippedText(skipped)}`);
     });
   }
 
+  const log: DayActions['log'] = (dates, status, note) =>
+    edit(`logged as ${KIND_NAMES[status]}`, (services) => logDays(services, dates, status, note));
+
   return {
-    logToday: (status) => get().log([readClock(clock).today], status),
-    log: (dates, status, note) =>
-      edit(`logged as ${KIND_NAMES[status]}`, () => logDays(services, dates, status, note)),
+    log,
+    logToday: (status) => log([readClock(clock).today], status),
     answerCheckIn: (date, status) =>
-      edit(`logged as ${KIND_NAMES[status]}`, () => answerCheckIn(services, date, status)),
+      edit(`logged as ${KIND_NAMES[status]}`, (services) => answerCheckIn(services, date, status)),
     saveNote: (date, note) =>
-      edit(note ? 'has a new note' : 'has no note now', () => setDayNote(services, date, note)),
+      edit(note ? 'has a new note' : 'has no note now', (services) =>
+        setDayNote(services, date, note),
+      ),
     plan: (dates, plannedStatus) =>
-      edit(plannedStatus === 'leave' ? 'booked as leave' : 'planned', () =>
+      edit(plannedStatus === 'leave' ? 'booked as leave' : 'planned', (services) =>
         planDays(services, dates, plannedStatus),
       ),
-    clear: (dates) => edit('cleared', () => emptyDays(services, dates)),
-    markHoliday: (date, name) =>
-      write(tools, 'attendance', () => insertHoliday(db, { date, name })),
-    unmarkHoliday: (holiday) =>
-      write(tools, 'attendance', () => {
-        setHoliday(db, holiday.date, null);
-        offerUndo(`${holiday.name} removed`, () => setHoliday(db, holiday.date, holiday));
-      }),
-    explainWeekend: () => show({ message: WEEKEND_MESSAGE, tone: 'problem' }),
+    clear: (dates) => edit('cleared', (services) => emptyDays(services, dates)),
   };
-};
-
-export const useDayEdits = defineStore(dayEditsStore);
+}

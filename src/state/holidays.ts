@@ -1,61 +1,65 @@
-import { chooseHolidayList, holidayData, removeHolidayList } from '../actions/holidayLists';
+import { useSave } from './mutation';
+import { createQueryHook } from './query';
+import {
+  addHoliday,
+  chooseHolidayList,
+  holidayData,
+  removeHoliday,
+  removeHolidayList,
+} from '../actions/holidayLists';
 import { readClock } from '../core/clock';
 import { monthOf, yearOf, type Day } from '../core/days';
-import { EPOCH, listStart, type HolidayChoice, type HolidayData } from '../core/holidays';
+import type { HolidayChoice, HolidayData } from '../core/holidays';
+import type { Reach } from '../core/periods';
 import type { Holiday, HolidayList } from '../core/records';
-import { firstEntryDate, hasEntriesBefore } from '../db/entries';
+import { hasEntriesBefore } from '../db/entries';
 import { holidaysInYear } from '../db/holidays';
 import { readSettings } from '../db/settings';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { write } from './base/write';
-import type { Reach } from '../core/periods';
 
-export type HolidaysView = {
+/** Null follows today. */
+export const useHolidays = createQueryHook(['settings'], ({ db, clock }, chosen: string | null) => {
+  const { today } = readClock(clock);
+  const year = chosen ?? yearOf(today);
+  return { today, year, holidays: holidaysInYear(db, year) };
+});
+
+export type HolidayListData = {
   today: Day;
-  year: string;
-  holidays: Holiday[];
   list: HolidayList | null;
+  countries: HolidayData;
   hasEarlierEntries: boolean;
 };
 
-type HolidaysState = LiveView<HolidaysView> & {
-  loadData: () => HolidayData;
-  /** Null follows today. */
-  showYear: (year: string | null) => void;
+export const useHolidayList = createQueryHook(
+  ['attendance', 'settings'],
+  ({ db, clock }): HolidayListData => {
+    const { today } = readClock(clock);
+    return {
+      today,
+      list: readSettings(db).holidayList,
+      countries: holidayData(),
+      hasEarlierEntries: hasEntriesBefore(db, monthOf(today)),
+    };
+  },
+);
+
+type HolidayActions = {
+  markHoliday: (date: Day, name: string) => boolean;
+  unmarkHoliday: (holiday: Holiday) => boolean;
   chooseList: (choice: HolidayChoice, reach: Reach) => boolean;
   removeList: (reach: Reach) => boolean;
 };
 
-export const useHolidays = defineStore<HolidaysState>((tools) => {
-  const { db, clock } = tools.services;
-  let wanted: string | null = null;
-
+export function useHolidayActions(): HolidayActions {
+  const save = useSave();
   return {
-    ...liveView(tools, ['attendance', 'settings'], () => {
-      const { today } = readClock(clock);
-      const year = wanted ?? yearOf(today);
-      return {
-        today,
-        year,
-        holidays: holidaysInYear(db, year),
-        list: readSettings(db).holidayList,
-        hasEarlierEntries: hasEntriesBefore(db, monthOf(today)),
-      };
-    }),
-    loadData: holidayData,
-    showYear(year) {
-      wanted = year;
-      tools.get().reload();
-    },
-    chooseList: (choice, reach) =>
-      write(tools, 'settings', () => {
-        const from = listStart(reach, readClock(clock).today, firstEntryDate(db));
-        chooseHolidayList(tools.services, choice, from);
-      }),
-    removeList: (reach) =>
-      write(tools, 'settings', () => {
-        removeHolidayList(tools.services, listStart(reach, readClock(clock).today, EPOCH));
-      }),
+    markHoliday: (date, name) => save((services) => addHoliday(services, { date, name })),
+    unmarkHoliday: (holiday) =>
+      save((services) => ({
+        ...removeHoliday(services, holiday),
+        message: `${holiday.name} removed`,
+      })),
+    chooseList: (choice, reach) => save((services) => chooseHolidayList(services, choice, reach)),
+    removeList: (reach) => save((services) => removeHolidayList(services, reach)),
   };
-});
+}

@@ -1,20 +1,25 @@
+import { useSave } from './mutation';
+import { createQueryHook } from './query';
+import { openNote, removeNote, saveNote } from '../actions/notes';
+import type { Note } from '../core/records';
 import { findNotes, type NoteLine } from '../db/notes';
-import { defineStore } from './base/defineStore';
-import { pagedView, type PagedView } from './base/pagedView';
 
 export type { NoteLine };
 
-type NotesState = PagedView<{ rows: NoteLine[] }> & { search: (query: string) => void };
+export const useNotes = createQueryHook(['notes'], ({ db }, search: string, limit: number) =>
+  findNotes(db, search, limit),
+);
 
-export const useNotes = defineStore<NotesState>((tools) => {
-  const { db } = tools.services;
-  let wanted = '';
+// It has no topics, since only the open editor changes the note.
+export const useNote = createQueryHook([], openNote);
 
+export function useNoteActions(): {
+  save: (note: Note) => boolean;
+  remove: (id: string) => boolean;
+} {
+  const save = useSave();
   return {
-    ...pagedView(tools, ['notes'], (limit) => ({ rows: findNotes(db, wanted, limit) })),
-    search(query) {
-      wanted = query;
-      tools.get().showFirstPage();
-    },
+    save: (note) => save((services) => saveNote(services, note)),
+    remove: (id) => save((services) => removeNote(services, id)),
   };
-});
+}

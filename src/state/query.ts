@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 
-import { useServices } from './base/defineStore';
+import { useServices } from './services';
 import type { Services } from '../actions/services';
 import type { Topic } from '../core/changes';
 
@@ -22,16 +22,18 @@ export function createQueryHook<Args extends unknown[], Data>(
   topics: Topic[],
   read: (services: Services, ...args: Args) => Data,
 ): (...args: Args) => Query<Data> {
+  const watched: Topic[] = [...topics, 'today'];
+
   return function useQuery(...args) {
     const services = useServices();
     const { changes, logError } = services;
     const isFocused = useIsFocused();
 
     const subscribe = useCallback(
-      (onChange: () => void) => (isFocused ? changes.subscribe(topics, onChange) : () => {}),
+      (onChange: () => void) => (isFocused ? changes.subscribe(watched, onChange) : () => {}),
       [changes, isFocused],
     );
-    const version = useSyncExternalStore(subscribe, () => changes.version(topics));
+    const version = useSyncExternalStore(subscribe, () => changes.version(watched));
     const key = JSON.stringify([version, args]);
 
     function load(lastData: Data | null): Result<Data> {
@@ -44,7 +46,7 @@ export function createQueryHook<Args extends unknown[], Data>(
     }
 
     const [stored, setStored] = useState(() => load(null));
-    const result = stored.key === key || !isFocused ? stored : load(stored.data);
+    const result = stored.key === key ? stored : load(stored.data);
     if (result !== stored) setStored(result);
 
     const { data, readFailed } = result;

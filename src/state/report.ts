@@ -1,34 +1,22 @@
+import { useBusyTask } from './mutation';
+import { createQueryHook } from './query';
 import { readReport, shareReport } from '../actions/report';
 import type { Period } from '../core/periods';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { attemptAlone } from './base/write';
-import type { Report } from '../core/report/content';
 
-const NOT_SHARED = 'Couldn’t export the PDF. Your records are unchanged.';
+export const useReport = createQueryHook(['attendance', 'settings'], readReport);
 
-type ReportState = LiveView<Report | null> & {
+type ShareReport = {
   isBusy: boolean;
-  showPeriod: (period: Period) => void;
   share: (period: Period, withNotes: boolean) => Promise<boolean>;
 };
 
-export const useReport = defineStore<ReportState>((tools) => {
-  const { services, get } = tools;
-  let wanted: Period | null = null;
-
+export function useShareReport(): ShareReport {
+  const { isBusy, run } = useBusyTask();
   return {
-    ...liveView<Report | null>(
-      tools,
-      ['attendance', 'settings'],
-      () => wanted && readReport(services, wanted),
-    ),
-    isBusy: false,
-    showPeriod(period) {
-      wanted = period;
-      get().reload();
-    },
+    isBusy,
     share: (period, withNotes) =>
-      attemptAlone(tools, NOT_SHARED, () => shareReport(services, period, withNotes)),
+      run('Couldn’t export the PDF. Your records are unchanged.', (services) =>
+        shareReport(services, period, withNotes),
+      ),
   };
-});
+}

@@ -1,30 +1,31 @@
+import { useSave } from './mutation';
+import { createQueryHook } from './query';
+import { useNotificationStore } from './stores';
+import { saveSalary } from '../actions/salary';
 import { readClock } from '../core/clock';
 import type { Day, Weekday } from '../core/days';
 import type { SalaryReminder } from '../core/records';
-import { putSalary, readSalary, type StoredSalary } from '../db/salary';
+import { readSalary, type StoredSalary } from '../db/salary';
 import { readSettings } from '../db/settings';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { write } from './base/write';
-import { notificationsStore } from './notifications';
-import { snackbarStore } from './snackbar';
 
-export type SalaryView = { today: Day; weekendDays: Weekday[]; salary: StoredSalary | null };
+export type SalaryData = { today: Day; weekendDays: Weekday[]; salary: StoredSalary | null };
 
-type SalaryState = LiveView<SalaryView> & { save: (salary: SalaryReminder) => void };
+export const useSalary = createQueryHook(
+  ['salary', 'scheduling', 'settings'],
+  ({ db, clock }): SalaryData => ({
+    today: readClock(clock).today,
+    weekendDays: readSettings(db).weekendDays,
+    salary: readSalary(db),
+  }),
+);
 
-export const useSalary = defineStore<SalaryState>((tools) => {
-  const { db, clock } = tools.services;
-  return {
-    ...liveView(tools, ['salary', 'scheduling', 'settings'], () => ({
-      today: readClock(clock).today,
-      weekendDays: readSettings(db).weekendDays,
-      salary: readSalary(db),
-    })),
-    save(salary) {
-      if (!write(tools, 'salary', () => putSalary(db, salary))) return;
-      tools.storeOf(snackbarStore).getState().show({ message: 'Payday saved', tone: 'done' });
-      if (salary.enabled) void tools.storeOf(notificationsStore).getState().requestPermission();
-    },
-  };
-});
+export function useSaveSalary(): (salary: SalaryReminder) => void {
+  const save = useSave();
+  const requestPermission = useNotificationStore((state) => state.requestPermission);
+  return (salary) =>
+    save((services) => {
+      saveSalary(services, salary);
+      if (salary.enabled) void requestPermission();
+      return { message: 'Payday saved' };
+    });
+}

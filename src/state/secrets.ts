@@ -1,46 +1,46 @@
-import { inTurn } from '../actions/inTurn';
-import { openSecret, removeSecret, storeSecrets } from '../actions/secrets/vault';
+import { NOT_SAVED, useBusyTask, useRunAsync } from './mutation';
+import { createQueryHook } from './query';
+import { useSnackbarStore } from './stores';
 import type { OpenSecret } from '../core/records';
-import { listSecrets, putSecrets, type Secret } from '../db/secrets';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { attempt, attemptAlone, NOT_SAVED } from './base/write';
-import { clipboardStore } from './clipboard';
-import { NO_SECURE_STORE } from './pin';
+import { NO_SECURE_STORE } from './stores/pin';
+import { copySecret } from '../actions/secrets/clipboard';
+import { openSecret, removeSecret, saveSecret } from '../actions/secrets/vault';
+import { listSecrets, type Secret } from '../db/secrets';
 
 export type { Secret };
 
-/** It holds labels only. A value goes straight to the component that asked for it. */
-type SecretsState = LiveView<Secret[]> & {
+/** Labels only. A value goes straight to the component that asked for it. */
+export const useSecrets = createQueryHook(['secrets'], ({ db }) => listSecrets(db));
+
+type SecretActions = {
   isBusy: boolean;
-  reveal: (secret: Secret, show: (value: string) => void) => Promise<boolean>;
+  reveal: (secret: Secret, onRevealed: (value: string) => void) => Promise<boolean>;
   copy: (secret: Secret) => Promise<boolean>;
   save: (secret: Omit<OpenSecret, 'id'> & { id?: string }) => Promise<boolean>;
   remove: (id: string) => Promise<boolean>;
 };
 
-export const useSecrets = defineStore<SecretsState>((tools) => {
-  const { services } = tools;
-  const { db, crypto, changes } = services;
-  const { copyBriefly } = tools.storeOf(clipboardStore).getState();
-
-  const reveal = (secret: Secret, show: (value: string) => unknown): Promise<boolean> =>
-    attempt(tools, NO_SECURE_STORE, async () => show((await openSecret(services, secret)).value));
-
-  async function change(work: () => Promise<void>): Promise<boolean> {
-    const saved = await attemptAlone(tools, NOT_SAVED, () => inTurn(db, work));
-    changes.announce('secrets');
-
-    return saved;
-  }
+export function useSecretActions(): SecretActions {
+  const runAsync = useRunAsync();
+  const { isBusy, run } = useBusyTask();
+  const show = useSnackbarStore((state) => state.show);
 
   return {
-    ...liveView(tools, ['secrets'], () => listSecrets(db)),
-    isBusy: false,
-    reveal,
-    copy: (secret) => reveal(secret, copyBriefly),
-    save: ({ id = crypto.newId(), label, value }) =>
-      change(() => storeSecrets(services, [{ id, label, value }], (rows) => putSecrets(db, rows))),
-    remove: (id) => change(() => removeSecret(services, id)),
+    isBusy,
+    reveal: (secret, onRevealed) =>
+      runAsync(NO_SECURE_STORE, async (services) =>
+        onRevealed((await openSecret(services, secret)).value),
+      ),
+    copy: (secret) =>
+      runAsync(NO_SECURE_STORE, async (services) => {
+        await copySecret(services, (await openSecret(services, secret)).value);
+        const orLater = services.clipboard.expiresByItself ? '' : ', or when you next return here';
+        show({ message: `Copied. It clears in 30 s${orLater}.`, tone: 'done' });
+      }),
+    save: ({ id, label, value }) =>
+      run(NOT_SAVED, (services) =>
+        saveSecret(services, { id: id ?? services.crypto.newId(), label, value }),
+      ),
+    remove: (id) => run(NOT_SAVED, (services) => removeSecret(services, id)),
   };
-});
+}

@@ -1,15 +1,12 @@
-import type { Settings } from '../core/records';
-import { readSettings, updateSettings } from '../db/settings';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { write } from './base/write';
+import { useSave } from './mutation';
+import { createQueryHook } from './query';
+import { saveSettings } from '../actions/settings';
+import type { Settings } from '../core/settings/settings';
+import { readSettings } from '../db/settings';
 
-type SettingsState = LiveView<Settings> & { update: (change: Partial<Settings>) => boolean };
+export const useSettings = createQueryHook(['settings', 'autoMode'], ({ db }) => readSettings(db));
 
-export const useSettings = defineStore<SettingsState>((tools) => {
-  const { db } = tools.services;
-  return {
-    ...liveView(tools, ['settings'], () => readSettings(db)),
-    update: (change) => write(tools, 'settings', () => updateSettings(db, change)),
-  };
-});
+export function useSaveSettings(): (change: Partial<Settings>) => boolean {
+  const save = useSave();
+  return (change) => save((services) => saveSettings(services, change));
+}

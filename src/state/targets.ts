@@ -1,19 +1,21 @@
-import { snackbarStore } from './snackbar';
+import { useEffect } from 'react';
+
+import { useSave } from './mutation';
+import { createQueryHook } from './query';
+import { useServices } from './services';
 import { readSummary } from '../actions/attendance';
-import { currentMonth, readClock } from '../core/clock';
+import { changeTarget, markHolidayHintSeen } from '../actions/targets';
+import { readClock } from '../core/clock';
 import { monthOf, type Day, type Month } from '../core/days';
-import { monthName } from '../core/wording/dates';
-import { nextMonthWithOwnTarget, saveTarget } from '../db/targets';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { write } from './base/write';
 import type { TargetChange } from '../core/targets/carryForward';
 import type { Summary } from '../core/targets/summary';
 import { monthRange } from '../core/time/ranges';
-import { readMemo, writeMemo } from '../db/memos';
+import { monthName } from '../core/wording/dates';
+import { readMemo } from '../db/memos';
 import { readSettings } from '../db/settings';
+import { nextMonthWithOwnTarget } from '../db/targets';
 
-export type TargetsView = {
+export type TargetsData = {
   today: Day;
   month: Month;
   summary: Summary;
@@ -21,43 +23,35 @@ export type TargetsView = {
   hintsAtHolidays: boolean;
 };
 
-type TargetsState = LiveView<TargetsView> & {
-  showMonth: (month: Month) => void;
-  /** The next visit starts on this month again, and without the hint about holidays. */
-  endVisit: () => void;
-  save: (change: TargetChange) => boolean;
-};
+/** Null follows today. */
+export const useTargets = createQueryHook(
+  ['attendance', 'settings', 'hints'],
+  ({ db, clock }, chosen: Month | null): TargetsData => {
+    const { today } = readClock(clock);
+    const month = chosen ?? monthOf(today);
+    return {
+      today,
+      month,
+      summary: readSummary(db, monthRange(month), today),
+      carriesUntil: nextMonthWithOwnTarget(db, month),
+      hintsAtHolidays: !readSettings(db).holidayList && !readMemo(db, 'holidayHintSeen'),
+    };
+  },
+);
 
-export const useTargets = defineStore<TargetsState>((tools) => {
-  const { db, clock } = tools.services;
-  const { show } = tools.storeOf(snackbarStore).getState();
-  let wanted: Month | null = null;
+/** The hint about holidays shows on one visit only. */
+export function useMarkHolidayHintSeen(): void {
+  const services = useServices();
+  useEffect(() => () => markHolidayHintSeen(services), [services]);
+}
 
-  return {
-    ...liveView(tools, ['attendance', 'settings', 'hints'], () => {
-      const { today } = readClock(clock);
-      const month = wanted ?? monthOf(today);
+export function useSaveTarget(): (change: TargetChange) => boolean {
+  const save = useSave();
+  return (change) =>
+    save((services) => {
+      changeTarget(services, change);
       return {
-        today,
-        month,
-        summary: readSummary(db, monthRange(month), today),
-        carriesUntil: nextMonthWithOwnTarget(db, month),
-        hintsAtHolidays: !readSettings(db).holidayList && !readMemo(db, 'holidayHintSeen'),
+        message: `${monthName(change.month)}’s target ${change.target ? 'saved' : 'removed'}`,
       };
-    }),
-    showMonth(month) {
-      wanted = month;
-      tools.get().reload();
-    },
-    endVisit() {
-      wanted = null;
-      write(tools, 'hints', () => writeMemo(db, 'holidayHintSeen', true));
-    },
-    save: (change) =>
-      write(tools, 'attendance', () => {
-        saveTarget(db, change, currentMonth(clock));
-        const outcome = change.target ? 'saved' : 'removed';
-        show({ message: `${monthName(change.month)}’s target ${outcome}`, tone: 'done' });
-      }),
-  };
-});
+    });
+}

@@ -1,5 +1,9 @@
+import { useSave } from './mutation';
+import { createQueryHook } from './query';
+import { useSessionStore } from './stores';
 import { readAttendance } from '../actions/attendance';
 import type { Services } from '../actions/services';
+import { saveSettings } from '../actions/settings';
 import { countDays, type DayCounts } from '../core/attendance/counts';
 import type { CalendarDay } from '../core/calendar';
 import { dayToCatchUp } from '../core/catchUp';
@@ -9,12 +13,9 @@ import type { JudgedPeriod } from '../core/targets/judge';
 import { isInRange, monthRange, rangeAround, sliceDays } from '../core/time/ranges';
 import { weekAround } from '../core/weeks';
 import { firstEntryDate } from '../db/entries';
-import { readSettings, updateSettings } from '../db/settings';
-import { defineStore, type StoreDefinition } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { write } from './base/write';
+import { readSettings } from '../db/settings';
 
-type TodayView = {
+type TodayData = {
   today: CalendarDay;
   week: CalendarDay[];
   period: JudgedPeriod | null;
@@ -22,7 +23,7 @@ type TodayView = {
   missedDay: Day | null;
 };
 
-function readToday({ db, clock, readLocale }: Services, askedAbout: Day | null): TodayView {
+function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null): TodayData {
   const { today: date } = readClock(clock);
   const weekDates = weekAround(date, readLocale().firstWeekday);
   const thisMonth = monthRange(monthOf(date));
@@ -37,7 +38,7 @@ function readToday({ db, clock, readLocale }: Services, askedAbout: Day | null):
   const today = days.find((day) => day.date === date);
   if (!today) throw new Error(`The days around ${date} lack that day.`);
 
-  const asked = days.find((day) => day.date === askedAbout && day.kind === 'unlogged');
+  const asked = days.find((day) => day.date === checkInDay && day.kind === 'unlogged');
   return {
     today,
     period: periods.find(({ range }) => isInRange(date, range)) ?? null,
@@ -49,29 +50,16 @@ function readToday({ db, clock, readLocale }: Services, askedAbout: Day | null):
   };
 }
 
-type TodayState = LiveView<TodayView> & {
-  /** Puts a check-in's day on the catch-up line, if it has passed unlogged. */
-  askAbout: (date: Day) => void;
-  dismissCatchUp: () => void;
-};
+export const useToday = createQueryHook(['attendance', 'settings'], readToday);
 
-export const todayStore: StoreDefinition<TodayState> = (tools) => {
-  let askedAbout: Day | null = null;
-
-  return {
-    ...liveView(tools, ['attendance', 'settings'], () => readToday(tools.services, askedAbout)),
-    askAbout(date) {
-      askedAbout = date;
-      tools.get().reload();
-    },
-    dismissCatchUp() {
-      const yesterday = shiftDay(readClock(tools.services.clock).today, -1);
-      askedAbout = null;
-      write(tools, 'settings', () =>
-        updateSettings(tools.services.db, { catchUpDismissedAt: yesterday }),
-      );
-    },
+export function useDismissCatchUp(): () => void {
+  const save = useSave();
+  const setCheckInDay = useSessionStore((state) => state.setCheckInDay);
+  return () => {
+    setCheckInDay(null);
+    save((services) => {
+      const yesterday = shiftDay(readClock(services.clock).today, -1);
+      saveSettings(services, { catchUpDismissedAt: yesterday });
+    });
   };
-};
-
-export const useToday = defineStore(todayStore);
+}

@@ -1,3 +1,6 @@
+import { createQueryHook } from './query';
+import { listReminders } from '../actions/reminders';
+import { readNextPayday } from '../actions/salary';
 import type { Services } from '../actions/services';
 import { readClock, splitWallTime, wallClockAt } from '../core/clock';
 import { FOCUS_OWNER, reminderOwner, SALARY_OWNER } from '../core/notifications/alert';
@@ -9,12 +12,8 @@ import { nearTimeText, timeText } from '../core/wording/dates';
 import { cupsOn } from '../db/coffee';
 import { focusSecondsToday, openFocusSession } from '../db/focus';
 import { countNotes } from '../db/notes';
-import { readNextPayday } from '../db/salary';
 import { listSecrets } from '../db/secrets';
 import { readSettings } from '../db/settings';
-import { defineStore } from './base/defineStore';
-import { liveView, type LiveView } from './base/liveView';
-import { listReminders } from '../db/reminders';
 
 export type Tool = 'Notes' | 'Reminders' | 'Secrets' | 'Coffee' | 'Focus' | 'Salary';
 
@@ -56,30 +55,26 @@ function salaryLine({ db, clock }: Services): ToolLine {
 }
 
 /** The live line under each tile of the Tools hub. */
-export const useToolLines = defineStore<LiveView<Record<Tool, ToolLine>>>((tools) => {
-  const { services } = tools;
-  return liveView(
-    tools,
-    [
-      'notes',
-      'reminders',
-      'secrets',
-      'coffee',
-      'focus',
-      'salary',
-      'settings',
-      'scheduling',
-      'minute',
-    ],
-    () => ({
-      Notes: { text: countOf(countNotes(services.db), 'note') },
-      Reminders: remindersLine(services),
-      Secrets: {
-        text: listSecrets(services.db).length > 0 ? 'Locked with your PIN' : 'None stored',
-      },
-      Coffee: coffeeLine(services),
-      Focus: focusLine(services),
-      Salary: salaryLine(services),
-    }),
-  );
-});
+export const useToolLines = createQueryHook(
+  [
+    'notes',
+    'reminders',
+    'secrets',
+    'coffee',
+    'focus',
+    'salary',
+    'settings',
+    'scheduling',
+    'minute',
+  ],
+  (services): Record<Tool, ToolLine> => ({
+    Notes: { text: countOf(countNotes(services.db), 'note') },
+    Reminders: remindersLine(services),
+    Secrets: {
+      text: listSecrets(services.db).length > 0 ? 'Locked with your PIN' : 'None stored',
+    },
+    Coffee: coffeeLine(services),
+    Focus: focusLine(services),
+    Salary: salaryLine(services),
+  }),
+);

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { DARK, LIGHT, type Palette } from './palette';
-import type { Settings } from '../core/records';
+import type { Settings } from '../core/settings/settings';
 
 export const PaletteContext = createContext<Palette>(LIGHT);
 

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { logDays } from '../../src/actions/editDays';
 import { awayUntil, openApp, relaunch } from '../helpers/app';
 import { exportData, tapAndFinish } from '../helpers/backup';
@@ -58,7 +60,7 @@ test('past days that were filled in after the backup count', async () => {
   await exportData(phone);
   phone.clock.setTime('2026-09-17T09:00+01:00');
 
-  logDays(phone, weekdaysOf('2026-07'), 'wfh');
+  await act(() => logDays(phone, weekdaysOf('2026-07'), 'wfh'));
   await relaunch(phone);
 
   expect(text(OFFER)).toBeOnTheScreen();

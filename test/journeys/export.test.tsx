@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { SAMPLE } from '../../dev/sample';
 import { eraseVault } from '../../src/actions/secrets/vault';
 import { awayUntil, openApp } from '../helpers/app';
@@ -130,7 +132,7 @@ test('a failed write shows an error', async () => {
 });
 
 test('with no secrets stored, none are mentioned', async () => {
-  await eraseVault(phone);
+  await act(() => eraseVault(phone));
 
   await tap('Back', 'Settings', /^Export data/);
 

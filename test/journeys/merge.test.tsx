@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { OFFICE } from '../../dev/sample';
 import { noteOn, reminderAt } from '../../dev/sample/tools';
 import { buildBackup } from '../../src/actions/backup';
@@ -52,10 +54,10 @@ describe('records deleted since the backup', () => {
     await keepDoorCode();
     await tap('Back');
     const file = await buildBackup(phone, true);
-    emptyDays(phone, ['2026-09-01', '2026-09-02', '2026-09-21']);
+    await act(() => emptyDays(phone, ['2026-09-01', '2026-09-02', '2026-09-21']));
     deleteNote(phone.db, 'Minutes');
     deleteReminder(phone.db, 'Timesheet');
-    for (const { id } of listSecrets(phone.db)) await removeSecret(phone, id);
+    for (const { id } of listSecrets(phone.db)) await act(() => removeSecret(phone, id));
     await choose(file);
   });
 
@@ -110,7 +112,7 @@ test('a quarter that only the phone has logged stands, whatever weekend the file
 
   await merge(fileWith({ pastWeekends: months.map((month) => ({ month, weekendDays: [5, 6] })) }));
 
-  expect(readReport(phone, parsePeriodKey('2026-Q1')!).figures.workingDays).toBe(64);
+  expect(readReport(phone, parsePeriodKey('2026-Q1')!).summary.counts.workingDays).toBe(64);
 });
 
 describe('on a new phone', () => {
@@ -119,7 +121,7 @@ describe('on a new phone', () => {
 
   test('the settings return, though a day has been logged', async () => {
     phone = await openApp();
-    logDays(phone, ['2026-09-16'], 'office');
+    await act(() => logDays(phone, ['2026-09-16'], 'office'));
 
     await merge(FILE);
 
@@ -138,17 +140,18 @@ describe('on a new phone', () => {
 describe('a backup with England’s holidays', () => {
   let file;
   const LIST = { country: 'GB', observed: ['Summer bank holiday'], unmarked: [] };
-  const chooseList = (region) => chooseHolidayList(phone, { ...LIST, region }, '2026-01-01');
+  const chooseList = (region) =>
+    act(() => chooseHolidayList(phone, { ...LIST, region }, 'allMonths'));
   const holidays = () => holidaysInYear(phone.db, '2026').map(({ date }) => date);
 
   beforeEach(async () => {
     phone = await openApp({ entries: [entryOn('2026-09-01', 'office')] });
-    chooseList('ENG');
+    await chooseList('ENG');
     file = await buildBackup(phone, false);
   });
 
   test('adds none of them after a switch to Scotland', async () => {
-    chooseList('SCT');
+    await chooseList('SCT');
 
     await merge(file);
 
@@ -156,8 +159,8 @@ describe('a backup with England’s holidays', () => {
   });
 
   test('does not mix them with Scotland’s when deleted records are brought back', async () => {
-    chooseList('SCT');
-    emptyDays(phone, ['2026-09-01']);
+    await chooseList('SCT');
+    await act(() => emptyDays(phone, ['2026-09-01']));
     await choose(file);
 
     await tapAndFinish('Bring them back', 'Merge');
@@ -166,7 +169,7 @@ describe('a backup with England’s holidays', () => {
   });
 
   test('leaves a removed list removed', async () => {
-    removeHolidayList(phone, '2026-01-01');
+    await act(() => removeHolidayList(phone, 'allMonths'));
 
     await merge(file);
 
@@ -175,7 +178,7 @@ describe('a backup with England’s holidays', () => {
   });
 
   test('can bring back a removed list', async () => {
-    removeHolidayList(phone, '2026-01-01');
+    await act(() => removeHolidayList(phone, 'allMonths'));
     await choose(file);
 
     await tapAndFinish('Bring them back', 'Merge');

@@ -30,6 +30,7 @@ export function copySecret(services: Services, value: string): Promise<void> {
       await secureStore.set(COPY_KEY, JSON.stringify(copy));
     }
     await clipboard.copySecret(value, new Date(expiresAt));
+    services.changes.announce('clipboard');
   });
 }
 

@@ -3,7 +3,15 @@
 import type { OpenSecret } from '../../core/records';
 import { Refusal } from '../../core/refusal';
 import { readMemo, writeMemo } from '../../db/memos';
-import { deleteAllSecrets, deleteSecret, listSecrets, type Secret } from '../../db/secrets';
+import {
+  deleteAllSecrets,
+  deleteSecret,
+  listSecrets,
+  putSecrets,
+  type Secret,
+} from '../../db/secrets';
+import { commit } from '../commit';
+import { inTurn } from '../inTurn';
 import type { Services } from '../services';
 
 export const PIN_KEY = 'pin';
@@ -30,13 +38,13 @@ export async function sweepVault(services: Services): Promise<void> {
 }
 
 /**
- * The secure store can't roll back. So the values go into free slots first, `commit` then points
+ * The secure store can't roll back. So the values go into free slots first, `storeRows` then points
  * the labels at them, and whichever slots end up unused are emptied last.
  */
 export async function storeSecrets(
   services: Services,
   secrets: OpenSecret[],
-  commit: (rows: Secret[]) => void,
+  storeRows: (rows: Secret[]) => void,
 ): Promise<void> {
   const { secureStore, files, logError } = services;
   // An export in the cache may hold a value that this replaces.
@@ -52,7 +60,7 @@ export async function storeSecrets(
       used.add(slotKey(slot));
       rows.push({ id, label, secureKey: slotKey(slot) });
     }
-    commit(rows);
+    storeRows(rows);
   } finally {
     // The outcome stands either way, and the next sweep takes what this one leaves.
     await sweepVault(services).catch(logError);
@@ -69,17 +77,27 @@ export async function openSecret(
   return { id, label, value };
 }
 
-export async function removeSecret(services: Services, id: string): Promise<void> {
-  // An export in the cache may hold its value.
-  await services.files.clearCache();
-  deleteSecret(services.db, id);
-  // If this fails, the sweep at the next launch takes the value.
-  await sweepVault(services).catch(services.logError);
+export function saveSecret(services: Services, secret: OpenSecret): Promise<void> {
+  return inTurn(services.db, () =>
+    storeSecrets(services, [secret], (rows) =>
+      commit(services, 'secrets', (tx) => putSecrets(tx, rows)),
+    ),
+  );
+}
+
+export function removeSecret(services: Services, id: string): Promise<void> {
+  return inTurn(services.db, async () => {
+    // An export in the cache may hold its value.
+    await services.files.clearCache();
+    commit(services, 'secrets', (tx) => deleteSecret(tx, id));
+    // If this fails, the sweep at the next launch takes the value.
+    await sweepVault(services).catch(services.logError);
+  });
 }
 
 /** The PIN goes last, so that a failure halfway never leaves values open to a new one. */
 export async function eraseVault(services: Services): Promise<void> {
-  deleteAllSecrets(services.db);
+  commit(services, 'secrets', deleteAllSecrets);
   await sweepVault(services);
   for (const key of [SLOTS_KEY, TRIES_KEY, PIN_KEY]) await services.secureStore.remove(key);
 }

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { fullDate, timeText } from '../../core/wording/dates';
 import type { PickerProps } from '../../device/views/types';
 import { useNativeViews } from '../../hooks/useNativeViews';
-import { useLocale } from '../../state/locale';
+import { useLocale } from '../../state/stores';
 
 type Props = Pick<PickerProps, 'mode' | 'label' | 'value' | 'onChange'> & { children?: ReactNode };
 

@@ -19,8 +19,8 @@ type Props = {
   /** Without one there is no header, and the content starts under the status bar. */
   title?: string;
   headerAction?: ReactNode;
-  /** The store behind the screen, so that a failed read shows with Retry. */
-  source?: Pick<Query, 'readFailed' | 'reload'>;
+  /** The query behind the screen, so that a failed read shows with Retry. */
+  query?: Query;
   /** Pinned above the tab bar or the keyboard. */
   footer?: ReactNode;
   /** For content that scrolls by itself: a list, a map, an editor. */
@@ -34,7 +34,7 @@ type Props = {
 export function Screen({
   title,
   headerAction,
-  source,
+  query,
   footer,
   fixed,
   onBack,
@@ -69,9 +69,9 @@ export function Screen({
           {headerAction}
         </View>
       )}
-      {source?.readFailed && (
+      {query?.readFailed && (
         <View style={[styles.readError, title === undefined && { marginTop: insets.top }]}>
-          <ReadError onRetry={source.reload} />
+          <ReadError onRetry={query.reload} />
         </View>
       )}
       {fixed ? (

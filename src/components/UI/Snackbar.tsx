@@ -5,7 +5,8 @@ import { Icon } from './Icon';
 import { Link } from './Link';
 import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSnackbar, type Notice } from '../../state/snackbar';
+import { useSnackbarStore } from '../../state/stores';
+import type { Notice } from '../../state/stores/snackbar';
 import { GUTTER, RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -32,7 +33,10 @@ function Bar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }): 
 /** Each screen and sheet places one clear of its own buttons, and the topmost one shows. */
 export function Snackbar(): ReactElement[] | null {
   const id = useId();
-  const { notices, hosts, addHost, dismiss } = useSnackbar();
+  const notices = useSnackbarStore((state) => state.notices);
+  const hosts = useSnackbarStore((state) => state.hosts);
+  const addHost = useSnackbarStore((state) => state.addHost);
+  const dismiss = useSnackbarStore((state) => state.dismiss);
 
   useEffect(() => addHost(id), [addHost, id]);
   if (hosts.at(-1) !== id) return null;

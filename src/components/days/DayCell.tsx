@@ -6,7 +6,7 @@ import type { CalendarDay } from '../../core/calendar';
 import { dayOfMonth } from '../../core/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
-import { useLocale } from '../../state/locale';
+import { useLocale } from '../../state/stores';
 import { inkOf } from '../../theme/palette';
 import { HOLD_MS, RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';

@@ -12,8 +12,8 @@ import { isPlanOffered, parseDayNote, whyNotSetStatus } from '../../core/logging
 import type { Status } from '../../core/records';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
-import { useDayEdits } from '../../state/dayEdits';
-import { useLocale } from '../../state/locale';
+import { useDayActions } from '../../state/dayEdits';
+import { useLocale } from '../../state/stores';
 import { Button } from '../UI/Button';
 import { Field } from '../UI/Field';
 import { Sheet } from '../UI/Sheet';
@@ -23,7 +23,7 @@ type Props = { day: CalendarDay; today: Day; onClose: () => void };
 export function DaySheet({ day, today, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
-  const edits = useDayEdits();
+  const edits = useDayActions();
   const storedNote = day.entry?.note ?? null;
   const [noteText, setNoteText] = useState(storedNote ?? '');
   const [isNoteStranded, setNoteStranded] = useState(false);

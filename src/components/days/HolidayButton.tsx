@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { HolidayForm } from './HolidayForm';
 import type { HolidayName } from './useHolidayName';
 import type { CalendarDay } from '../../core/calendar';
-import { useDayEdits } from '../../state/dayEdits';
+import { useHolidayActions } from '../../state/holidays';
 import { Button } from '../UI/Button';
 
 type Props = { day: CalendarDay; name: HolidayName; onDone: () => void };
 
 export function HolidayButton({ day: { date, holiday }, name, onDone }: Props): ReactElement {
-  const { unmarkHoliday } = useDayEdits();
+  const { unmarkHoliday } = useHolidayActions();
   const [isNaming, setNaming] = useState(false);
 
   if (holiday)

@@ -4,14 +4,14 @@ import type { HolidayName } from './useHolidayName';
 import type { Day } from '../../core/days';
 import { parseOptionalText } from '../../core/parsed';
 import { KIND_NAMES } from '../../core/wording/days';
-import { useDayEdits } from '../../state/dayEdits';
+import { useHolidayActions } from '../../state/holidays';
 import { Button } from '../UI/Button';
 import { Field } from '../UI/Field';
 
 type Props = { date: Day; name: HolidayName; onSaved: () => void; onDiscarded: () => void };
 
 export function HolidayForm({ date, name, onSaved, onDiscarded }: Props): ReactElement {
-  const { markHoliday } = useDayEdits();
+  const { markHoliday } = useHolidayActions();
   const parsed = parseOptionalText(name.text, 'name');
 
   function handleSave(): void {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { DayEntry } from '../../core/records';
 import { visitText } from '../../core/wording/detection';
-import { useLocale } from '../../state/locale';
+import { useLocale } from '../../state/stores';
 import { Remark } from '../UI/Remark';
 
 /** Where and when Auto mode saw the user, if it did. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Weekday } from '../../core/days';
 import { toggleWeekday, weekOrder } from '../../core/weeks';
 import { weekdayName } from '../../core/wording/dates';
-import { useLocale } from '../../state/locale';
+import { useLocale } from '../../state/stores';
 import { Group } from '../UI/Group';
 import { CheckRow } from '../UI/Row';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Weekday } from '../../core/days';
 import { weekOrder } from '../../core/weeks';
 import { weekdayName } from '../../core/wording/dates';
-import { useLocale } from '../../state/locale';
+import { useLocale } from '../../state/stores';
 import { Tappable } from '../UI/Tappable';
 import { Text } from '../UI/Text';
 

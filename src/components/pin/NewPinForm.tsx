@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { PinField } from './PinField';
 import { parsePin } from '../../core/tools/secrets';
-import { usePin } from '../../state/pin';
+import { usePinStore } from '../../state/stores';
 import { Button } from '../UI/Button';
 import { Card } from '../UI/Card';
 import { Text } from '../UI/Text';
 
 export function NewPinForm({ title, onDone }: { title: string; onDone: () => void }): ReactElement {
-  const { setPin, isBusy } = usePin();
+  const setPin = usePinStore((state) => state.setPin);
+  const isBusy = usePinStore((state) => state.isBusy);
   const [first, setFirst] = useState('');
   const [second, setSecond] = useState('');
   const [triedToSave, setTriedToSave] = useState(false);

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement
 
 import { NewPinForm } from './NewPinForm';
 import { UnlockForm } from './UnlockForm';
-import { NO_SECURE_STORE, usePin } from '../../state/pin';
+import { usePinStore } from '../../state/stores';
+import { NO_SECURE_STORE } from '../../state/stores/pin';
 import { ConfirmedButton } from '../UI/ConfirmedButton';
 import { EmptyState } from '../UI/EmptyState';
 
@@ -14,7 +15,9 @@ const RESET = {
 
 /** Asks for the PIN, or has one set if there is none. Every way to the secrets goes through it. */
 export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null {
-  const { gate, readGate, reset } = usePin();
+  const gate = usePinStore((state) => state.gate);
+  const readGate = usePinStore((state) => state.readGate);
+  const reset = usePinStore((state) => state.reset);
   useLayoutEffect(() => void readGate(), [readGate]);
 
   // It opens through state, so that a check that ends after the gate has gone opens nothing.

@@ -4,13 +4,14 @@ import { PinField } from './PinField';
 import { lockedSeconds, parsePin, triesLeft, type Tries } from '../../core/tools/secrets';
 import { countOf } from '../../core/wording/amounts';
 import { useNow } from '../../hooks/useNow';
-import { usePin } from '../../state/pin';
+import { usePinStore } from '../../state/stores';
 import { Button } from '../UI/Button';
 import { Card } from '../UI/Card';
 import { Remark } from '../UI/Remark';
 
 export function UnlockForm({ tries, onOpen }: { tries: Tries; onOpen: () => void }): ReactElement {
-  const { tryPin, isBusy } = usePin();
+  const tryPin = usePinStore((state) => state.tryPin);
+  const isBusy = usePinStore((state) => state.isBusy);
   const [text, setText] = useState('');
   const [typo, setTypo] = useState<string>();
   const [hasTried, setTried] = useState(false);

@@ -51,14 +51,6 @@ const everything = v.object({
 /** All that the user has stored, secrets aside. */
 export type Everything = v.InferOutput<typeof everything>;
 
-/** Auto mode needs an office. */
-export function usableSettings(
-  settings: record.Settings,
-  office: record.OfficeLocation | null,
-): record.Settings {
-  return office ? settings : { ...settings, mode: 'manual' };
-}
-
 export const backup = v.object({
   exportedAt: field.timestamp,
   ...everything.entries,

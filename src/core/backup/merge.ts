@@ -1,12 +1,13 @@
 import { fileMonths } from './fileMonths';
-import { usableSettings, type Backup, type Everything } from './format';
+import { type Backup, type Everything } from './format';
 import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
 import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
 import { mergedTargets } from './mergeTargets';
 import { mergedWeekends } from './mergeWeekends';
 import { byKey, union } from './rows';
 import type { Month } from '../days';
-import type { DayEntry, OpenSecret, Settings } from '../records';
+import type { DayEntry, OpenSecret } from '../records';
+import { usableSettings, type Settings } from '../settings/settings';
 
 export type MergeOptions = { thisMonth: Month; restoresDeleted: boolean };
 

@@ -64,8 +64,8 @@ export function cutShort(session: FocusSession): FocusSession {
   return { ...stopped(session, knownUntil), endedWhileClosed: true };
 }
 
-export function finishedIfDue(session: FocusSession, now: Date): FocusSession {
-  return remainingMs(session, now) > 0 ? session : { ...stopped(session, now), state: 'done' };
+export function finished(session: FocusSession, now: Date): FocusSession {
+  return { ...stopped(session, now), state: 'done' };
 }
 
 /** "18:24" */

@@ -8,7 +8,7 @@ import { Group } from '../../components/UI/Group';
 import { Row } from '../../components/UI/Row';
 import { Screen } from '../../components/UI/Screen';
 import type { StackProps } from '../../navigation/routes';
-import { useAutoMode } from '../../state/autoMode';
+import { useAutoModeActions } from '../../state/autoMode';
 import { useSettings } from '../../state/settings';
 
 // Apple allows no hint of which answer to give, and iOS holds a closed app's arrivals.
@@ -27,7 +27,7 @@ const ANDROID_WORDING = {
 
 /** Says why background location is wanted, before the system asks. */
 export default function AutoSetupScreen({ navigation }: StackProps<'AutoSetup'>): ReactElement {
-  const { turnOn } = useAutoMode();
+  const { turnOn } = useAutoModeActions();
   const settings = useSettings();
   const [isAsking, setAsking] = useState(false);
   const isIos = Platform.OS === 'ios';
@@ -47,7 +47,7 @@ export default function AutoSetupScreen({ navigation }: StackProps<'AutoSetup'>)
     </>
   );
   return (
-    <Screen title="Auto mode" source={settings} footer={footer}>
+    <Screen title="Auto mode" query={settings} footer={footer}>
       <EmptyState icon="navigate" message={wording.reason} />
       <Group>
         <Row icon="location" label={wording.prompt} hint={wording.promptHint} />
@@ -59,7 +59,7 @@ export default function AutoSetupScreen({ navigation }: StackProps<'AutoSetup'>)
         />
         <Row icon="hand-left" hue="warning" label="Auto can miss a day" hint={wording.missHint} />
       </Group>
-      {settings.view && <CheckInRows caption="Safety net" settings={settings.view} />}
+      {settings.data && <CheckInRows caption="Safety net" settings={settings.data} />}
     </Screen>
   );
 }

@@ -18,14 +18,14 @@ export default function CalendarScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
-  const source = useMonth(route.params?.month ?? null);
+  const query = useMonth(route.params?.month ?? null);
   const [selection, select] = useSelection();
   const showThisMonth = (): void => navigation.setParams({ month: null });
   useReturnOnNewDay(showThisMonth);
 
-  if (!source.data) return <Screen title="Calendar" source={source} />;
+  if (!query.data) return <Screen title="Calendar" query={query} />;
 
-  const { today, month, summary } = source.data;
+  const { today, month, summary } = query.data;
   const showMonth = (next: Month): void =>
     navigation.setParams({ month: next === monthOf(today) ? null : next });
   const actions = selection ? (
@@ -47,7 +47,7 @@ export default function CalendarScreen({
   return (
     <Screen
       title={selection ? `${selection.length} selected` : 'Calendar'}
-      source={source}
+      query={query}
       headerAction={actions}
       footer={
         selection && <SelectionBar dates={selection} today={today} onDone={() => select(null)} />

@@ -5,7 +5,7 @@ import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import type { CalendarDay } from '../../core/calendar';
 import type { Day } from '../../core/days';
 import { dayAt, withRun } from '../../core/selection';
-import { useServices } from '../../state/base/defineStore';
+import { useServices } from '../../state/services';
 import { HOLD_MS } from '../../theme/tokens';
 
 type Drag = { from: Day; to: Day; earlier: Day[] };

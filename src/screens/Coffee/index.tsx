@@ -10,19 +10,22 @@ import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
 import { isOverLimit } from '../../core/tools/coffee';
 import { useAnnouncedChange } from '../../hooks/useAnnouncement';
-import { useCoffee } from '../../state/coffee';
+import { useAddCups, useCoffee } from '../../state/coffee';
+import { useSaveSettings } from '../../state/settings';
 
 export default function CoffeeScreen(): ReactElement {
-  const coffee = useCoffee();
-  useAnnouncedChange(`${coffee.view?.cups ?? 0} today`);
-  if (!coffee.view) return <Screen title="Coffee" source={coffee} />;
+  const query = useCoffee();
+  const addCups = useAddCups();
+  const saveSettings = useSaveSettings();
+  useAnnouncedChange(`${query.data?.cups ?? 0} today`);
+  if (!query.data) return <Screen title="Coffee" query={query} />;
 
-  const { cups, week, limit } = coffee.view;
+  const { cups, week, limit } = query.data;
   const isOver = isOverLimit(cups, limit);
   const caption = cups === 1 ? 'cup today' : 'cups today';
 
   return (
-    <Screen title="Coffee" source={coffee}>
+    <Screen title="Coffee" query={query}>
       <Card>
         <View style={styles.counter}>
           <IconButton
@@ -31,7 +34,7 @@ export default function CoffeeScreen(): ReactElement {
             hue="warning"
             size={64}
             disabled={cups === 0}
-            onPress={() => coffee.add(-1)}
+            onPress={() => addCups(-1)}
           />
           <View accessible aria-label={`${cups} ${caption}`} style={styles.count}>
             <Text variant="hero" tone={isOver ? 'danger' : 'text'} centered tight>
@@ -46,7 +49,7 @@ export default function CoffeeScreen(): ReactElement {
             label="Add a cup"
             hue="warning"
             size={64}
-            onPress={() => coffee.add(1)}
+            onPress={() => addCups(1)}
           />
         </View>
         {isOver && (
@@ -54,7 +57,7 @@ export default function CoffeeScreen(): ReactElement {
         )}
       </Card>
       <WeekChart week={week} limit={limit} />
-      <LimitField limit={limit} onChange={coffee.setLimit} />
+      <LimitField limit={limit} onChange={(coffeeLimit) => saveSettings({ coffeeLimit })} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { PinGate } from '../../components/pin/PinGate';
 import { Button } from '../../components/UI/Button';
@@ -7,16 +7,16 @@ import { Fact } from '../../components/UI/Fact';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
 import { useIsAttended } from '../../hooks/useIsAttended';
-import { useBackup } from '../../state/backup';
+import { useBackupActions, useRecordCounts } from '../../state/backup';
 
 export default function ExportScreen(): ReactElement {
   const isAttended = useIsAttended();
-  const source = useBackup();
-  const { view: counts, reload, isBusy, share } = source;
+  const query = useRecordCounts();
+  const counts = query.data;
+  const { isBusy, share } = useBackupActions();
   const [step, setStep] = useState<'summary' | 'pin' | 'confirm'>('summary');
   const hasSecrets = counts?.some(({ name, onPhone }) => name === 'secrets' && onPhone > 0);
 
-  useLayoutEffect(reload, [reload]);
   if (!isAttended && step !== 'summary') setStep('summary');
 
   function shareWithSecrets(): void {
@@ -60,7 +60,7 @@ export default function ExportScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title="Export data" source={source} footer={footer}>
+    <Screen title="Export data" query={query} footer={footer}>
       <Text tone="muted">
         One JSON file holds your records and settings. Keep it somewhere safe: this phone has the
         only other copy.

@@ -8,23 +8,26 @@ import { PagedList } from '../../components/UI/PagedList';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
 import { durationText, isOpen } from '../../core/tools/focus';
+import { usePagination } from '../../hooks/usePagination';
 import { useWhenText } from '../../hooks/useWhenText';
-import { useFocus } from '../../state/focus';
+import { useFocusActions, useFocusSessions } from '../../state/focus';
 
 export default function FocusScreen(): ReactElement {
   const whenText = useWhenText();
-  const source = useFocus();
-  if (!source.view) return <Screen title="Focus Timer" source={source} />;
+  const { start, remove } = useFocusActions();
+  const { limit, loadMore } = usePagination();
+  const query = useFocusSessions(limit);
+  if (!query.data) return <Screen title="Focus Timer" query={query} />;
 
-  const { open, rows, secondsToday } = source.view;
+  const { open, rows, secondsToday } = query.data;
   const header = (
     <>
-      {open ? <OpenSession session={open} /> : <NewSession onStart={source.start} />}
+      {open ? <OpenSession session={open} /> : <NewSession onStart={start} />}
       <Heading title="History" aside={`${durationText(secondsToday)} today`} />
     </>
   );
   return (
-    <Screen title="Focus Timer" source={source} fixed>
+    <Screen title="Focus Timer" query={query} fixed>
       <PagedList
         items={rows.filter((session) => !isOpen(session))}
         keyOf={(session) => session.id}
@@ -32,10 +35,10 @@ export default function FocusScreen(): ReactElement {
           <HistoryCard
             session={session}
             when={whenText(session.startedAt)}
-            onDelete={() => source.remove(session.id)}
+            onDelete={() => remove(session.id)}
           />
         )}
-        onEndReached={source.showMore}
+        onEndReached={() => loadMore(rows.length)}
         header={header}
         empty={<Text tone="muted">Your sessions will be listed here.</Text>}
       />

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { ListForm } from './components/ListForm';
 import { Screen } from '../../components/UI/Screen';
-import { useHolidays } from '../../state/holidays';
+import { useHolidayList } from '../../state/holidays';
 
 export default function HolidayListScreen(): ReactElement {
-  const source = useHolidays();
-  return source.view ? (
-    <ListForm view={source.view} data={source.loadData()} />
+  const query = useHolidayList();
+  return query.data ? (
+    <ListForm {...query.data} />
   ) : (
-    <Screen title="Country’s list" source={source} />
+    <Screen title="Country’s list" query={query} />
   );
 }

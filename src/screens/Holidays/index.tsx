@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AddHoliday } from './components/AddHoliday';
 import { EmptyState } from '../../components/UI/EmptyState';
@@ -11,31 +11,29 @@ import { Screen } from '../../components/UI/Screen';
 import { areaName } from '../../core/holidays';
 import { dayTitle } from '../../core/wording/dates';
 import type { StackProps } from '../../navigation/routes';
-import { useDayEdits } from '../../state/dayEdits';
-import { useHolidays } from '../../state/holidays';
-import { useLocale } from '../../state/locale';
+import { useHolidayActions, useHolidayList, useHolidays } from '../../state/holidays';
+import { useLocale } from '../../state/stores';
 
 export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): ReactElement {
   const locale = useLocale();
-  const { unmarkHoliday } = useDayEdits();
-  const source = useHolidays();
-  const { view, showYear } = source;
+  const { unmarkHoliday } = useHolidayActions();
+  const [chosenYear, setChosenYear] = useState<string | null>(null);
+  const query = useHolidays(chosenYear);
+  const chosen = useHolidayList().data;
+  if (!query.data) return <Screen title="Public holidays" query={query} />;
 
-  useEffect(() => () => showYear(null), [showYear]);
-  if (!view) return <Screen title="Public holidays" source={source} />;
-
-  const { today, year, holidays, list } = view;
+  const { today, year, holidays } = query.data;
   return (
     <Screen
       title="Public holidays"
-      source={source}
-      footer={<AddHoliday today={today} onAdded={showYear} />}
+      query={query}
+      footer={<AddHoliday today={today} onAdded={setChosenYear} />}
     >
       <Group>
         <LinkRow
           icon="earth"
           label="Country’s list"
-          value={list ? areaName(source.loadData(), list) : 'Choose'}
+          value={chosen?.list ? areaName(chosen.countries, chosen.list) : 'Choose'}
           onPress={() => navigation.navigate('HolidayList')}
         />
       </Group>
@@ -46,7 +44,7 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
       <Pager
         title={year}
         unit="year"
-        onStep={(direction) => showYear(String(Number(year) + direction))}
+        onStep={(direction) => setChosenYear(String(Number(year) + direction))}
       />
       {holidays.length === 0 ? (
         <EmptyState

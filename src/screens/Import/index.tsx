@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Comparison } from './components/Comparison';
 import { MergeOrReplace } from './components/MergeOrReplace';
@@ -13,37 +13,39 @@ import { Text } from '../../components/UI/Text';
 import type { Backup } from '../../core/backup/format';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { StackProps } from '../../navigation/routes';
-import { useBackup, type ImportMode, type Picked } from '../../state/backup';
+import {
+  useBackupActions,
+  useRecordCounts,
+  type ImportMode,
+  type Picked,
+} from '../../state/backup';
 
 const TITLE = 'Import data';
 
 export default function ImportScreen({ navigation }: StackProps<'Import'>): ReactElement {
-  const source = useBackup();
-  const { reload, isBusy } = source;
+  const query = useRecordCounts();
+  const { isBusy, pick, restore } = useBackupActions();
   const [picked, setPicked] = useState<Picked | null>(null);
   const [awaitingPin, setAwaitingPin] = useState<ImportMode | null>(null);
   const [restoresDeleted, setRestoresDeleted] = useState(false);
   const [isDone, setDone] = useState(false);
 
-  useLayoutEffect(reload, [reload]);
   useAnnouncement(picked?.refusal);
   // An effect, because an import that ends onboarding has already closed this screen.
   useEffect(() => {
     if (isDone) navigation.goBack();
   }, [isDone, navigation]);
 
-  async function restore(backup: Backup, mode: ImportMode): Promise<void> {
+  async function runImport(backup: Backup, mode: ImportMode): Promise<void> {
     setAwaitingPin(null);
-    if (await source.restore(backup, mode)) setDone(true);
+    if (await restore(backup, mode)) setDone(true);
   }
 
   if (!picked?.backup) {
     return (
       <Screen
         title={TITLE}
-        footer={
-          <Button label="Choose a file" busy={isBusy} onPress={() => source.pick(setPicked)} />
-        }
+        footer={<Button label="Choose a file" busy={isBusy} onPress={() => pick(setPicked)} />}
       >
         {picked ? (
           <EmptyState
@@ -68,17 +70,17 @@ export default function ImportScreen({ navigation }: StackProps<'Import'>): Reac
     return (
       <Screen title={TITLE} onBack={() => setAwaitingPin(null)}>
         <Text tone="muted">The file holds secrets. They go behind this phone’s PIN.</Text>
-        <PinGate onOpen={() => restore(backup, awaitingPin)} />
+        <PinGate onOpen={() => runImport(backup, awaitingPin)} />
       </Screen>
     );
   }
 
   const choose = (mode: ImportMode): unknown =>
-    backup.secrets.length > 0 ? setAwaitingPin(mode) : restore(backup, mode);
+    backup.secrets.length > 0 ? setAwaitingPin(mode) : runImport(backup, mode);
   return (
     <Screen
       title={TITLE}
-      source={source}
+      query={query}
       footer={
         <MergeOrReplace
           isBusy={isBusy}
@@ -100,7 +102,7 @@ export default function ImportScreen({ navigation }: StackProps<'Import'>): Reac
           />
         </Group>
       )}
-      <Comparison backup={backup} counts={source.view ?? []} />
+      <Comparison backup={backup} counts={query.data ?? []} />
     </Screen>
   );
 }

@@ -19,11 +19,11 @@ export default function InsightsScreen(): ReactElement {
   const navigation = useNavigation();
   const [type, setType] = useState<PeriodType>('month');
   const [month, setMonth] = useState<Month | null>(null);
-  const source = useInsights(type, month);
+  const query = useInsights(type, month);
   useReturnOnNewDay(() => setMonth(null));
-  if (!source.data) return <Screen title="Insights" source={source} />;
+  if (!query.data) return <Screen title="Insights" query={query} />;
 
-  const { today, period, insights } = source.data;
+  const { today, period, insights } = query.data;
 
   function handlePeriodChange(next: Period): void {
     const isRunning = lastMonthOf(next) >= monthOf(today);
@@ -47,7 +47,7 @@ export default function InsightsScreen(): ReactElement {
       onPress: () => navigation.navigate('Tabs', { screen: 'Today' }),
     };
     return (
-      <Screen title="Insights" source={source} headerAction={exportButton}>
+      <Screen title="Insights" query={query} headerAction={exportButton}>
         <EmptyState
           icon="stats-chart-outline"
           message="No entries yet – log your first day on Today."
@@ -59,7 +59,7 @@ export default function InsightsScreen(): ReactElement {
 
   const { summary, bars, trend } = insights;
   return (
-    <Screen title="Insights" source={source} headerAction={exportButton}>
+    <Screen title="Insights" query={query} headerAction={exportButton}>
       <PeriodPicker period={period} today={today} onChange={handlePeriodChange} />
       {bars.length === 0 ? (
         <EmptyState icon="hourglass-outline" message="Your records begin after this period." />

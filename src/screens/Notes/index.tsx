@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { NoteCard } from './components/NoteCard';
 import { Button } from '../../components/UI/Button';
@@ -6,32 +6,30 @@ import { EmptyState } from '../../components/UI/EmptyState';
 import { Field } from '../../components/UI/Field';
 import { PagedList } from '../../components/UI/PagedList';
 import { Screen } from '../../components/UI/Screen';
-import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import { usePagination } from '../../hooks/usePagination';
 import { useWhenText } from '../../hooks/useWhenText';
 import type { StackProps } from '../../navigation/routes';
-import { useServices } from '../../state/base/defineStore';
 import { useNotes } from '../../state/notes';
+import { useServices } from '../../state/services';
 
 export default function NotesScreen({ navigation }: StackProps<'Notes'>): ReactElement {
   const { crypto } = useServices();
   const whenText = useWhenText();
-  const source = useNotes();
-  const { view, search } = source;
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState('');
+  const { limit, loadMore, reset } = usePagination();
+  const query = useNotes(search, limit);
+  const notes = query.data;
   const open = (id: string): void => navigation.navigate('NoteEditor', { id });
 
-  usePausedOffScreen(source);
-  useEffect(() => () => search(''), [search]);
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    search(text);
+  function handleSearch(text: string): void {
+    setSearch(text);
+    reset();
   }
 
   return (
     <Screen
       title="Notes"
-      source={source}
+      query={query}
       fixed
       headerAction={
         <Button
@@ -43,14 +41,14 @@ export default function NotesScreen({ navigation }: StackProps<'Notes'>): ReactE
         />
       }
     >
-      {view && (
+      {notes && (
         <PagedList
-          items={view.rows}
+          items={notes}
           keyOf={(note) => note.id}
           renderItem={(note) => (
             <NoteCard note={note} edited={whenText(note.updatedAt)} onPress={() => open(note.id)} />
           )}
-          onEndReached={source.showMore}
+          onEndReached={() => loadMore(notes.length)}
           header={
             <Field
               label="Search"
@@ -58,12 +56,12 @@ export default function NotesScreen({ navigation }: StackProps<'Notes'>): ReactE
               autoCorrect={false}
               returnKeyType="search"
               maxLength={100}
-              value={query}
-              onChangeText={changeQuery}
+              value={search}
+              onChangeText={handleSearch}
             />
           }
           empty={
-            query.trim() ? (
+            search.trim() ? (
               <EmptyState icon="search" message="No note matches that." />
             ) : (
               <EmptyState

@@ -5,10 +5,10 @@ import { Screen } from '../../components/UI/Screen';
 import { useAutoMode } from '../../state/autoMode';
 
 export default function OfficeScreen(): ReactElement {
-  const source = useAutoMode();
-  return source.view ? (
-    <OfficeForm view={source.view} />
+  const query = useAutoMode();
+  return query.data ? (
+    <OfficeForm data={query.data} />
   ) : (
-    <Screen title="Office Location" source={source} />
+    <Screen title="Office Location" query={query} />
   );
 }

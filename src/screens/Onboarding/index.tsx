@@ -7,21 +7,20 @@ import { Button } from '../../components/UI/Button';
 import { Heading } from '../../components/UI/Heading';
 import { Remark } from '../../components/UI/Remark';
 import { Screen } from '../../components/UI/Screen';
-import { monthOf } from '../../core/days';
-import type { Settings } from '../../core/records';
+import type { Settings } from '../../core/settings/settings';
 import { parseTarget, type TargetDraft } from '../../core/targets/draft';
 import type { StackProps } from '../../navigation/routes';
-import { useSession } from '../../state/session';
-import { useToday } from '../../state/today';
+import { useMonth } from '../../state/calendar';
+import { useFinishOnboarding } from '../../state/onboarding';
 
 export default function OnboardingScreen({ navigation }: StackProps<'Onboarding'>): ReactElement {
-  const { finishOnboarding } = useSession();
-  const source = useToday();
+  const finishOnboarding = useFinishOnboarding();
+  const query = useMonth(null);
   const [mode, setMode] = useState<Settings['mode']>('manual');
   const [draft, setDraft] = useState<TargetDraft | null>(null);
   const [error, setError] = useState<string>();
-  if (!source.view) return <Screen source={source} />;
-  const { today, monthCounts } = source.view;
+  if (!query.data) return <Screen query={query} />;
+  const { month, summary } = query.data;
 
   function edit(next: TargetDraft | null): void {
     setDraft(next);
@@ -29,13 +28,13 @@ export default function OnboardingScreen({ navigation }: StackProps<'Onboarding'
   }
 
   function start(): void {
-    const target = draft && parseTarget(draft, { ...monthCounts, month: monthOf(today.date) });
+    const target = draft && parseTarget(draft, { ...summary.counts, month });
     if (target?.error) setError(target.error);
     else finishOnboarding(mode, target?.value ?? null);
   }
 
   return (
-    <Screen source={source} footer={<Button label="Get started" onPress={start} />}>
+    <Screen query={query} footer={<Button label="Get started" onPress={start} />}>
       <BadgeHero onSkip={() => finishOnboarding('manual', null)} />
       <Heading title="How do you want to log days?" />
       <ModeChoice value={mode} onChange={setMode} />

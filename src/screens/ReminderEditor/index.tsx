@@ -14,8 +14,8 @@ import { parseRequiredText } from '../../core/parsed';
 import type { Reminder } from '../../core/records';
 import { nextFullHour, REPEATS, whyNotSchedule } from '../../core/tools/reminders';
 import type { StackProps } from '../../navigation/routes';
-import { useServices } from '../../state/base/defineStore';
-import { useReminders } from '../../state/reminders';
+import { useReminderActions } from '../../state/reminders';
+import { useServices } from '../../state/services';
 
 type Draft = Pick<Reminder, 'title' | 'at' | 'repeat'>;
 
@@ -23,7 +23,7 @@ export default function ReminderEditorScreen({
   route: { params: existing },
 }: StackProps<'ReminderEditor'>): ReactElement {
   const { clock } = useServices();
-  const reminders = useReminders();
+  const reminders = useReminderActions();
   const [opened] = useState<Draft>(
     () => existing ?? { title: '', at: nextFullHour(readClock(clock)), repeat: 'none' },
   );

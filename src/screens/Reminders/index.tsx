@@ -6,19 +6,20 @@ import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { PagedList } from '../../components/UI/PagedList';
 import { Screen } from '../../components/UI/Screen';
-import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
+import { usePagination } from '../../hooks/usePagination';
 import type { StackProps } from '../../navigation/routes';
-import { useReminders } from '../../state/reminders';
+import { useReminderActions, useReminders } from '../../state/reminders';
 
 export default function RemindersScreen({ navigation }: StackProps<'Reminders'>): ReactElement {
-  const source = useReminders();
-  const { view } = source;
-  usePausedOffScreen(source);
+  const { limit, loadMore } = usePagination();
+  const { save } = useReminderActions();
+  const query = useReminders(limit);
+  const { data } = query;
 
   return (
     <Screen
       title="Reminders"
-      source={source}
+      query={query}
       fixed
       headerAction={
         <Button
@@ -30,21 +31,21 @@ export default function RemindersScreen({ navigation }: StackProps<'Reminders'>)
         />
       }
     >
-      {view && (
+      {data && (
         <PagedList
-          items={view.rows}
+          items={data.rows}
           keyOf={({ reminder }) => reminder.id}
           renderItem={(line) => (
             <ReminderCard
               {...line}
-              today={view.today}
+              today={data.today}
               onOpen={() => navigation.navigate('ReminderEditor', line.reminder)}
-              onToggle={(enabled) => source.save({ ...line.reminder, enabled })}
+              onToggle={(enabled) => save({ ...line.reminder, enabled })}
             />
           )}
-          onEndReached={source.showMore}
+          onEndReached={() => loadMore(data.rows.length)}
           header={
-            view.rows.some(({ reminder, next }) => reminder.enabled && next) ? (
+            data.rows.some(({ reminder, next }) => reminder.enabled && next) ? (
               <NotificationBanner />
             ) : undefined
           }

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { DayList } from './components/DayList';
 import { Summary } from './components/Summary';
@@ -12,44 +12,41 @@ import { Screen } from '../../components/UI/Screen';
 import { parseOptionalText } from '../../core/parsed';
 import { periodKey } from '../../core/periods';
 import { listedDays } from '../../core/report/content';
-import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
 import type { StackProps } from '../../navigation/routes';
-import { useReport } from '../../state/report';
-import { useSettings } from '../../state/settings';
+import { useReport, useShareReport } from '../../state/report';
+import { useSaveSettings, useSettings } from '../../state/settings';
 
 export default function ReportScreen({ navigation, route }: StackProps<'Report'>): ReactElement {
-  const source = useReport();
+  const query = useReport(route.params);
+  const { isBusy, share } = useShareReport();
+  const saveSettings = useSaveSettings();
   const settings = useSettings();
-  const { view: report, showPeriod } = source;
-  const [nameText, setNameText] = useState(settings.view?.reportName ?? '');
+  const report = query.data;
+  const [nameText, setNameText] = useState(settings.data?.reportName ?? '');
   const [withNotes, setWithNotes] = useState(false);
 
   const name = parseOptionalText(nameText, 'name');
   // An unchanged name is not written, so that a full disk doesn't stop the export.
   const saveName = (): boolean =>
     name.ok &&
-    (name.value === settings.view?.reportName || settings.update({ reportName: name.value }));
+    (name.value === settings.data?.reportName || saveSettings({ reportName: name.value }));
 
   useEffect(() => navigation.addListener('beforeRemove', saveName));
-  useLayoutEffect(() => showPeriod(route.params), [showPeriod, route.params]);
-  usePausedOffScreen(source);
-  if (!report) return <Screen title="Report" source={source} />;
+  if (!report) return <Screen title="Report" query={query} />;
 
   const { period, today } = report;
 
   function exportPdf(): void {
-    if (saveName()) void source.share(period, withNotes);
+    if (saveName()) void share(period, withNotes);
   }
 
   return (
     <Screen
       title="Report"
-      source={source}
-      footer={
-        <Button label="Export" icon="share-outline" busy={source.isBusy} onPress={exportPdf} />
-      }
+      query={query}
+      footer={<Button label="Export" icon="share-outline" busy={isBusy} onPress={exportPdf} />}
     >
-      <PeriodPicker period={period} today={today} onChange={showPeriod} />
+      <PeriodPicker period={period} today={today} onChange={navigation.setParams} />
       <Summary report={report} />
       <Field
         label="Name on the report"

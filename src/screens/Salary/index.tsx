@@ -5,10 +5,10 @@ import { Screen } from '../../components/UI/Screen';
 import { useSalary } from '../../state/salary';
 
 export default function SalaryScreen(): ReactElement {
-  const source = useSalary();
-  return source.view ? (
-    <SalaryForm view={source.view} />
+  const query = useSalary();
+  return query.data ? (
+    <SalaryForm data={query.data} />
   ) : (
-    <Screen title="Salary Reminder" source={source} />
+    <Screen title="Salary Reminder" query={query} />
   );
 }

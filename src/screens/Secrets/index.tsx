@@ -9,14 +9,14 @@ import { DiscardDialog } from '../../components/UI/DiscardDialog';
 import { DiscardGuard } from '../../components/UI/DiscardGuard';
 import { Screen } from '../../components/UI/Screen';
 import { useIsAttended } from '../../hooks/useIsAttended';
-import { usePin } from '../../state/pin';
 import { useSecrets } from '../../state/secrets';
+import { usePinStore } from '../../state/stores';
 
 /** Locking unmounts the vault and every revealed value. The open form waits here, in memory. */
 export default function SecretsScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isAttended = useIsAttended();
-  const { gate } = usePin();
+  const gate = usePinStore((state) => state.gate);
   const [isUnlocked, setUnlocked] = useState(false);
   const [form, setForm] = useState<VaultForm | null>(null);
   const [isAsking, setAsking] = useState(false);
@@ -42,7 +42,7 @@ export default function SecretsScreen(): ReactElement {
   return (
     <Screen
       title="Secrets"
-      source={useSecrets()}
+      query={useSecrets()}
       onBack={isUnlocked && form ? handleCancel : undefined}
     >
       {isFocused && <Shielded>{isAttended && content}</Shielded>}

@@ -14,20 +14,21 @@ import { Screen } from '../../components/UI/Screen';
 import { weekdayList } from '../../core/wording/dates';
 import { useAutoMode } from '../../state/autoMode';
 import { useHolidays } from '../../state/holidays';
-import { useLocale } from '../../state/locale';
-import { useSettings } from '../../state/settings';
+import { useSaveSettings, useSettings } from '../../state/settings';
+import { useLocale } from '../../state/stores';
 
 export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
-  const office = useAutoMode().view?.office;
-  const holidays = useHolidays().view?.holidays.length;
-  const source = useSettings();
-  const settings = source.view;
-  if (!settings) return <Screen title="Settings" source={source} />;
+  const office = useAutoMode().data?.office;
+  const holidays = useHolidays(null).data?.holidays.length;
+  const saveSettings = useSaveSettings();
+  const query = useSettings();
+  const settings = query.data;
+  if (!settings) return <Screen title="Settings" query={query} />;
 
   return (
-    <Screen title="Settings" source={source}>
+    <Screen title="Settings" query={query}>
       <Group caption="Tracking">
         <ModeRow mode={settings.mode} />
         <LinkRow
@@ -60,7 +61,7 @@ export default function SettingsScreen(): ReactElement {
       </Group>
       <CheckInRows caption="Reminder" settings={settings} />
       <Group caption="Appearance">
-        <ThemeRow theme={settings.theme} onChange={(theme) => source.update({ theme })} />
+        <ThemeRow theme={settings.theme} onChange={(theme) => saveSettings({ theme })} />
       </Group>
       <Group caption="Data">
         <ExportRow />

@@ -1,16 +1,24 @@
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { TargetForm } from './components/TargetForm';
 import { Screen } from '../../components/UI/Screen';
+import type { Month } from '../../core/days';
 import type { StackProps } from '../../navigation/routes';
-import { useTargets } from '../../state/targets';
+import { useMarkHolidayHintSeen, useTargets } from '../../state/targets';
 
 export default function TargetsScreen({ route }: StackProps<'Targets'>): ReactElement {
-  const source = useTargets();
-  const { view, endVisit } = source;
+  const [month, setMonth] = useState<Month | null>(null);
+  const query = useTargets(month);
+  const { data } = query;
+  useMarkHolidayHintSeen();
 
-  useEffect(() => endVisit, [endVisit]);
-
-  if (!view) return <Screen title="Targets" source={source} />;
-  return <TargetForm view={view} thisMonthOnly={route.params?.thisMonthOnly ?? false} />;
+  if (!data) return <Screen title="Targets" query={query} />;
+  return (
+    <TargetForm
+      data={data}
+      query={query}
+      onShowMonth={setMonth}
+      thisMonthOnly={route.params?.thisMonthOnly ?? false}
+    />
+  );
 }

@@ -9,24 +9,25 @@ import { StatusBanner } from './components/StatusBanner';
 import { WeekCard } from './components/WeekCard';
 import { Screen } from '../../components/UI/Screen';
 import { dayTitle } from '../../core/wording/dates';
-import { useLocale } from '../../state/locale';
-import { useToday } from '../../state/today';
+import { useLocale, useSessionStore } from '../../state/stores';
+import { useDismissCatchUp, useToday } from '../../state/today';
 
 export default function TodayScreen(): ReactElement {
   const locale = useLocale();
-  const source = useToday();
-  if (!source.view) return <Screen title="Today" source={source} />;
+  const query = useToday(useSessionStore((state) => state.checkInDay));
+  const dismissCatchUp = useDismissCatchUp();
+  if (!query.data) return <Screen title="Today" query={query} />;
 
-  const { today, week, period, monthCounts, missedDay } = source.view;
+  const { today, week, period, monthCounts, missedDay } = query.data;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
-      source={source}
+      query={query}
       footer={<LogButtons today={today} />}
     >
       <AutoNoticeBanner />
       <StatusBanner today={today} />
-      {missedDay && <CatchUp date={missedDay} onDismiss={source.dismissCatchUp} />}
+      {missedDay && <CatchUp date={missedDay} onDismiss={dismissCatchUp} />}
       <BackupOffer />
       <BadgeCard today={today.date} period={period} monthCounts={monthCounts} />
       <WeekCard week={week} today={today.date} />

@@ -7,9 +7,8 @@ import type { IconName } from '../../components/UI/Icon';
 import { IconButton } from '../../components/UI/IconButton';
 import { Screen } from '../../components/UI/Screen';
 import { NOT_SCHEDULED } from '../../core/notifications/alert';
-import { usePausedOffScreen } from '../../hooks/usePausedOffScreen';
-import { useCoffee } from '../../state/coffee';
-import { useNotifications } from '../../state/notifications';
+import { useAddCups } from '../../state/coffee';
+import { useNotificationStore } from '../../state/stores';
 import { useToolLines, type Tool, type ToolLine } from '../../state/toolLines';
 import type { Hue } from '../../theme/palette';
 
@@ -30,29 +29,28 @@ const ROWS: { tool: Tool; name: string; icon: IconName; hue: Hue }[][] = [
 
 export default function ToolsScreen(): ReactElement {
   const navigation = useNavigation();
-  const coffee = useCoffee();
-  const source = useToolLines();
-  const { unscheduled } = useNotifications();
-  usePausedOffScreen(source);
+  const addCups = useAddCups();
+  const query = useToolLines();
+  const unscheduled = useNotificationStore((state) => state.unscheduled);
 
   function warningFor({ owner, warning }: ToolLine): string | undefined {
     return owner && unscheduled.includes(owner) ? NOT_SCHEDULED : warning;
   }
 
   return (
-    <Screen title="Tools" source={source}>
+    <Screen title="Tools" query={query}>
       {ROWS.map((tiles, row) => (
         <View key={row} style={styles.row}>
           {tiles.map(({ tool, ...look }) => (
             <Tile
               key={tool}
               {...look}
-              line={source.view?.[tool].text ?? ''}
-              warning={source.view ? warningFor(source.view[tool]) : undefined}
+              line={query.data?.[tool].text ?? ''}
+              warning={query.data ? warningFor(query.data[tool]) : undefined}
               onPress={() => navigation.navigate(tool)}
               shortcut={
                 tool === 'Coffee' && (
-                  <IconButton icon="add" label="Add a cup" onPress={() => coffee.add(1)} />
+                  <IconButton icon="add" label="Add a cup" onPress={() => addCups(1)} />
                 )
               }
             />

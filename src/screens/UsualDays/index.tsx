@@ -3,19 +3,20 @@ import type { ReactElement } from 'react';
 import { WeekdayChecklist } from '../../components/days/WeekdayChecklist';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
-import { useSettings } from '../../state/settings';
+import { useSaveSettings, useSettings } from '../../state/settings';
 
 export default function UsualDaysScreen(): ReactElement {
   const settings = useSettings();
+  const saveSettings = useSaveSettings();
   return (
-    <Screen title="Usual office days" source={settings}>
+    <Screen title="Usual office days" query={settings}>
       <Text tone="muted">
         One tap in the Calendar then plans a month from these, round holidays and leave.
       </Text>
-      {settings.view && (
+      {settings.data && (
         <WeekdayChecklist
-          chosen={settings.view.usualDays}
-          onChange={(usualDays) => settings.update({ usualDays })}
+          chosen={settings.data.usualDays}
+          onChange={(usualDays) => saveSettings({ usualDays })}
         />
       )}
     </Screen>

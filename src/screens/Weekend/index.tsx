@@ -11,23 +11,24 @@ import type { Weekday } from '../../core/days';
 import { whyNotWeekend } from '../../core/logging';
 import type { Reach } from '../../core/periods';
 import { sameWeekdays } from '../../core/weeks';
-import { useWeekend } from '../../state/weekend';
+import { useSaveWeekend, useWeekend } from '../../state/weekend';
 
 export default function WeekendScreen(): ReactElement {
-  const weekend = useWeekend();
+  const query = useWeekend();
+  const saveWeekend = useSaveWeekend();
   const [edited, setEdited] = useState<Weekday[] | null>(null);
   const [isAsking, setAsking] = useState(false);
   const [isDone, setDone] = useState(false);
-  if (!weekend.view) return <Screen title="Weekend days" source={weekend} />;
+  if (!query.data) return <Screen title="Weekend days" query={query} />;
 
-  const { weekendDays, hasEarlierEntries, hasKeptWeekends } = weekend.view;
+  const { weekendDays, hasEarlierEntries, hasKeptWeekends } = query.data;
   const chosen = edited ?? weekendDays;
   const hasChanges = !sameWeekdays(chosen, weekendDays);
   const error = whyNotWeekend(chosen);
 
   function store(reach: Reach): void {
     setAsking(false);
-    setDone(weekend.save(chosen, reach));
+    setDone(saveWeekend(chosen, reach));
   }
 
   function save(): void {
@@ -44,7 +45,7 @@ export default function WeekendScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title="Weekend days" source={weekend} footer={footer}>
+    <Screen title="Weekend days" query={query} footer={footer}>
       <Text tone="muted">
         Weekend days can’t be logged or planned, and don’t count as working days. Days you have
         already logged are kept.

@@ -16,7 +16,7 @@ import { inWeeks } from '../../../core/weeks';
 import { monthTitle } from '../../../core/wording/dates';
 import { useOpenDay } from '../../../hooks/useOpenDay';
 import { useDatesWithNotes } from '../../../state/linkedNotes';
-import { useLocale } from '../../../state/locale';
+import { useLocale } from '../../../state/stores';
 import { useDragToSelect } from '../useDragToSelect';
 
 type Props = {

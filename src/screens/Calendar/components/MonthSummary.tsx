@@ -11,7 +11,7 @@ import type { Summary } from '../../../core/targets/summary';
 import { isInRange } from '../../../core/time/ranges';
 import { officeDaysText } from '../../../core/wording/amounts';
 import { dayAndMonth, monthName } from '../../../core/wording/dates';
-import { useLocale } from '../../../state/locale';
+import { useLocale } from '../../../state/stores';
 
 type Props = { summary: Summary; today: Day };
 

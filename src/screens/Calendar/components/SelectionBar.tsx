@@ -6,12 +6,12 @@ import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/days';
-import { useDayEdits } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/dayEdits';
 
 type Props = { dates: Day[]; today: Day; onDone: () => void };
 
 export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
-  const { log, plan, clear } = useDayEdits();
+  const { log, plan, clear } = useDayActions();
 
   function finishIf(saved: boolean): void {
     if (saved) onDone();

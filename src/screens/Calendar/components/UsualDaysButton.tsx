@@ -5,13 +5,13 @@ import { Button } from '../../../components/UI/Button';
 import type { CalendarDay } from '../../../core/calendar';
 import { usualDatesToPlan } from '../../../core/selection';
 import { countOf } from '../../../core/wording/amounts';
-import { useDayEdits } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/dayEdits';
 import { useSettings } from '../../../state/settings';
 
 export function UsualDaysButton({ days }: { days: CalendarDay[] }): ReactElement | null {
   const navigation = useNavigation();
-  const { plan } = useDayEdits();
-  const usualDays = useSettings().view?.usualDays ?? [];
+  const { plan } = useDayActions();
+  const usualDays = useSettings().data?.usualDays ?? [];
   const dates = usualDatesToPlan(days, usualDays);
 
   if (usualDays.length === 0 && days.some(({ kind }) => kind === 'open')) {

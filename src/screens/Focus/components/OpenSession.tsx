@@ -11,8 +11,8 @@ import type { FocusSession } from '../../../core/records';
 import { countdownClock, endsAt, remainingMs, shareDone } from '../../../core/tools/focus';
 import { useNow } from '../../../hooks/useNow';
 import { useWhenText } from '../../../hooks/useWhenText';
-import { useFocus } from '../../../state/focus';
-import { useNotifications } from '../../../state/notifications';
+import { useFocusActions } from '../../../state/focus';
+import { useNotificationStore } from '../../../state/stores';
 
 /** The only part that renders each second. */
 function TickingDial({ session }: { session: FocusSession }): ReactElement {
@@ -29,8 +29,8 @@ function TickingDial({ session }: { session: FocusSession }): ReactElement {
 }
 
 export function OpenSession({ session }: { session: FocusSession }): ReactElement {
-  const { pause, resume, stop } = useFocus();
-  const isScheduled = !useNotifications().unscheduled.includes(FOCUS_OWNER);
+  const { pause, resume, stop } = useFocusActions();
+  const isScheduled = useNotificationStore((state) => !state.unscheduled.includes(FOCUS_OWNER));
   const end = useWhenText()(new Date(endsAt(session)).toISOString());
   const isRunning = session.state === 'running';
   const ending = isScheduled ? `You’ll be notified ${end}` : `Notification ${NOT_SCHEDULED}`;

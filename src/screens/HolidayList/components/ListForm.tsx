@@ -10,11 +10,11 @@ import { Remark } from '../../../components/UI/Remark';
 import { CheckRow } from '../../../components/UI/Row';
 import { Screen } from '../../../components/UI/Screen';
 import type { Day } from '../../../core/days';
-import { removedDays, ticksFor, type HolidayData } from '../../../core/holidays';
+import { removedDays, ticksFor } from '../../../core/holidays';
 import type { Reach } from '../../../core/periods';
 import { fullDate } from '../../../core/wording/dates';
-import { useHolidays, type HolidaysView } from '../../../state/holidays';
-import { useLocale } from '../../../state/locale';
+import { useHolidayActions, type HolidayListData } from '../../../state/holidays';
+import { useLocale } from '../../../state/stores';
 
 const NATIONAL = 'national';
 
@@ -30,14 +30,13 @@ type Draft = {
 const ALL_TICKED = { observed: null, unmarked: [] };
 
 export function ListForm({
-  view: { today, list, hasEarlierEntries },
-  data,
-}: {
-  view: HolidaysView;
-  data: HolidayData;
-}): ReactElement {
+  today,
+  list,
+  countries,
+  hasEarlierEntries,
+}: HolidayListData): ReactElement {
   const locale = useLocale();
-  const { chooseList, removeList } = useHolidays();
+  const { chooseList, removeList } = useHolidayActions();
   const [edited, setEdited] = useState<Draft | null>(null);
   const [isAsking, setAsking] = useState(false);
   const [isDone, setDone] = useState(false);
@@ -46,15 +45,15 @@ export function ListForm({
   const draft: Draft =
     edited ?? (list ? { ...list, regionCode: list.region ?? NATIONAL } : suggested);
   const { country, regionCode } = draft;
-  const regions = data[country ?? '']?.regions;
+  const regions = countries[country ?? '']?.regions;
   const hasRegions = Object.keys(regions ?? {}).length > 0;
   const isPlaced = regions !== undefined && (regionCode !== null || !hasRegions);
 
   const area = { country: country ?? '', region: regionCode === NATIONAL ? null : regionCode };
-  const ticks = ticksFor(data, area, today);
+  const ticks = ticksFor(countries, area, today);
   const observed = draft.observed ?? ticks.map(({ name }) => name);
   const choice = { ...area, observed, unmarked: draft.unmarked };
-  const removed = removedDays(data, choice, today);
+  const removed = removedDays(countries, choice, today);
 
   const removedDates = (name: string): Day[] =>
     removed.filter((day) => day.name === name).map(({ date }) => date);
@@ -95,7 +94,7 @@ export function ListForm({
       <Group>
         <AreaRow
           label="Country"
-          areas={data}
+          areas={countries}
           code={country}
           onChange={(code) => setEdited({ country: code, regionCode: null, ...ALL_TICKED })}
         />

@@ -8,7 +8,7 @@ import { Text } from '../../../components/UI/Text';
 import type { Insights } from '../../../core/insights';
 import { changeText, habitsText, weekdayHabits } from '../../../core/patterns';
 import { weekdayName } from '../../../core/wording/dates';
-import { useLocale } from '../../../state/locale';
+import { useLocale } from '../../../state/stores';
 
 export function Patterns({ insights }: { insights: Insights }): ReactElement {
   const habits = weekdayHabits(insights.summary.days, useLocale().firstWeekday);

@@ -6,8 +6,8 @@ import { Sheet } from '../../../components/UI/Sheet';
 import { readClock } from '../../../core/clock';
 import type { Day } from '../../../core/days';
 import { dayAndMonth } from '../../../core/wording/dates';
-import { useServices } from '../../../state/base/defineStore';
-import { useLocale } from '../../../state/locale';
+import { useServices } from '../../../state/services';
+import { useLocale } from '../../../state/stores';
 
 export function DateLink({
   date,

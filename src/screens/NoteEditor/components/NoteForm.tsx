@@ -12,7 +12,7 @@ import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
 import type { Note } from '../../../core/records';
 import { faultsOf, withoutFaults } from '../../../core/tools/notes';
-import { useNoteEditor } from '../../../state/noteEditor';
+import { useNoteActions } from '../../../state/notes';
 import { GUTTER } from '../../../theme/tokens';
 
 // The editor reports a change 50 ms after it happens.
@@ -21,7 +21,7 @@ const LAST_CHANGE_MS = 100;
 /** Saves at each change, so that nothing depends on how the user leaves. */
 export function NoteForm({ opened }: { opened: Note }): ReactElement {
   const navigation = useNavigation();
-  const { save, remove } = useNoteEditor();
+  const { save, remove } = useNoteActions();
   const [note, setNote] = useState(opened);
   const [stored, setStored] = useState(opened);
   const [isDeleted, setDeleted] = useState(false);

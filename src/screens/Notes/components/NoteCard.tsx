@@ -6,8 +6,8 @@ import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
 import { fullDate } from '../../../core/wording/dates';
 import { noteTitle } from '../../../core/wording/notes';
-import { useLocale } from '../../../state/locale';
 import type { NoteLine } from '../../../state/notes';
+import { useLocale } from '../../../state/stores';
 
 type Props = { note: NoteLine; edited: string; onPress: () => void };
 

@@ -12,13 +12,17 @@ import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
 import { RADIUS_M, type Point } from '../../../core/auto/coordinates';
 import { parseOptionalText } from '../../../core/parsed';
-import { useAutoMode, type AutoView } from '../../../state/autoMode';
+import { useAutoModeActions, type AutoModeData } from '../../../state/autoMode';
 
 const DEFAULT_NAME = 'Office';
 
-export function OfficeForm({ view: { office, isOn, notice } }: { view: AutoView }): ReactElement {
+export function OfficeForm({
+  data: { office, isOn, notice },
+}: {
+  data: AutoModeData;
+}): ReactElement {
   const navigation = useNavigation();
-  const auto = useAutoMode();
+  const auto = useAutoModeActions();
   const [pin, setPin] = useState<Point | null>(office);
   const [radiusM, setRadiusM] = useState(office?.radiusM ?? RADIUS_M.initial);
   const [nameText, setNameText] = useState(office?.name ?? '');
@@ -53,7 +57,7 @@ export function OfficeForm({ view: { office, isOn, notice } }: { view: AutoView 
     </>
   );
   return (
-    <Screen title="Office Location" source={auto} footer={footer}>
+    <Screen title="Office Location" footer={footer}>
       <OfficePicker pin={pin} radiusM={radiusM} onChange={setPin} />
       <RadiusCard radiusM={radiusM} onChange={setRadiusM} />
       <Field

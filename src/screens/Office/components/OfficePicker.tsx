@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { Suspense, useCallback, useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBox } from './SearchBox';
@@ -10,7 +9,7 @@ import { isAccurate, type Position } from '../../../core/auto/detection';
 import type { Place } from '../../../core/auto/places';
 import type { MapFocus } from '../../../device/views/types';
 import { useNativeViews } from '../../../hooks/useNativeViews';
-import { useOfficeFinder } from '../../../state/officeFinder';
+import { usePositionRequest } from '../../../state/position';
 import { RADIUS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 
@@ -21,14 +20,12 @@ type Props = { pin: Point | null; radiusM: number; onChange: (pin: Point) => voi
 export function OfficePicker({ pin, radiusM, onChange }: Props): ReactElement {
   const palette = usePalette();
   const { OfficeMap } = useNativeViews();
-  const { locate, stopLocating, isLocating } = useOfficeFinder();
+  const { locate, stopLocating, isLocating } = usePositionRequest();
   const [focus, setFocus] = useState<MapFocus | null>(pin && { ...pin, span: SPAN.street });
   const [doubt, setDoubt] = useState<string | null>(null);
   const howToPlace = OfficeMap
     ? 'Long-press the map on your office.'
     : 'Paste your office’s coordinates, or use your location when you are there.';
-
-  useFocusEffect(useCallback(() => stopLocating, [stopLocating]));
 
   function place(point: Point, newDoubt: string | null = null): void {
     stopLocating();

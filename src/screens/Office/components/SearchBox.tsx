@@ -8,7 +8,8 @@ import { LinkRow } from '../../../components/UI/Row';
 import { parseCoordinates, pointText, type Point } from '../../../core/auto/coordinates';
 import { findLink, parseMapLink } from '../../../core/auto/mapLinks';
 import type { Place } from '../../../core/auto/places';
-import { useOfficeFinder } from '../../../state/officeFinder';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServices } from '../../../state/services';
 
 const NO_PLACE =
   'No match. Addresses aren’t searched: type your city, or paste a Maps link or coordinates such as 53.481, -2.237.';
@@ -18,7 +19,8 @@ const NO_POINT =
 type Props = { onPickPlace: (place: Place) => void; onPickPoint: (point: Point) => void };
 
 export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
-  const { search, isOnline } = useOfficeFinder();
+  const { search } = useServices().places;
+  const isOnline = useIsOnline();
   const [query, setQuery] = useState('');
   const link = findLink(query);
   const point = link ? parseMapLink(link) : parseCoordinates(query);

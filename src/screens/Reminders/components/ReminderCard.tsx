@@ -11,8 +11,8 @@ import type { Day } from '../../../core/days';
 import { NOT_SCHEDULED } from '../../../core/notifications/alert';
 import { REPEATS } from '../../../core/tools/reminders';
 import { nearTimeText } from '../../../core/wording/dates';
-import { useLocale } from '../../../state/locale';
 import type { ReminderLine } from '../../../state/reminders';
+import { useLocale } from '../../../state/stores';
 
 type Props = ReminderLine & {
   today: Day;

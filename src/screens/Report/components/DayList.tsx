@@ -9,7 +9,7 @@ import { Text } from '../../../components/UI/Text';
 import type { CalendarDay } from '../../../core/calendar';
 import { statusText } from '../../../core/report/content';
 import { dayTitle } from '../../../core/wording/dates';
-import { useLocale } from '../../../state/locale';
+import { useLocale } from '../../../state/stores';
 import { usePalette } from '../../../theme/useTheme';
 
 // A month's worth at first, so that a year opens as fast as a month.

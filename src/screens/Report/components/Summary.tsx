@@ -18,7 +18,7 @@ import {
 } from '../../../core/report/content';
 import { countOf, officeDaysText, percentText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
-import { useLocale } from '../../../state/locale';
+import { useLocale } from '../../../state/stores';
 
 export function Summary({ report }: { report: Report }): ReactElement {
   const { period, months } = report;

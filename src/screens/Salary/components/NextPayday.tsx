@@ -7,7 +7,7 @@ import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/days';
 import { countdownText } from '../../../core/tools/payday';
 import { dayTitle } from '../../../core/wording/dates';
-import { useLocale } from '../../../state/locale';
+import { useLocale } from '../../../state/stores';
 
 export function NextPayday({
   payday,

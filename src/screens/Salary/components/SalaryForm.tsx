@@ -13,7 +13,7 @@ import { Screen } from '../../../components/UI/Screen';
 import { NOT_SCHEDULED } from '../../../core/notifications/alert';
 import type { SalaryReminder } from '../../../core/records';
 import { nextPaydays, parsePayday } from '../../../core/tools/payday';
-import { useSalary, type SalaryView } from '../../../state/salary';
+import { useSaveSalary, type SalaryData } from '../../../state/salary';
 
 type Draft = Omit<SalaryReminder, 'payday'> & { payday: string };
 
@@ -24,11 +24,11 @@ function draftOf(salary: SalaryReminder | null): Draft {
 }
 
 export function SalaryForm({
-  view: { salary, today, weekendDays },
+  data: { salary, today, weekendDays },
 }: {
-  view: SalaryView;
+  data: SalaryData;
 }): ReactElement {
-  const source = useSalary();
+  const saveSalary = useSaveSalary();
   const [draft, setDraft] = useState(draftOf(salary));
   const [triedToSave, setTriedToSave] = useState(false);
   const edit = (change: Partial<Draft>): void => setDraft({ ...draft, ...change });
@@ -41,15 +41,11 @@ export function SalaryForm({
     setTriedToSave(true);
     if (!typed) return;
     setDraft(draftOf(typed));
-    source.save(typed);
+    saveSalary(typed);
   }
 
   return (
-    <Screen
-      title="Salary Reminder"
-      source={source}
-      footer={<Button label="Save payday" onPress={save} />}
-    >
+    <Screen title="Salary Reminder" footer={<Button label="Save payday" onPress={save} />}>
       {salary?.enabled && <NotificationBanner />}
       <NextPayday payday={next} today={today} />
       <Field

@@ -7,7 +7,7 @@ import { Field } from '../../../components/UI/Field';
 import { IconButton } from '../../../components/UI/IconButton';
 import { parseRequiredText } from '../../../core/parsed';
 import { parseSecretValue } from '../../../core/tools/secrets';
-import { useSecrets } from '../../../state/secrets';
+import { useSecretActions } from '../../../state/secrets';
 
 /** A new secret has no id yet. */
 export type SecretDraft = { id?: string; label: string; value: string };
@@ -15,7 +15,7 @@ export type SecretDraft = { id?: string; label: string; value: string };
 type Props = { draft: SecretDraft; onChange: (draft: SecretDraft) => void; onDone: () => void };
 
 export function SecretForm({ draft, onChange, onDone }: Props): ReactElement {
-  const secrets = useSecrets();
+  const secrets = useSecretActions();
   const [isMasked, setMasked] = useState(true);
   const [triedToSave, setTriedToSave] = useState(false);
   const { id } = draft;

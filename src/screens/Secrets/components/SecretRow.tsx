@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
-import { useSecrets, type Secret } from '../../../state/secrets';
+import { useSecretActions, type Secret } from '../../../state/secrets';
 
 const MASK = '••••••••';
 
@@ -15,7 +15,7 @@ export function SecretRow({
   secret: Secret;
   onEdit: () => void;
 }): ReactElement {
-  const { reveal, copy } = useSecrets();
+  const { reveal, copy } = useSecretActions();
   const [value, setValue] = useState<string | null>(null);
 
   return (

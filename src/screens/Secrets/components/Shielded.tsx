@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { EmptyState } from '../../../components/UI/EmptyState';
-import { useServices } from '../../../state/base/defineStore';
+import { useServices } from '../../../state/services';
 
 /** Shows its children only while the window is hidden from screenshots and the app switcher. */
 export function Shielded({ children }: { children: ReactNode }): ReactNode {

@@ -6,8 +6,8 @@ import { NewPinForm } from '../../../components/pin/NewPinForm';
 import { Button } from '../../../components/UI/Button';
 import { EmptyState } from '../../../components/UI/EmptyState';
 import { Group } from '../../../components/UI/Group';
-import { useSecrets, type Secret } from '../../../state/secrets';
-import { useSnackbar } from '../../../state/snackbar';
+import { useSecretActions, useSecrets, type Secret } from '../../../state/secrets';
+import { useSnackbarStore } from '../../../state/stores';
 
 export type VaultForm =
   { type: 'pin' } | { type: 'secret'; opened: SecretDraft; draft: SecretDraft };
@@ -20,8 +20,9 @@ type Props = {
 };
 
 export function Vault({ form, onFormChange, onCancel }: Props): ReactElement {
-  const { view: secrets, reveal } = useSecrets();
-  const { show } = useSnackbar();
+  const { data: secrets } = useSecrets();
+  const { reveal } = useSecretActions();
+  const show = useSnackbarStore((state) => state.show);
   const backToList = (): void => onFormChange(null);
   const openForm = (draft: SecretDraft): void =>
     onFormChange({ type: 'secret', opened: draft, draft });

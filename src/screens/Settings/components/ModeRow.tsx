@@ -5,19 +5,20 @@ import { ModeChoice } from '../../../components/ModeChoice';
 import { Remark } from '../../../components/UI/Remark';
 import { LinkRow } from '../../../components/UI/Row';
 import { Sheet } from '../../../components/UI/Sheet';
-import type { Settings } from '../../../core/records';
-import { useAutoMode } from '../../../state/autoMode';
+import type { Settings } from '../../../core/settings/settings';
+import { useAutoMode, useAutoModeActions } from '../../../state/autoMode';
 
 export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
   const navigation = useNavigation();
-  const { view, startSetup, turnOff } = useAutoMode();
+  const { data } = useAutoMode();
+  const { startSetup, turnOff } = useAutoModeActions();
   const [isOpen, setOpen] = useState(false);
 
   function choose(next: Settings['mode']): void {
     setOpen(false);
     if (next === 'manual') turnOff();
     else if (mode === 'manual' && startSetup())
-      navigation.navigate(view?.office ? 'AutoSetup' : 'Office');
+      navigation.navigate(data?.office ? 'AutoSetup' : 'Office');
   }
 
   return (
@@ -26,13 +27,13 @@ export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
         icon="navigate"
         label="Mode"
         value={mode === 'auto' ? 'Auto' : 'Manual'}
-        hint={view?.notice === 'setupUnfinished' ? 'Auto mode isn’t set up yet.' : undefined}
+        hint={data?.notice === 'setupUnfinished' ? 'Auto mode isn’t set up yet.' : undefined}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
         <Sheet title="Tracking mode" onClose={() => setOpen(false)}>
           <ModeChoice value={mode} onChange={choose} />
-          {!view?.office && <Remark icon="location" text="Auto starts with placing your office." />}
+          {!data?.office && <Remark icon="location" text="Auto starts with placing your office." />}
         </Sheet>
       )}
     </>

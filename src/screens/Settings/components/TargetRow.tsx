@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { LinkRow } from '../../../components/UI/Row';
 import type { JudgedPeriod } from '../../../core/targets/judge';
 import { countOf, targetText } from '../../../core/wording/amounts';
-import { useToday } from '../../../state/today';
+import { useMonth } from '../../../state/calendar';
 
 function summary(period: JudgedPeriod | null): string {
   if (!period) return 'None';
@@ -15,12 +15,12 @@ function summary(period: JudgedPeriod | null): string {
 
 export function TargetRow(): ReactElement {
   const navigation = useNavigation();
-  const today = useToday().view;
+  const month = useMonth(null).data;
   return (
     <LinkRow
       icon="disc-outline"
       label="Monthly target"
-      value={today ? summary(today.period) : undefined}
+      value={month ? summary(month.summary.periods[0] ?? null) : undefined}
       onPress={() => navigation.navigate('Targets')}
     />
   );

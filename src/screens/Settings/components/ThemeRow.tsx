@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CheckRow, LinkRow } from '../../../components/UI/Row';
 import { Sheet } from '../../../components/UI/Sheet';
-import type { Settings } from '../../../core/records';
+import type { Settings } from '../../../core/settings/settings';
 
 const THEMES = [
   { value: 'system', label: 'System', icon: 'phone-portrait' },

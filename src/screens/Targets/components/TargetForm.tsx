@@ -12,20 +12,28 @@ import { Pager } from '../../../components/UI/Pager';
 import { Remark } from '../../../components/UI/Remark';
 import { SwitchRow } from '../../../components/UI/Row';
 import { Screen } from '../../../components/UI/Screen';
-import { monthOf, shiftMonth } from '../../../core/days';
+import { monthOf, shiftMonth, type Month } from '../../../core/days';
 import type { Target } from '../../../core/records';
 import { draftOf, parseTarget, type TargetDraft } from '../../../core/targets/draft';
 import { judgePeriod } from '../../../core/targets/judge';
 import { monthName, monthTitle } from '../../../core/wording/dates';
-import { useTargets, type TargetsView } from '../../../state/targets';
+import type { Query } from '../../../state/query';
+import { useSaveTarget, type TargetsData } from '../../../state/targets';
 
-type Props = { view: TargetsView; thisMonthOnly: boolean };
+type Props = {
+  data: TargetsData;
+  query: Query;
+  thisMonthOnly: boolean;
+  onShowMonth: (month: Month) => void;
+};
 
 export function TargetForm({
-  view: { today, month, summary, carriesUntil, hintsAtHolidays },
+  data: { today, month, summary, carriesUntil, hintsAtHolidays },
+  query,
   thisMonthOnly,
+  onShowMonth,
 }: Props): ReactElement {
-  const targets = useTargets();
+  const saveTarget = useSaveTarget();
   const { range, counts, periods } = summary;
   const stored = { month, target: periods[0]?.target ?? null, workingDays: counts.workingDays };
   const [edited, setDraft] = useState<TargetDraft | null>(null);
@@ -39,7 +47,7 @@ export function TargetForm({
   const error = triedToSave || draft.text !== '' ? parsed.error : undefined;
 
   function store(target: Target | null): void {
-    setDone(targets.save({ month, target, carryForward }));
+    setDone(saveTarget({ month, target, carryForward }));
   }
 
   function save(): void {
@@ -48,11 +56,11 @@ export function TargetForm({
   }
 
   return (
-    <Screen title="Targets" source={targets} footer={<Button label="Save target" onPress={save} />}>
+    <Screen title="Targets" query={query} footer={<Button label="Save target" onPress={save} />}>
       <Pager
         title={monthTitle(month)}
         unit="month"
-        onStep={(direction) => targets.showMonth(shiftMonth(month, direction))}
+        onStep={(direction) => onShowMonth(shiftMonth(month, direction))}
       />
       <Choices
         label="Target type"

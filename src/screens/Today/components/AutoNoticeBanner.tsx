@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/UI/Banner';
-import { useAutoMode } from '../../../state/autoMode';
+import { useAutoMode, useAutoModeActions } from '../../../state/autoMode';
 
 const CAUSES = {
   unasked: 'Location is not set up on this phone.',
@@ -17,11 +17,12 @@ const CAUSES = {
 export function AutoNoticeBanner(): ReactElement | null {
   const navigation = useNavigation();
 
-  const { view, turnOn, dismissNotice, openPhoneSettings } = useAutoMode();
-  if (!view?.notice) return null;
+  const { data } = useAutoMode();
+  const { turnOn, dismissNotice, openPhoneSettings } = useAutoModeActions();
+  if (!data?.notice) return null;
 
-  if (view.notice === 'setupUnfinished') {
-    const nextStep = view.office ? 'AutoSetup' : 'Office';
+  if (data.notice === 'setupUnfinished') {
+    const nextStep = data.office ? 'AutoSetup' : 'Office';
     return (
       <Banner
         icon="navigate"
@@ -34,7 +35,7 @@ export function AutoNoticeBanner(): ReactElement | null {
     );
   }
 
-  if (view.notice === 'granted') {
+  if (data.notice === 'granted') {
     return (
       <Banner
         icon="navigate"
@@ -47,16 +48,16 @@ export function AutoNoticeBanner(): ReactElement | null {
   }
 
   // The phone's settings have nothing to offer in these two cases, so they lead to the app's own.
-  const needsTheApp = view.notice === 'unsupported' || view.notice === 'unasked';
+  const needsTheApp = data.notice === 'unsupported' || data.notice === 'unasked';
   const openAppSettings = (): void => navigation.navigate('Tabs', { screen: 'Settings' });
   return (
     <Banner
       icon="warning"
       hue="warning"
-      title={CAUSES[view.notice]}
-      detail={view.isOn ? 'Auto mode can’t see you arrive.' : 'Lanyard switched to Manual.'}
+      title={CAUSES[data.notice]}
+      detail={data.isOn ? 'Auto mode can’t see you arrive.' : 'Lanyard switched to Manual.'}
       action={{ label: 'Settings', onPress: needsTheApp ? openAppSettings : openPhoneSettings }}
-      onDismiss={view.isOn ? undefined : dismissNotice}
+      onDismiss={data.isOn ? undefined : dismissNotice}
     />
   );
 }

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/UI/Banner';
-import { useBackupOffer, useShouldOfferBackup } from '../../../state/backupStatus';
+import { useDismissBackupOffer, useShouldOfferBackup } from '../../../state/backupStatus';
 
 export function BackupOffer(): ReactElement | null {
   const navigation = useNavigation();
   const { data: shouldOffer } = useShouldOfferBackup();
-  const { dismiss } = useBackupOffer();
+  const dismiss = useDismissBackupOffer();
   if (!shouldOffer) return null;
 
   function handleBackUp(): void {

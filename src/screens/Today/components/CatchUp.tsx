@@ -7,13 +7,13 @@ import { IconButton } from '../../../components/UI/IconButton';
 import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/days';
 import { dayTitle } from '../../../core/wording/dates';
-import { useDayEdits } from '../../../state/dayEdits';
-import { useLocale } from '../../../state/locale';
+import { useDayActions } from '../../../state/dayEdits';
+import { useLocale } from '../../../state/stores';
 import { RADIUS } from '../../../theme/tokens';
 
 /** It sits above the ring, where the snackbar from one answer can't cover the next question. */
 export function CatchUp({ date, onDismiss }: { date: Day; onDismiss: () => void }): ReactElement {
-  const { log } = useDayEdits();
+  const { log } = useDayActions();
   const name = dayTitle(date, useLocale(), 'abbreviated');
 
   return (

@@ -4,10 +4,10 @@ import { StatusButtons } from '../../../components/days/StatusButtons';
 import { Remark } from '../../../components/UI/Remark';
 import type { CalendarDay } from '../../../core/calendar';
 import { WEEKEND_MESSAGE } from '../../../core/logging';
-import { useDayEdits } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/dayEdits';
 
 export function LogButtons({ today }: { today: CalendarDay }): ReactElement {
-  const { logToday } = useDayEdits();
+  const { logToday } = useDayActions();
   const isWeekend = today.kind === 'weekend';
   return (
     <>

@@ -6,9 +6,9 @@ import { isLeftToUser } from '../../../core/auto/detection';
 import type { CalendarDay, DayKind } from '../../../core/calendar';
 import { holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
-import { useAutoMode } from '../../../state/autoMode';
-import { useDayEdits } from '../../../state/dayEdits';
-import { useLocale } from '../../../state/locale';
+import { useLastDetection } from '../../../state/autoMode';
+import { useDayActions } from '../../../state/dayEdits';
+import { useLocale } from '../../../state/stores';
 
 const BANNERS: Record<DayKind, BannerProps> = {
   office: { ...STATUS_LOOKS.office, title: 'Office today' },
@@ -24,16 +24,16 @@ const BANNERS: Record<DayKind, BannerProps> = {
 
 export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | null {
   const locale = useLocale();
-  const auto = useAutoMode().view;
-  const { logToday } = useDayEdits();
-  const detail = auto?.isOn
+  const auto = useLastDetection().data;
+  const { logToday } = useDayActions();
+  const detail = auto
     ? detectionText(today, auto.lastDetection, auto.lastArrival, locale)
     : undefined;
   // The log buttons already say that it is the weekend.
   if (today.kind === 'weekend' && !detail && !today.holiday) return null;
 
   const cameInOnLeave =
-    today.kind === 'bookedLeave' && auto?.isOn && isLeftToUser(auto.lastDetection, today.date);
+    today.kind === 'bookedLeave' && auto && isLeftToUser(auto.lastDetection, today.date);
   const logOffice = { label: 'Log Office instead', onPress: () => logToday('office') };
   const { title, ...look } = BANNERS[today.kind];
   return (

@@ -1,0 +1,13 @@
+import type { Services } from './services';
+import type { Topic } from '../core/changes';
+import type { Database } from '../db/database';
+
+/** Runs the writes in one transaction, then announces their topic. */
+export function commit(
+  { db, changes }: Services,
+  topic: Topic,
+  writes: (tx: Database) => void,
+): void {
+  db.transaction(writes);
+  changes.announce(topic);
+}

@@ -1,0 +1,38 @@
+import { commit } from './commit';
+import type { Services } from './services';
+import type { FocusSession } from '../core/records';
+import { finished, remainingMs, started } from '../core/tools/focus';
+import { deleteFocusSession, openFocusSession, putFocusSession } from '../db/focus';
+
+export function startFocus(services: Services, minutes: number): void {
+  const { db, clock, crypto } = services;
+  if (openFocusSession(db)) return;
+  commit(services, 'focus', (tx) =>
+    putFocusSession(tx, started(crypto.newId(), minutes, clock.now())),
+  );
+}
+
+/** Pauses, resumes or ends the open session, if there is one. */
+export function changeFocus(
+  services: Services,
+  change: (session: FocusSession, now: Date) => FocusSession,
+): void {
+  const session = openFocusSession(services.db);
+  if (session)
+    commit(services, 'focus', (tx) => putFocusSession(tx, change(session, services.clock.now())));
+}
+
+/** Ends the running session if its time is up. Otherwise returns the milliseconds that it has left. */
+export function finishFocusIfDue(services: Services): number | null {
+  const session = openFocusSession(services.db);
+  if (session?.state !== 'running') return null;
+
+  const leftMs = remainingMs(session, services.clock.now());
+  if (leftMs > 0) return leftMs;
+  changeFocus(services, finished);
+  return null;
+}
+
+export function removeFocusSession(services: Services, id: string): void {
+  commit(services, 'focus', (tx) => deleteFocusSession(tx, id));
+}

@@ -1,0 +1,64 @@
+import { commit } from './commit';
+import type { Services } from './services';
+import {
+  compareWallTimes,
+  firstDayAhead,
+  readClock,
+  splitWallTime,
+  wallTime,
+  type Clock,
+  type WallTime,
+} from '../core/clock';
+import { shiftDay } from '../core/days';
+import { datedId, reminderOwner } from '../core/notifications/alert';
+import { recentlyFired, ZONE_GAP_DAYS } from '../core/notifications/travel';
+import type { Reminder } from '../core/records';
+import { nextFirings } from '../core/tools/reminders';
+import type { Database } from '../db/database';
+import { readMemo } from '../db/memos';
+import {
+  deleteReminder,
+  putReminder,
+  remindersAfter,
+  remindersUpTo,
+  type StoredReminder,
+} from '../db/reminders';
+import { readSettings } from '../db/settings';
+
+/** `next` is null once a one-off has come. */
+export type ReminderLine = { reminder: StoredReminder; next: WallTime | null };
+
+/** Those to come, soonest first and whether on or off, then those that have passed, latest first. */
+export function listReminders(db: Database, clock: Clock, earlierLimit: number): ReminderLine[] {
+  const { weekendDays } = readSettings(db);
+  const now = clock.now();
+  const zone = clock.timeZone();
+  const fired = recentlyFired(readMemo(db, 'firingTimes') ?? {}, now);
+  const lastNight = wallTime(shiftDay(readClock(clock).today, -1), '23:59');
+
+  const upcoming: { reminder: StoredReminder; next: WallTime }[] = [];
+  const passed = remindersUpTo(db, lastNight, earlierLimit);
+  for (const reminder of remindersAfter(db, lastNight)) {
+    const from = firstDayAhead(splitWallTime(reminder.at).time, now, zone);
+    const next = nextFirings(reminder, weekendDays, from, ZONE_GAP_DAYS + 1).find(
+      (at) => !(datedId(reminderOwner(reminder.id), at) in fired),
+    );
+    if (next) upcoming.push({ reminder, next });
+    else passed.push(reminder);
+  }
+
+  upcoming.sort((a, b) => compareWallTimes(a.next, b.next));
+  passed.sort((a, b) => compareWallTimes(b.at, a.at));
+  return [...upcoming, ...passed.map((reminder) => ({ reminder, next: null }))];
+}
+
+export type ReminderDraft = Omit<Reminder, 'id'> & { id?: string };
+
+export function saveReminder(services: Services, draft: ReminderDraft): void {
+  const { id = services.crypto.newId(), title, at, repeat, enabled } = draft;
+  commit(services, 'reminders', (tx) => putReminder(tx, { id, title, at, repeat, enabled }));
+}
+
+export function removeReminder(services: Services, id: string): void {
+  commit(services, 'reminders', (tx) => deleteReminder(tx, id));
+}

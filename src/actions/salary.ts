@@ -1,0 +1,17 @@
+import { commit } from './commit';
+import type { Services } from './services';
+import type { Day } from '../core/days';
+import type { SalaryReminder } from '../core/records';
+import { nextPaydays } from '../core/tools/payday';
+import type { Database } from '../db/database';
+import { putSalary, readSalary } from '../db/salary';
+import { readSettings } from '../db/settings';
+
+export function readNextPayday(db: Database, today: Day): Day | null {
+  const salary = readSalary(db);
+  return salary && (nextPaydays(salary, readSettings(db).weekendDays, today, 1)[0] ?? null);
+}
+
+export function saveSalary(services: Services, salary: SalaryReminder): void {
+  commit(services, 'salary', (tx) => putSalary(tx, salary));
+}

@@ -1,0 +1,17 @@
+import { tryBookkeeping } from './bookkeeping';
+import { commit } from './commit';
+import type { Services } from './services';
+import { currentMonth } from '../core/clock';
+import type { TargetChange } from '../core/targets/carryForward';
+import { writeMemo } from '../db/memos';
+import { saveTarget } from '../db/targets';
+
+export function changeTarget(services: Services, change: TargetChange): void {
+  commit(services, 'attendance', (tx) => saveTarget(tx, change, currentMonth(services.clock)));
+}
+
+export function markHolidayHintSeen(services: Services): void {
+  tryBookkeeping(services, () =>
+    commit(services, 'hints', (tx) => writeMemo(tx, 'holidayHintSeen', true)),
+  );
+}

@@ -1,0 +1,39 @@
+import type { Time } from '../clock';
+import type { Day, Weekday } from '../days';
+import type { HolidayList, OfficeLocation } from '../records';
+
+export type Settings = {
+  mode: 'manual' | 'auto';
+  weekendDays: Weekday[];
+  coffeeLimit: number | null;
+  reportName: string | null;
+  holidayList: HolidayList | null;
+  usualDays: Weekday[];
+  /** Today stops asking about this day and those before it. */
+  catchUpDismissedAt: Day | null;
+  checkIn: boolean;
+  checkInTime: Time;
+  theme: 'system' | 'light' | 'dark';
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  mode: 'manual',
+  weekendDays: [0, 6],
+  reportName: null,
+  coffeeLimit: null,
+  holidayList: null,
+  usualDays: [],
+  catchUpDismissedAt: null,
+  checkIn: false,
+  checkInTime: '17:00',
+  theme: 'system',
+};
+
+/** Auto mode needs an office. */
+export function isModeAllowed(mode: Settings['mode'], office: OfficeLocation | null): boolean {
+  return mode === 'manual' || office !== null;
+}
+
+export function usableSettings(settings: Settings, office: OfficeLocation | null): Settings {
+  return isModeAllowed(settings.mode, office) ? settings : { ...settings, mode: 'manual' };
+}

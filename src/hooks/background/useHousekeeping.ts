@@ -1,0 +1,31 @@
+// Attendance waits until the app is left, so that a log tap writes to the disk only once.
+import { useCallback, useEffect } from 'react';
+
+import { tryBookkeeping } from '../../actions/bookkeeping';
+import { fillLaterHolidays } from '../../actions/holidayLists';
+import { clearSharedFilesWhenDue } from '../../actions/sharing';
+import type { Topic } from '../../core/changes';
+import { emptyJournal } from '../../db/database';
+import { useRunAsync } from '../../state/mutation';
+import { useServices } from '../../state/services';
+import { useOnChange } from '../useOnChange';
+import { useOnForeground } from '../useOnForeground';
+
+const TOPICS_WITH_TEXT: Topic[] = ['notes', 'reminders', 'secrets', 'settings', 'autoMode'];
+
+/** Adds each new year's holidays, and removes old exports and deleted text from the disk. */
+export function useHousekeeping(): void {
+  const services = useServices();
+  const run = useRunAsync();
+  const dropDeletedText = useCallback(
+    () => tryBookkeeping(services, () => emptyJournal(services.db)),
+    [services],
+  );
+
+  useOnForeground(() =>
+    run('Couldn’t add next year’s holidays.', async () => fillLaterHolidays(services)),
+  );
+  useOnForeground(() => run('Couldn’t remove old exports.', clearSharedFilesWhenDue));
+  useOnChange(TOPICS_WITH_TEXT, dropDeletedText);
+  useEffect(() => services.lifecycle.onBackground(dropDeletedText), [services, dropDeletedText]);
+}

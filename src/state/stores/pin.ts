@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { ShowError } from './snackbar';
+import { inTurn } from '../../actions/inTurn';
+import { readGate, setPin, tryPin, type Gate } from '../../actions/secrets/pin';
+import { eraseVault } from '../../actions/secrets/vault';
+import type { Services } from '../../actions/services';
+
+export const NO_SECURE_STORE = 'Couldn’t reach the phone’s secure store.';
+
+export type PinState = {
+  /** Null until it has been read. */
+  gate: Gate | 'unreadable' | null;
+  isBusy: boolean;
+  readGate: () => Promise<void>;
+  setPin: (pin: string) => Promise<boolean>;
+  tryPin: (pin: string) => Promise<boolean>;
+  /** Erases every secret, and the PIN with them. */
+  reset: () => Promise<boolean>;
+};
+
+export function createPinStore(services: Services, showError: ShowError): StoreApi<PinState> {
+  return createStore((set, get) => {
+    async function refresh(): Promise<void> {
+      try {
+        set({ gate: await readGate(services) });
+      } catch (error) {
+        services.logError(error);
+        set({ gate: 'unreadable' });
+      }
+    }
+
+    /** One at a time, or two tries sent together would count as one. False means no or failed. */
+    async function change(work: () => Promise<boolean | void>): Promise<boolean> {
+      if (get().isBusy) return false;
+      set({ isBusy: true });
+      try {
+        return (await inTurn(services.db, work)) !== false;
+      } catch (error) {
+        showError(error, NO_SECURE_STORE);
+        return false;
+      } finally {
+        set({ isBusy: false });
+        await refresh();
+      }
+    }
+
+    return {
+      gate: null,
+      isBusy: false,
+      readGate() {
+        set({ gate: null });
+        return refresh();
+      },
+      setPin: (pin) => change(() => setPin(services, pin)),
+      tryPin: (pin) => change(() => tryPin(services, pin)),
+      // An export with the secrets in it may still be in the cache.
+      reset: () => change(() => services.files.clearCache().then(() => eraseVault(services))),
+    };
+  });
+}

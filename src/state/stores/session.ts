@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { launch } from '../../actions/launch';
+import type { Services } from '../../actions/services';
+import { readClock } from '../../core/clock';
+import type { Day } from '../../core/days';
+import type { Alert } from '../../core/notifications/alert';
+import { Refusal } from '../../core/refusal';
+import { writeFlag } from '../../kv/flags';
+
+const UNREADABLE = 'Your records could not be opened. They are unchanged.';
+
+type Destination = 'Office' | Alert['opens'];
+
+export type SessionState = {
+  phase: 'starting' | 'onboarding' | 'ready';
+  /** Why the app could not start. */
+  failure: string | null;
+  /** The tab to open on. It is used once. */
+  lastTab: string | null;
+  /** A screen to open as soon as the tabs are up. */
+  destination: Destination | null;
+  /** The day of a check-in that was tapped, for Today to ask about. */
+  checkInDay: Day | null;
+  start: () => Promise<void>;
+  leaveOnboarding: (destination: Destination | null) => void;
+  returnToOnboarding: () => void;
+  setDestination: (destination: Destination | null) => void;
+  setCheckInDay: (day: Day | null) => void;
+  rememberTab: (name: string) => void;
+};
+
+export function createSessionStore(services: Services): StoreApi<SessionState> {
+  return createStore((set, get) => ({
+    phase: 'starting',
+    failure: null,
+    lastTab: null,
+    destination: null,
+    checkInDay: null,
+    async start() {
+      // After a remount, the records are open already.
+      if (get().phase !== 'starting') return;
+      try {
+        const { onboarded, lastTab } = await launch(services);
+        set({ phase: onboarded ? 'ready' : 'onboarding', lastTab, failure: null });
+      } catch (error) {
+        services.logError(error);
+        set({ failure: error instanceof Refusal ? error.message : UNREADABLE });
+      }
+    },
+    leaveOnboarding: (destination) => set({ phase: 'ready', destination }),
+    returnToOnboarding: () => set({ phase: 'onboarding', lastTab: null, checkInDay: null }),
+    setDestination: (destination) => set({ destination }),
+    setCheckInDay: (checkInDay) => set({ checkInDay }),
+    rememberTab(name) {
+      set({ lastTab: null });
+      const day = readClock(services.clock).today;
+      writeFlag(services.flags, 'lastTab', { name, day }).catch(services.logError);
+    },
+  }));
+}

@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Services } from '../../actions/services';
+import { Refusal } from '../../core/refusal';
+
+const SHOWN_FOR_MS = 5000;
+
+export type Notice = { message: string; tone: 'done' | 'problem'; undo?: () => void };
+
+/** Shows a `Refusal`'s own message. Any other error is logged, and shown as the fallback. */
+export type ShowError = (error: unknown, fallback: string) => void;
+
+export type SnackbarState = {
+  /** The newest first. There are two only when a problem shows above a running Undo. */
+  notices: Notice[];
+  /** The screens and sheets that could draw it. The last one is on top, and does. */
+  hosts: string[];
+  show: (notice: Notice) => void;
+  showError: ShowError;
+  dismiss: (notice: Notice) => void;
+  addHost: (id: string) => () => void;
+};
+
+export function createSnackbarStore({ logError }: Services): StoreApi<SnackbarState> {
+  return createStore((set, get) => ({
+    notices: [],
+    hosts: [],
+    show(notice) {
+      // A problem changed nothing, so the last change can still be undone.
+      const kept = notice.tone === 'problem' ? get().notices.filter(({ undo }) => undo) : [];
+      set({ notices: [notice, ...kept] });
+      setTimeout(() => get().dismiss(notice), SHOWN_FOR_MS);
+    },
+    showError(error, fallback) {
+      if (!(error instanceof Refusal)) logError(error);
+      get().show({ message: error instanceof Refusal ? error.message : fallback, tone: 'problem' });
+    },
+    dismiss: (notice) => set({ notices: get().notices.filter((other) => other !== notice) }),
+    addHost(id) {
+      set({ hosts: [...get().hosts, id] });
+      return () => set({ hosts: get().hosts.filter((host) => host !== id) });
+    },
+  }));
+}
