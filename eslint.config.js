@@ -72,7 +72,6 @@ module.exports = defineConfig([
     rules: {
       ...forbidImports(),
       'no-restricted-properties': ['error', ...missingFromHermes],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {

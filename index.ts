@@ -4,9 +4,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import App from './App';
+import { createChanges } from './src/actions/changes';
 import { handleEnter, handleExit } from './src/actions/detectArrival';
 import type { Services } from './src/actions/services';
-import { createChanges } from './src/core/changes';
 import { phoneClipboard } from './src/device/clipboard';
 import { phoneClock } from './src/device/clock';
 import { phoneCrypto } from './src/device/crypto';

@@ -8,9 +8,9 @@ import { createPhone, type Phone } from './standIns';
 import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
 import { buildReportHtml, readReport } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
-import { day } from '../src/core/fields';
-import { parsePeriodKey, type Period } from '../src/core/periods';
-import { Refusal } from '../src/core/refusal';
+import { day } from '../src/core/backup/fields';
+import { Refusal } from '../src/core/input/errors';
+import { parsePeriodKey, type Period } from '../src/core/time/periods';
 import { prepareDatabase } from '../src/db/database';
 
 const USAGE = `Usage: npm run -s inspect -- figures|report FILE PERIOD [--today YYYY-MM-DD]

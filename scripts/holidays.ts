@@ -3,8 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import Holidays from 'date-holidays';
 import { copyFileSync, writeFileSync } from 'node:fs';
 
-import { daysFromTo } from '../src/core/days';
-import { EPOCH, type HolidayData, type DaysByName } from '../src/core/holidays';
+import { EPOCH, type HolidayData, type DaysByName } from '../src/core/holidays/lists';
+import { daysBetween } from '../src/core/time/days';
 
 const FIRST_YEAR = 2020;
 const LAST_YEAR = 2040;
@@ -16,7 +16,7 @@ function daysOf(calendar: Holidays): DaysByName {
   for (let year = FIRST_YEAR; year <= LAST_YEAR; year += 1) {
     for (const { type, name, date, start, end } of calendar.getHolidays(year, 'en')) {
       // From `date`, because an Islamic holiday's `start` is the evening before.
-      const first = daysFromTo(EPOCH, date.slice(0, 10));
+      const first = daysBetween(EPOCH, date.slice(0, 10));
       const length = Math.floor((end.getTime() - start.getTime()) / millisecondsInDay);
       if (type !== 'public' || length === 0) continue;
       const days = Array.from({ length }, (_, index) => first + index);

@@ -1,5 +1,5 @@
-import { datesOf, monthOf, monthsBetween, shiftMonth, type Day } from '../../src/core/days';
-import type { DayEntry, Plan, Status } from '../../src/core/records';
+import type { DayEntry, Plan, Status } from '../../src/core/attendance/types';
+import { datesOf, monthOf, eachMonth, shiftMonth, type Day } from '../../src/core/time/days';
 
 export function entryOn(date: Day, status: Status, fields: Partial<DayEntry> = {}): DayEntry {
   const at = `${date}T08:10:00.000Z`;
@@ -21,7 +21,7 @@ const OFFICE_ODDS_BY_WEEKDAY = [0, 0.25, 0.9, 0.7, 0.85, 0.1, 0];
 /** A hybrid worker's entries for that many whole months, and this month up to yesterday. */
 export function historyUpTo(today: Day, months: number): DayEntry[] {
   const thisMonth = monthOf(today);
-  return monthsBetween(shiftMonth(thisMonth, -months), thisMonth)
+  return eachMonth(shiftMonth(thisMonth, -months), thisMonth)
     .flatMap(datesOf)
     .filter(({ date, weekday }) => date < today && weekday >= 1 && weekday <= 5)
     .map(({ date, weekday }) => {

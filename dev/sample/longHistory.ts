@@ -1,5 +1,5 @@
-import { readClock } from '../../src/core/clock';
-import { monthOf, shiftMonth } from '../../src/core/days';
+import { readClock } from '../../src/core/time/clock';
+import { monthOf, shiftMonth } from '../../src/core/time/days';
 import type { Phone } from '../standIns';
 import { historyUpTo } from './attendance';
 import type { Stored } from './store';

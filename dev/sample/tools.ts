@@ -1,6 +1,6 @@
-import type { Day } from '../../src/core/days';
-import type { FocusSession, Note, Reminder } from '../../src/core/records';
+import type { Day } from '../../src/core/time/days';
 import { indexNote, type IndexedNote } from '../../src/core/tools/notes';
+import type { FocusSession, Note, Reminder } from '../../src/core/tools/types';
 
 export function noteOn(date: Day, title: string, fields: Partial<Note> = {}): IndexedNote {
   const at = `${date}T08:05:00.000Z`;

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/core/clock';
+import type { Clock } from '../../src/core/time/clock';
 import type { Clipboard } from '../../src/device/clipboard';
 
 export type ClipboardStandIn = Clipboard & { text: string; hasFocus: boolean };

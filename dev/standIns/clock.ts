@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/core/clock';
+import type { Clock } from '../../src/core/time/clock';
 
 export type ClockStandIn = Clock & {
   setTime: (instant: string) => void;

@@ -13,9 +13,9 @@ import {
 import { createNotifier, type NotifierStandIn } from './notifications';
 import { createSecureStore, type SecureStoreStandIn } from './secureStore';
 import { createSqlite, type SqliteStandIn } from './sqlite';
+import { createChanges } from '../../src/actions/changes';
 import type { Services } from '../../src/actions/services';
-import { createChanges } from '../../src/core/changes';
-import type { Locale } from '../../src/core/locale';
+import type { Locale } from '../../src/core/time/locale';
 import { bundledPlaceSearch } from '../../src/device/placeSearch';
 
 const BRITISH: Locale = { firstWeekday: 1, dayFirst: true, uses24HourClock: true, region: 'GB' };

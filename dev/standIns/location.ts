@@ -1,8 +1,8 @@
 import { handleEnter, handleExit } from '../../src/actions/detectArrival';
 import type { Services } from '../../src/actions/services';
+import type { OfficeLocation } from '../../src/core/auto/coordinates';
 import type { LocationAccess, Position } from '../../src/core/auto/detection';
-import type { Clock } from '../../src/core/clock';
-import type { OfficeLocation } from '../../src/core/records';
+import type { Clock } from '../../src/core/time/clock';
 import type { FenceEvent, Geofence } from '../../src/device/geofence';
 import type { Locator } from '../../src/device/location';
 

@@ -1,6 +1,6 @@
-import { minutesIntoDay, wallClockAt, type Clock } from '../../src/core/clock';
-import { weekdayOf } from '../../src/core/days';
 import type { Alert, DeliveredAlert, Trigger } from '../../src/core/notifications/alert';
+import { minutesIntoDay, wallClockAt, type Clock } from '../../src/core/time/clock';
+import { weekdayOf } from '../../src/core/time/days';
 import type { AlertResponse, Notifier } from '../../src/device/notifications';
 
 const IOS_LIMIT = 64;

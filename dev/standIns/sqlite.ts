@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import type { Database as Engine, Statement } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import type { Clock } from '../../src/core/clock';
+import type { Clock } from '../../src/core/time/clock';
 import type { Database } from '../../src/db/database';
 
 export type SqliteStandIn = {

@@ -1,8 +1,8 @@
 import type { Services } from './services';
-import { readClock, wallTime } from '../core/clock';
-import { shiftDay, type Day } from '../core/days';
 import type { AlertSources } from '../core/notifications/firings';
 import { ZONE_GAP_DAYS } from '../core/notifications/travel';
+import { readClock, wallTime } from '../core/time/clock';
+import { shiftDay, type Day } from '../core/time/days';
 import { readDays } from '../db/days';
 import { latestFocusSessions, openFocusSession } from '../db/focus';
 import { remindersAfter, type StoredReminder } from '../db/reminders';

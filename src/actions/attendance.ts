@@ -1,7 +1,7 @@
-import { monthOf, type Day } from '../core/days';
 import { judgePeriods } from '../core/targets/judge';
 import { periodsIn } from '../core/targets/periods';
 import { summarize, type Attendance, type Summary } from '../core/targets/summary';
+import { monthOf, type Day } from '../core/time/days';
 import { rangeAround, type DayRange } from '../core/time/ranges';
 import type { Database } from '../db/database';
 import { readDays } from '../db/days';

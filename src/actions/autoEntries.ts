@@ -1,7 +1,7 @@
 import { commit } from './commit';
 import type { Services } from './services';
 import { hasJustArrived, resultOfArrival, type ArrivalResult } from '../core/auto/detection';
-import type { Moment } from '../core/clock';
+import type { Moment } from '../core/time/clock';
 import { restoreDays } from '../db/dayRows';
 import { readDates } from '../db/days';
 import { addEntries, amendEntries } from '../db/entries';

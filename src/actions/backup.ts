@@ -1,12 +1,16 @@
 import { recordBackup } from './backupStatus';
 import { inTurn } from './inTurn';
+import { readGate } from './secrets/pin';
+import { openSecret, storeSecrets } from './secrets/vault';
+import type { Services } from './services';
+import { shareFile } from './sharing';
 import { backupText, MOST_BYTES, type Backup } from '../core/backup/format';
 import type { PhoneData } from '../core/backup/history';
 import { merged, secretsToAdd } from '../core/backup/merge';
 import { notRecognized, parseBackup, refuseIfTooLarge } from '../core/backup/parse';
 import { mergePreviews, type MergePreviews } from '../core/backup/preview';
-import { currentMonth, readClock } from '../core/clock';
-import { Refusal } from '../core/refusal';
+import { Refusal } from '../core/input/errors';
+import { currentMonth, readClock } from '../core/time/clock';
 import { isOpen, stopped } from '../core/tools/focus';
 import type { Database } from '../db/database';
 import { listDeletions } from '../db/deletions';
@@ -15,10 +19,6 @@ import { readEverything, replaceEverything } from '../db/everything';
 import { deleteAllSecrets, listSecrets, putSecrets, type Secret } from '../db/secrets';
 import { readChangedSettings } from '../db/settings';
 import type { PickedFile } from '../device/files';
-import { readGate } from './secrets/pin';
-import { openSecret, storeSecrets } from './secrets/vault';
-import type { Services } from './services';
-import { shareFile } from './sharing';
 
 export type ImportMode = 'merge' | 'mergeWithDeleted' | 'replace';
 

@@ -1,8 +1,8 @@
 import { tryBookkeeping } from './bookkeeping';
 import { commit } from './commit';
 import type { Services } from './services';
-import { readClock } from '../core/clock';
-import { daysFromTo } from '../core/days';
+import { readClock } from '../core/time/clock';
+import { daysBetween } from '../core/time/days';
 import { countLoggedSince } from '../db/loggedDays';
 import { readMemo, writeMemo } from '../db/memos';
 
@@ -18,7 +18,7 @@ export function recordBackup(services: Services, madeAt: string): void {
 export function shouldOfferBackup({ db, clock }: Services): boolean {
   const { today, timestamp } = readClock(clock);
   const answeredOn = readMemo(db, 'backupOfferAnsweredOn');
-  if (answeredOn && answeredOn <= today && daysFromTo(answeredOn, today) < DAYS_BETWEEN_OFFERS)
+  if (answeredOn && answeredOn <= today && daysBetween(answeredOn, today) < DAYS_BETWEEN_OFFERS)
     return false;
 
   const lastBackupAt = readMemo(db, 'lastBackupAt');

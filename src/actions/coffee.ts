@@ -1,6 +1,6 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import { readClock } from '../core/clock';
+import { readClock } from '../core/time/clock';
 import { addCups } from '../db/coffee';
 
 export function addCupsToday(services: Services, change: number): void {

@@ -1,5 +1,5 @@
+import type { Topic } from './changes';
 import type { Services } from './services';
-import type { Topic } from '../core/changes';
 import type { Database } from '../db/database';
 
 /** Runs the writes in one transaction, then announces their topic. */

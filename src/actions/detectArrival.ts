@@ -3,6 +3,7 @@ import { inTurn } from './inTurn';
 import { syncNotifications } from './notifications';
 import type { Services } from './services';
 import { within } from './within';
+import type { OfficeLocation } from '../core/auto/coordinates';
 import {
   isLeftToUser,
   whereabouts,
@@ -10,8 +11,7 @@ import {
   type Position,
   type Whereabouts,
 } from '../core/auto/detection';
-import { readClock, type Moment } from '../core/clock';
-import type { OfficeLocation } from '../core/records';
+import { readClock, type Moment } from '../core/time/clock';
 import { prepareDatabase, type Database } from '../db/database';
 import { readMemo, writeMemo } from '../db/memos';
 import { readOffice } from '../db/office';

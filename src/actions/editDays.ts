@@ -1,10 +1,15 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import type { CalendarDay } from '../core/calendar';
-import { readClock, type Moment } from '../core/clock';
-import type { Day } from '../core/days';
-import { refuseIfAny, whyNotPlan, whyNotSetStatus, type Obstacle } from '../core/logging';
-import type { Plan, Status } from '../core/records';
+import type { CalendarDay } from '../core/attendance/calendar';
+import {
+  refuseIfAny,
+  whyNotPlan,
+  whyNotSetStatus,
+  type Obstacle,
+} from '../core/attendance/dayRules';
+import type { Plan, Status } from '../core/attendance/types';
+import { readClock, type Moment } from '../core/time/clock';
+import type { Day } from '../core/time/days';
 import type { Database } from '../db/database';
 import { clearDays, restoreDays } from '../db/dayRows';
 import { readDates } from '../db/days';

@@ -1,7 +1,7 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import type { FocusSession } from '../core/records';
 import { finished, remainingMs, started } from '../core/tools/focus';
+import type { FocusSession } from '../core/tools/types';
 import { deleteFocusSession, openFocusSession, putFocusSession } from '../db/focus';
 
 export function startFocus(services: Services, minutes: number): void {

@@ -1,7 +1,5 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import { readClock } from '../core/clock';
-import { shiftDay } from '../core/days';
 import {
   EPOCH,
   fillHorizon,
@@ -10,9 +8,11 @@ import {
   type HolidayChoice,
   type HolidayData,
   type NamedDay,
-} from '../core/holidays';
-import type { Reach } from '../core/periods';
-import type { Holiday } from '../core/records';
+} from '../core/holidays/lists';
+import type { Holiday } from '../core/holidays/types';
+import { readClock } from '../core/time/clock';
+import { shiftDay } from '../core/time/days';
+import type { Reach } from '../core/time/periods';
 import { firstEntryDate } from '../db/entries';
 import {
   addListedHolidays,

@@ -1,6 +1,6 @@
 import { tryBookkeeping } from './bookkeeping';
 import type { Services } from './services';
-import { readClock } from '../core/clock';
+import { readClock } from '../core/time/clock';
 import { cutShort } from '../core/tools/focus';
 import { prepareDatabase, SCHEMA_VERSION } from '../db/database';
 import { firstEntryDate } from '../db/entries';

@@ -12,10 +12,10 @@ import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
 import { bytesOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
 import { parseBackup } from '../core/backup/parse';
-import { readClock } from '../core/clock';
-import { monthOf } from '../core/days';
-import { ticksFor } from '../core/holidays';
-import { Refusal } from '../core/refusal';
+import { ticksFor } from '../core/holidays/lists';
+import { Refusal } from '../core/input/errors';
+import { readClock } from '../core/time/clock';
+import { monthOf } from '../core/time/days';
 import { monthRange } from '../core/time/ranges';
 import { addCups } from '../db/coffee';
 import { deleteFocusSession, putFocusSession } from '../db/focus';
@@ -121,7 +121,7 @@ const EDITS = {
 function chooseList(phone, region, reach) {
   const area = { country: 'GB', region, unmarked: [] };
   const observed = ticksFor(holidayData(), area, from).map(({ name }) => name);
-  chooseHolidayList(phone, { ...area, observed }, reach);
+  chooseHolidayList(phone, { ...area, observed, unmarked: [] }, reach);
 }
 
 const anyEdits = fc.array(

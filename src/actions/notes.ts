@@ -1,7 +1,7 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import type { Note } from '../core/records';
 import { indexNote, isBlank, sanitise } from '../core/tools/notes';
+import type { Note } from '../core/tools/types';
 import { deleteNote, putNote, readNote } from '../db/notes';
 
 /** An id that is not stored yet gives an empty note. */

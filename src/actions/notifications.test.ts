@@ -1,7 +1,7 @@
 import { syncNotifications } from './notifications';
 import { focusAt, reminderAt } from '../../dev/sample/tools';
 import { firedBy, phoneWith, rowsOf } from '../../test/helpers/phone';
-import { daysFrom } from '../core/days';
+import { consecutiveDays } from '../core/time/days';
 import { deleteReminder } from '../db/reminders';
 
 /** Schedules once. The app then stays closed. */
@@ -84,7 +84,7 @@ test('a daily reminder never runs out', async () => {
 });
 
 test('more reminders than iOS holds lose neither the focus timer nor the soonest', async () => {
-  const days = daysFrom('2026-09-17', 80);
+  const days = consecutiveDays('2026-09-17', 80);
   const phone = await scheduled({
     reminders: days.map((day) => reminderAt(`${day}T09:00`, day, 'monthly')).reverse(),
     focusSessions: [focusAt('2026-09-16T08:40Z', { state: 'running' })],
@@ -101,7 +101,9 @@ describe('with 13 monthly reminders, payday and the check-in', () => {
       settings: { checkIn: true },
       salaryReminders: [{ payday: 25, time: '09:00', shiftWeekend: false, enabled: true }],
       reminders: [
-        ...daysFrom('2026-10-01', 13).map((day) => reminderAt(`${day}T09:00`, day, 'monthly')),
+        ...consecutiveDays('2026-10-01', 13).map((day) =>
+          reminderAt(`${day}T09:00`, day, 'monthly'),
+        ),
         reminderAt('2026-09-01T08:00', 'Desk', 'weekdays'),
       ],
     });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { syncNotifications } from './notifications';
 import { reminderAt } from '../../dev/sample/tools';
 import { firedBy, phoneWith } from '../../test/helpers/phone';
-import { daysFrom, shiftDay, weekdayOf } from '../core/days';
+import { consecutiveDays, shiftDay, weekdayOf } from '../core/time/days';
 import { putReminder } from '../db/reminders';
 
 const LONDON = 'Europe/London';
@@ -157,7 +157,7 @@ test('each firing comes exactly once, wherever and whenever the app is opened', 
           const instant = new Date(phone.clock.now().getTime() + minutesLater * 60_000);
           await openIn(phone, zone, instant.toISOString());
         }
-        const days = daysFrom(day, 6);
+        const days = consecutiveDays(day, 6);
         await openIn(phone, 'UTC', `${days[4]}T06:00Z`);
         const titles = firedBy(phone, `${days[5]}T23:59Z`).map((line) => line.slice(17));
 

@@ -2,7 +2,6 @@ import { readAlertSources, readCheckInSources, type StoredSources } from './aler
 import { tryBookkeeping } from './bookkeeping';
 import { inTurn } from './inTurn';
 import type { Services } from './services';
-import { stoppedClock } from '../core/clock';
 import {
   CHECK_IN_OWNER,
   reminderOwner,
@@ -18,6 +17,7 @@ import {
   repeatsAfterTravel,
   type FiringTimes,
 } from '../core/notifications/travel';
+import { stoppedClock } from '../core/time/clock';
 import { loggedAmong } from '../db/loggedDays';
 import { readMemo, writeMemo } from '../db/memos';
 import { setReminderNotification } from '../db/reminders';

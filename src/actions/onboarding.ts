@@ -1,8 +1,8 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import { currentMonth } from '../core/clock';
-import type { Target } from '../core/records';
 import type { Settings } from '../core/settings/settings';
+import type { Target } from '../core/targets/types';
+import { currentMonth } from '../core/time/clock';
 import { writeMemo } from '../db/memos';
 import { updateSettings } from '../db/settings';
 import { saveTarget } from '../db/targets';

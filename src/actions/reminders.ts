@@ -1,5 +1,7 @@
 import { commit } from './commit';
 import type { Services } from './services';
+import { datedId, reminderOwner } from '../core/notifications/alert';
+import { recentlyFired, ZONE_GAP_DAYS } from '../core/notifications/travel';
 import {
   compareWallTimes,
   firstDayAhead,
@@ -8,12 +10,10 @@ import {
   wallTime,
   type Clock,
   type WallTime,
-} from '../core/clock';
-import { shiftDay } from '../core/days';
-import { datedId, reminderOwner } from '../core/notifications/alert';
-import { recentlyFired, ZONE_GAP_DAYS } from '../core/notifications/travel';
-import type { Reminder } from '../core/records';
+} from '../core/time/clock';
+import { shiftDay } from '../core/time/days';
 import { nextFirings } from '../core/tools/reminders';
+import type { Reminder } from '../core/tools/types';
 import type { Database } from '../db/database';
 import { readMemo } from '../db/memos';
 import {

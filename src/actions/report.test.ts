@@ -3,7 +3,7 @@ import { SAMPLE } from '../../dev/sample';
 import { phoneWith } from '../../test/helpers/phone';
 import { entryOn, planOn, weekdaysOf } from '../../test/helpers/records';
 import { wordsOf } from '../../test/helpers/report';
-import { periodAround } from '../core/periods';
+import { periodAround } from '../core/time/periods';
 
 async function htmlOf(stored, month = '2026-09', type = 'month') {
   return buildReportHtml(await phoneWith(stored), periodAround(month, type), true);

@@ -1,13 +1,13 @@
 import { readAttendance } from './attendance';
 import type { Services } from './services';
 import { shareFile } from './sharing';
-import { readClock } from '../core/clock';
-import { monthsBetween } from '../core/days';
-import { lastMonthOf, periodKey, periodRange, type Period } from '../core/periods';
 import type { Report } from '../core/report/content';
 import { reportHtml } from '../core/report/html';
 import { paperFor } from '../core/report/paper';
 import { summarize } from '../core/targets/summary';
+import { readClock } from '../core/time/clock';
+import { eachMonth } from '../core/time/days';
+import { lastMonthOf, periodKey, periodRange, type Period } from '../core/time/periods';
 import { monthRange } from '../core/time/ranges';
 import { firstEntryDate } from '../db/entries';
 import { readSettings } from '../db/settings';
@@ -21,7 +21,7 @@ export function readReport({ db, clock }: Services, period: Period): Report {
     today,
     firstEntry: firstEntryDate(db),
     summary: summarize(attendance, range),
-    months: monthsBetween(period.first, lastMonthOf(period)).map((month) =>
+    months: eachMonth(period.first, lastMonthOf(period)).map((month) =>
       summarize(attendance, monthRange(month)),
     ),
   };

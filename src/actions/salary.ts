@@ -1,8 +1,8 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import type { Day } from '../core/days';
-import type { SalaryReminder } from '../core/records';
+import type { Day } from '../core/time/days';
 import { nextPaydays } from '../core/tools/payday';
+import type { SalaryReminder } from '../core/tools/types';
 import type { Database } from '../db/database';
 import { putSalary, readSalary } from '../db/salary';
 import { readSettings } from '../db/settings';

@@ -1,6 +1,6 @@
-import type { Changes } from '../core/changes';
-import type { Clock } from '../core/clock';
-import type { Locale } from '../core/locale';
+import type { Changes } from './changes';
+import type { Clock } from '../core/time/clock';
+import type { Locale } from '../core/time/locale';
 import type { Database } from '../db/database';
 import type { Clipboard } from '../device/clipboard';
 import type { Crypto } from '../device/crypto';

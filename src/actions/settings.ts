@@ -1,9 +1,9 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import { currentMonth } from '../core/clock';
-import type { Weekday } from '../core/days';
-import type { Reach } from '../core/periods';
 import type { Settings } from '../core/settings/settings';
+import { currentMonth } from '../core/time/clock';
+import type { Weekday } from '../core/time/days';
+import type { Reach } from '../core/time/periods';
 import { updateSettings } from '../db/settings';
 import { changeWeekend } from '../db/weekends';
 

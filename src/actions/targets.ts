@@ -1,8 +1,8 @@
 import { tryBookkeeping } from './bookkeeping';
 import { commit } from './commit';
 import type { Services } from './services';
-import { currentMonth } from '../core/clock';
 import type { TargetChange } from '../core/targets/carryForward';
+import { currentMonth } from '../core/time/clock';
 import { writeMemo } from '../db/memos';
 import { saveTarget } from '../db/targets';
 

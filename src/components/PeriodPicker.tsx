@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { monthOf, type Day } from '../core/days';
-import { lastMonthOf, retypePeriod, shiftPeriod, type Period } from '../core/periods';
 import { Choices } from './UI/Choices';
 import { Pager } from './UI/Pager';
+import { monthOf, type Day } from '../core/time/days';
+import { lastMonthOf, retypePeriod, shiftPeriod, type Period } from '../core/time/periods';
 import { periodTitle } from '../core/wording/periods';
 
 const TYPES = [

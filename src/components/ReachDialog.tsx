@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Reach } from '../core/periods';
 import { Dialog } from './UI/Dialog';
+import type { Reach } from '../core/time/periods';
 
 /** Asked before a change that could alter a month that has been reported already. */
 export function ReachDialog({

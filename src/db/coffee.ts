@@ -2,8 +2,8 @@ import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { coffeeDays } from './schema';
-import type { Day } from '../core/days';
-import type { CoffeeDay } from '../core/records';
+import type { Day } from '../core/time/days';
+import type { CoffeeDay } from '../core/tools/types';
 
 /** A day with no row has had no coffee. */
 export function readCoffeeDays(db: Database, dates: Day[]): CoffeeDay[] {

@@ -3,7 +3,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import MIGRATIONS from './migrations.json';
 import * as tables from './schema';
-import { Refusal } from '../core/refusal';
+import { Refusal } from '../core/input/errors';
 
 /** A connection or a transaction. Both are synchronous: an async callback would commit early. */
 export type Database = BaseSQLiteDatabase<'sync', unknown>;

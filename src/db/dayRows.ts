@@ -2,8 +2,8 @@ import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { entries, plans } from './schema';
-import type { CalendarDay } from '../core/calendar';
-import type { Day } from '../core/days';
+import type { CalendarDay } from '../core/attendance/calendar';
+import type { Day } from '../core/time/days';
 
 export function clearDays(db: Database, dates: Day[]): void {
   db.delete(entries).where(inArray(entries.date, dates)).run();

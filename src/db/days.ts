@@ -3,9 +3,9 @@ import { between } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { entries, holidays, pastWeekends, plans } from './schema';
 import { readSettings } from './settings';
-import { calendarDays, type CalendarDay } from '../core/calendar';
-import { monthOf, type Day } from '../core/days';
-import { Refusal } from '../core/refusal';
+import { calendarDays, type CalendarDay } from '../core/attendance/calendar';
+import { Refusal } from '../core/input/errors';
+import { monthOf, type Day } from '../core/time/days';
 import { rangeAround, type DayRange } from '../core/time/ranges';
 
 /** Every query is a range on a primary key, so its cost ignores the rest of the history. */

@@ -2,7 +2,7 @@ import { readDates } from './days';
 import { addEntries } from './entries';
 import { breakStatements, phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn, planOn } from '../../test/helpers/records';
-import { readClock } from '../core/clock';
+import { readClock } from '../core/time/clock';
 
 function log({ db, clock }, date) {
   const now = readClock(clock);

@@ -2,11 +2,11 @@ import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { entries, plans } from './schema';
-import type { CalendarDay } from '../core/calendar';
-import type { Moment } from '../core/clock';
-import { monthOf, type Day, type Month } from '../core/days';
-import { refuseIfAny, whyNotLog } from '../core/logging';
-import type { DayEntry } from '../core/records';
+import type { CalendarDay } from '../core/attendance/calendar';
+import { refuseIfAny, whyNotLog } from '../core/attendance/dayRules';
+import type { DayEntry } from '../core/attendance/types';
+import type { Moment } from '../core/time/clock';
+import { monthOf, type Day, type Month } from '../core/time/days';
 
 type EntryFields = Pick<DayEntry, 'status' | 'source'> &
   Partial<Pick<DayEntry, 'note' | 'officeName' | 'arrivedAt' | 'leftAt'>>;

@@ -8,8 +8,8 @@ import * as tables from './schema';
 import { readSettings, updateSettings } from './settings';
 import { targetIn } from './targets';
 import { type Everything } from '../core/backup/format';
-import type { MonthTarget } from '../core/records';
 import { usableSettings } from '../core/settings/settings';
+import type { MonthTarget } from '../core/targets/types';
 import { indexNote } from '../core/tools/notes';
 
 export type ListName = (keyof Everything & keyof Omit<typeof tables, 'settings'>) | 'secrets';

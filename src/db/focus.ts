@@ -2,8 +2,8 @@ import { desc, eq, gte, inArray, sum } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { focusSessions } from './schema';
-import { instantOf, readClock, wallTime, type Clock } from '../core/clock';
-import type { FocusSession } from '../core/records';
+import { instantOf, readClock, wallTime, type Clock } from '../core/time/clock';
+import type { FocusSession } from '../core/tools/types';
 
 /** Running or paused. The app keeps one at most. */
 export function openFocusSession(db: Database): FocusSession | null {

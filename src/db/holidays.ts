@@ -3,10 +3,10 @@ import { and, between, eq, gte } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { holidays } from './schema';
 import { readSettings, updateSettings } from './settings';
-import type { Day } from '../core/days';
-import type { NamedDay } from '../core/holidays';
-import type { Holiday } from '../core/records';
-import { Refusal } from '../core/refusal';
+import type { NamedDay } from '../core/holidays/lists';
+import type { Holiday } from '../core/holidays/types';
+import { Refusal } from '../core/input/errors';
+import type { Day } from '../core/time/days';
 
 export function holidaysInYear(db: Database, year: string): Holiday[] {
   return db

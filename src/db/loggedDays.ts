@@ -2,7 +2,7 @@ import { inArray, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { entries } from './schema';
-import type { Day } from '../core/days';
+import type { Day } from '../core/time/days';
 
 // Entries have no index on their creation, so only the newest rows are looked at.
 const NEWEST_ROWS = 100;

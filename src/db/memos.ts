@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { memos } from './schema';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
-import type { Day } from '../core/days';
 import type { FiringTimes } from '../core/notifications/travel';
+import type { Day } from '../core/time/days';
 
 /** What the app notes for itself between launches. It belongs to this phone, not to a backup. */
 type Memos = {

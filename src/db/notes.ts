@@ -2,11 +2,11 @@ import { and, between, count, desc, eq, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { notes } from './schema';
-import type { Day } from '../core/days';
-import { fold } from '../core/fold';
-import type { Note } from '../core/records';
+import { fold } from '../core/input/normalize';
+import type { Day } from '../core/time/days';
 import type { DayRange } from '../core/time/ranges';
 import type { IndexedNote } from '../core/tools/notes';
+import type { Note } from '../core/tools/types';
 
 const { id, title, preview, linkedDate, updatedAt } = notes;
 const LINE = { id, title, preview, linkedDate, updatedAt };

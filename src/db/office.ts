@@ -1,6 +1,6 @@
 import type { Database } from './database';
 import { offices } from './schema';
-import type { OfficeLocation } from '../core/records';
+import type { OfficeLocation } from '../core/auto/coordinates';
 
 export function readOffice(db: Database): OfficeLocation | null {
   return db.select().from(offices).get() ?? null;

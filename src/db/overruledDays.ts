@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { overruledDays } from './schema';
-import type { Day } from '../core/days';
+import type { Day } from '../core/time/days';
 
 export function wasOverruled(db: Database, date: Day): boolean {
   return db.select().from(overruledDays).where(eq(overruledDays.date, date)).get() !== undefined;

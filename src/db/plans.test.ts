@@ -2,7 +2,7 @@ import { readDates } from './days';
 import { setPlans } from './plans';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn } from '../../test/helpers/records';
-import { readClock } from '../core/clock';
+import { readClock } from '../core/time/clock';
 
 test.each([
   ['a weekend', '2026-09-19', 'Weekend – not logged'],

@@ -1,9 +1,9 @@
 import type { Database } from './database';
 import { plans } from './schema';
-import type { CalendarDay } from '../core/calendar';
-import type { Moment } from '../core/clock';
-import { refuseIfAny, whyNotPlan } from '../core/logging';
-import type { Plan } from '../core/records';
+import type { CalendarDay } from '../core/attendance/calendar';
+import { refuseIfAny, whyNotPlan } from '../core/attendance/dayRules';
+import type { Plan } from '../core/attendance/types';
+import type { Moment } from '../core/time/clock';
 
 /** Sets or replaces the days' plans. Refuses a weekend, a holiday, a past day and a logged day. */
 export function setPlans(

@@ -2,8 +2,8 @@ import { and, desc, eq, gt, inArray, lte, or } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { reminders } from './schema';
-import { type WallTime } from '../core/clock';
-import type { Reminder } from '../core/records';
+import { type WallTime } from '../core/time/clock';
+import type { Reminder } from '../core/tools/types';
 
 /** The id is that of its next notification, or null when none is scheduled. */
 export type StoredReminder = Reminder & { notificationId: string | null };

@@ -1,6 +1,6 @@
 import type { Database } from './database';
 import { salaryReminders } from './schema';
-import type { SalaryReminder } from '../core/records';
+import type { SalaryReminder } from '../core/tools/types';
 
 export type StoredSalary = SalaryReminder & { notificationId: string | null };
 

@@ -1,12 +1,14 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Weekday } from '../core/days';
-import type { HolidayList } from '../core/records';
+import { SOURCES, STATUSES } from '../core/attendance/types';
+import type { HolidayList } from '../core/holidays/types';
+import type { Weekday } from '../core/time/days';
+import { FOCUS_STATES, REPEAT_TYPES } from '../core/tools/types';
 
 export const entries = sqliteTable('entries', {
   date: text().primaryKey(),
-  status: text({ enum: ['office', 'wfh', 'leave'] }).notNull(),
-  source: text({ enum: ['manual', 'auto'] }).notNull(),
+  status: text({ enum: STATUSES }).notNull(),
+  source: text({ enum: SOURCES }).notNull(),
   note: text(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
@@ -95,7 +97,7 @@ export const reminders = sqliteTable(
     id: text().primaryKey(),
     title: text().notNull(),
     at: text().notNull(),
-    repeat: text({ enum: ['none', 'daily', 'weekdays', 'weekly', 'monthly'] }).notNull(),
+    repeat: text({ enum: REPEAT_TYPES }).notNull(),
     enabled: integer({ mode: 'boolean' }).notNull(),
     notificationId: text(),
   },
@@ -130,7 +132,7 @@ export const focusSessions = sqliteTable(
     startedAt: text().notNull(),
     plannedMin: integer().notNull(),
     actualSec: integer().notNull(),
-    state: text({ enum: ['running', 'paused', 'done', 'stopped'] }).notNull(),
+    state: text({ enum: FOCUS_STATES }).notNull(),
     pausedAt: text(),
     pausedMs: integer().notNull(),
     endedWhileClosed: integer({ mode: 'boolean' }).notNull().default(false),

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { targets } from './schema';
 import { saveTarget, targetFor } from './targets';
 import { phoneWith } from '../../test/helpers/phone';
-import { monthsBetween } from '../core/days';
+import { eachMonth } from '../core/time/days';
 
 const THIS_MONTH = '2026-09';
 const days = (value) => ({ type: 'days', value });
@@ -26,7 +26,7 @@ test.each([
 });
 
 describe('after any run of saves, the last one', () => {
-  const MONTHS = monthsBetween('2026-06', '2026-12');
+  const MONTHS = eachMonth('2026-06', '2026-12');
   const anyChange = fc.record({
     month: fc.constantFrom(...MONTHS),
     target: fc.option(fc.integer({ min: 1, max: 20 }).map(days)),

@@ -2,9 +2,9 @@ import { desc, gt, gte, lte, max, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { targets } from './schema';
-import type { Month } from '../core/days';
-import type { MonthTarget, Target } from '../core/records';
 import { resumeMonth, type TargetChange } from '../core/targets/carryForward';
+import type { MonthTarget, Target } from '../core/targets/types';
+import type { Month } from '../core/time/days';
 
 export function targetIn({ type, value }: typeof targets.$inferSelect): Target | null {
   return type === 'none' || value === null ? null : { type, value };

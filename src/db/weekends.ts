@@ -4,9 +4,16 @@ import type { Database } from './database';
 import { firstEntryDate } from './entries';
 import { pastWeekends } from './schema';
 import { readSettings, updateSettings } from './settings';
-import { monthOf, monthsBetween, shiftMonth, yearOf, type Month, type Weekday } from '../core/days';
-import { whyNotWeekend } from '../core/logging';
-import { Refusal } from '../core/refusal';
+import { whyNotWeekend } from '../core/attendance/dayRules';
+import { Refusal } from '../core/input/errors';
+import {
+  monthOf,
+  eachMonth,
+  shiftMonth,
+  yearOf,
+  type Month,
+  type Weekday,
+} from '../core/time/days';
 
 export function hasKeptWeekends(db: Database): boolean {
   return db.select().from(pastWeekends).limit(1).get() !== undefined;
@@ -18,7 +25,7 @@ function keepWeekendBefore(db: Database, from: Month): void {
   if (firstEntry === null || monthOf(firstEntry) >= from) return;
 
   const { weekendDays } = readSettings(db);
-  const months = monthsBetween(`${yearOf(firstEntry)}-01`, shiftMonth(from, -1));
+  const months = eachMonth(`${yearOf(firstEntry)}-01`, shiftMonth(from, -1));
   db.insert(pastWeekends)
     .values(months.map((month) => ({ month, weekendDays })))
     .onConflictDoNothing()

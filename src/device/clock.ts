@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/time/clock';
 
 const readEngineZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 

@@ -2,7 +2,7 @@ import { GeofencingEventType, startGeofencingAsync } from 'expo-location';
 import { defineTask, isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import type { OfficeLocation } from '../core/records';
+import type { OfficeLocation } from '../core/auto/coordinates';
 
 const TASK = 'office-arrival';
 const REPEAT_MS = 10_000;

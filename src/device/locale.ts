@@ -1,7 +1,7 @@
 import { getCalendars, getLocales, Weekday, type Locale as PhoneLocale } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import type { Locale } from '../core/locale';
+import type { Locale } from '../core/time/locale';
 
 /** `isKnown` is false if Intl has no data for the exact tag, and fell back to its language. */
 type DateOrder = { dayFirst: boolean; isKnown: boolean };

@@ -2,7 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { STATUSES } from '../core/calendar';
+import { STATUSES } from '../core/attendance/types';
 import type { Alert, DeliveredAlert, Trigger } from '../core/notifications/alert';
 import { KIND_NAMES } from '../core/wording/days';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { readClock } from '../core/clock';
+import { readClock } from '../core/time/clock';
 import { useServices } from '../state/services';
 
 const MINUTE_MS = 60_000;

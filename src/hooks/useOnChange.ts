@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { Topic } from '../core/changes';
+import type { Topic } from '../actions/changes';
 import { useServices } from '../state/services';
 
 /** Calls back after each change to one of the topics. Pass the same array on every render. */

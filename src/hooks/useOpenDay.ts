@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
-import type { CalendarDay } from '../core/calendar';
-import type { Day } from '../core/days';
-import { WEEKEND_MESSAGE } from '../core/logging';
+import type { CalendarDay } from '../core/attendance/calendar';
+import { isBlocked, WEEKEND_MESSAGE } from '../core/attendance/dayRules';
+import type { Day } from '../core/time/days';
 import { useSnackbarStore } from '../state/stores';
 
 type OpenDay = { day: CalendarDay | null; open: (day: CalendarDay) => void; close: () => void };
@@ -14,7 +14,7 @@ export function useOpenDay(days: CalendarDay[], datesWithNotes: Day[] | null): O
 
   const open = useCallback(
     (day: CalendarDay) => {
-      if (day.kind === 'weekend' && !datesWithNotes?.includes(day.date))
+      if (isBlocked(day) && !datesWithNotes?.includes(day.date))
         show({ message: WEEKEND_MESSAGE, tone: 'problem' });
       else setOpened(day);
     },

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { readClock } from '../core/clock';
-import type { Day } from '../core/days';
+import { readClock } from '../core/time/clock';
+import type { Day } from '../core/time/days';
 import { useServices } from '../state/services';
 
 /** Calls back when the app was left on one day and is opened again on another. */

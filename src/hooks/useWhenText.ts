@@ -1,4 +1,4 @@
-import { wallClockAt } from '../core/clock';
+import { wallClockAt } from '../core/time/clock';
 import { nearTimeText } from '../core/wording/dates';
 import { useServices } from '../state/services';
 import { useLocale } from '../state/stores';

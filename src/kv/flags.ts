@@ -1,4 +1,4 @@
-import type { Day } from '../core/days';
+import type { Day } from '../core/time/days';
 
 /** The part of AsyncStorage that Lanyard uses. */
 export type FlagStore = {

@@ -1,9 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Month } from '../core/days';
-import type { Period } from '../core/periods';
-import type { Reminder } from '../core/records';
+import type { Month } from '../core/time/days';
+import type { Period } from '../core/time/periods';
+import type { Reminder } from '../core/tools/types';
 
 export type TabRoutes = {
   Today: undefined;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { STATUSES } from '../core/calendar';
+import { STATUSES } from '../core/attendance/types';
 import type { AlertResponse } from '../device/notifications';
 import { useDayActions } from '../state/dayEdits';
 import { useServices } from '../state/services';

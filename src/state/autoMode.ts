@@ -7,8 +7,8 @@ import {
   setAutoNotice,
   setMode,
 } from '../actions/autoMode';
+import type { OfficeLocation } from '../core/auto/coordinates';
 import type { AutoNotice } from '../core/auto/detection';
-import type { OfficeLocation } from '../core/records';
 import { readMemo } from '../db/memos';
 import { readOffice } from '../db/office';
 import { readSettings } from '../db/settings';

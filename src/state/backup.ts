@@ -10,7 +10,7 @@ import {
 } from '../actions/backup';
 import type { Backup } from '../core/backup/format';
 import type { MergePreviews } from '../core/backup/preview';
-import { Refusal } from '../core/refusal';
+import { Refusal } from '../core/input/errors';
 import { PART_LABELS } from '../core/wording/backupParts';
 import { countRows, type ListName } from '../db/everything';
 

@@ -1,7 +1,7 @@
 import { createQueryHook } from './query';
 import { readSummary } from '../actions/attendance';
-import { readClock } from '../core/clock';
-import { monthOf, type Month } from '../core/days';
+import { readClock } from '../core/time/clock';
+import { monthOf, type Month } from '../core/time/days';
 import { monthRange } from '../core/time/ranges';
 
 /** Null follows today, also into a new month. */

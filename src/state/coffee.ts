@@ -1,13 +1,13 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { addCupsToday } from '../actions/coffee';
-import { readClock } from '../core/clock';
-import { daysFrom, shiftDay } from '../core/days';
+import { readClock } from '../core/time/clock';
+import { consecutiveDays, shiftDay } from '../core/time/days';
 import { readCoffeeDays } from '../db/coffee';
 import { readSettings } from '../db/settings';
 
 export const useCoffee = createQueryHook(['coffee', 'settings'], ({ db, clock }) => {
-  const week = readCoffeeDays(db, daysFrom(shiftDay(readClock(clock).today, -6), 7));
+  const week = readCoffeeDays(db, consecutiveDays(shiftDay(readClock(clock).today, -6), 7));
   return { week, cups: week.at(-1)?.count ?? 0, limit: readSettings(db).coffeeLimit };
 });
 

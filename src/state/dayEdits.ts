@@ -9,10 +9,10 @@ import {
   type Edit,
 } from '../actions/editDays';
 import type { Services } from '../actions/services';
-import { readClock } from '../core/clock';
-import type { Day } from '../core/days';
-import type { Plan, Status } from '../core/records';
-import { Refusal } from '../core/refusal';
+import type { Plan, Status } from '../core/attendance/types';
+import { Refusal } from '../core/input/errors';
+import { readClock } from '../core/time/clock';
+import type { Day } from '../core/time/days';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
 import { KIND_NAMES, skippedText } from '../core/wording/days';

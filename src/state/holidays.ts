@@ -7,11 +7,11 @@ import {
   removeHoliday,
   removeHolidayList,
 } from '../actions/holidayLists';
-import { readClock } from '../core/clock';
-import { monthOf, yearOf, type Day } from '../core/days';
-import type { HolidayChoice, HolidayData } from '../core/holidays';
-import type { Reach } from '../core/periods';
-import type { Holiday, HolidayList } from '../core/records';
+import type { HolidayChoice, HolidayData } from '../core/holidays/lists';
+import type { Holiday, HolidayList } from '../core/holidays/types';
+import { readClock } from '../core/time/clock';
+import { monthOf, yearOf, type Day } from '../core/time/days';
+import type { Reach } from '../core/time/periods';
 import { hasEntriesBefore } from '../db/entries';
 import { holidaysInYear } from '../db/holidays';
 import { readSettings } from '../db/settings';

@@ -1,9 +1,9 @@
 import { createQueryHook } from './query';
 import { readAttendance } from '../actions/attendance';
-import { readClock } from '../core/clock';
-import { monthOf, type Month } from '../core/days';
-import { insightsFor } from '../core/insights';
-import { periodAround, type PeriodType } from '../core/periods';
+import { insightsFor } from '../core/insights/insights';
+import { readClock } from '../core/time/clock';
+import { monthOf, type Month } from '../core/time/days';
+import { periodAround, type PeriodType } from '../core/time/periods';
 import { firstEntryDate } from '../db/entries';
 
 /** With no month, it follows today. There are no insights until the first entry. */

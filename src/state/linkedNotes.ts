@@ -1,5 +1,5 @@
 import { createQueryHook } from './query';
-import type { Day } from '../core/days';
+import type { Day } from '../core/time/days';
 import type { DayRange } from '../core/time/ranges';
 import { datesWithNotes, notesLinkedTo } from '../db/notes';
 

@@ -1,7 +1,7 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { openNote, removeNote, saveNote } from '../actions/notes';
-import type { Note } from '../core/records';
+import type { Note } from '../core/tools/types';
 import { findNotes, type NoteLine } from '../db/notes';
 
 export type { NoteLine };

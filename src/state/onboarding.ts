@@ -1,8 +1,8 @@
 import { useSave } from './mutation';
 import { useSessionStore } from './stores';
 import { completeOnboarding } from '../actions/onboarding';
-import type { Target } from '../core/records';
 import type { Settings } from '../core/settings/settings';
+import type { Target } from '../core/targets/types';
 
 export function useFinishOnboarding(): (mode: Settings['mode'], target: Target | null) => void {
   const save = useSave();

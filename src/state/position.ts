@@ -6,7 +6,7 @@ import { useSnackbarStore } from './stores';
 import type { Services } from '../actions/services';
 import { within } from '../actions/within';
 import type { Position } from '../core/auto/detection';
-import { Refusal } from '../core/refusal';
+import { Refusal } from '../core/input/errors';
 
 const POSITION_WAIT_MS = 20_000;
 const NOT_FOUND = 'Couldn’t find your position. Check that location is on.';

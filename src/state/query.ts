@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from './services';
+import type { Topic } from '../actions/changes';
 import type { Services } from '../actions/services';
-import type { Topic } from '../core/changes';
 
 export type Query<Data = unknown> = {
   /** Null until a read succeeds. A failed read keeps the last data. */

@@ -8,7 +8,7 @@ import {
   type ReminderDraft,
   type ReminderLine,
 } from '../actions/reminders';
-import { readClock } from '../core/clock';
+import { readClock } from '../core/time/clock';
 
 export type { ReminderLine };
 

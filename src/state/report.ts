@@ -1,7 +1,7 @@
 import { useBusyTask } from './mutation';
 import { createQueryHook } from './query';
 import { readReport, shareReport } from '../actions/report';
-import type { Period } from '../core/periods';
+import type { Period } from '../core/time/periods';
 
 export const useReport = createQueryHook(['attendance', 'settings'], readReport);
 

@@ -2,9 +2,9 @@ import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { useNotificationStore } from './stores';
 import { saveSalary } from '../actions/salary';
-import { readClock } from '../core/clock';
-import type { Day, Weekday } from '../core/days';
-import type { SalaryReminder } from '../core/records';
+import { readClock } from '../core/time/clock';
+import type { Day, Weekday } from '../core/time/days';
+import type { SalaryReminder } from '../core/tools/types';
 import { readSalary, type StoredSalary } from '../db/salary';
 import { readSettings } from '../db/settings';
 

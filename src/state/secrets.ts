@@ -1,10 +1,10 @@
 import { NOT_SAVED, useBusyTask, useRunAsync } from './mutation';
 import { createQueryHook } from './query';
 import { useSnackbarStore } from './stores';
-import type { OpenSecret } from '../core/records';
 import { NO_SECURE_STORE } from './stores/pin';
 import { copySecret } from '../actions/secrets/clipboard';
 import { openSecret, removeSecret, saveSecret } from '../actions/secrets/vault';
+import type { OpenSecret } from '../core/tools/types';
 import { listSecrets, type Secret } from '../db/secrets';
 
 export type { Secret };

@@ -1,9 +1,9 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { saveWeekend } from '../actions/settings';
-import { currentMonth } from '../core/clock';
-import type { Weekday } from '../core/days';
-import type { Reach } from '../core/periods';
+import { currentMonth } from '../core/time/clock';
+import type { Weekday } from '../core/time/days';
+import type { Reach } from '../core/time/periods';
 import { hasEntriesBefore } from '../db/entries';
 import { readSettings } from '../db/settings';
 import { hasKeptWeekends } from '../db/weekends';

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { daysFrom, monthsBetween } from '../../src/core/days';
+import { consecutiveDays, eachMonth } from '../../src/core/time/days';
 
 // Few keys, so that two backups often hold the same record.
 const id = fc.constantFrom('a', 'b', 'c', 'd', "'; --");
-const date = fc.constantFrom(...daysFrom('2026-09-12', 8));
-const month = fc.constantFrom(...monthsBetween('2026-07', '2026-11'));
+const date = fc.constantFrom(...consecutiveDays('2026-09-12', 8));
+const month = fc.constantFrom(...eachMonth('2026-07', '2026-11'));
 
 const words = fc.string({ unit: 'grapheme', maxLength: 20 });
 const stamp = fc.integer({ min: 1.7e12, max: 1.8e12 }).map((at) => new Date(at).toISOString());

@@ -5,7 +5,7 @@ import App from '../../App';
 import type { Stored } from '../../dev/sample/store';
 import type { Phone, PhoneOptions } from '../../dev/standIns';
 import { STAND_IN_VIEWS } from '../../dev/standIns/views';
-import { createChanges } from '../../src/core/changes';
+import { createChanges } from '../../src/actions/changes';
 
 let mounted;
 

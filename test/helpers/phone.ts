@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { store, type Stored } from '../../dev/sample/store';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
-import { wallClockAt } from '../../src/core/clock';
+import { wallClockAt } from '../../src/core/time/clock';
 import * as tables from '../../src/db/schema';
 
 /** A phone with nothing stored, of the platform that Jest is running as. */

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
 import { entryOn, planOn } from '../../dev/sample/attendance';
-import { calendarDays } from '../../src/core/calendar';
-import { datesOf, dayIn, shiftMonth } from '../../src/core/days';
-import type { Status } from '../../src/core/records';
+import { calendarDays } from '../../src/core/attendance/calendar';
+import type { Status } from '../../src/core/attendance/types';
 import { judgePeriods } from '../../src/core/targets/judge';
 import { periodsIn } from '../../src/core/targets/periods';
 import { summarize } from '../../src/core/targets/summary';
+import { datesOf, dayIn, shiftMonth } from '../../src/core/time/days';
 import { datesIn } from '../../src/core/time/ranges';
 
 export { entryOn, planOn };

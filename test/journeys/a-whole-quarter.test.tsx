@@ -1,4 +1,4 @@
-import { weekdayOf } from '../../src/core/days';
+import { weekdayOf } from '../../src/core/time/days';
 import { awayUntil, install } from '../helpers/app';
 import { weekdaysOf } from '../helpers/records';
 import { sharedReport } from '../helpers/report';

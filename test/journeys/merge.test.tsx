@@ -7,7 +7,7 @@ import { emptyDays, logDays } from '../../src/actions/editDays';
 import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidayLists';
 import { readReport } from '../../src/actions/report';
 import { removeSecret } from '../../src/actions/secrets/vault';
-import { parsePeriodKey } from '../../src/core/periods';
+import { parsePeriodKey } from '../../src/core/time/periods';
 import { holidaysInYear, setHoliday } from '../../src/db/holidays';
 import { deleteNote } from '../../src/db/notes';
 import { deleteReminder } from '../../src/db/reminders';

@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { noteOn } from '../../dev/sample/tools';
-import { daysFrom } from '../../src/core/days';
+import { consecutiveDays } from '../../src/core/time/days';
 import { openApp, relaunch, wait } from '../helpers/app';
 import { breakStatements, rowsOf } from '../helpers/phone';
 import { control, controls, labelled, openTool, pick, tap, text, type } from '../helpers/user';
@@ -144,7 +144,7 @@ test('a toolbar button shows that its format is on', async () => {
 });
 
 test('older notes are read only when the list is scrolled to its end', async () => {
-  const phone = await openNotes(daysFrom('2026-01-01', 40).map((day) => noteOn(day, day)));
+  const phone = await openNotes(consecutiveDays('2026-01-01', 40).map((day) => noteOn(day, day)));
   phone.sqlite.rowsRead = 0;
 
   await fireEvent(control(/^2026-02-09/), 'endReached');

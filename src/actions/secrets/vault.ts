@@ -1,7 +1,7 @@
 // The secure store can't list its keys. So values live in numbered slots, and a stored count of
 // the slots ever used is enough to find them all, even when the database is gone.
-import type { OpenSecret } from '../../core/records';
-import { Refusal } from '../../core/refusal';
+import { Refusal } from '../../core/input/errors';
+import type { OpenSecret } from '../../core/tools/types';
 import { readMemo, writeMemo } from '../../db/memos';
 import {
   deleteAllSecrets,

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { dayLook, selectedLook, todayLook } from './dayLooks';
-import type { CalendarDay } from '../../core/calendar';
-import { dayOfMonth } from '../../core/days';
+import type { CalendarDay } from '../../core/attendance/calendar';
+import { dayOfMonth } from '../../core/time/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
 import { useLocale } from '../../state/stores';

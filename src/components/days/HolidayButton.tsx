@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { HolidayForm } from './HolidayForm';
 import type { HolidayName } from './useHolidayName';
-import type { CalendarDay } from '../../core/calendar';
+import type { CalendarDay } from '../../core/attendance/calendar';
 import { useHolidayActions } from '../../state/holidays';
 import { Button } from '../UI/Button';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { HolidayName } from './useHolidayName';
-import type { Day } from '../../core/days';
-import { parseOptionalText } from '../../core/parsed';
+import { parseOptionalText } from '../../core/input/parsed';
+import type { Day } from '../../core/time/days';
 import { KIND_NAMES } from '../../core/wording/days';
 import { useHolidayActions } from '../../state/holidays';
 import { Button } from '../UI/Button';

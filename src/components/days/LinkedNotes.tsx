@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Day } from '../../core/days';
+import type { Day } from '../../core/time/days';
 import { noteTitle } from '../../core/wording/notes';
 import { useLinkedNotes } from '../../state/linkedNotes';
 import { Group } from '../UI/Group';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DayEntry } from '../../core/records';
+import type { DayEntry } from '../../core/attendance/types';
 import { visitText } from '../../core/wording/detection';
 import { useLocale } from '../../state/stores';
 import { Remark } from '../UI/Remark';

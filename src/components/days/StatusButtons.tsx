@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_LOOKS } from './dayLooks';
-import { STATUSES } from '../../core/calendar';
-import type { Status } from '../../core/records';
+import { STATUSES, type Status } from '../../core/attendance/types';
 import { KIND_NAMES } from '../../core/wording/days';
 import type { Hue, Tone } from '../../theme/palette';
 import { RADIUS } from '../../theme/tokens';

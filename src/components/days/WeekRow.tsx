@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DayCell } from './DayCell';
-import type { CalendarDay } from '../../core/calendar';
-import type { Day } from '../../core/days';
+import type { CalendarDay } from '../../core/attendance/calendar';
+import type { Day } from '../../core/time/days';
 
 type Props = {
   days: (CalendarDay | null)[];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Weekday } from '../../core/days';
-import { toggleWeekday, weekOrder } from '../../core/weeks';
+import type { Weekday } from '../../core/time/days';
+import { toggleWeekday, weekOrder } from '../../core/time/weeks';
 import { weekdayName } from '../../core/wording/dates';
 import { useLocale } from '../../state/stores';
 import { Group } from '../UI/Group';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Weekday } from '../../core/days';
-import { weekOrder } from '../../core/weeks';
+import type { Weekday } from '../../core/time/days';
+import { weekOrder } from '../../core/time/weeks';
 import { weekdayName } from '../../core/wording/dates';
 import { useLocale } from '../../state/stores';
 import { Tappable } from '../UI/Tappable';

@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
-import type { DayKind } from '../../core/calendar';
-import type { Status } from '../../core/records';
+import type { DayKind } from '../../core/attendance/calendar';
+import type { Status } from '../../core/attendance/types';
 import type { Hue, Palette, Tone } from '../../theme/palette';
 import { dashed, solid } from '../../theme/tokens';
 import type { IconName } from '../UI/Icon';

@@ -1,6 +1,5 @@
 import { STATUS_LOOKS } from './dayLooks';
-import { STATUSES } from '../../core/calendar';
-import type { Status } from '../../core/records';
+import { STATUSES, type Status } from '../../core/attendance/types';
 import { KIND_NAMES } from '../../core/wording/days';
 import type { Count } from '../UI/Counts';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { anyDayIn, anyMonth, anyRecordsIn, summaryOf } from '../../../test/helpers/records';
-import { shiftDay } from '../days';
+import { shiftDay } from '../time/days';
 
 const COUNTS = ['workingDays', 'office', 'wfh', 'leave', 'unlogged', 'daysLeft', 'plannedOffice'];
 

@@ -1,4 +1,4 @@
-import type { CalendarDay, DayKind } from '../calendar';
+import type { CalendarDay, DayKind } from './calendar';
 
 export type DayCounts = {
   office: number;

@@ -1,5 +1,7 @@
 export type Point = { lat: number; lon: number };
 
+export type OfficeLocation = Point & { id: string; name: string; radiusM: number };
+
 export const RADIUS_M = { min: 100, max: 1000, initial: 200 };
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;

@@ -1,10 +1,10 @@
 import { getDistance } from 'geolib';
 
-import type { CalendarDay } from '../calendar';
-import type { Moment, Time } from '../clock';
-import type { Day } from '../days';
-import type { OfficeLocation, Plan } from '../records';
-import type { Point } from './coordinates';
+import type { OfficeLocation, Point } from './coordinates';
+import type { CalendarDay } from '../attendance/calendar';
+import type { Plan } from '../attendance/types';
+import type { Moment, Time } from '../time/clock';
+import type { Day } from '../time/days';
 
 const COARSEST_M = 100;
 // A fence works from coarser positions, so it can fire early, and it won't fire again.

@@ -1,5 +1,5 @@
-import { fold } from '../fold';
 import type { Point } from './coordinates';
+import { fold } from '../input/normalize';
 
 const MOST_MATCHES = 5;
 

@@ -1,7 +1,7 @@
 // The weekend, holidays and targets decide a month's figures. So in a merge, a month takes each
 // of them whole from one side.
 import type { Everything } from './format';
-import { monthOf, monthsBetween, yearOf, type Month } from '../days';
+import { monthOf, eachMonth, yearOf, type Month } from '../time/days';
 
 export type FileMonths = {
   /** Every month at which the side can change, in order. */
@@ -30,7 +30,7 @@ export function fileMonths(phone: Everything, file: Everything, thisMonth: Month
   const start = earliest(inFile, phoneStart);
   const fileStartsFirst = start < phoneStart;
   // From January, so that quarter and year reports stand too.
-  const span = monthsBetween(`${yearOf(start)}-01`, thisMonth);
+  const span = eachMonth(`${yearOf(start)}-01`, thisMonth);
 
   return {
     span,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import * as field from '../fields';
-import * as record from '../records';
+import * as field from './fields';
+import * as schema from './schemas';
 
 export const APP = 'lanyard';
 export const VERSION = 1;
@@ -33,19 +33,19 @@ function listOf<Key extends string, Row extends Record<Key, string>>(
 }
 
 const everything = v.object({
-  settings: record.settings,
-  entries: listOf(record.dayEntry, 'date'),
-  plans: listOf(record.plan, 'date'),
-  targets: listOf(record.monthTarget, 'month'),
-  holidays: listOf(record.holiday, 'date'),
-  pastWeekends: listOf(record.pastWeekend, 'month'),
+  settings: schema.settings,
+  entries: listOf(schema.dayEntry, 'date'),
+  plans: listOf(schema.plan, 'date'),
+  targets: listOf(schema.monthTarget, 'month'),
+  holidays: listOf(schema.holiday, 'date'),
+  pastWeekends: listOf(schema.pastWeekend, 'month'),
   overruledDays: listOf(v.object({ date: field.day }), 'date'),
-  officeLocation: field.orNull(record.officeLocation),
-  notes: listOf(record.note, 'id'),
-  reminders: listOf(record.reminder, 'id'),
-  coffeeDays: listOf(record.coffeeDay, 'date'),
-  focusSessions: listOf(record.focusSession, 'id'),
-  salaryReminder: field.orNull(record.salaryReminder),
+  officeLocation: field.orNull(schema.officeLocation),
+  notes: listOf(schema.note, 'id'),
+  reminders: listOf(schema.reminder, 'id'),
+  coffeeDays: listOf(schema.coffeeDay, 'date'),
+  focusSessions: listOf(schema.focusSession, 'id'),
+  salaryReminder: field.orNull(schema.salaryReminder),
 });
 
 /** All that the user has stored, secrets aside. */
@@ -54,7 +54,7 @@ export type Everything = v.InferOutput<typeof everything>;
 export const backup = v.object({
   exportedAt: field.timestamp,
   ...everything.entries,
-  secrets: listOf(record.openSecret, 'id'),
+  secrets: listOf(schema.openSecret, 'id'),
 });
 
 export type Backup = v.InferOutput<typeof backup>;

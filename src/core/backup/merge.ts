@@ -5,9 +5,10 @@ import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
 import { mergedTargets } from './mergeTargets';
 import { mergedWeekends } from './mergeWeekends';
 import { byKey, union } from './rows';
-import type { Month } from '../days';
-import type { DayEntry, OpenSecret } from '../records';
+import type { DayEntry } from '../attendance/types';
 import { usableSettings, type Settings } from '../settings/settings';
+import type { Month } from '../time/days';
+import type { OpenSecret } from '../tools/types';
 
 export type MergeOptions = { thisMonth: Month; restoresDeleted: boolean };
 

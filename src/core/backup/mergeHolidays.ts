@@ -2,8 +2,8 @@ import type { FileMonths } from './fileMonths';
 import type { Everything } from './format';
 import { everHeld, type PhoneData } from './history';
 import { byKey, union } from './rows';
-import { monthOf, yearOf, type Day } from '../days';
-import type { Holiday, HolidayList } from '../records';
+import type { Holiday, HolidayList } from '../holidays/types';
+import { monthOf, yearOf, type Day } from '../time/days';
 
 type Holidays = { holidays: Holiday[]; holidayList: HolidayList | null };
 

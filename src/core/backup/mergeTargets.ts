@@ -4,8 +4,8 @@ import type { FileMonths } from './fileMonths';
 import type { Everything } from './format';
 import { everHeld, type PhoneData } from './history';
 import { byKey } from './rows';
-import type { Month } from '../days';
-import type { MonthTarget } from '../records';
+import type { MonthTarget } from '../targets/types';
+import type { Month } from '../time/days';
 
 function carriedTo(month: Month, target: MonthTarget | undefined): MonthTarget {
   return target ? { ...target, month } : { month, type: 'none' };

@@ -2,8 +2,8 @@ import type { FileMonths } from './fileMonths';
 import type { Everything } from './format';
 import { everHeld, type PhoneData } from './history';
 import { union } from './rows';
-import type { Month, Weekday } from '../days';
-import { sameWeekdays } from '../weeks';
+import type { Month, Weekday } from '../time/days';
+import { sameWeekdays } from '../time/weeks';
 
 export function mergedWeekends(
   phone: PhoneData,

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { Refusal } from '../refusal';
 import { APP, backup, MOST_BYTES, VERSION, type Backup } from './format';
 import { measureJson } from './measure';
+import { Refusal } from '../input/errors';
 
 const DEEPEST = 32;
 // More than 50 MB of real records hold, and few enough to fit in a phone's memory once parsed.

@@ -4,7 +4,7 @@ import type { Backup, Everything } from './format';
 import { keysDeletedSince, type PhoneData } from './history';
 import { merged, secretsToAdd } from './merge';
 import { byKey } from './rows';
-import type { Month } from '../days';
+import type { Month } from '../time/days';
 
 type Contents = Everything & { secrets: { id: string }[] };
 

@@ -1,5 +1,5 @@
-import { wallTime, type Time, type WallTime } from '../clock';
-import { daysFrom, shiftDay, weekdayOf, type Day, type Weekday } from '../days';
+import { wallTime, type Time, type WallTime } from '../time/clock';
+import { consecutiveDays, shiftDay, weekdayOf, type Day, type Weekday } from '../time/days';
 
 type RepeatingTrigger =
   { type: 'daily'; time: Time } | { type: 'weekly'; weekday: Weekday; time: Time };
@@ -47,7 +47,7 @@ export function wallTimeOf({ id, owner }: Alert): WallTime {
 
 /** The trigger's firings, from that many days before the day to that many after it. */
 export function repeatsAround(trigger: RepeatingTrigger, day: Day, reach: number): WallTime[] {
-  return daysFrom(shiftDay(day, -reach), 2 * reach + 1)
+  return consecutiveDays(shiftDay(day, -reach), 2 * reach + 1)
     .filter((each) => trigger.type === 'daily' || weekdayOf(each) === trigger.weekday)
     .map((each) => wallTime(each, trigger.time));
 }

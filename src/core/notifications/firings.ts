@@ -1,11 +1,11 @@
 import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER, type Alert } from './alert';
-import type { CalendarDay } from '../calendar';
-import { splitWallTime, wallTime, type Time, type WallTime } from '../clock';
-import type { Day, Weekday } from '../days';
-import type { Locale } from '../locale';
-import type { FocusSession, Reminder, SalaryReminder } from '../records';
+import type { CalendarDay } from '../attendance/calendar';
+import { splitWallTime, wallTime, type Time, type WallTime } from '../time/clock';
+import type { Day, Weekday } from '../time/days';
+import type { Locale } from '../time/locale';
 import { nextPaydays } from '../tools/payday';
 import { nextFirings } from '../tools/reminders';
+import type { FocusSession, Reminder, SalaryReminder } from '../tools/types';
 import { dayTitle } from '../wording/dates';
 
 const DATES_AHEAD = 12;

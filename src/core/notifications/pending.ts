@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { FOCUS_OWNER, repeatsAround, wallTimeOf, type Alert } from './alert';
 import { firingAt, type AlertSources } from './firings';
 import { datedAlert, focusAlert } from './plan';
-import { instantOf, readClock, splitWallTime, type Clock } from '../clock';
+import { instantOf, readClock, splitWallTime, type Clock } from '../time/clock';
 
 /** The phone takes no date that is too near, so this is what "at once" means. */
 export const AT_ONCE_MS = 5000;

@@ -13,11 +13,11 @@ import {
   splitWallTime,
   type Clock,
   type Time,
-} from '../clock';
-import { weekdayOf, type Day } from '../days';
-import type { FocusSession, Reminder } from '../records';
+} from '../time/clock';
+import { weekdayOf, type Day } from '../time/days';
 import { endsAt } from '../tools/focus';
 import { fitsRepeatingTrigger } from '../tools/reminders';
+import type { FocusSession, Reminder } from '../tools/types';
 import { countOf } from '../wording/amounts';
 
 // iOS keeps 64, and may lose them all when it is given more.

@@ -6,7 +6,7 @@ import { datedId, repeatsAround, type Alert, type DeliveredAlert } from './alert
 import { firingAt, type AlertSources } from './firings';
 import { AT_ONCE_MS } from './pending';
 import { datedAlert } from './plan';
-import { instantOf, readClock, type Clock } from '../clock';
+import { instantOf, readClock, type Clock } from '../time/clock';
 
 /** The dates of two zones are never further apart. */
 export const ZONE_GAP_DAYS = 2;

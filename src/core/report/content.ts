@@ -1,12 +1,12 @@
 // What a report says. The preview and the PDF both show these, so they can't disagree.
+import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { DayCounts } from '../attendance/counts';
-import type { CalendarDay, DayKind } from '../calendar';
-import { monthOf, type Day } from '../days';
-import type { Locale } from '../locale';
-import type { Period } from '../periods';
 import { leaveShortfall } from '../targets/advice';
 import type { JudgedPeriod, TargetResult } from '../targets/judge';
 import type { Summary } from '../targets/summary';
+import { monthOf, type Day } from '../time/days';
+import type { Locale } from '../time/locale';
+import type { Period } from '../time/periods';
 import { countOf, percentText } from '../wording/amounts';
 import { fullDate, monthName } from '../wording/dates';
 import { holidayName } from '../wording/days';

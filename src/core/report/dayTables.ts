@@ -1,8 +1,8 @@
-import type { CalendarDay } from '../calendar';
-import { monthOf } from '../days';
-import type { Locale } from '../locale';
 import { sourceText, statusText } from './content';
 import { markup, type Markup } from './markup';
+import type { CalendarDay } from '../attendance/calendar';
+import { monthOf } from '../time/days';
+import type { Locale } from '../time/locale';
 import { fullDate, monthTitle, weekdayName } from '../wording/dates';
 
 const LINES_A_TABLE = 31;

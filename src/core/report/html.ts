@@ -1,5 +1,3 @@
-import type { Time } from '../clock';
-import type { Locale } from '../locale';
 import {
   formulaLines,
   hasEntries,
@@ -16,6 +14,8 @@ import { markup, type Markup } from './markup';
 import type { Paper } from './paper';
 import { STYLES } from './styles';
 import type { Summary } from '../targets/summary';
+import type { Time } from '../time/clock';
+import type { Locale } from '../time/locale';
 import { percentText, targetText } from '../wording/amounts';
 import { fullDate, monthName, timeText } from '../wording/dates';
 import { periodTitle } from '../wording/periods';

@@ -1,6 +1,7 @@
-import type { Time } from '../clock';
-import type { Day, Weekday } from '../days';
-import type { HolidayList, OfficeLocation } from '../records';
+import type { OfficeLocation } from '../auto/coordinates';
+import type { HolidayList } from '../holidays/types';
+import type { Time } from '../time/clock';
+import type { Day, Weekday } from '../time/days';
 
 export type Settings = {
   mode: 'manual' | 'auto';

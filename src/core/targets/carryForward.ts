@@ -1,5 +1,5 @@
-import { shiftMonth, type Month } from '../days';
-import type { Target } from '../records';
+import type { Target } from './types';
+import { shiftMonth, type Month } from '../time/days';
 
 /** A null target removes the month's target. */
 export type TargetChange = { month: Month; target: Target | null; carryForward: boolean };

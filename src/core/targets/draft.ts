@@ -1,6 +1,6 @@
-import type { Month } from '../days';
-import { invalid, parseWholeNumber, valid, type Parsed } from '../parsed';
-import type { Target } from '../records';
+import type { Target } from './types';
+import { invalid, parseWholeNumber, valid, type Parsed } from '../input/parsed';
+import type { Month } from '../time/days';
 import { monthName } from '../wording/dates';
 
 /** A target as it stands in a form. */

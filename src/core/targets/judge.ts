@@ -1,8 +1,8 @@
 import type { TargetPeriod } from './periods';
+import type { Target } from './types';
+import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
-import type { CalendarDay } from '../calendar';
-import type { Day } from '../days';
-import type { Target } from '../records';
+import type { Day } from '../time/days';
 import { sliceDays } from '../time/ranges';
 
 export type TargetResult = {

@@ -1,7 +1,7 @@
 import { withVerdict, type JudgedPeriod, type TargetResult } from './judge';
+import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
-import type { CalendarDay } from '../calendar';
-import type { Day } from '../days';
+import type { Day } from '../time/days';
 import { isInRange, sliceDays, type DayRange } from '../time/ranges';
 
 /** A run of days, and the target's periods that overlap it. */

@@ -2,13 +2,13 @@ import {
   datesOf,
   dayIn,
   dayOrLastIn,
-  daysFromTo,
+  daysBetween,
   monthOf,
-  monthsBetween,
+  eachMonth,
   type Day,
   type Month,
   type Weekday,
-} from '../days';
+} from './days';
 
 /** A run of days, both ends included. */
 export type DayRange = { first: Day; last: Day };
@@ -30,7 +30,7 @@ export function isInRange(date: Day, { first, last }: DayRange): boolean {
 }
 
 export function datesIn({ first, last }: DayRange): { date: Day; weekday: Weekday }[] {
-  return monthsBetween(monthOf(first), monthOf(last))
+  return eachMonth(monthOf(first), monthOf(last))
     .flatMap(datesOf)
     .filter(({ date }) => date >= first && date <= last);
 }
@@ -39,7 +39,7 @@ export function datesIn({ first, last }: DayRange): { date: Day; weekday: Weekda
 export function sliceDays<Dated extends { date: Day }>(days: Dated[], range: DayRange): Dated[] {
   const start = days[0]?.date ?? range.first;
   return days.slice(
-    Math.max(0, daysFromTo(start, range.first)),
-    Math.max(0, daysFromTo(start, range.last) + 1),
+    Math.max(0, daysBetween(start, range.first)),
+    Math.max(0, daysBetween(start, range.last) + 1),
   );
 }

@@ -1,4 +1,4 @@
-import { parseWholeNumber, valid, type Parsed } from '../parsed';
+import { parseWholeNumber, valid, type Parsed } from '../input/parsed';
 
 export function parseCoffeeLimit(text: string): Parsed<number | null> {
   if (text.trim() === '') return valid(null);

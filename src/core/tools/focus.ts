@@ -1,5 +1,5 @@
-import { parseWholeNumber, type Parsed } from '../parsed';
-import type { FocusSession } from '../records';
+import type { FocusSession } from './types';
+import { parseWholeNumber, type Parsed } from '../input/parsed';
 
 export const LONGEST_FOCUS_MIN = 180;
 

@@ -1,9 +1,9 @@
 import { decodeHTML } from 'entities/decode';
 import { FilterXSS } from 'xss';
 
-import { fold } from '../fold';
-import { parseOptionalText } from '../parsed';
-import type { Note } from '../records';
+import type { Note } from './types';
+import { fold } from '../input/normalize';
+import { parseOptionalText } from '../input/parsed';
 
 export const BODY_LIMIT = 200_000;
 const PREVIEW_LENGTH = 140;

@@ -1,6 +1,8 @@
+import type { SalaryReminder } from './types';
+import { parseWholeNumber, type Parsed } from '../input/parsed';
 import {
   dayOrLastIn,
-  daysFromTo,
+  daysBetween,
   monthOf,
   shiftDay,
   shiftMonth,
@@ -8,9 +10,7 @@ import {
   type Day,
   type Month,
   type Weekday,
-} from '../days';
-import { parseWholeNumber, type Parsed } from '../parsed';
-import type { SalaryReminder } from '../records';
+} from '../time/days';
 
 type PayRule = Pick<SalaryReminder, 'payday' | 'shiftWeekend'>;
 
@@ -36,7 +36,7 @@ export function nextPaydays(
 }
 
 export function countdownText(payday: Day, today: Day): string {
-  const days = daysFromTo(today, payday);
+  const days = daysBetween(today, payday);
   return `Payday ${['is today', 'is tomorrow'][days] ?? `in ${days} days`}`;
 }
 

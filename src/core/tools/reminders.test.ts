@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { firstDayAhead } from '../clock';
-import { daysFrom, shiftDay } from '../days';
 import { nextFirings, nextFullHour, REPEATS } from './reminders';
+import { firstDayAhead } from '../time/clock';
+import { consecutiveDays, shiftDay } from '../time/days';
 
 const NOW = { today: '2026-09-16', time: '09:41' };
-const COMING_DAYS = daysFrom(NOW.today, 300);
+const COMING_DAYS = consecutiveDays(NOW.today, 300);
 
 /** The definition, asked of one day at a time. */
 function firesOn(day, start, repeat, weekendDays) {

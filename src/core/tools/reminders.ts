@@ -1,4 +1,5 @@
-import { splitWallTime, wallTime, type Moment, type WallTime } from '../clock';
+import type { Reminder } from './types';
+import { splitWallTime, wallTime, type Moment, type WallTime } from '../time/clock';
 import {
   dayOfMonth,
   dayOrLastIn,
@@ -8,9 +9,8 @@ import {
   weekdayOf,
   type Day,
   type Weekday,
-} from '../days';
-import type { Reminder } from '../records';
-import { weekOrder } from '../weeks';
+} from '../time/days';
+import { weekOrder } from '../time/weeks';
 
 type Schedule = Pick<Reminder, 'at' | 'repeat'>;
 

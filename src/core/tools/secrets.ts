@@ -1,4 +1,4 @@
-import { invalid, valid, type Parsed } from '../parsed';
+import { invalid, valid, type Parsed } from '../input/parsed';
 
 const TRIES = 5;
 const LOCKOUT_MS = 60_000;

@@ -1,5 +1,5 @@
-import type { Target } from '../records';
 import type { Summary } from '../targets/summary';
+import type { Target } from '../targets/types';
 
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : plural}`;

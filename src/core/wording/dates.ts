@@ -1,19 +1,19 @@
 import type { Day as WeekdayIndex, Month as MonthIndex } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 
-import type { Time } from '../clock';
+import type { Time } from '../time/clock';
 import {
   dayOfMonth,
-  daysFromTo,
+  daysBetween,
   monthsIntoYear,
   weekdayOf,
   yearOf,
   type Day,
   type Month,
   type Weekday,
-} from '../days';
-import type { Locale } from '../locale';
-import { weekOrder } from '../weeks';
+} from '../time/days';
+import type { Locale } from '../time/locale';
+import { weekOrder } from '../time/weeks';
 
 type Width = 'wide' | 'abbreviated' | 'narrow';
 
@@ -62,7 +62,7 @@ export function timeText(time: Time, locale: Locale): string {
 
 /** As short as stays clear: "today", "tomorrow", "Fri", "25 Sep", "25 Sep 2027". */
 function nearDayText(day: Day, today: Day, locale: Locale): string {
-  const ahead = daysFromTo(today, day);
+  const ahead = daysBetween(today, day);
   const word = ['yesterday', 'today', 'tomorrow'][ahead + 1];
   if (word) return word;
   if (ahead > 0 && ahead < 7) return weekdayName(weekdayOf(day), 'abbreviated');

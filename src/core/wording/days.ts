@@ -1,5 +1,5 @@
-import type { CalendarDay, DayKind } from '../calendar';
-import type { Obstacle } from '../logging';
+import type { CalendarDay, DayKind } from '../attendance/calendar';
+import type { Obstacle } from '../attendance/dayRules';
 
 export const KIND_NAMES: Record<DayKind, string> = {
   office: 'Office',

@@ -1,8 +1,8 @@
-import type { Arrival, Detection } from '../auto/detection';
-import type { CalendarDay } from '../calendar';
-import type { Locale } from '../locale';
-import type { DayEntry } from '../records';
 import { dayTitle, timeText } from './dates';
+import type { CalendarDay } from '../attendance/calendar';
+import type { DayEntry } from '../attendance/types';
+import type { Arrival, Detection } from '../auto/detection';
+import type { Locale } from '../time/locale';
 
 /** What a check saw. That stays true whatever becomes of the day. */
 function sightingText({ result }: Detection): string {

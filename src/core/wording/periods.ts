@@ -1,6 +1,6 @@
-import { yearOf } from '../days';
-import { quarterOf, type Period } from '../periods';
 import { monthName, monthTitle } from './dates';
+import { yearOf } from '../time/days';
+import { quarterOf, type Period } from '../time/periods';
 
 /** "September 2026", "Q3 2026" or "2026" */
 export function periodTitle({ type, first }: Period): string {

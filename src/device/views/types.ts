@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { Point } from '../../core/auto/coordinates';
-import type { Locale } from '../../core/locale';
+import type { Locale } from '../../core/time/locale';
 
 /** A centre, and how many degrees of latitude to show. */
 export type MapFocus = Point & { span: number };

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
+import type { Topic } from '../../actions/changes';
 import { clearCopiedSecretWhenDue } from '../../actions/secrets/clipboard';
-import type { Topic } from '../../core/changes';
 import { useRunAsync } from '../../state/mutation';
 import { useOnChange } from '../useOnChange';
 import { useOnForeground } from '../useOnForeground';

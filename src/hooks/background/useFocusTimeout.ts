@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
+import type { Topic } from '../../actions/changes';
 import { finishFocusIfDue } from '../../actions/focus';
-import type { Topic } from '../../core/changes';
 import { useSave } from '../../state/mutation';
 import { useOnChange } from '../useOnChange';
 import { useOnForeground } from '../useOnForeground';

@@ -1,5 +1,5 @@
 import { syncGeofence } from '../../actions/autoMode';
-import type { Topic } from '../../core/changes';
+import type { Topic } from '../../actions/changes';
 import { NO_LOCATION } from '../../state/autoMode';
 import { useRunAsync } from '../../state/mutation';
 import { useOnChange } from '../useOnChange';

@@ -2,9 +2,9 @@
 import { useCallback, useEffect } from 'react';
 
 import { tryBookkeeping } from '../../actions/bookkeeping';
+import type { Topic } from '../../actions/changes';
 import { fillLaterHolidays } from '../../actions/holidayLists';
 import { clearSharedFilesWhenDue } from '../../actions/sharing';
-import type { Topic } from '../../core/changes';
 import { emptyJournal } from '../../db/database';
 import { useRunAsync } from '../../state/mutation';
 import { useServices } from '../../state/services';

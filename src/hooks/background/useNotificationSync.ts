@@ -1,4 +1,4 @@
-import type { Topic } from '../../core/changes';
+import type { Topic } from '../../actions/changes';
 import { useNotificationStore } from '../../state/stores';
 import { useOnChange } from '../useOnChange';
 import { useOnForeground } from '../useOnForeground';

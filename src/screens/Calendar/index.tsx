@@ -9,7 +9,7 @@ import { useSelection } from './useSelection';
 import { Button } from '../../components/UI/Button';
 import { IconButton } from '../../components/UI/IconButton';
 import { Screen } from '../../components/UI/Screen';
-import { monthOf, type Month } from '../../core/days';
+import { monthOf, type Month } from '../../core/time/days';
 import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import type { TabRoutes } from '../../navigation/routes';
 import { useMonth } from '../../state/calendar';

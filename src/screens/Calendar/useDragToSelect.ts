@@ -2,9 +2,10 @@ import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 
-import type { CalendarDay } from '../../core/calendar';
-import type { Day } from '../../core/days';
-import { dayAt, withRun } from '../../core/selection';
+import { dayAt } from './hitTest';
+import type { CalendarDay } from '../../core/attendance/calendar';
+import { withRun } from '../../core/attendance/selection';
+import type { Day } from '../../core/time/days';
 import { useServices } from '../../state/services';
 import { HOLD_MS } from '../../theme/tokens';
 

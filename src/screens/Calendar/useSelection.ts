@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { Day } from '../../core/days';
+import type { Day } from '../../core/time/days';
 
 /** The selected days, or null when not selecting. Leaving the tab or Android's back ends it. */
 export function useSelection(): [Day[] | null, (dates: Day[] | null) => void] {

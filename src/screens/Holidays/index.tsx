@@ -8,7 +8,7 @@ import { Pager } from '../../components/UI/Pager';
 import { Remark } from '../../components/UI/Remark';
 import { LinkRow, Row } from '../../components/UI/Row';
 import { Screen } from '../../components/UI/Screen';
-import { areaName } from '../../core/holidays';
+import { areaName } from '../../core/holidays/lists';
 import { dayTitle } from '../../core/wording/dates';
 import type { StackProps } from '../../navigation/routes';
 import { useHolidayActions, useHolidayList, useHolidays } from '../../state/holidays';

@@ -10,8 +10,8 @@ import { PeriodPicker } from '../../components/PeriodPicker';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { Screen } from '../../components/UI/Screen';
-import { monthOf, type Month } from '../../core/days';
-import { lastMonthOf, type Period, type PeriodType } from '../../core/periods';
+import { monthOf, type Month } from '../../core/time/days';
+import { lastMonthOf, type Period, type PeriodType } from '../../core/time/periods';
 import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import { useInsights } from '../../state/insights';
 

@@ -7,10 +7,10 @@ import { DiscardGuard } from '../../components/UI/DiscardGuard';
 import { FieldError } from '../../components/UI/FieldError';
 import { Screen } from '../../components/UI/Screen';
 import { Text } from '../../components/UI/Text';
-import type { Weekday } from '../../core/days';
-import { whyNotWeekend } from '../../core/logging';
-import type { Reach } from '../../core/periods';
-import { sameWeekdays } from '../../core/weeks';
+import { whyNotWeekend } from '../../core/attendance/dayRules';
+import type { Weekday } from '../../core/time/days';
+import type { Reach } from '../../core/time/periods';
+import { sameWeekdays } from '../../core/time/weeks';
 import { useSaveWeekend, useWeekend } from '../../state/weekend';
 
 export default function WeekendScreen(): ReactElement {

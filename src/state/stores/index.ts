@@ -8,7 +8,7 @@ import { createPinStore, type PinState } from './pin';
 import { createSessionStore, type SessionState } from './session';
 import { createSnackbarStore, type SnackbarState } from './snackbar';
 import type { Services } from '../../actions/services';
-import type { Locale } from '../../core/locale';
+import type { Locale } from '../../core/time/locale';
 
 type Stores = {
   locale: StoreApi<Locale>;

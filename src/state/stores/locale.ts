@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { Services } from '../../actions/services';
-import type { Locale } from '../../core/locale';
+import type { Locale } from '../../core/time/locale';
 
 export function createLocaleStore({ lifecycle, readLocale }: Services): StoreApi<Locale> {
   const store = createStore(() => readLocale());

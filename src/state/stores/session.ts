@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { launch } from '../../actions/launch';
 import type { Services } from '../../actions/services';
-import { readClock } from '../../core/clock';
-import type { Day } from '../../core/days';
+import { Refusal } from '../../core/input/errors';
 import type { Alert } from '../../core/notifications/alert';
-import { Refusal } from '../../core/refusal';
+import { readClock } from '../../core/time/clock';
+import type { Day } from '../../core/time/days';
 import { writeFlag } from '../../kv/flags';
 
 const UNREADABLE = 'Your records could not be opened. They are unchanged.';

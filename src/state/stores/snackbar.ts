@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Services } from '../../actions/services';
-import { Refusal } from '../../core/refusal';
+import { Refusal } from '../../core/input/errors';
 
 const SHOWN_FOR_MS = 5000;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayLook } from '../../../components/days/dayLooks';
 import { Icon } from '../../../components/UI/Icon';
 import { Text } from '../../../components/UI/Text';
-import type { DayKind } from '../../../core/calendar';
+import type { DayKind } from '../../../core/attendance/calendar';
 import { KIND_NAMES } from '../../../core/wording/days';
 import { themedStyles, usePalette } from '../../../theme/useTheme';
 

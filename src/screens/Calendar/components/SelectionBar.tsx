@@ -5,7 +5,7 @@ import { StatusChips } from '../../../components/days/StatusChips';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Text } from '../../../components/UI/Text';
-import type { Day } from '../../../core/days';
+import type { Day } from '../../../core/time/days';
 import { useDayActions } from '../../../state/dayEdits';
 
 type Props = { dates: Day[]; today: Day; onDone: () => void };

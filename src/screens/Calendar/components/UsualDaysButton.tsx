@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/UI/Button';
-import type { CalendarDay } from '../../../core/calendar';
-import { usualDatesToPlan } from '../../../core/selection';
+import type { CalendarDay } from '../../../core/attendance/calendar';
+import { usualDatesToPlan } from '../../../core/attendance/selection';
 import { countOf } from '../../../core/wording/amounts';
 import { useDayActions } from '../../../state/dayEdits';
 import { useSettings } from '../../../state/settings';

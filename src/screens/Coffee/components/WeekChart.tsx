@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { Card } from '../../../components/UI/Card';
-import { weekdayOf } from '../../../core/days';
-import type { CoffeeDay } from '../../../core/records';
+import { weekdayOf } from '../../../core/time/days';
 import { isOverLimit } from '../../../core/tools/coffee';
+import type { CoffeeDay } from '../../../core/tools/types';
 import { weekdayName } from '../../../core/wording/dates';
 
 export function WeekChart({

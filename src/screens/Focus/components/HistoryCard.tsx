@@ -5,8 +5,8 @@ import { Group } from '../../../components/UI/Group';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Row } from '../../../components/UI/Row';
 import { Text } from '../../../components/UI/Text';
-import type { FocusSession } from '../../../core/records';
 import { sessionLengthText } from '../../../core/tools/focus';
+import type { FocusSession } from '../../../core/tools/types';
 
 type Props = { session: FocusSession; when: string; onDelete: () => void };
 

@@ -5,7 +5,7 @@ import { Field } from '../../../components/UI/Field';
 import { CheckRow, LinkRow } from '../../../components/UI/Row';
 import { Sheet } from '../../../components/UI/Sheet';
 import { Text } from '../../../components/UI/Text';
-import { findAreas } from '../../../core/holidays';
+import { findAreas } from '../../../core/holidays/lists';
 
 const MOST_SHOWN = 60;
 

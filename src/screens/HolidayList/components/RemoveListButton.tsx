@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ReachDialog } from '../../../components/ReachDialog';
 import { Button } from '../../../components/UI/Button';
 import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
-import type { Reach } from '../../../core/periods';
+import type { Reach } from '../../../core/time/periods';
 
 const LABEL = 'Remove list';
 

@@ -5,7 +5,7 @@ import { useHolidayName } from '../../../components/days/useHolidayName';
 import { Button } from '../../../components/UI/Button';
 import { PickerRow } from '../../../components/UI/PickerRow';
 import { Sheet } from '../../../components/UI/Sheet';
-import { yearOf, type Day } from '../../../core/days';
+import { yearOf, type Day } from '../../../core/time/days';
 
 export function AddHoliday({
   today,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { Card } from '../../../components/UI/Card';
-import type { Day } from '../../../core/days';
 import type { Summary } from '../../../core/targets/summary';
+import type { Day } from '../../../core/time/days';
 import { isInRange } from '../../../core/time/ranges';
 import { officeDaysText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';

@@ -5,8 +5,8 @@ import { Card } from '../../../components/UI/Card';
 import { Divider } from '../../../components/UI/Divider';
 import { Meter } from '../../../components/UI/Meter';
 import { Text } from '../../../components/UI/Text';
-import type { Insights } from '../../../core/insights';
-import { changeText, habitsText, weekdayHabits } from '../../../core/patterns';
+import type { Insights } from '../../../core/insights/insights';
+import { changeText, habitsText, weekdayHabits } from '../../../core/insights/patterns';
 import { weekdayName } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/UI/Card';
 import { Text } from '../../../components/UI/Text';
-import type { PeriodType } from '../../../core/periods';
 import type { Summary } from '../../../core/targets/summary';
+import type { PeriodType } from '../../../core/time/periods';
 import { percentText } from '../../../core/wording/amounts';
 import { RADIUS } from '../../../theme/tokens';
 

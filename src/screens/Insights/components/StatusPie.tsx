@@ -7,7 +7,7 @@ import { Card } from '../../../components/UI/Card';
 import { IconChip } from '../../../components/UI/IconChip';
 import { Text } from '../../../components/UI/Text';
 import type { DayCounts } from '../../../core/attendance/counts';
-import { STATUSES } from '../../../core/calendar';
+import { STATUSES } from '../../../core/attendance/types';
 import { countOf } from '../../../core/wording/amounts';
 import { KIND_NAMES } from '../../../core/wording/days';
 import { usePalette } from '../../../theme/useTheme';

@@ -10,8 +10,8 @@ import { DiscardGuard } from '../../../components/UI/DiscardGuard';
 import { Field } from '../../../components/UI/Field';
 import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
-import type { Note } from '../../../core/records';
 import { faultsOf, withoutFaults } from '../../../core/tools/notes';
+import type { Note } from '../../../core/tools/types';
 import { useNoteActions } from '../../../state/notes';
 import { GUTTER } from '../../../theme/tokens';
 

@@ -11,7 +11,7 @@ import { Field } from '../../../components/UI/Field';
 import { FieldError } from '../../../components/UI/FieldError';
 import { Screen } from '../../../components/UI/Screen';
 import { RADIUS_M, type Point } from '../../../core/auto/coordinates';
-import { parseOptionalText } from '../../../core/parsed';
+import { parseOptionalText } from '../../../core/input/parsed';
 import { useAutoModeActions, type AutoModeData } from '../../../state/autoMode';
 
 const DEFAULT_NAME = 'Office';

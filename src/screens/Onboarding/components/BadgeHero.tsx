@@ -9,7 +9,7 @@ import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { IconChip } from '../../../components/UI/IconChip';
 import { Text } from '../../../components/UI/Text';
-import { STATUSES } from '../../../core/calendar';
+import { STATUSES } from '../../../core/attendance/types';
 import { RADIUS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 

@@ -6,7 +6,7 @@ import { Button } from '../../../components/UI/Button';
 import { Group } from '../../../components/UI/Group';
 import { Row } from '../../../components/UI/Row';
 import { Text } from '../../../components/UI/Text';
-import type { CalendarDay } from '../../../core/calendar';
+import type { CalendarDay } from '../../../core/attendance/calendar';
 import { statusText } from '../../../core/report/content';
 import { dayTitle } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/UI/Card';
 import { Icon } from '../../../components/UI/Icon';
 import { Text } from '../../../components/UI/Text';
-import type { Day } from '../../../core/days';
+import type { Day } from '../../../core/time/days';
 import { countdownText } from '../../../core/tools/payday';
 import { dayTitle } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';

@@ -11,8 +11,8 @@ import { PickerRow } from '../../../components/UI/PickerRow';
 import { SwitchRow } from '../../../components/UI/Row';
 import { Screen } from '../../../components/UI/Screen';
 import { NOT_SCHEDULED } from '../../../core/notifications/alert';
-import type { SalaryReminder } from '../../../core/records';
 import { nextPaydays, parsePayday } from '../../../core/tools/payday';
+import type { SalaryReminder } from '../../../core/tools/types';
 import { useSaveSalary, type SalaryData } from '../../../state/salary';
 
 type Draft = Omit<SalaryReminder, 'payday'> & { payday: string };

@@ -5,7 +5,7 @@ import { Card } from '../../../components/UI/Card';
 import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
 import { Field } from '../../../components/UI/Field';
 import { IconButton } from '../../../components/UI/IconButton';
-import { parseRequiredText } from '../../../core/parsed';
+import { parseRequiredText } from '../../../core/input/parsed';
 import { parseSecretValue } from '../../../core/tools/secrets';
 import { useSecretActions } from '../../../state/secrets';
 

@@ -5,7 +5,7 @@ import { StatusChips } from '../../../components/days/StatusChips';
 import { Card } from '../../../components/UI/Card';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Text } from '../../../components/UI/Text';
-import type { Day } from '../../../core/days';
+import type { Day } from '../../../core/time/days';
 import { dayTitle } from '../../../core/wording/dates';
 import { useDayActions } from '../../../state/dayEdits';
 import { useLocale } from '../../../state/stores';

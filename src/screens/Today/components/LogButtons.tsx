@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { StatusButtons } from '../../../components/days/StatusButtons';
 import { Remark } from '../../../components/UI/Remark';
-import type { CalendarDay } from '../../../core/calendar';
-import { WEEKEND_MESSAGE } from '../../../core/logging';
+import type { CalendarDay } from '../../../core/attendance/calendar';
+import { isBlocked, WEEKEND_MESSAGE } from '../../../core/attendance/dayRules';
 import { useDayActions } from '../../../state/dayEdits';
 
 export function LogButtons({ today }: { today: CalendarDay }): ReactElement {
   const { logToday } = useDayActions();
-  const isWeekend = today.kind === 'weekend';
+  const isWeekend = isBlocked(today);
   return (
     <>
       {isWeekend && <Remark icon="moon" text={WEEKEND_MESSAGE} centered />}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/Banner';
+import type { CalendarDay, DayKind } from '../../../core/attendance/calendar';
 import { isLeftToUser } from '../../../core/auto/detection';
-import type { CalendarDay, DayKind } from '../../../core/calendar';
 import { holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
 import { useLastDetection } from '../../../state/autoMode';

@@ -1,8 +1,7 @@
-import { monthOf, type Day, type Month, type Weekday } from './days';
-import type { DayEntry, Holiday, Plan, Status } from './records';
-import { datesIn, type DayRange } from './time/ranges';
-
-export const STATUSES: Status[] = ['office', 'wfh', 'leave'];
+import type { DayEntry, Plan, Status } from './types';
+import type { Holiday } from '../holidays/types';
+import { monthOf, type Day, type Month, type Weekday } from '../time/days';
+import { datesIn, type DayRange } from '../time/ranges';
 
 /** What a date counts as. Each date has exactly one kind, and every figure is a count of kinds. */
 export type DayKind =

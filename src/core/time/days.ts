@@ -58,7 +58,7 @@ export function shiftMonth(month: Month, count: number): Month {
 }
 
 /** Both ends included. */
-export function monthsBetween(first: Month, last: Month): Month[] {
+export function eachMonth(first: Month, last: Month): Month[] {
   const length = differenceInCalendarMonths(localDate(last), localDate(first)) + 1;
   return Array.from({ length }, (_, index) => shiftMonth(first, index));
 }
@@ -78,11 +78,11 @@ export function dayOrLastIn(month: Month, number: number): Day {
   return dayIn(month, Math.min(number, getDaysInMonth(localDate(month))));
 }
 
-export function daysFromTo(from: Day, to: Day): number {
+export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(localDate(to), localDate(from));
 }
 
 /** That many days in a row. */
-export function daysFrom(first: Day, count: number): Day[] {
+export function consecutiveDays(first: Day, count: number): Day[] {
   return Array.from({ length: count }, (_, index) => shiftDay(first, index));
 }

@@ -1,10 +1,10 @@
-import type { CalendarDay } from './calendar';
-import type { Weekday } from './days';
 import type { TrendPoint } from './insights';
-import { weekOrder } from './weeks';
-import { listText, percentText } from './wording/amounts';
-import { weekdayName } from './wording/dates';
-import { periodTitle } from './wording/periods';
+import type { CalendarDay } from '../attendance/calendar';
+import type { Weekday } from '../time/days';
+import { weekOrder } from '../time/weeks';
+import { listText, percentText } from '../wording/amounts';
+import { weekdayName } from '../wording/dates';
+import { periodTitle } from '../wording/periods';
 
 type WeekdayHabit = { weekday: Weekday; office: number; worked: number };
 

@@ -1,4 +1,4 @@
-import { daysFrom, shiftDay, weekdayOf, type Day, type Weekday } from './days';
+import { consecutiveDays, shiftDay, weekdayOf, type Day, type Weekday } from './days';
 
 /** The seven weekdays in the order that the phone's locale shows them. */
 export function weekOrder(firstWeekday: Weekday): Weekday[] {
@@ -7,7 +7,7 @@ export function weekOrder(firstWeekday: Weekday): Weekday[] {
 
 export function weekAround(day: Day, firstWeekday: Weekday): Day[] {
   const column = weekOrder(firstWeekday).indexOf(weekdayOf(day));
-  return daysFrom(shiftDay(day, -column), 7);
+  return consecutiveDays(shiftDay(day, -column), 7);
 }
 
 /** A month's days as rows of seven, with null before the 1st and after the last day. */

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { datesOf, monthsBetween, shiftDay } from './days';
-import { anyDayIn, anyMonth } from '../../test/helpers/records';
+import { datesOf, eachMonth, shiftDay } from './days';
+import { anyDayIn, anyMonth } from '../../../test/helpers/records';
 
 test.each([
   ['2026-02', 28],
@@ -30,5 +30,5 @@ test('shifting a day counts calendar days, whatever the clocks do', () => {
 });
 
 test('a run of months crosses the new year', () => {
-  expect(monthsBetween('2026-11', '2027-01')).toEqual(['2026-11', '2026-12', '2027-01']);
+  expect(eachMonth('2026-11', '2027-01')).toEqual(['2026-11', '2026-12', '2027-01']);
 });

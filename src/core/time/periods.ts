@@ -1,5 +1,5 @@
 import { monthsIntoYear, shiftMonth, yearOf, type Month } from './days';
-import { monthRange, type DayRange } from './time/ranges';
+import { monthRange, type DayRange } from './ranges';
 
 export type PeriodType = 'month' | 'quarter' | 'year';
 

@@ -1,7 +1,7 @@
-import { dayIn, daysFromTo, monthOf, shiftDay, yearOf, type Day } from './days';
-import { fold } from './fold';
-import type { Reach } from './periods';
-import type { Holiday, HolidayList } from './records';
+import type { Holiday, HolidayList } from './types';
+import { fold } from '../input/normalize';
+import { dayIn, daysBetween, monthOf, shiftDay, yearOf, type Day } from '../time/days';
+import type { Reach } from '../time/periods';
 
 export const EPOCH: Day = '2020-01-01';
 
@@ -23,7 +23,7 @@ export type NamedDay = Pick<Holiday, 'date' | 'name'>;
 export function holidaysOf(data: HolidayData, area: Area, from: Day, to: Day): NamedDay[] {
   const country = data[area.country];
   const region = area.region === null ? undefined : country?.regions[area.region];
-  const [first, last] = [daysFromTo(EPOCH, from), daysFromTo(EPOCH, to)];
+  const [first, last] = [daysBetween(EPOCH, from), daysBetween(EPOCH, to)];
 
   return [country?.days, region?.added]
     .flatMap((named) => Object.entries(named ?? {}))

@@ -1,7 +1,7 @@
-import { monthOf, monthsBetween, shiftMonth, type Day, type Month } from './days';
-import { lastMonthOf, periodRange, shiftPeriod, type Period } from './periods';
-import { summarize, type Attendance, type Summary } from './targets/summary';
-import { monthRange, type DayRange } from './time/ranges';
+import { summarize, type Attendance, type Summary } from '../targets/summary';
+import { monthOf, eachMonth, shiftMonth, type Day, type Month } from '../time/days';
+import { lastMonthOf, periodRange, shiftPeriod, type Period } from '../time/periods';
+import { monthRange, type DayRange } from '../time/ranges';
 
 const TREND_LENGTH = 6;
 
@@ -35,7 +35,7 @@ export function insightsFor(
 
   return {
     summary: summarize(attendance, periodRange(period)),
-    bars: monthsBetween(trackedFrom(firstBar), lastMonthOf(period))
+    bars: eachMonth(trackedFrom(firstBar), lastMonthOf(period))
       .filter((month) => month <= thisMonth)
       .map((month) => summarize(attendance, monthRange(month))),
     trend: periods.map((each) => ({

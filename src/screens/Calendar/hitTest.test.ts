@@ -1,6 +1,6 @@
-import { datesOf } from './days';
-import { dayAt } from './selection';
-import { inWeeks } from './weeks';
+import { dayAt } from './hitTest';
+import { datesOf } from '../../core/time/days';
+import { inWeeks } from '../../core/time/weeks';
 
 test.each([
   ['the middle', 0.5, 0.5, '2026-09-17'],

@@ -1,5 +1,5 @@
 import type { CalendarDay } from './calendar';
-import { dayOfMonth, dayOrLastIn, monthOf, shiftMonth, type Day } from './days';
+import { dayOfMonth, dayOrLastIn, monthOf, shiftMonth, type Day } from '../time/days';
 
 /**
  * The latest unlogged working day of the past month, never from before the first entry.

@@ -1,7 +1,7 @@
 import type { CalendarDay } from './calendar';
-import type { Day, Weekday } from './days';
-import { parseOptionalText, type Parsed } from './parsed';
-import { Refusal } from './refusal';
+import { Refusal } from '../input/errors';
+import { parseOptionalText, type Parsed } from '../input/parsed';
+import type { Day, Weekday } from '../time/days';
 
 export const WEEKEND_MESSAGE = 'Weekend – not logged';
 export const NOTE_LIMIT = 500;
@@ -20,13 +20,18 @@ export type Obstacle = keyof typeof REFUSALS;
 /** Why the day can't take a new entry, or null when it can. */
 export function whyNotLog(day: CalendarDay, today: Day): Obstacle | null {
   if (day.entry) return 'already logged';
-  if (day.kind === 'weekend') return 'weekend';
+  if (isBlocked(day)) return 'weekend';
   return day.date > today ? 'in the future' : null;
 }
 
 /** An entry can always be corrected, even on what is now a weekend or a future day. */
 export function whyNotSetStatus(day: CalendarDay, today: Day): Obstacle | null {
   return day.entry ? null : whyNotLog(day, today);
+}
+
+/** A weekend, unless it has an entry: that makes any day a working day. */
+export function isBlocked({ kind }: CalendarDay): boolean {
+  return kind === 'weekend';
 }
 
 /** Why the day can't take a plan, or null when it can. */

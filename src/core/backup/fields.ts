@@ -2,8 +2,8 @@
 import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
-import { whyNotWeekend } from './logging';
-import { LINE_LIMIT } from './parsed';
+import { whyNotWeekend } from '../attendance/dayRules';
+import { LINE_LIMIT } from '../input/parsed';
 
 const MONTH = String.raw`(19|2\d)\d\d-(0[1-9]|1[0-2])`;
 const DAY = String.raw`${MONTH}-(0[1-9]|[12]\d|3[01])`;

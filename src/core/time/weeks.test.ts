@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { datesOf } from './days';
 import { inWeeks, weekAround } from './weeks';
-import { anyMonth } from '../../test/helpers/records';
+import { anyMonth } from '../../../test/helpers/records';
 
 test.each([
   ['Saturday', 6, 3],

@@ -1,5 +1,5 @@
-import { holidaysOf, observedHolidays } from './holidays';
-import data from '../assets/data/holidays.json';
+import { holidaysOf, observedHolidays } from './lists';
+import data from '../../assets/data/holidays.json';
 
 test.each([
   ['GB', 'ENG', '2026-12-28', ['Boxing Day (substitute day)']],

@@ -1,5 +1,5 @@
 import type { CalendarDay } from './calendar';
-import { daysFrom, daysFromTo, type Day, type Weekday } from './days';
+import { consecutiveDays, daysBetween, type Day, type Weekday } from '../time/days';
 
 /** Adds the dates, or removes them if all of them are selected already. */
 export function toggleDates(selection: Day[], dates: Day[]): Day[] {
@@ -10,7 +10,7 @@ export function toggleDates(selection: Day[], dates: Day[]): Day[] {
 /** Adds every day between the two ends of a drag, whichever way it went. */
 export function withRun(selection: Day[], a: Day, b: Day): Day[] {
   const [first, last] = a < b ? [a, b] : [b, a];
-  const run = daysFrom(first, daysFromTo(first, last) + 1);
+  const run = consecutiveDays(first, daysBetween(first, last) + 1);
   return [...new Set([...selection, ...run])];
 }
 
@@ -27,17 +27,4 @@ export function usualDatesToPlan(days: CalendarDay[], usualDays: Weekday[]): Day
   return days
     .filter(({ kind, weekday }) => kind === 'open' && usualDays.includes(weekday))
     .map(({ date }) => date);
-}
-
-/** The day under a point given as shares of the grid, or the nearest one if that cell is blank. */
-export function dayAt(
-  weeks: (CalendarDay | null)[][],
-  across: number,
-  down: number,
-): CalendarDay | undefined {
-  const indexAt = (share: number, count: number): number =>
-    Math.max(0, Math.min(count - 1, Math.floor(share * count)));
-  const week = weeks[indexAt(down, weeks.length)] ?? [];
-  const days = week.filter((day) => day !== null);
-  return week[indexAt(across, 7)] ?? (week[0] === null ? days[0] : days.at(-1));
 }
