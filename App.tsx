@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from './src/actions/services';
 import type { NativeViews } from './src/device/views/types';
 import { NativeViewsContext } from './src/hooks/useNativeViews';
-import { Launcher } from './src/navigation/Launcher';
+import { AppLoader } from './src/navigation/AppLoader';
 import { ServicesContext } from './src/state/services';
 
 type Props = { services: Services; views: NativeViews };
@@ -19,7 +19,7 @@ export default function App({ services, views }: Props): ReactElement {
           {/* Preloading would start the keyboard at each launch, and most launches need none. */}
           <KeyboardProvider preload={false}>
             <NativeViewsContext value={views}>
-              <Launcher />
+              <AppLoader />
             </NativeViewsContext>
           </KeyboardProvider>
         </SafeAreaProvider>

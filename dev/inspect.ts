@@ -9,7 +9,7 @@ import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
 import { buildReportHtml, readReport } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
 import { day } from '../src/core/backup/fields';
-import { Refusal } from '../src/core/input/errors';
+import { UserError } from '../src/core/input/errors';
 import { parsePeriodKey, type Period } from '../src/core/time/periods';
 import { prepareDatabase } from '../src/db/database';
 
@@ -61,13 +61,13 @@ async function inspect(): Promise<string> {
   });
   const [command, file, key = ''] = positionals;
   const period = parsePeriodKey(key);
-  if (!file || (values.today !== undefined && !is(day, values.today))) throw new Refusal(USAGE);
+  if (!file || (values.today !== undefined && !is(day, values.today))) throw new UserError(USAGE);
 
   const phone = await phoneHolding(file, values.today);
   if (command === 'export') return buildBackup(phone, false);
   if (command === 'figures' && period) return figuresText(phone, period);
   if (command === 'report' && period) return buildReportHtml(phone, period, false);
-  throw new Refusal(USAGE);
+  throw new UserError(USAGE);
 }
 
 inspect().then(console.log, (error: Error) => {

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 
-const MOST_MEGABYTES = 7;
+const MAX_MEGABYTES = 7;
 
 type Metadata = { fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }> };
 
@@ -23,5 +23,5 @@ for (const [platform, { bundle, assets }] of Object.entries(
   const files = new Set([bundle, ...assets.map(({ path }) => path)]);
   const megabytes = [...files].reduce((sum, file) => sum + statSync(`dist/${file}`).size, 0) / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode and assets`);
-  assert.ok(megabytes <= MOST_MEGABYTES, `The ${platform} export is over ${MOST_MEGABYTES} MB.`);
+  assert.ok(megabytes <= MAX_MEGABYTES, `The ${platform} export is over ${MAX_MEGABYTES} MB.`);
 }

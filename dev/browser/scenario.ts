@@ -13,7 +13,7 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
   if (data === 'sample')
     store(phone, {
       ...SAMPLE,
-      memos: [{ key: 'lastBackupAt', value: '2026-08-28T16:30:00.000Z' }],
+      metadata: [{ key: 'lastBackupAt', value: '2026-08-28T16:30:00.000Z' }],
     });
   if (data === 'neglected') {
     const running = focusAt('2026-09-16T08:30Z', {

@@ -1,7 +1,11 @@
-import type { Alert, DeliveredAlert, Trigger } from '../../src/core/notifications/alert';
+import type {
+  AppNotification,
+  DeliveredNotification,
+  Trigger,
+} from '../../src/core/notifications/types';
 import { minutesIntoDay, wallClockAt, type Clock } from '../../src/core/time/clock';
 import { weekdayOf } from '../../src/core/time/days';
-import type { AlertResponse, Notifier } from '../../src/device/notifications';
+import type { NotificationResponse, Notifier } from '../../src/device/notifications';
 
 const IOS_LIMIT = 64;
 const MINUTE_MS = 60_000;
@@ -13,9 +17,9 @@ export type NotifierStandIn = Notifier & {
   answer: 'granted' | 'denied';
   exact: boolean;
   /** Everything that has fired up to the clock's time, in order. */
-  delivered: () => DeliveredAlert[];
+  delivered: () => DeliveredNotification[];
   /** Taps a notification or one of its buttons. A closed app gets it at launch. */
-  respond: (alert: Alert, button?: string) => void;
+  respond: (notification: AppNotification, button?: string) => void;
 };
 
 /**
@@ -42,24 +46,26 @@ function firingsOf(trigger: Trigger, from: number, to: number, zone: string): nu
 }
 
 export function createNotifier(clock: Clock): NotifierStandIn {
-  const pending = new Map<string, Alert>();
+  const pending = new Map<string, AppNotification>();
   // As on Android, an alarm keeps the zone that it was set in.
   const zones = new Map<string, string>();
-  const delivered: DeliveredAlert[] = [];
-  const tray = new Map<string, DeliveredAlert>();
+  const delivered: DeliveredNotification[] = [];
+  const tray = new Map<string, DeliveredNotification>();
   let firedUpTo = clock.now().getTime();
-  let listener: ((response: AlertResponse) => void) | null = null;
-  let launchResponse: AlertResponse | null = null;
+  let listener: ((response: NotificationResponse) => void) | null = null;
+  let launchResponse: NotificationResponse | null = null;
 
   /** Fires what has come due since the last look, and returns what is still pending. */
-  function stillPending(): Map<string, Alert> {
+  function stillPending(): Map<string, AppNotification> {
     const now = clock.now().getTime();
-    for (const alert of pending.values()) {
-      const zone = notifier.repeatsFollowZone ? clock.timeZone() : (zones.get(alert.id) ?? 'UTC');
-      for (const at of firingsOf(alert.trigger, firedUpTo, now, zone)) {
-        delivered.push({ alert, at: new Date(at) });
-        tray.set(alert.id, { alert, at: new Date(at) });
-        if (alert.trigger.type === 'date') pending.delete(alert.id);
+    for (const notification of pending.values()) {
+      const zone = notifier.repeatsFollowZone
+        ? clock.timeZone()
+        : (zones.get(notification.id) ?? 'UTC');
+      for (const at of firingsOf(notification.trigger, firedUpTo, now, zone)) {
+        delivered.push({ notification, at: new Date(at) });
+        tray.set(notification.id, { notification, at: new Date(at) });
+        if (notification.trigger.type === 'date') pending.delete(notification.id);
       }
     }
     firedUpTo = now;
@@ -82,12 +88,12 @@ export function createNotifier(clock: Clock): NotifierStandIn {
       notifier.exact = true;
     },
     pending: async () => [...stillPending().values()],
-    async schedule(alert) {
-      if (alert.trigger.type === 'date' && alert.trigger.at <= clock.now().getTime())
+    async schedule(notification) {
+      if (notification.trigger.type === 'date' && notification.trigger.at <= clock.now().getTime())
         throw new Error('iOS rejects a date that has passed.');
-      if (stillPending().set(alert.id, alert).size > IOS_LIMIT) pending.clear();
-      zones.set(alert.id, clock.timeZone());
-      return alert.id;
+      if (stillPending().set(notification.id, notification).size > IOS_LIMIT) pending.clear();
+      zones.set(notification.id, clock.timeZone());
+      return notification.id;
     },
     async cancel(id) {
       stillPending().delete(id);
@@ -117,9 +123,9 @@ export function createNotifier(clock: Clock): NotifierStandIn {
       stillPending();
       return [...delivered].sort((a, b) => a.at.getTime() - b.at.getTime());
     },
-    respond(alert, button = 'default') {
-      if (listener) listener({ alert, button });
-      else launchResponse = { alert, button };
+    respond(notification, button = 'default') {
+      if (listener) listener({ notification, button });
+      else launchResponse = { notification, button };
     },
   };
   return notifier;

@@ -1,6 +1,6 @@
 import type { SecureStore } from '../../src/device/secureStore';
 
-const MOST_BYTES = 2048;
+const MAX_BYTES = 2048;
 
 export type SecureStoreStandIn = SecureStore & { stored: Map<string, string> };
 
@@ -15,7 +15,7 @@ export function createSecureStore(): SecureStoreStandIn {
     stored,
     get: async (key) => stored.get(checked(key)) ?? null,
     async set(key, value) {
-      if (new TextEncoder().encode(value).length > MOST_BYTES) throw new Error('Value too large.');
+      if (new TextEncoder().encode(value).length > MAX_BYTES) throw new Error('Value too large.');
       stored.set(checked(key), value);
     },
     async remove(key) {

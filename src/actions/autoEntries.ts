@@ -4,8 +4,8 @@ import { hasJustArrived, resultOfArrival, type ArrivalResult } from '../core/aut
 import type { Moment } from '../core/time/clock';
 import { restoreDays } from '../db/dayRows';
 import { readDates } from '../db/days';
-import { addEntries, amendEntries } from '../db/entries';
-import { readMemo, writeMemo } from '../db/memos';
+import { insertEntries, updateEntries } from '../db/entries';
+import { readMetadata, writeMetadata } from '../db/metadata';
 import { wasOverruled } from '../db/overruledDays';
 
 /** `isCrossing` is true if the user came in just now, and false if they were found there. */
@@ -21,7 +21,7 @@ export function logArrival(
 
   // Back from lunch: the earlier Exit was not the end of the day.
   if (day.entry?.source === 'auto' && day.entry.leftAt) {
-    commit(services, 'attendance', (tx) => amendEntries(tx, [day.date], { leftAt: null }, at));
+    commit(services, 'attendance', (tx) => updateEntries(tx, [day.date], { leftAt: null }, at));
   }
 
   const result = resultOfArrival(day, wasOverruled(db, day.date));
@@ -31,8 +31,8 @@ export function logArrival(
   const enteredAt = isCrossing ? at.timestamp : undefined;
   try {
     commit(services, 'attendance', (tx) => {
-      addEntries(tx, [day], { status: 'office', source: 'auto', officeName, arrivedAt }, at);
-      writeMemo(tx, 'lastArrival', { day: day.date, time: at.time, enteredAt, plan: day.plan });
+      insertEntries(tx, [day], { status: 'office', source: 'auto', officeName, arrivedAt }, at);
+      writeMetadata(tx, 'lastArrival', { day: day.date, time: at.time, enteredAt, plan: day.plan });
     });
   } catch (error) {
     logError(error);
@@ -44,7 +44,7 @@ export function logArrival(
 /** Takes back an entry made minutes ago that the user has not touched. Returns whether it did. */
 export function withdrawArrival(services: Services, at: Moment): boolean {
   const { db } = services;
-  const arrival = readMemo(db, 'lastArrival');
+  const arrival = readMetadata(db, 'lastArrival');
   if (!arrival || wasOverruled(db, arrival.day)) return false;
   const [day] = readDates(db, [arrival.day], at.today);
   if (!day || !hasJustArrived(day, arrival, at)) return false;
@@ -61,6 +61,6 @@ export function logDeparture(services: Services, at: Moment): boolean {
   const [day] = readDates(db, [at.today], at.today);
   if (day?.entry?.source !== 'auto') return false;
 
-  commit(services, 'attendance', (tx) => amendEntries(tx, [day.date], { leftAt: at.time }, at));
+  commit(services, 'attendance', (tx) => updateEntries(tx, [day.date], { leftAt: at.time }, at));
   return true;
 }

@@ -1,13 +1,13 @@
 import { commit } from './commit';
 import { checkPresence, watchedOffice } from './detectArrival';
-import { inTurn } from './inTurn';
+import { enqueue } from './queue';
 import type { Services } from './services';
 import type { OfficeLocation } from '../core/auto/coordinates';
 import type { AutoNotice, LocationAccess } from '../core/auto/detection';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import { isModeAllowed, type Settings } from '../core/settings/settings';
 import type { Database } from '../db/database';
-import { readMemo, writeMemo } from '../db/memos';
+import { readMetadata, writeMetadata } from '../db/metadata';
 import { readOffice, replaceOffice } from '../db/office';
 import { updateSettings } from '../db/settings';
 import type { Locator } from '../device/location';
@@ -18,10 +18,10 @@ export function setMode(
   notice: AutoNotice | null = null,
 ): void {
   if (!isModeAllowed(mode, readOffice(services.db)))
-    throw new Refusal('Save an office location first.');
+    throw new UserError('Save an office location first.');
   commit(services, 'autoMode', (tx) => {
     updateSettings(tx, { mode });
-    writeMemo(tx, 'autoNotice', notice);
+    writeMetadata(tx, 'autoNotice', notice);
   });
 }
 
@@ -33,17 +33,17 @@ export function removeOffice(services: Services): void {
   commit(services, 'autoMode', (tx) => {
     replaceOffice(tx, null);
     updateSettings(tx, { mode: 'manual' });
-    writeMemo(tx, 'autoNotice', null);
+    writeMetadata(tx, 'autoNotice', null);
   });
 }
 
 export function setAutoNotice(services: Services, notice: AutoNotice | null): void {
-  if (readMemo(services.db, 'autoNotice') === notice) return;
-  commit(services, 'detection', (tx) => writeMemo(tx, 'autoNotice', notice));
+  if (readMetadata(services.db, 'autoNotice') === notice) return;
+  commit(services, 'detection', (tx) => writeMetadata(tx, 'autoNotice', notice));
 }
 
 // The switch comes first, because iOS reports every permission as denied while location is off.
-async function unlessOff(
+async function readAccess(
   locator: Locator,
   access: () => Promise<LocationAccess>,
 ): Promise<AutoNotice> {
@@ -53,23 +53,23 @@ async function unlessOff(
 /** Shows the system's permission prompts. Anything short of precise, all-the-time access leaves Manual on. */
 export function requestAutoMode(services: Services): Promise<void> {
   const { locator, geofence } = services;
-  return inTurn(geofence, async () => {
-    const access = await unlessOff(locator, locator.requestAccess);
+  return enqueue(geofence, async () => {
+    const access = await readAccess(locator, locator.requestAccess);
     if (access === 'granted') setMode(services, 'auto');
     else setMode(services, 'manual', access);
   });
 }
 
 function hasAccessNotice(db: Database): boolean {
-  const notice = readMemo(db, 'autoNotice');
+  const notice = readMetadata(db, 'autoNotice');
   return notice !== null && notice !== 'setupUnfinished';
 }
 
-async function matchGeofence(services: Services): Promise<void> {
+async function reconcileGeofence(services: Services): Promise<void> {
   const { db, locator, geofence, logError } = services;
   if (!watchedOffice(db) && !hasAccessNotice(db)) return geofence.stop();
 
-  const access = await unlessOff(locator, locator.access);
+  const access = await readAccess(locator, locator.access);
   const office = watchedOffice(db);
   if (!office) {
     // After a fallback, the banner follows what the user has since changed on the phone.
@@ -95,5 +95,5 @@ async function matchGeofence(services: Services): Promise<void> {
 
 /** Makes the phone's geofence match the stored mode and office, or falls back to Manual. */
 export function syncGeofence(services: Services): Promise<void> {
-  return inTurn(services.geofence, () => matchGeofence(services));
+  return enqueue(services.geofence, () => reconcileGeofence(services));
 }

@@ -1,22 +1,22 @@
 import { recordBackup } from './backupStatus';
-import { inTurn } from './inTurn';
+import { enqueue } from './queue';
 import { readGate } from './secrets/pin';
 import { openSecret, storeSecrets } from './secrets/vault';
 import type { Services } from './services';
 import { shareFile } from './sharing';
-import { backupText, MOST_BYTES, type Backup } from '../core/backup/format';
+import { backupText, MAX_BYTES, type Backup } from '../core/backup/format';
 import type { PhoneData } from '../core/backup/history';
 import { merged, secretsToAdd } from '../core/backup/merge';
-import { notRecognized, parseBackup, refuseIfTooLarge } from '../core/backup/parse';
+import { notRecognized, parseBackup, assertImportSize } from '../core/backup/parse';
 import { mergePreviews, type MergePreviews } from '../core/backup/preview';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import { currentMonth, readClock } from '../core/time/clock';
 import { isOpen, stopped } from '../core/tools/focus';
+import { readUserData, replaceUserData } from '../db/backup';
 import type { Database } from '../db/database';
 import { listDeletions } from '../db/deletions';
 import { firstEntryDate } from '../db/entries';
-import { readEverything, replaceEverything } from '../db/everything';
-import { deleteAllSecrets, listSecrets, putSecrets, type Secret } from '../db/secrets';
+import { deleteAllSecrets, listSecrets, upsertSecrets, type Secret } from '../db/secrets';
 import { readChangedSettings } from '../db/settings';
 import type { PickedFile } from '../device/files';
 
@@ -27,20 +27,20 @@ export async function buildBackup(services: Services, withSecrets: boolean): Pro
   const secrets = await Promise.all(
     (withSecrets ? listSecrets(db) : []).map((secret) => openSecret(services, secret)),
   );
-  return backupText({ exportedAt: clock.now().toISOString(), ...readEverything(db), secrets });
+  return backupText({ exportedAt: clock.now().toISOString(), ...readUserData(db), secrets });
 }
 
 export async function shareBackup(services: Services, withSecrets: boolean): Promise<void> {
   const name = `lanyard-backup-${readClock(services.clock).today}.json`;
   const size = await shareFile(services, name, () => buildBackup(services, withSecrets), 'json');
-  if (size > MOST_BYTES)
-    throw new Refusal('That file is over 50 MB, which is too large to import again.');
+  if (size > MAX_BYTES)
+    throw new UserError('That file is over 50 MB, which is too large to import again.');
   recordBackup(services, services.clock.now().toISOString());
 }
 
 export async function readBackup({ logError }: Services, file: PickedFile): Promise<Backup> {
   try {
-    refuseIfTooLarge(file.size);
+    assertImportSize(file.size);
     const bytes = await file.read().catch((error: unknown) => {
       logError(error);
       throw notRecognized('it could not be read');
@@ -53,7 +53,7 @@ export async function readBackup({ logError }: Services, file: PickedFile): Prom
 
 function readPhoneData(db: Database): PhoneData {
   return {
-    ...readEverything(db),
+    ...readUserData(db),
     secrets: listSecrets(db),
     changedSettings: readChangedSettings(db),
     deletions: listDeletions(db),
@@ -80,21 +80,21 @@ async function writeBackup(services: Services, backup: Backup, mode: ImportMode)
 
   function storeRows(secretRows: Secret[]): void {
     db.transaction((tx) => {
-      replaceEverything(tx, mode === 'replace' ? file : merged(readPhoneData(tx), file, options));
+      replaceUserData(tx, mode === 'replace' ? file : merged(readPhoneData(tx), file, options));
       if (mode === 'replace' && secretRows.length > 0) deleteAllSecrets(tx);
-      putSecrets(tx, secretRows);
+      upsertSecrets(tx, secretRows);
     });
   }
 
   if (secrets.length === 0) return storeRows([]);
   if ((await readGate(services)).state !== 'locked')
-    throw new Refusal('Set a PIN for the secrets first.');
+    throw new UserError('Set a PIN for the secrets first.');
   await storeSecrets(services, secrets, storeRows);
 }
 
 /** All or nothing. A file with secrets needs the caller to have passed the PIN gate. */
 export function importBackup(services: Services, backup: Backup, mode: ImportMode): Promise<void> {
-  return inTurn(services.db, async () => {
+  return enqueue(services.db, async () => {
     const isWhollyInFile = mode === 'replace' || firstEntryDate(services.db) === null;
     await writeBackup(services, backup, mode);
     services.changes.announceAll();

@@ -1,19 +1,19 @@
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
-import { inTurn } from './inTurn';
 import { syncNotifications } from './notifications';
+import { enqueue } from './queue';
 import type { Services } from './services';
-import { within } from './within';
+import { withTimeout } from './timeout';
 import type { OfficeLocation } from '../core/auto/coordinates';
 import {
   isLeftToUser,
-  whereabouts,
+  proximityOf,
   type Detection,
   type Position,
-  type Whereabouts,
+  type Proximity,
 } from '../core/auto/detection';
 import { readClock, type Moment } from '../core/time/clock';
 import { prepareDatabase, type Database } from '../db/database';
-import { readMemo, writeMemo } from '../db/memos';
+import { readMetadata, writeMetadata } from '../db/metadata';
 import { readOffice } from '../db/office';
 import { readSettings } from '../db/settings';
 import type { FenceEvent } from '../device/geofence';
@@ -33,15 +33,15 @@ async function readPosition(
   { locator, logError }: Services,
   waitMs: number,
 ): Promise<Position | null> {
-  return (await within(waitMs, locator.position('balanced').catch(logError))) ?? null;
+  return (await withTimeout(waitMs, locator.position('balanced').catch(logError))) ?? null;
 }
 
 function record({ db, changes }: Services, result: Detection['result'], at: Moment): void {
   // A visit that the user may want to log stays on the banner, even once they are home.
   const sawNothing = result === 'outside' || result === 'unconfirmed';
-  if (sawNothing && isLeftToUser(readMemo(db, 'lastDetection'), at.today)) return;
+  if (sawNothing && isLeftToUser(readMetadata(db, 'lastDetection'), at.today)) return;
 
-  writeMemo(db, 'lastDetection', { day: at.today, time: at.time, result });
+  writeMetadata(db, 'lastDetection', { day: at.today, time: at.time, result });
   changes.announce('detection');
 }
 
@@ -49,7 +49,7 @@ function record({ db, changes }: Services, result: Detection['result'], at: Mome
  * Catches an arrival that the fence missed. With no event to go on, only a sure position logs.
  * Null in Manual mode.
  */
-export async function checkPresence(services: Services): Promise<Whereabouts | null> {
+export async function checkPresence(services: Services): Promise<Proximity | null> {
   const { db, clock } = services;
   if (!watchedOffice(db)) return null;
   const position = await readPosition(services, FOREGROUND_WAIT_MS);
@@ -58,14 +58,14 @@ export async function checkPresence(services: Services): Promise<Whereabouts | n
   if (!office) return null;
 
   const at = readClock(clock);
-  const where = whereabouts(position, office, clock.now());
+  const where = proximityOf(position, office, clock.now());
   if (where === 'inside')
     record(services, logArrival(services, { officeName: office.name, at, isCrossing: false }), at);
   if (where === 'outside') record(services, 'outside', at);
   return where;
 }
 
-type LocatedEvent = { office: OfficeLocation; where: Whereabouts; at: Moment };
+type LocatedEvent = { office: OfficeLocation; where: Proximity; at: Moment };
 
 /** Finds the phone, applies the event, and puts its result on the banner. */
 async function processEvent(
@@ -79,11 +79,11 @@ async function processEvent(
   const pendingPosition = readPosition(services, BACKGROUND_WAIT_MS);
 
   // Android can deliver an Enter and its Exit together. They wait side by side, and apply in order.
-  await inTurn(locator, async () => {
+  await enqueue(locator, async () => {
     const position = await pendingPosition;
     const office = watchedOffice(db);
     if (!office) return;
-    const result = apply({ office, where: whereabouts(position, office, clock.now()), at });
+    const result = apply({ office, where: proximityOf(position, office, clock.now()), at });
     if (result) record(services, result, at);
   });
   // With no screen open, nothing else would cancel today's check-in, or bring it back.

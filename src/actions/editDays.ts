@@ -2,25 +2,25 @@ import { commit } from './commit';
 import type { Services } from './services';
 import type { CalendarDay } from '../core/attendance/calendar';
 import {
-  refuseIfAny,
+  assertAllowed,
   whyNotPlan,
   whyNotSetStatus,
-  type Obstacle,
+  type SkipReason,
 } from '../core/attendance/dayRules';
 import type { Plan, Status } from '../core/attendance/types';
 import { readClock, type Moment } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import type { Database } from '../db/database';
-import { clearDays, restoreDays } from '../db/dayRows';
+import { deleteDays, restoreDays } from '../db/dayRows';
 import { readDates } from '../db/days';
-import { addEntries, amendEntries } from '../db/entries';
+import { insertEntries, updateEntries } from '../db/entries';
 import { markOverruled } from '../db/overruledDays';
-import { setPlans } from '../db/plans';
+import { upsertPlans } from '../db/plans';
 
-export type Edit = { changed: Day[]; skipped: Obstacle[]; undo: () => void };
+export type Edit = { changed: Day[]; skipped: SkipReason[]; undo: () => void };
 
 type Steps = {
-  whyNot?: (day: CalendarDay, today: Day) => Obstacle | null;
+  whyNot?: (day: CalendarDay, today: Day) => SkipReason | null;
   isNeeded: (day: CalendarDay) => boolean;
   apply: (tx: Database, days: CalendarDay[], now: Moment) => void;
 };
@@ -35,7 +35,7 @@ function editDays(services: Services, dates: Day[], { whyNot, isNeeded, apply }:
   const now = readClock(clock);
   const days = readDates(db, dates, now.today);
   const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
-  if (skipped.length === days.length) refuseIfAny(skipped);
+  if (skipped.length === days.length) assertAllowed(skipped);
 
   const allowed = days.filter((day) => !whyNot?.(day, now.today));
   const before = allowed.filter(isNeeded);
@@ -67,9 +67,9 @@ export function logDays(
       const corrected = days.filter(({ entry }) => entry && entry.status !== status);
       // The same status again keeps its source: a detected day is better evidence.
       const confirmed = days.filter(({ entry }) => entry?.status === status);
-      amendEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT }, now);
-      amendEntries(tx, toDates(confirmed), { note }, now);
-      addEntries(tx, unlogged, fields, now);
+      updateEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT }, now);
+      updateEntries(tx, toDates(confirmed), { note }, now);
+      insertEntries(tx, unlogged, fields, now);
     },
   });
 }
@@ -78,14 +78,14 @@ export function logDays(
 export function answerCheckIn(services: Services, date: Day, status: Status): Edit {
   return editDays(services, [date], {
     isNeeded: () => true,
-    apply: (tx, days, now) => addEntries(tx, days, { status, source: 'manual' }, now),
+    apply: (tx, days, now) => insertEntries(tx, days, { status, source: 'manual' }, now),
   });
 }
 
 export function setDayNote(services: Services, date: Day, note: string | null): Edit {
   return editDays(services, [date], {
     isNeeded: ({ entry }) => entry !== undefined,
-    apply: (tx, days, now) => amendEntries(tx, toDates(days), { note }, now),
+    apply: (tx, days, now) => updateEntries(tx, toDates(days), { note }, now),
   });
 }
 
@@ -100,13 +100,13 @@ export function planDays(
     whyNot: (day, today) =>
       keepsLeave && day.kind === 'bookedLeave' ? 'on leave' : whyNotPlan(day, today),
     isNeeded: ({ plan }) => plan?.plannedStatus !== plannedStatus,
-    apply: (tx, days, now) => setPlans(tx, days, plannedStatus, now),
+    apply: (tx, days, now) => upsertPlans(tx, days, plannedStatus, now),
   });
 }
 
-export function emptyDays(services: Services, dates: Day[]): Edit {
+export function clearDays(services: Services, dates: Day[]): Edit {
   return editDays(services, dates, {
     isNeeded: ({ entry, plan }) => entry !== undefined || plan !== undefined,
-    apply: (tx, days) => clearDays(tx, toDates(days)),
+    apply: (tx, days) => deleteDays(tx, toDates(days)),
   });
 }

@@ -1,4 +1,4 @@
-import { inTurn } from './inTurn';
+import { enqueue } from './queue';
 import { eraseDatabase } from '../db/database';
 import { clearFlags } from '../kv/flags';
 import { clearCopiedSecret } from './secrets/clipboard';
@@ -30,7 +30,7 @@ async function eraseEachPart(services: Services): Promise<void> {
  */
 export function eraseAll(services: Services): Promise<void> {
   const { db, geofence, notifier, changes } = services;
-  return inTurn(db, () =>
-    inTurn(geofence, () => inTurn(notifier, () => eraseEachPart(services))),
+  return enqueue(db, () =>
+    enqueue(geofence, () => enqueue(notifier, () => eraseEachPart(services))),
   ).finally(changes.announceAll);
 }

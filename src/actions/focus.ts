@@ -2,13 +2,13 @@ import { commit } from './commit';
 import type { Services } from './services';
 import { finished, remainingMs, started } from '../core/tools/focus';
 import type { FocusSession } from '../core/tools/types';
-import { deleteFocusSession, openFocusSession, putFocusSession } from '../db/focus';
+import { deleteFocusSession, readOpenFocusSession, upsertFocusSession } from '../db/focus';
 
 export function startFocus(services: Services, minutes: number): void {
   const { db, clock, crypto } = services;
-  if (openFocusSession(db)) return;
+  if (readOpenFocusSession(db)) return;
   commit(services, 'focus', (tx) =>
-    putFocusSession(tx, started(crypto.newId(), minutes, clock.now())),
+    upsertFocusSession(tx, started(crypto.newId(), minutes, clock.now())),
   );
 }
 
@@ -17,14 +17,16 @@ export function changeFocus(
   services: Services,
   change: (session: FocusSession, now: Date) => FocusSession,
 ): void {
-  const session = openFocusSession(services.db);
+  const session = readOpenFocusSession(services.db);
   if (session)
-    commit(services, 'focus', (tx) => putFocusSession(tx, change(session, services.clock.now())));
+    commit(services, 'focus', (tx) =>
+      upsertFocusSession(tx, change(session, services.clock.now())),
+    );
 }
 
 /** Ends the running session if its time is up. Otherwise returns the milliseconds that it has left. */
 export function finishFocusIfDue(services: Services): number | null {
-  const session = openFocusSession(services.db);
+  const session = readOpenFocusSession(services.db);
   if (session?.state !== 'running') return null;
 
   const leftMs = remainingMs(session, services.clock.now());

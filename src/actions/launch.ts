@@ -4,15 +4,15 @@ import { readClock } from '../core/time/clock';
 import { cutShort } from '../core/tools/focus';
 import { prepareDatabase, SCHEMA_VERSION } from '../db/database';
 import { firstEntryDate } from '../db/entries';
-import { openFocusSession, putFocusSession } from '../db/focus';
+import { readOpenFocusSession, upsertFocusSession } from '../db/focus';
 import { hasSettings } from '../db/settings';
 import { readFlag, writeFlag } from '../kv/flags';
-import { claimVault, sweepVault } from './secrets/vault';
+import { initVault, deleteUnusedValues } from './secrets/vault';
 
 type Launch = { onboarded: boolean; lastTab: string | null };
 
 // The flags are conveniences: losing them must not keep anyone from their records.
-async function launchFromFlags({ flags, clock, logError }: Services): Promise<Launch> {
+async function readLaunchFlags({ flags, clock, logError }: Services): Promise<Launch> {
   try {
     const [onboarded, tab] = await Promise.all([
       readFlag(flags, 'onboarded'),
@@ -32,16 +32,16 @@ export async function launch(services: Services): Promise<Launch> {
   prepareDatabase(db);
 
   // A session that is open now was cut short when the app was killed.
-  const session = openFocusSession(db);
-  if (session) tryBookkeeping(services, () => putFocusSession(db, cutShort(session)));
+  const session = readOpenFocusSession(db);
+  if (session) tryBookkeeping(services, () => upsertFocusSession(db, cutShort(session)));
 
   const hasRecords = hasSettings(db) || firstEntryDate(db) !== null;
-  const { onboarded, lastTab } = await launchFromFlags(services);
+  const { onboarded, lastTab } = await readLaunchFlags(services);
   writeFlag(flags, 'schemaVersion', SCHEMA_VERSION).catch(logError);
 
   files.clearCache().catch(logError);
-  claimVault(services)
-    .then(() => sweepVault(services))
+  initVault(services)
+    .then(() => deleteUnusedValues(services))
     .catch(logError);
   return { onboarded: onboarded || hasRecords, lastTab };
 }

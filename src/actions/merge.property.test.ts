@@ -4,8 +4,8 @@ import { readSummary } from './attendance';
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
-import { emptyDays, logDays, planDays, setDayNote } from './editDays';
-import { chooseHolidayList, holidayData, removeHolidayList } from './holidayLists';
+import { clearDays, logDays, planDays, setDayNote } from './editDays';
+import { chooseHolidayList, holidayData, removeHolidayList } from './holidays';
 import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 import { OFFICE } from '../../dev/sample';
 import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
@@ -13,18 +13,18 @@ import { bytesOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
 import { parseBackup } from '../core/backup/parse';
 import { ticksFor } from '../core/holidays/lists';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import { readClock } from '../core/time/clock';
 import { monthOf } from '../core/time/days';
 import { monthRange } from '../core/time/ranges';
 import { addCups } from '../db/coffee';
-import { deleteFocusSession, putFocusSession } from '../db/focus';
+import { deleteFocusSession, upsertFocusSession } from '../db/focus';
 import { setHoliday } from '../db/holidays';
-import { deleteNote, putNote } from '../db/notes';
+import { deleteNote, upsertNote } from '../db/notes';
 import { replaceOffice } from '../db/office';
-import { deleteReminder, putReminder } from '../db/reminders';
-import { putSalary } from '../db/salary';
-import { putSecrets } from '../db/secrets';
+import { deleteReminder, upsertReminder } from '../db/reminders';
+import { upsertSalary } from '../db/salary';
+import { upsertSecrets } from '../db/secrets';
 import { updateSettings } from '../db/settings';
 import { saveTarget } from '../db/targets';
 import { changeWeekend } from '../db/weekends';
@@ -64,7 +64,7 @@ const EDITS = {
     comingDay,
     fc.constantFrom('office', 'leave'),
   ],
-  clear: [(phone, date) => emptyDays(phone, [date]), day],
+  clear: [(phone, date) => clearDays(phone, [date]), day],
   undo: [(phone) => phone.lastEdit?.undo?.()],
   markHoliday: [
     ({ db }, date, name) => setHoliday(db, date, { date, name, fromList: false }),
@@ -90,27 +90,28 @@ const EDITS = {
   removeOffice: [removeOffice],
   note: [
     ({ db, clock }, id, title) =>
-      putNote(db, noteOn('2026-09-01', title, { id, updatedAt: clock.now().toISOString() })),
+      upsertNote(db, noteOn('2026-09-01', title, { id, updatedAt: clock.now().toISOString() })),
     id,
     words,
   ],
   deleteNote: [({ db }, id) => deleteNote(db, id), id],
   reminder: [
-    ({ db }, id, title) => putReminder(db, { ...reminderAt('2026-09-18T16:00', title), id }),
+    ({ db }, id, title) => upsertReminder(db, { ...reminderAt('2026-09-18T16:00', title), id }),
     id,
     words,
   ],
   deleteReminder: [({ db }, id) => deleteReminder(db, id), id],
   coffee: [({ db }, change) => addCups(db, '2026-09-16', change), fc.constantFrom(1, -1)],
-  focus: [({ db }, id) => putFocusSession(db, focusAt('2026-09-16T08:00Z', { id })), id],
+  focus: [({ db }, id) => upsertFocusSession(db, focusAt('2026-09-16T08:00Z', { id })), id],
   deleteFocus: [({ db }, id) => deleteFocusSession(db, id), id],
   payday: [
-    ({ db }, enabled) => putSalary(db, { payday: 26, time: '09:00', shiftWeekend: true, enabled }),
+    ({ db }, enabled) =>
+      upsertSalary(db, { payday: 26, time: '09:00', shiftWeekend: true, enabled }),
     fc.boolean(),
   ],
   secret: [
     (phone, id, value) =>
-      storeSecrets(phone, [{ id, label: id, value }], (rows) => putSecrets(phone.db, rows)),
+      storeSecrets(phone, [{ id, label: id, value }], (rows) => upsertSecrets(phone.db, rows)),
     id,
     words,
   ],
@@ -118,10 +119,10 @@ const EDITS = {
   forgetPin: [eraseVault],
 };
 
-function chooseList(phone, region, reach) {
-  const area = { country: 'GB', region, unmarked: [] };
-  const observed = ticksFor(holidayData(), area, from).map(({ name }) => name);
-  chooseHolidayList(phone, { ...area, observed, unmarked: [] }, reach);
+function chooseList(phone, region, scope) {
+  const area = { country: 'GB', region };
+  const observed = ticksFor(holidayData(), area, '2026-09-16').map(({ name }) => name);
+  chooseHolidayList(phone, { ...area, observed, unmarked: [] }, scope);
 }
 
 const anyEdits = fc.array(
@@ -138,7 +139,7 @@ async function edited(phone, edits) {
     try {
       phone.lastEdit = await EDITS[name][0](phone, ...values);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof UserError)) throw error;
     }
   }
   return phone;

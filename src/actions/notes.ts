@@ -2,7 +2,7 @@ import { commit } from './commit';
 import type { Services } from './services';
 import { indexNote, isBlank, sanitise } from '../core/tools/notes';
 import type { Note } from '../core/tools/types';
-import { deleteNote, putNote, readNote } from '../db/notes';
+import { deleteNote, upsertNote, readNote } from '../db/notes';
 
 /** An id that is not stored yet gives an empty note. */
 export function openNote({ db, clock }: Services, id: string): Note {
@@ -16,7 +16,7 @@ export function openNote({ db, clock }: Services, id: string): Note {
 export function saveNote(services: Services, note: Note): void {
   const row = indexNote({ ...note, updatedAt: services.clock.now().toISOString() });
   if (isBlank(row) && !readNote(services.db, row.id)) return;
-  commit(services, 'notes', (tx) => putNote(tx, row));
+  commit(services, 'notes', (tx) => upsertNote(tx, row));
 }
 
 export function removeNote(services: Services, id: string): void {

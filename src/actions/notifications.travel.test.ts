@@ -4,7 +4,7 @@ import { syncNotifications } from './notifications';
 import { reminderAt } from '../../dev/sample/tools';
 import { firedBy, phoneWith } from '../../test/helpers/phone';
 import { consecutiveDays, shiftDay, weekdayOf } from '../core/time/days';
-import { putReminder } from '../db/reminders';
+import { upsertReminder } from '../db/reminders';
 
 const LONDON = 'Europe/London';
 const PARIS = 'Europe/Paris';
@@ -33,7 +33,7 @@ async function openIn(phone, zone: string, instant: string) {
 }
 
 async function emptyTray({ notifier }) {
-  for (const { alert } of await notifier.tray()) await notifier.dismiss(alert.id);
+  for (const { notification } of await notifier.tray()) await notifier.dismiss(notification.id);
 }
 
 describe.each([
@@ -68,7 +68,7 @@ test('a reminder added after a flight west comes, though its time has passed at 
   const phone = await scheduled(DAILY);
   land(phone, NEW_YORK, '2026-09-16T11:00-04:00');
 
-  putReminder(phone.db, reminderAt('2026-09-16T12:00', 'Taxi'));
+  upsertReminder(phone.db, reminderAt('2026-09-16T12:00', 'Taxi'));
   await syncNotifications(phone);
 
   expect(firedBy(phone, TONIGHT)).toContain('2026-09-16 12:00 Taxi');

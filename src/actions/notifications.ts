@@ -1,25 +1,33 @@
-import { readAlertSources, readCheckInSources, type StoredSources } from './alertSources';
 import { tryBookkeeping } from './bookkeeping';
-import { inTurn } from './inTurn';
+import {
+  readNotificationSources,
+  readCheckInSources,
+  type StoredSources,
+} from './notificationSources';
+import { enqueue } from './queue';
 import type { Services } from './services';
 import {
-  CHECK_IN_OWNER,
-  reminderOwner,
-  SALARY_OWNER,
-  type Alert,
-  type DeliveredAlert,
-} from '../core/notifications/alert';
-import { includesAlert, mayBeOnItsWay, overdueAlerts } from '../core/notifications/pending';
-import { MOST_PENDING, plannedAlerts } from '../core/notifications/plan';
+  includesNotification,
+  mayBeDelayed,
+  overdueNotifications,
+} from '../core/notifications/pending';
+import { MAX_PENDING, plannedNotifications } from '../core/notifications/plan';
 import {
   firingTimesOf,
   recentlyFired,
   repeatsAfterTravel,
   type FiringTimes,
 } from '../core/notifications/travel';
+import {
+  CHECK_IN_OWNER,
+  reminderOwner,
+  SALARY_OWNER,
+  type AppNotification,
+  type DeliveredNotification,
+} from '../core/notifications/types';
 import { stoppedClock } from '../core/time/clock';
 import { loggedAmong } from '../db/loggedDays';
-import { readMemo, writeMemo } from '../db/memos';
+import { readMetadata, writeMetadata } from '../db/metadata';
 import { setReminderNotification } from '../db/reminders';
 import { setSalaryNotification } from '../db/salary';
 
@@ -42,7 +50,7 @@ function storeIds(
 
 function storeFiringTimes(services: Services, stored: FiringTimes, times: FiringTimes): void {
   if (Object.keys({ ...stored, ...times }).every((id) => stored[id] === times[id])) return;
-  tryBookkeeping(services, () => writeMemo(services.db, 'firingTimes', times));
+  tryBookkeeping(services, () => writeMetadata(services.db, 'firingTimes', times));
 }
 
 /**
@@ -53,24 +61,25 @@ export type SyncMode = 'changes' | 'renew';
 
 type Outcome = { isAllowed: boolean; unscheduled: string[] };
 
-/** Returns the wanted alerts that the phone now holds. One refusal doesn't stop the rest. */
+/** Returns the wanted notifications that the phone now holds. One refusal doesn't stop the rest. */
 async function replacePending(
   { notifier, clock, logError }: Services,
-  pending: Alert[],
-  wanted: Alert[],
+  pending: AppNotification[],
+  wanted: AppNotification[],
   mode: SyncMode,
-): Promise<Alert[]> {
-  for (const alert of pending) {
-    if (!includesAlert(wanted, alert)) await notifier.cancel(alert.id);
+): Promise<AppNotification[]> {
+  for (const notification of pending) {
+    if (!includesNotification(wanted, notification)) await notifier.cancel(notification.id);
   }
 
-  const held: Alert[] = [];
-  for (const alert of wanted) {
+  const held: AppNotification[] = [];
+  for (const notification of wanted) {
     const canStay =
-      includesAlert(pending, alert) && (mode === 'changes' || mayBeOnItsWay(alert, clock));
+      includesNotification(pending, notification) &&
+      (mode === 'changes' || mayBeDelayed(notification, clock));
     try {
-      if (!canStay) await notifier.schedule({ ...alert, setAt: clock.now().getTime() });
-      held.push(alert);
+      if (!canStay) await notifier.schedule({ ...notification, setAt: clock.now().getTime() });
+      held.push(notification);
     } catch (error) {
       logError(error);
     }
@@ -80,23 +89,24 @@ async function replacePending(
 
 async function dismissAnsweredCheckIns(
   { db, notifier }: Services,
-  tray: DeliveredAlert[],
+  tray: DeliveredNotification[],
 ): Promise<void> {
   const logged = loggedAmong(
     db,
-    tray.flatMap(({ alert }) => alert.asksAbout ?? []),
+    tray.flatMap(({ notification }) => notification.asksAbout ?? []),
   );
-  for (const { alert } of tray) {
-    if (alert.asksAbout && logged.includes(alert.asksAbout)) await notifier.dismiss(alert.id);
+  for (const { notification } of tray) {
+    if (notification.asksAbout && logged.includes(notification.asksAbout))
+      await notifier.dismiss(notification.id);
   }
 }
 
-/** Pending alerts that the sources don't cover stay as they are, and keep their slots. */
-async function matchPhone(
+/** Pending notifications that the sources don't cover stay as they are, and keep their slots. */
+async function reconcilePending(
   services: Services,
   sources: StoredSources,
   mode: SyncMode,
-  isCovered: (alert: Alert) => boolean = () => true,
+  isCovered: (notification: AppNotification) => boolean = () => true,
 ): Promise<Outcome> {
   const { db, notifier } = services;
   const [isAllowed, allPending, tray] = await Promise.all([
@@ -105,30 +115,37 @@ async function matchPhone(
     notifier.tray(),
   ]);
   const pending = allPending.filter(isCovered);
-  const others = allPending.filter((alert) => !isCovered(alert));
+  const others = allPending.filter((notification) => !isCovered(notification));
   const phone = { pending, tray, repeatsFollowZone: notifier.repeatsFollowZone };
   // One reading, or a firing could fall between the overdue and the planned.
   const clock = stoppedClock(services.clock);
-  const times = readMemo(db, 'firingTimes') ?? {};
+  const times = readMetadata(db, 'firingTimes') ?? {};
 
   const travel = repeatsAfterTravel(phone, sources, clock);
   const fired = recentlyFired(
     { ...times, ...firingTimesOf(pending), ...travel.fired },
     clock.now(),
   );
-  const { essential, later } = plannedAlerts(sources, clock, Object.keys(fired));
-  const all = [...overdueAlerts(pending, sources, clock), ...travel.owed, ...essential, ...later];
-  const wanted = isAllowed ? all.slice(0, MOST_PENDING - others.length) : [];
+  const { essential, later } = plannedNotifications(sources, clock, Object.keys(fired));
+  const all = [
+    ...overdueNotifications(pending, sources, clock),
+    ...travel.owed,
+    ...essential,
+    ...later,
+  ];
+  const wanted = isAllowed ? all.slice(0, MAX_PENDING - others.length) : [];
 
   const held = await replacePending(services, pending, wanted, mode);
-  const unscheduled = essential.filter((alert) => !held.includes(alert)).map(({ owner }) => owner);
+  const unscheduled = essential
+    .filter((notification) => !held.includes(notification))
+    .map(({ owner }) => owner);
   const scheduled = essential.filter(({ owner }) => !unscheduled.includes(owner));
 
   storeFiringTimes(services, times, { ...fired, ...firingTimesOf([...others, ...held]) });
   storeIds(
     services,
     sources,
-    (owner) => scheduled.find((alert) => alert.owner === owner)?.id ?? null,
+    (owner) => scheduled.find((notification) => notification.owner === owner)?.id ?? null,
   );
   await dismissAnsweredCheckIns(services, tray);
   return { isAllowed, unscheduled };
@@ -139,18 +156,22 @@ export function syncNotifications(
   services: Services,
   mode: SyncMode = 'changes',
 ): Promise<Outcome> {
-  return inTurn(services.notifier, () => matchPhone(services, readAlertSources(services), mode));
+  return enqueue(services.notifier, () =>
+    reconcilePending(services, readNotificationSources(services), mode),
+  );
 }
 
 /** The part of the sync that attendance bears on. Null while the check-in is off. */
 export function syncCheckIn(services: Services): Promise<Outcome | null> {
-  return inTurn(services.notifier, async () => {
+  return enqueue(services.notifier, async () => {
     const sources = readCheckInSources(services);
     if (!sources.checkIn) return null;
-    return matchPhone(services, sources, 'changes', ({ owner }) => owner === CHECK_IN_OWNER);
+    return reconcilePending(services, sources, 'changes', ({ owner }) => owner === CHECK_IN_OWNER);
   });
 }
 
 export function wantsNotifications(services: Services): boolean {
-  return plannedAlerts(readAlertSources(services), services.clock, []).essential.length > 0;
+  return (
+    plannedNotifications(readNotificationSources(services), services.clock, []).essential.length > 0
+  );
 }

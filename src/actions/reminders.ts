@@ -1,7 +1,7 @@
 import { commit } from './commit';
 import type { Services } from './services';
-import { datedId, reminderOwner } from '../core/notifications/alert';
 import { recentlyFired, ZONE_GAP_DAYS } from '../core/notifications/travel';
+import { datedId, reminderOwner } from '../core/notifications/types';
 import {
   compareWallTimes,
   firstDayAhead,
@@ -15,10 +15,10 @@ import { shiftDay } from '../core/time/days';
 import { nextFirings } from '../core/tools/reminders';
 import type { Reminder } from '../core/tools/types';
 import type { Database } from '../db/database';
-import { readMemo } from '../db/memos';
+import { readMetadata } from '../db/metadata';
 import {
   deleteReminder,
-  putReminder,
+  upsertReminder,
   remindersAfter,
   remindersUpTo,
   type StoredReminder,
@@ -26,14 +26,18 @@ import {
 import { readSettings } from '../db/settings';
 
 /** `next` is null once a one-off has come. */
-export type ReminderLine = { reminder: StoredReminder; next: WallTime | null };
+export type ReminderListItem = { reminder: StoredReminder; next: WallTime | null };
 
 /** Those to come, soonest first and whether on or off, then those that have passed, latest first. */
-export function listReminders(db: Database, clock: Clock, earlierLimit: number): ReminderLine[] {
+export function listReminders(
+  db: Database,
+  clock: Clock,
+  earlierLimit: number,
+): ReminderListItem[] {
   const { weekendDays } = readSettings(db);
   const now = clock.now();
   const zone = clock.timeZone();
-  const fired = recentlyFired(readMemo(db, 'firingTimes') ?? {}, now);
+  const fired = recentlyFired(readMetadata(db, 'firingTimes') ?? {}, now);
   const lastNight = wallTime(shiftDay(readClock(clock).today, -1), '23:59');
 
   const upcoming: { reminder: StoredReminder; next: WallTime }[] = [];
@@ -56,7 +60,7 @@ export type ReminderDraft = Omit<Reminder, 'id'> & { id?: string };
 
 export function saveReminder(services: Services, draft: ReminderDraft): void {
   const { id = services.crypto.newId(), title, at, repeat, enabled } = draft;
-  commit(services, 'reminders', (tx) => putReminder(tx, { id, title, at, repeat, enabled }));
+  commit(services, 'reminders', (tx) => upsertReminder(tx, { id, title, at, repeat, enabled }));
 }
 
 export function removeReminder(services: Services, id: string): void {

@@ -4,7 +4,7 @@ import type { Day } from '../core/time/days';
 import { nextPaydays } from '../core/tools/payday';
 import type { SalaryReminder } from '../core/tools/types';
 import type { Database } from '../db/database';
-import { putSalary, readSalary } from '../db/salary';
+import { upsertSalary, readSalary } from '../db/salary';
 import { readSettings } from '../db/settings';
 
 export function readNextPayday(db: Database, today: Day): Day | null {
@@ -13,5 +13,5 @@ export function readNextPayday(db: Database, today: Day): Day | null {
 }
 
 export function saveSalary(services: Services, salary: SalaryReminder): void {
-  commit(services, 'salary', (tx) => putSalary(tx, salary));
+  commit(services, 'salary', (tx) => upsertSalary(tx, salary));
 }

@@ -3,7 +3,7 @@ import type { Services } from './services';
 import type { Settings } from '../core/settings/settings';
 import { currentMonth } from '../core/time/clock';
 import type { Weekday } from '../core/time/days';
-import type { Reach } from '../core/time/periods';
+import type { ChangeScope } from '../core/time/periods';
 import { updateSettings } from '../db/settings';
 import { changeWeekend } from '../db/weekends';
 
@@ -11,7 +11,7 @@ export function saveSettings(services: Services, change: Partial<Settings>): voi
   commit(services, 'settings', (tx) => updateSettings(tx, change));
 }
 
-export function saveWeekend(services: Services, weekendDays: Weekday[], reach: Reach): void {
-  const from = reach === 'allMonths' ? null : currentMonth(services.clock);
+export function saveWeekend(services: Services, weekendDays: Weekday[], scope: ChangeScope): void {
+  const from = scope === 'allMonths' ? null : currentMonth(services.clock);
   commit(services, 'settings', (tx) => changeWeekend(tx, weekendDays, from));
 }

@@ -1,4 +1,4 @@
-import { inTurn } from './inTurn';
+import { enqueue } from './queue';
 import type { Services } from './services';
 import type { FileKind, Files } from '../device/files';
 
@@ -15,7 +15,7 @@ export async function shareFile(
   buildContent: () => Promise<string>,
   kind: FileKind,
 ): Promise<number> {
-  const { uri, size } = await inTurn(db, async () => {
+  const { uri, size } = await enqueue(db, async () => {
     lastWrittenAt.set(files, clock.now().getTime());
     return files.write(name, await buildContent(), kind);
   });

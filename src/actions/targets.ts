@@ -3,7 +3,7 @@ import { commit } from './commit';
 import type { Services } from './services';
 import type { TargetChange } from '../core/targets/carryForward';
 import { currentMonth } from '../core/time/clock';
-import { writeMemo } from '../db/memos';
+import { writeMetadata } from '../db/metadata';
 import { saveTarget } from '../db/targets';
 
 export function changeTarget(services: Services, change: TargetChange): void {
@@ -12,6 +12,6 @@ export function changeTarget(services: Services, change: TargetChange): void {
 
 export function markHolidayHintSeen(services: Services): void {
   tryBookkeeping(services, () =>
-    commit(services, 'hints', (tx) => writeMemo(tx, 'holidayHintSeen', true)),
+    commit(services, 'hints', (tx) => writeMetadata(tx, 'holidayHintSeen', true)),
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { NotificationBanner } from './NotificationBanner';
+import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../core/notifications/types';
 import type { Settings } from '../core/settings/settings';
 import { useSaveSettings } from '../state/settings';
 import { useNotificationStore } from '../state/stores';
-import { Group } from './UI/Group';
-import { PickerRow } from './UI/PickerRow';
-import { SwitchRow } from './UI/Row';
-import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../core/notifications/alert';
+import { PickerRow } from './UI/forms/PickerRow';
+import { Group } from './UI/layout/Group';
+import { SwitchRow } from './UI/layout/Row';
 
 type Props = { caption: string; settings: Settings };
 
@@ -16,7 +16,7 @@ export function CheckInRows({ caption, settings: { checkIn, checkInTime } }: Pro
   const unscheduled = useNotificationStore((state) => state.unscheduled);
   const requestPermission = useNotificationStore((state) => state.requestPermission);
 
-  function turn(isOn: boolean): void {
+  function handleToggle(isOn: boolean): void {
     if (saveSettings({ checkIn: isOn }) && isOn) void requestPermission();
   }
 
@@ -32,7 +32,7 @@ export function CheckInRows({ caption, settings: { checkIn, checkInTime } }: Pro
               : 'Asks on days you haven’t logged.'
           }
           value={checkIn}
-          onChange={turn}
+          onChange={handleToggle}
         />
         {checkIn && (
           <PickerRow

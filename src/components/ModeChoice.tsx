@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Settings } from '../core/settings/settings';
 import { dashed, RADIUS, solid } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
+import { Touchable } from './UI/buttons/Touchable';
 import { Icon } from './UI/Icon';
-import { Tappable } from './UI/Tappable';
 import { Text } from './UI/Text';
 
 const MODES = [
@@ -22,7 +22,7 @@ export function ModeChoice({ value, onChange }: Props): ReactElement {
       {MODES.map(({ mode, name, icon, hint }) => {
         const chosen = mode === value;
         return (
-          <Tappable
+          <Touchable
             key={mode}
             role="radio"
             aria-label={name}
@@ -45,7 +45,7 @@ export function ModeChoice({ value, onChange }: Props): ReactElement {
             <Text variant="caption" tone="muted">
               {hint}
             </Text>
-          </Tappable>
+          </Touchable>
         );
       })}
     </View>

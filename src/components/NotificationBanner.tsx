@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useNotificationStore } from '../state/stores';
-import { Banner } from './UI/Banner';
+import { Banner } from './UI/feedback/Banner';
 
 /** Says what keeps notifications from arriving on time, if anything does. */
 export function NotificationBanner(): ReactElement | null {

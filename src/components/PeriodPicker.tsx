@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Choices } from './UI/Choices';
-import { Pager } from './UI/Pager';
+import { RadioGroup } from './UI/forms/RadioGroup';
+import { Pager } from './UI/layout/Pager';
 import { monthOf, type Day } from '../core/time/days';
-import { lastMonthOf, retypePeriod, shiftPeriod, type Period } from '../core/time/periods';
+import { lastMonthOf, changePeriodType, shiftPeriod, type Period } from '../core/time/periods';
 import { periodTitle } from '../core/wording/periods';
 
 const TYPES = [
@@ -19,11 +19,11 @@ export function PeriodPicker({ period, today, onChange }: Props): ReactElement {
   const thisMonth = monthOf(today);
   return (
     <View>
-      <Choices
+      <RadioGroup
         label="Period"
         options={TYPES}
         value={period.type}
-        onChange={(type) => onChange(retypePeriod(period, type, thisMonth))}
+        onChange={(type) => onChange(changePeriodType(period, type, thisMonth))}
       />
       <Pager
         title={periodTitle(period)}

@@ -3,7 +3,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import MIGRATIONS from './migrations.json';
 import * as tables from './schema';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 
 /** A connection or a transaction. Both are synchronous: an async callback would commit early. */
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
@@ -23,7 +23,7 @@ function migrate(db: Database, statements: string[], version: number): void {
     });
   } catch (cause) {
     const message = 'Your records could not be upgraded for this version. They are unchanged.';
-    throw new Refusal(message, { cause });
+    throw new UserError(message, { cause });
   }
 }
 
@@ -31,7 +31,7 @@ function migrate(db: Database, statements: string[], version: number): void {
 export function prepareDatabase(db: Database, migrations: string[][] = MIGRATIONS): void {
   const stored = pragma<{ user_version: number }>(db, 'user_version')[0]?.user_version ?? 0;
   if (stored > migrations.length) {
-    throw new Refusal('Your records were saved by a newer version. Update Lanyard to open them.');
+    throw new UserError('Your records were saved by a newer version. Update Lanyard to open them.');
   }
 
   pragma(db, 'busy_timeout = 5000');

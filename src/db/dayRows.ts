@@ -5,14 +5,14 @@ import { entries, plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
 import type { Day } from '../core/time/days';
 
-export function clearDays(db: Database, dates: Day[]): void {
+export function deleteDays(db: Database, dates: Day[]): void {
   db.delete(entries).where(inArray(entries.date, dates)).run();
   db.delete(plans).where(inArray(plans.date, dates)).run();
 }
 
 /** For undo. It skips the date checks, because the rows were legal when they were stored. */
 export function restoreDays(tx: Database, days: CalendarDay[]): void {
-  clearDays(
+  deleteDays(
     tx,
     days.map(({ date }) => date),
   );

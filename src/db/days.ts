@@ -4,7 +4,7 @@ import type { Database } from './database';
 import { entries, holidays, pastWeekends, plans } from './schema';
 import { readSettings } from './settings';
 import { calendarDays, type CalendarDay } from '../core/attendance/calendar';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import { monthOf, type Day } from '../core/time/days';
 import { rangeAround, type DayRange } from '../core/time/ranges';
 
@@ -42,6 +42,6 @@ export function readDates(db: Database, dates: Day[], today: Day): CalendarDay[]
   if (dates.length === 0) return [];
   const wanted = new Set(dates);
   const days = readDays(db, rangeAround(dates), today).filter(({ date }) => wanted.has(date));
-  if (days.length !== wanted.size) throw new Refusal('That is not a date.');
+  if (days.length !== wanted.size) throw new UserError('That is not a date.');
   return days;
 }

@@ -1,6 +1,6 @@
+import { readUserData, replaceUserData } from './backup';
 import { eraseDatabase } from './database';
 import { listDeletions } from './deletions';
-import { readEverything, replaceEverything } from './everything';
 import { deleteNote } from './notes';
 import * as tables from './schema';
 import { SAMPLE } from '../../dev/sample';
@@ -30,7 +30,7 @@ test('of a deleted record, only its key and the time are remembered', () => {
 });
 
 test('every part of a backup remembers its deletions', () => {
-  const { settings, ...parts } = readEverything(db);
+  const { settings, ...parts } = readUserData(db);
   const { deletions, ...others } = tables;
 
   for (const table of Object.values(others)) db.delete(table).run();
@@ -41,7 +41,7 @@ test('every part of a backup remembers its deletions', () => {
 });
 
 test('a record that an import keeps is not remembered as deleted', () => {
-  replaceEverything(db, readEverything(db));
+  replaceUserData(db, readUserData(db));
 
   expect(listDeletions(db).filter(({ part }) => part === 'entries')).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { readDates } from './days';
-import { addEntries } from './entries';
+import { insertEntries } from './entries';
 import { breakStatements, phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn, planOn } from '../../test/helpers/records';
 import { readClock } from '../core/time/clock';
@@ -7,7 +7,7 @@ import { readClock } from '../core/time/clock';
 function log({ db, clock }, date) {
   const now = readClock(clock);
   const fields = { status: 'office', source: 'manual' };
-  db.transaction((tx) => addEntries(tx, readDates(tx, [date], now.today), fields, now));
+  db.transaction((tx) => insertEntries(tx, readDates(tx, [date], now.today), fields, now));
 }
 
 test.each([

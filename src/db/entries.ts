@@ -3,7 +3,7 @@ import { inArray } from 'drizzle-orm/sql';
 import type { Database } from './database';
 import { entries, plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
-import { refuseIfAny, whyNotLog } from '../core/attendance/dayRules';
+import { assertAllowed, whyNotLog } from '../core/attendance/dayRules';
 import type { DayEntry } from '../core/attendance/types';
 import type { Moment } from '../core/time/clock';
 import { monthOf, type Day, type Month } from '../core/time/days';
@@ -22,14 +22,14 @@ export function hasEntriesBefore(db: Database, month: Month): boolean {
 }
 
 /** Logs the days and removes their plans. Refuses a weekend, a future day and a second entry. */
-export function addEntries(
+export function insertEntries(
   tx: Database,
   days: CalendarDay[],
   fields: EntryFields,
   now: Moment,
 ): void {
   if (days.length === 0) return;
-  refuseIfAny(days.map((day) => whyNotLog(day, now.today)));
+  assertAllowed(days.map((day) => whyNotLog(day, now.today)));
 
   const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp };
   tx.insert(entries)
@@ -41,7 +41,7 @@ export function addEntries(
 }
 
 /** A field that is undefined keeps its value. */
-export function amendEntries(
+export function updateEntries(
   db: Database,
   dates: Day[],
   fields: Partial<EntryFields>,

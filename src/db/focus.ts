@@ -6,7 +6,7 @@ import { instantOf, readClock, wallTime, type Clock } from '../core/time/clock';
 import type { FocusSession } from '../core/tools/types';
 
 /** Running or paused. The app keeps one at most. */
-export function openFocusSession(db: Database): FocusSession | null {
+export function readOpenFocusSession(db: Database): FocusSession | null {
   return (
     db
       .select()
@@ -31,7 +31,7 @@ export function focusSecondsToday(db: Database, clock: Clock): number {
   return Number(row?.seconds ?? 0);
 }
 
-export function putFocusSession(db: Database, session: FocusSession): void {
+export function upsertFocusSession(db: Database, session: FocusSession): void {
   db.insert(focusSessions)
     .values(session)
     .onConflictDoUpdate({ target: focusSessions.id, set: session })

@@ -5,7 +5,7 @@ import { holidays } from './schema';
 import { readSettings, updateSettings } from './settings';
 import type { NamedDay } from '../core/holidays/lists';
 import type { Holiday } from '../core/holidays/types';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import type { Day } from '../core/time/days';
 
 export function holidaysInYear(db: Database, year: string): Holiday[] {
@@ -35,12 +35,12 @@ export function setHoliday(db: Database, date: Day, holiday: Holiday | null): vo
 /** Marks a day by hand, unless it is a holiday already. */
 export function insertHoliday(db: Database, { date, name }: NamedDay): void {
   const existing = db.select().from(holidays).where(eq(holidays.date, date)).get();
-  if (existing) throw new Refusal(`That day is already a holiday: ${existing.name}`);
+  if (existing) throw new UserError(`That day is already a holiday: ${existing.name}`);
   setHoliday(db, date, { date, name, fromList: false });
 }
 
 /** A date that is a holiday already keeps its name. */
-export function addListedHolidays(db: Database, days: NamedDay[]): void {
+export function insertListedHolidays(db: Database, days: NamedDay[]): void {
   if (days.length === 0) return;
   db.insert(holidays)
     .values(days.map((day) => ({ ...day, fromList: true })))
@@ -48,7 +48,7 @@ export function addListedHolidays(db: Database, days: NamedDay[]): void {
     .run();
 }
 
-export function removeListedHolidaysFrom(db: Database, from: Day): void {
+export function deleteListedHolidaysFrom(db: Database, from: Day): void {
   db.delete(holidays)
     .where(and(gte(holidays.date, from), eq(holidays.fromList, true)))
     .run();

@@ -2,7 +2,7 @@ import { and, between, count, desc, eq, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { notes } from './schema';
-import { fold } from '../core/input/normalize';
+import { normalizeForSearch } from '../core/input/normalize';
 import type { Day } from '../core/time/days';
 import type { DayRange } from '../core/time/ranges';
 import type { IndexedNote } from '../core/tools/notes';
@@ -11,16 +11,16 @@ import type { Note } from '../core/tools/types';
 const { id, title, preview, linkedDate, updatedAt } = notes;
 const LINE = { id, title, preview, linkedDate, updatedAt };
 
-export type NoteLine = Pick<IndexedNote, keyof typeof LINE>;
+export type NoteSummary = Pick<IndexedNote, keyof typeof LINE>;
 
 /** The newest notes that hold every word of the query. `instr` has no wildcards to escape. */
-export function findNotes(db: Database, query: string, limit: number): NoteLine[] {
-  const words = fold(query).split(' ').filter(Boolean);
+export function findNotes(db: Database, query: string, limit: number): NoteSummary[] {
+  const words = normalizeForSearch(query).split(' ').filter(Boolean);
   const holdsAll = and(...words.map((word) => sql`instr(${notes.searchText}, ${word}) > 0`));
   return db.select(LINE).from(notes).where(holdsAll).orderBy(desc(updatedAt)).limit(limit).all();
 }
 
-export function notesLinkedTo(db: Database, date: Day): NoteLine[] {
+export function notesLinkedTo(db: Database, date: Day): NoteSummary[] {
   return db.select(LINE).from(notes).where(eq(linkedDate, date)).all();
 }
 
@@ -41,7 +41,7 @@ export function readNote(db: Database, noteId: string): Note | null {
   return db.select().from(notes).where(eq(id, noteId)).get() ?? null;
 }
 
-export function putNote(db: Database, note: IndexedNote): void {
+export function upsertNote(db: Database, note: IndexedNote): void {
   db.insert(notes).values(note).onConflictDoUpdate({ target: id, set: note }).run();
 }
 

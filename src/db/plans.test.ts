@@ -1,5 +1,5 @@
 import { readDates } from './days';
-import { setPlans } from './plans';
+import { upsertPlans } from './plans';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn } from '../../test/helpers/records';
 import { readClock } from '../core/time/clock';
@@ -17,6 +17,6 @@ test.each([
 
   const days = readDates(phone.db, [date], '2026-09-16');
 
-  expect(() => setPlans(phone.db, days, 'office', readClock(phone.clock))).toThrow(message);
+  expect(() => upsertPlans(phone.db, days, 'office', readClock(phone.clock))).toThrow(message);
   expect(rowsOf(phone, 'plans')).toEqual([]);
 });

@@ -1,19 +1,19 @@
 import type { Database } from './database';
 import { plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
-import { refuseIfAny, whyNotPlan } from '../core/attendance/dayRules';
+import { assertAllowed, whyNotPlan } from '../core/attendance/dayRules';
 import type { Plan } from '../core/attendance/types';
 import type { Moment } from '../core/time/clock';
 
 /** Sets or replaces the days' plans. Refuses a weekend, a holiday, a past day and a logged day. */
-export function setPlans(
+export function upsertPlans(
   db: Database,
   days: CalendarDay[],
   plannedStatus: Plan['plannedStatus'],
   now: Moment,
 ): void {
   if (days.length === 0) return;
-  refuseIfAny(days.map((day) => whyNotPlan(day, now.today)));
+  assertAllowed(days.map((day) => whyNotPlan(day, now.today)));
 
   const fields = { plannedStatus, createdAt: now.timestamp };
   db.insert(plans)

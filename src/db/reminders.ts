@@ -32,7 +32,7 @@ export function remindersUpTo(db: Database, time: WallTime, limit: number): Stor
     .all();
 }
 
-export function putReminder(db: Database, reminder: Reminder): void {
+export function upsertReminder(db: Database, reminder: Reminder): void {
   db.insert(reminders)
     .values(reminder)
     .onConflictDoUpdate({ target: reminders.id, set: reminder })

@@ -8,7 +8,7 @@ export function readSalary(db: Database): StoredSalary | null {
   return db.select().from(salaryReminders).get() ?? null;
 }
 
-export function putSalary(db: Database, salary: SalaryReminder): void {
+export function upsertSalary(db: Database, salary: SalaryReminder): void {
   if (readSalary(db)) db.update(salaryReminders).set(salary).run();
   else db.insert(salaryReminders).values(salary).run();
 }

@@ -67,7 +67,7 @@ export const offices = sqliteTable('offices', {
 /** Days whose automatic entry the user touched. Auto mode neither logs nor withdraws them. */
 export const overruledDays = sqliteTable('overruledDays', { date: text().primaryKey() });
 
-export const memos = sqliteTable('memos', {
+export const metadata = sqliteTable('memos', {
   key: text().primaryKey(),
   value: text({ mode: 'json' }).notNull(),
 });

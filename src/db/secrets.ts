@@ -13,7 +13,7 @@ export function listSecrets(db: Database): Secret[] {
     .all();
 }
 
-export function putSecrets(db: Database, rows: Secret[]): void {
+export function upsertSecrets(db: Database, rows: Secret[]): void {
   for (const row of rows)
     db.insert(secrets).values(row).onConflictDoUpdate({ target: secrets.id, set: row }).run();
 }

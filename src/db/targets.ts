@@ -43,7 +43,7 @@ export function nextMonthWithOwnTarget(db: Database, month: Month): Month | null
   return later.orderBy(targets.month).limit(1).get()?.month ?? null;
 }
 
-function putTarget(db: Database, month: Month, target: Target | null): void {
+function upsertTarget(db: Database, month: Month, target: Target | null): void {
   const stored = target ?? { type: 'none' as const, value: null };
   db.insert(targets)
     .values({ month, ...stored })
@@ -54,7 +54,7 @@ function putTarget(db: Database, month: Month, target: Target | null): void {
 export function saveTarget(db: Database, change: TargetChange, thisMonth: Month): void {
   db.transaction((tx) => {
     const resumed = resumeMonth(change, thisMonth);
-    if (resumed) putTarget(tx, resumed, targetFor(tx, resumed));
-    putTarget(tx, change.month, change.target);
+    if (resumed) upsertTarget(tx, resumed, targetFor(tx, resumed));
+    upsertTarget(tx, change.month, change.target);
   });
 }

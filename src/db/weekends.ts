@@ -5,7 +5,7 @@ import { firstEntryDate } from './entries';
 import { pastWeekends } from './schema';
 import { readSettings, updateSettings } from './settings';
 import { whyNotWeekend } from '../core/attendance/dayRules';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import {
   monthOf,
   eachMonth,
@@ -35,7 +35,7 @@ function keepWeekendBefore(db: Database, from: Month): void {
 /** Changes the weekend from the given month on, or for all months when that is null. */
 export function changeWeekend(db: Database, weekendDays: Weekday[], from: Month | null): void {
   const reason = whyNotWeekend(weekendDays);
-  if (reason) throw new Refusal(reason);
+  if (reason) throw new UserError(reason);
 
   db.transaction((tx) => {
     if (from === null) {

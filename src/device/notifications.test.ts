@@ -20,7 +20,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const native = jest.mocked(Notifications);
-const ALERT = {
+const NOTIFICATION = {
   id: 'a',
   owner: 'focus',
   title: 'Title',
@@ -31,8 +31,8 @@ const ALERT = {
 
 const UNASKED = { status: 'denied', granted: false, canAskAgain: true };
 
-async function requestFor(alert) {
-  await phoneNotifier.schedule(alert);
+async function requestFor(notification) {
+  await phoneNotifier.schedule(notification);
   return native.scheduleNotificationAsync.mock.lastCall[0];
 }
 
@@ -43,7 +43,7 @@ beforeEach(() => {
 });
 
 test('Sunday is weekday 1 to the phone', async () => {
-  expect((await requestFor(ALERT)).trigger).toMatchObject({
+  expect((await requestFor(NOTIFICATION)).trigger).toMatchObject({
     type: 'weekly',
     weekday: 1,
     hour: 9,
@@ -52,7 +52,7 @@ test('Sunday is weekday 1 to the phone', async () => {
 });
 
 test('on Android a notification goes to the Reminders channel', async () => {
-  const { trigger } = await requestFor(ALERT);
+  const { trigger } = await requestFor(NOTIFICATION);
 
   expect(trigger.channelId).toBe(Platform.select({ android: 'reminders' }));
 });
@@ -60,15 +60,22 @@ test('on Android a notification goes to the Reminders channel', async () => {
 test('a date is scheduled at least 2 s ahead', async () => {
   const now = Date.now();
 
-  const { trigger } = await requestFor({ ...ALERT, trigger: { type: 'date', at: now + 100 } });
+  const { trigger } = await requestFor({ ...NOTIFICATION, trigger: { type: 'date', at: now + 100 } });
 
   expect(trigger.date).toBeGreaterThanOrEqual(now + 2000);
 });
 
-test('a pending alert reads back as it was scheduled', async () => {
-  native.getAllScheduledNotificationsAsync.mockResolvedValue([await requestFor(ALERT)]);
+test('a pending notification reads back as it was scheduled', async () => {
+  native.getAllScheduledNotificationsAsync.mockResolvedValue([await requestFor(NOTIFICATION)]);
 
-  await expect(phoneNotifier.pending()).resolves.toEqual([ALERT]);
+  await expect(phoneNotifier.pending()).resolves.toEqual([NOTIFICATION]);
+});
+
+test('a notification that version 1 left pending reads back', async () => {
+  const request = { content: { data: { alert: JSON.stringify(NOTIFICATION) } } };
+  native.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+
+  await expect(phoneNotifier.pending()).resolves.toEqual([NOTIFICATION]);
 });
 
 describe('before the user has been asked', () => {
@@ -109,13 +116,13 @@ describe('in Expo Go, which rejects a new channel', () => {
   });
 
   test('a notification is scheduled on the default channel', async () => {
-    expect((await requestFor(ALERT)).trigger.channelId).toBeUndefined();
+    expect((await requestFor(NOTIFICATION)).trigger.channelId).toBeUndefined();
   });
 });
 
 describe('the response that launched the app', () => {
   beforeEach(async () => {
-    const notification = { request: await requestFor(ALERT) };
+    const notification = { request: await requestFor(NOTIFICATION) };
     native.getLastNotificationResponse.mockReturnValue({
       notification,
       actionIdentifier: 'office',
@@ -127,7 +134,7 @@ describe('the response that launched the app', () => {
 
     phoneNotifier.onResponse(listener);
 
-    expect(listener).toHaveBeenCalledWith({ alert: ALERT, button: 'office' });
+    expect(listener).toHaveBeenCalledWith({ notification: NOTIFICATION, button: 'office' });
   });
 
   test('is forgotten once delivered', () => {
@@ -139,7 +146,7 @@ describe('the response that launched the app', () => {
 
 describe('a check-in', () => {
   async function buttons() {
-    const { content } = await requestFor({ ...ALERT, asksAbout: '2026-09-16' });
+    const { content } = await requestFor({ ...NOTIFICATION, asksAbout: '2026-09-16' });
     const categories = new Map(native.setNotificationCategoryAsync.mock.calls);
     return categories.get(content.categoryIdentifier);
   }

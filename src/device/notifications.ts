@@ -3,36 +3,36 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { STATUSES } from '../core/attendance/types';
-import type { Alert, DeliveredAlert, Trigger } from '../core/notifications/alert';
+import type { AppNotification, DeliveredNotification, Trigger } from '../core/notifications/types';
 import { KIND_NAMES } from '../core/wording/days';
 
 const CHANNEL = 'reminders';
 const CHECK_IN = 'checkIn';
 
 /** A tap on a notification, or on one of its buttons. */
-export type AlertResponse = { alert: Alert; button: string };
+export type NotificationResponse = { notification: AppNotification; button: string };
 
 export type Notifier = {
   isAllowed: () => Promise<boolean>;
-  /** Has the system ask, if it still will. Returns whether it asked. */
+  /** Shows the system's permission prompt, if the phone still allows one. Returns whether it did. */
   requestPermission: () => Promise<boolean>;
   /** False on an Android phone that may deliver late. */
   isExact: () => Promise<boolean>;
   requestExact: () => Promise<unknown>;
-  /** iOS moves a repeating alert to a new zone at once. Android does after its next firing. */
+  /** iOS moves a repeating notification to a new zone at once. Android does after its next firing. */
   repeatsFollowZone: boolean;
-  pending: () => Promise<Alert[]>;
+  pending: () => Promise<AppNotification[]>;
   /** The delivered ones that the phone still shows. */
-  tray: () => Promise<DeliveredAlert[]>;
+  tray: () => Promise<DeliveredNotification[]>;
   /** Replaces a pending one with the same id, and returns that id. */
-  schedule: (alert: Alert) => Promise<string>;
+  schedule: (notification: AppNotification) => Promise<string>;
   cancel: (id: string) => Promise<void>;
   /** Removes a delivered one. Android leaves it up after a press on one of its buttons. */
   dismiss: (id: string) => Promise<void>;
   /** Cancels what is pending, and removes what has been delivered. */
   clearAll: () => Promise<void>;
   /** Also delivers the response that launched the app, once. */
-  onResponse: (listener: (response: AlertResponse) => void) => () => void;
+  onResponse: (listener: (response: NotificationResponse) => void) => () => void;
 };
 
 function nativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationTriggerInput {
@@ -47,9 +47,10 @@ function nativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationT
     : { type: WEEKLY, weekday: trigger.weekday + 1, ...time };
 }
 
-// Each platform reports triggers in its own shape, so the alert travels whole in the data.
-function alertIn({ content }: Notifications.NotificationRequest): Alert {
-  return JSON.parse(String(content.data?.alert)) as Alert;
+// Each platform reports triggers in its own shape, so the notification travels whole in the data.
+// Pending notifications outlive an update of the app, so the key must not change.
+function notificationIn({ content }: Notifications.NotificationRequest): AppNotification {
+  return JSON.parse(String(content.data?.alert)) as AppNotification;
 }
 
 /** Returns the channel's id. Expo Go rejects a new channel, and has a default one instead. */
@@ -90,11 +91,12 @@ export const phoneNotifier: Notifier = {
     // Android also lists the summary that it adds to a group of notifications.
     return shown
       .filter(({ request }) => request.content.data?.alert)
-      .map(({ request, date }) => ({ alert: alertIn(request), at: new Date(date) }));
+      .map(({ request, date }) => ({ notification: notificationIn(request), at: new Date(date) }));
   },
-  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn),
-  async schedule(alert) {
-    const { id, title, body, trigger, asksAbout } = alert;
+  pending: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(notificationIn),
+  async schedule(notification) {
+    const { id, title, body, trigger, asksAbout } = notification;
     const channelId = await ensureChannel();
     if (asksAbout) await ensureCheckInButtons();
     return Notifications.scheduleNotificationAsync({
@@ -104,7 +106,7 @@ export const phoneNotifier: Notifier = {
         body,
         sound: true,
         ...(asksAbout && { categoryIdentifier: CHECK_IN }),
-        data: { alert: JSON.stringify(alert) },
+        data: { alert: JSON.stringify(notification) },
       },
       trigger: { ...nativeTrigger(trigger), channelId },
     });
@@ -120,7 +122,7 @@ export const phoneNotifier: Notifier = {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
       listener({
-        alert: alertIn(response.notification.request),
+        notification: notificationIn(response.notification.request),
         button: response.actionIdentifier,
       });
     }

@@ -8,14 +8,14 @@ function announce(message: string): void {
   else AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Has the screen reader say a message when it appears. */
+/** Announces a message to the screen reader when it appears. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
     if (message) announce(message);
   }, [message]);
 }
 
-/** Has the screen reader say a value each time that it changes. */
+/** Announces a value to the screen reader each time that it changes. */
 export function useAnnouncedChange(value: string): void {
   const last = useRef(value);
   useEffect(() => {

@@ -4,7 +4,7 @@ import { useServices } from '../state/services';
 import { useLocale } from '../state/stores';
 
 /** Words a stored timestamp on the phone's present wall clock: "yesterday 14:10". */
-export function useWhenText(): (timestamp: string) => string {
+export function useTimestampText(): (timestamp: string) => string {
   const { clock } = useServices();
   const locale = useLocale();
   const zone = clock.timeZone();

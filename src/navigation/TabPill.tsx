@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { Touchable } from '../components/UI/buttons/Touchable';
 import { Icon, type IconName } from '../components/UI/Icon';
-import { Tappable } from '../components/UI/Tappable';
 import { Text } from '../components/UI/Text';
 import { dashed, DURATION_MS, TOUCH_TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
@@ -24,7 +24,7 @@ export function TabPill({ label, icons, selected, onPress }: Props): ReactElemen
   }));
 
   return (
-    <Tappable
+    <Touchable
       role={ROLE}
       aria-label={label}
       aria-selected={selected}
@@ -48,7 +48,7 @@ export function TabPill({ label, icons, selected, onPress }: Props): ReactElemen
           {label}
         </Text>
       </Animated.View>
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { STATUSES } from '../core/attendance/types';
-import type { AlertResponse } from '../device/notifications';
-import { useDayActions } from '../state/dayEdits';
+import type { NotificationResponse } from '../device/notifications';
+import { useDayActions } from '../state/days';
 import { useServices } from '../state/services';
 import { useSessionStore } from '../state/stores';
 
@@ -13,12 +13,12 @@ export function useNotificationResponses(): void {
   const setCheckInDay = useSessionStore((state) => state.setCheckInDay);
   const setDestination = useSessionStore((state) => state.setDestination);
 
-  const handleResponse = useEffectEvent(({ alert, button }: AlertResponse) => {
+  const handleResponse = useEffectEvent(({ notification, button }: NotificationResponse) => {
     const status = STATUSES.find((each) => each === button);
-    if (alert.asksAbout && status) answerCheckIn(alert.asksAbout, status);
-    else if (alert.asksAbout) setCheckInDay(alert.asksAbout);
-    setDestination(alert.opens);
-    notifier.dismiss(alert.id).catch(logError);
+    if (notification.asksAbout && status) answerCheckIn(notification.asksAbout, status);
+    else if (notification.asksAbout) setCheckInDay(notification.asksAbout);
+    setDestination(notification.opens);
+    notifier.dismiss(notification.id).catch(logError);
   });
 
   useEffect(() => notifier.onResponse((response) => handleResponse(response)), [notifier]);

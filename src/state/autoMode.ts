@@ -9,7 +9,7 @@ import {
 } from '../actions/autoMode';
 import type { OfficeLocation } from '../core/auto/coordinates';
 import type { AutoNotice } from '../core/auto/detection';
-import { readMemo } from '../db/memos';
+import { readMetadata } from '../db/metadata';
 import { readOffice } from '../db/office';
 import { readSettings } from '../db/settings';
 
@@ -24,13 +24,16 @@ export type AutoModeData = {
 export const useAutoMode = createQueryHook(['autoMode', 'detection'], ({ db }): AutoModeData => ({
   isOn: readSettings(db).mode === 'auto',
   office: readOffice(db),
-  notice: readMemo(db, 'autoNotice'),
+  notice: readMetadata(db, 'autoNotice'),
 }));
 
 /** Null in Manual mode. */
 export const useLastDetection = createQueryHook(['autoMode', 'detection'], ({ db }) =>
   readSettings(db).mode === 'auto'
-    ? { lastDetection: readMemo(db, 'lastDetection'), lastArrival: readMemo(db, 'lastArrival') }
+    ? {
+        lastDetection: readMetadata(db, 'lastDetection'),
+        lastArrival: readMetadata(db, 'lastArrival'),
+      }
     : null,
 );
 

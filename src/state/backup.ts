@@ -10,9 +10,9 @@ import {
 } from '../actions/backup';
 import type { Backup } from '../core/backup/format';
 import type { MergePreviews } from '../core/backup/preview';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 import { PART_LABELS } from '../core/wording/backupParts';
-import { countRows, type ListName } from '../db/everything';
+import { countRows, type ListName } from '../db/backup';
 
 export type { ImportMode };
 
@@ -67,7 +67,7 @@ export function useBackupActions(): BackupActions {
           const backup = await readBackup(services, file);
           onPicked({ backup, previews: previewMerge(services, backup) });
         } catch (error) {
-          if (!(error instanceof Refusal)) throw error;
+          if (!(error instanceof UserError)) throw error;
           onPicked({ refusal: error.message });
         }
       }),

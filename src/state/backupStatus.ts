@@ -1,10 +1,10 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { dismissBackupOffer, shouldOfferBackup } from '../actions/backupStatus';
-import { readMemo } from '../db/memos';
+import { readMetadata } from '../db/metadata';
 
 export const useLastBackupAt = createQueryHook(['backup'], ({ db }) =>
-  readMemo(db, 'lastBackupAt'),
+  readMetadata(db, 'lastBackupAt'),
 );
 
 // It ignores attendance, so that a log tap costs nothing. The next return to the app catches up.

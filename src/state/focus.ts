@@ -3,10 +3,10 @@ import { createQueryHook } from './query';
 import { useNotificationStore } from './stores';
 import { changeFocus, removeFocusSession, startFocus } from '../actions/focus';
 import { paused, resumed, stopped } from '../core/tools/focus';
-import { focusSecondsToday, latestFocusSessions, openFocusSession } from '../db/focus';
+import { focusSecondsToday, latestFocusSessions, readOpenFocusSession } from '../db/focus';
 
 export const useFocusSessions = createQueryHook(['focus'], ({ db, clock }, limit: number) => ({
-  open: openFocusSession(db),
+  open: readOpenFocusSession(db),
   rows: latestFocusSessions(db, limit),
   secondsToday: focusSecondsToday(db, clock),
 }));

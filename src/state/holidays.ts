@@ -6,12 +6,12 @@ import {
   holidayData,
   removeHoliday,
   removeHolidayList,
-} from '../actions/holidayLists';
+} from '../actions/holidays';
 import type { HolidayChoice, HolidayData } from '../core/holidays/lists';
 import type { Holiday, HolidayList } from '../core/holidays/types';
 import { readClock } from '../core/time/clock';
 import { monthOf, yearOf, type Day } from '../core/time/days';
-import type { Reach } from '../core/time/periods';
+import type { ChangeScope } from '../core/time/periods';
 import { hasEntriesBefore } from '../db/entries';
 import { holidaysInYear } from '../db/holidays';
 import { readSettings } from '../db/settings';
@@ -46,8 +46,8 @@ export const useHolidayList = createQueryHook(
 type HolidayActions = {
   markHoliday: (date: Day, name: string) => boolean;
   unmarkHoliday: (holiday: Holiday) => boolean;
-  chooseList: (choice: HolidayChoice, reach: Reach) => boolean;
-  removeList: (reach: Reach) => boolean;
+  chooseList: (choice: HolidayChoice, scope: ChangeScope) => boolean;
+  removeList: (scope: ChangeScope) => boolean;
 };
 
 export function useHolidayActions(): HolidayActions {
@@ -59,7 +59,7 @@ export function useHolidayActions(): HolidayActions {
         ...removeHoliday(services, holiday),
         message: `${holiday.name} removed`,
       })),
-    chooseList: (choice, reach) => save((services) => chooseHolidayList(services, choice, reach)),
-    removeList: (reach) => save((services) => removeHolidayList(services, reach)),
+    chooseList: (choice, scope) => save((services) => chooseHolidayList(services, choice, scope)),
+    removeList: (scope) => save((services) => removeHolidayList(services, scope)),
   };
 }

@@ -2,9 +2,9 @@ import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { openNote, removeNote, saveNote } from '../actions/notes';
 import type { Note } from '../core/tools/types';
-import { findNotes, type NoteLine } from '../db/notes';
+import { findNotes, type NoteSummary } from '../db/notes';
 
-export type { NoteLine };
+export type { NoteSummary };
 
 export const useNotes = createQueryHook(['notes'], ({ db }, search: string, limit: number) =>
   findNotes(db, search, limit),

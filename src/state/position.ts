@@ -4,9 +4,9 @@ import { useCallback, useRef, useState } from 'react';
 import { useServices } from './services';
 import { useSnackbarStore } from './stores';
 import type { Services } from '../actions/services';
-import { within } from '../actions/within';
+import { withTimeout } from '../actions/timeout';
 import type { Position } from '../core/auto/detection';
-import { Refusal } from '../core/input/errors';
+import { UserError } from '../core/input/errors';
 
 const POSITION_WAIT_MS = 20_000;
 const NOT_FOUND = 'Couldn’t find your position. Check that location is on.';
@@ -19,11 +19,11 @@ type PositionRequest = {
 };
 
 async function askForPosition({ locator }: Services): Promise<Position> {
-  if (!(await locator.isSwitchedOn())) throw new Refusal(NOT_FOUND);
+  if (!(await locator.isSwitchedOn())) throw new UserError(NOT_FOUND);
   if (!(await locator.requestWhileInUse()))
-    throw new Refusal('Allow location for Lanyard in the phone’s settings.');
-  const position = await within(POSITION_WAIT_MS, locator.position('high'));
-  if (!position) throw new Refusal(NOT_FOUND);
+    throw new UserError('Allow location for Lanyard in the phone’s settings.');
+  const position = await withTimeout(POSITION_WAIT_MS, locator.position('high'));
+  if (!position) throw new UserError(NOT_FOUND);
   return position;
 }
 
@@ -48,7 +48,7 @@ export function usePositionRequest(): PositionRequest {
       if (request === awaited.current) onFound(position);
     } catch (error) {
       if (request === awaited.current) showError(error, NOT_FOUND);
-      else if (!(error instanceof Refusal)) services.logError(error);
+      else if (!(error instanceof UserError)) services.logError(error);
     }
     if (request === awaited.current) stopLocating();
   }

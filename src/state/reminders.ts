@@ -6,11 +6,11 @@ import {
   removeReminder,
   saveReminder,
   type ReminderDraft,
-  type ReminderLine,
+  type ReminderListItem,
 } from '../actions/reminders';
 import { readClock } from '../core/time/clock';
 
-export type { ReminderLine };
+export type { ReminderListItem };
 
 export const useReminders = createQueryHook(
   ['reminders', 'scheduling', 'settings', 'minute'],

@@ -11,7 +11,7 @@ import { readClock } from '../core/time/clock';
 import { monthOf, type Day, type Month } from '../core/time/days';
 import { monthRange } from '../core/time/ranges';
 import { monthName } from '../core/wording/dates';
-import { readMemo } from '../db/memos';
+import { readMetadata } from '../db/metadata';
 import { readSettings } from '../db/settings';
 import { nextMonthWithOwnTarget } from '../db/targets';
 
@@ -34,7 +34,7 @@ export const useTargets = createQueryHook(
       month,
       summary: readSummary(db, monthRange(month), today),
       carriesUntil: nextMonthWithOwnTarget(db, month),
-      hintsAtHolidays: !readSettings(db).holidayList && !readMemo(db, 'holidayHintSeen'),
+      hintsAtHolidays: !readSettings(db).holidayList && !readMetadata(db, 'holidayHintSeen'),
     };
   },
 );

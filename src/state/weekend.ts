@@ -3,7 +3,7 @@ import { createQueryHook } from './query';
 import { saveWeekend } from '../actions/settings';
 import { currentMonth } from '../core/time/clock';
 import type { Weekday } from '../core/time/days';
-import type { Reach } from '../core/time/periods';
+import type { ChangeScope } from '../core/time/periods';
 import { hasEntriesBefore } from '../db/entries';
 import { readSettings } from '../db/settings';
 import { hasKeptWeekends } from '../db/weekends';
@@ -14,7 +14,7 @@ export const useWeekend = createQueryHook(['attendance', 'settings'], ({ db, clo
   hasKeptWeekends: hasKeptWeekends(db),
 }));
 
-export function useSaveWeekend(): (weekendDays: Weekday[], reach: Reach) => boolean {
+export function useSaveWeekend(): (weekendDays: Weekday[], scope: ChangeScope) => boolean {
   const save = useSave();
-  return (weekendDays, reach) => save((services) => saveWeekend(services, weekendDays, reach));
+  return (weekendDays, scope) => save((services) => saveWeekend(services, weekendDays, scope));
 }

@@ -40,9 +40,9 @@ export function mendStatements(phone: Phone) {
 /** Moves the clock on, and returns each notification fired so far as "<wall time> <title>". */
 export function firedBy(phone: Phone, instant: string) {
   phone.clock.setTime(instant);
-  return phone.notifier.delivered().map(({ alert, at }) => {
+  return phone.notifier.delivered().map(({ notification, at }) => {
     const { day, time } = wallClockAt(at, phone.clock.timeZone());
-    return `${day} ${time} ${alert.title}`;
+    return `${day} ${time} ${notification.title}`;
   });
 }
 

@@ -12,7 +12,7 @@ const TONIGHT = '2026-09-16T23:00+01:00';
 
 function todaysQuestion(phone) {
   phone.clock.setTime(TONIGHT);
-  return phone.notifier.delivered()[0].alert;
+  return phone.notifier.delivered()[0].notification;
 }
 
 test('it is off until it is turned on', async () => {
@@ -108,7 +108,9 @@ test('a catch-up answer takes that day’s check-in out of the tray, and no othe
 
   await tap(/Wed 16 Sep.*WFH|WFH.*Wed 16 Sep/);
 
-  expect(await phone.notifier.tray()).toMatchObject([{ alert: { asksAbout: '2026-09-17' } }]);
+  expect(await phone.notifier.tray()).toMatchObject([
+    { notification: { asksAbout: '2026-09-17' } },
+  ]);
 });
 
 test('while it is off, a log tap leaves the notifications alone', async () => {

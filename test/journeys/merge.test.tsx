@@ -3,8 +3,8 @@ import { act } from '@testing-library/react-native';
 import { OFFICE } from '../../dev/sample';
 import { noteOn, reminderAt } from '../../dev/sample/tools';
 import { buildBackup } from '../../src/actions/backup';
-import { emptyDays, logDays } from '../../src/actions/editDays';
-import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidayLists';
+import { clearDays, logDays } from '../../src/actions/editDays';
+import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidays';
 import { readReport } from '../../src/actions/report';
 import { removeSecret } from '../../src/actions/secrets/vault';
 import { parsePeriodKey } from '../../src/core/time/periods';
@@ -54,7 +54,7 @@ describe('records deleted since the backup', () => {
     await keepDoorCode();
     await tap('Back');
     const file = await buildBackup(phone, true);
-    await act(() => emptyDays(phone, ['2026-09-01', '2026-09-02', '2026-09-21']));
+    await act(() => clearDays(phone, ['2026-09-01', '2026-09-02', '2026-09-21']));
     deleteNote(phone.db, 'Minutes');
     deleteReminder(phone.db, 'Timesheet');
     for (const { id } of listSecrets(phone.db)) await act(() => removeSecret(phone, id));
@@ -160,7 +160,7 @@ describe('a backup with England’s holidays', () => {
 
   test('does not mix them with Scotland’s when deleted records are brought back', async () => {
     await chooseList('SCT');
-    await act(() => emptyDays(phone, ['2026-09-01']));
+    await act(() => clearDays(phone, ['2026-09-01']));
     await choose(file);
 
     await tapAndFinish('Bring them back', 'Merge');

@@ -181,19 +181,19 @@ test('a return to the app sets the alarms again, in case Android has dropped the
 describe('a tap on the notification opens Reminders', () => {
   test('while the app runs', async () => {
     const phone = await openApp({ reminders: [TIMESHEET] });
-    const [alert] = await phone.notifier.pending();
+    const [notification] = await phone.notifier.pending();
 
-    await act(() => phone.notifier.respond(alert));
+    await act(() => phone.notifier.respond(notification));
 
     expect(text('Timesheet')).toBeOnTheScreen();
   });
 
   test('from a cold start', async () => {
     const phone = await openApp({ reminders: [TIMESHEET] });
-    const [alert] = await phone.notifier.pending();
+    const [notification] = await phone.notifier.pending();
     await kill(phone);
 
-    phone.notifier.respond(alert);
+    phone.notifier.respond(notification);
     await launch(phone);
 
     expect(text('Timesheet')).toBeOnTheScreen();

@@ -80,9 +80,9 @@ test('with permission denied, it reads “not scheduled”', async () => {
 test('a tap on its notification opens it', async () => {
   const phone = await typePayday('25');
   await tap('Save payday', 'Back', 'Today');
-  const [alert] = await phone.notifier.pending();
+  const [notification] = await phone.notifier.pending();
 
-  await act(() => phone.notifier.respond(alert));
+  await act(() => phone.notifier.respond(notification));
 
   expect(labelled('Payday')).toHaveDisplayValue('25');
 });

@@ -1,4 +1,4 @@
-import { inTurn } from '../inTurn';
+import { enqueue } from '../queue';
 import type { Services } from '../services';
 
 const KEPT_MS = 30_000;
@@ -22,7 +22,7 @@ async function clearIfHeld(services: Services, copy: Copy, clipboardText: string
 
 export function copySecret(services: Services, value: string): Promise<void> {
   const { clipboard, clock, crypto, secureStore } = services;
-  return inTurn(clipboard, async () => {
+  return enqueue(clipboard, async () => {
     const expiresAt = clock.now().getTime() + KEPT_MS;
     if (!clipboard.expiresByItself) {
       const salt = crypto.newSalt();
@@ -37,7 +37,7 @@ export function copySecret(services: Services, value: string): Promise<void> {
 /** Leaves alone whatever the user has copied since. */
 export function clearCopiedSecret(services: Services): Promise<void> {
   const { clipboard } = services;
-  return inTurn(clipboard, async () => {
+  return enqueue(clipboard, async () => {
     const copy = await readCopy(services);
     if (copy) await clearIfHeld(services, copy, await clipboard.read());
   });
@@ -47,7 +47,7 @@ type Outcome = { state: 'gone' } | { state: 'unreadable' } | { state: 'kept'; le
 
 export function clearCopiedSecretWhenDue(services: Services): Promise<Outcome> {
   const { clipboard, clock } = services;
-  return inTurn<Outcome>(clipboard, async () => {
+  return enqueue<Outcome>(clipboard, async () => {
     const copy = await readCopy(services);
     if (!copy) return { state: 'gone' };
     // More than the whole time is left once the clock has been set back.

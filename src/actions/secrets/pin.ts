@@ -1,37 +1,37 @@
 import {
   afterWrongTry,
   lockedSeconds,
-  NO_TRIES,
-  withinOneLockout,
-  type Tries,
+  NO_ATTEMPTS,
+  capLockout,
+  type PinAttempts,
 } from '../../core/tools/secrets';
 import { listSecrets } from '../../db/secrets';
 import type { Services } from '../services';
-import { claimVault, PIN_KEY, TRIES_KEY } from './vault';
+import { initVault, PIN_KEY, TRIES_KEY } from './vault';
 
 type StoredPin = { salt: string; hash: string };
 
 /** `orphaned` is labels with no PIN: a phone restored from another's backup. */
-export type Gate = { state: 'unset' | 'locked' | 'orphaned'; tries: Tries };
+export type Gate = { state: 'unset' | 'locked' | 'orphaned'; tries: PinAttempts };
 
 async function readJson<Value>({ secureStore }: Services, key: string): Promise<Value | null> {
   const stored = await secureStore.get(key);
   return stored === null ? null : (JSON.parse(stored) as Value);
 }
 
-async function readTries(services: Services): Promise<Tries> {
-  const stored = (await readJson<Tries>(services, TRIES_KEY)) ?? NO_TRIES;
-  const tries = withinOneLockout(stored, services.clock.now());
+async function readTries(services: Services): Promise<PinAttempts> {
+  const stored = (await readJson<PinAttempts>(services, TRIES_KEY)) ?? NO_ATTEMPTS;
+  const tries = capLockout(stored, services.clock.now());
   if (tries !== stored) await services.secureStore.set(TRIES_KEY, JSON.stringify(tries));
   return tries;
 }
 
 /** Rejects if the secure store can't be read, which never means "no PIN yet". */
 export async function readGate(services: Services): Promise<Gate> {
-  await claimVault(services);
+  await initVault(services);
   if (await readJson<StoredPin>(services, PIN_KEY))
     return { state: 'locked', tries: await readTries(services) };
-  return { state: listSecrets(services.db).length > 0 ? 'orphaned' : 'unset', tries: NO_TRIES };
+  return { state: listSecrets(services.db).length > 0 ? 'orphaned' : 'unset', tries: NO_ATTEMPTS };
 }
 
 export async function setPin({ secureStore, crypto }: Services, pin: string): Promise<void> {

@@ -1,17 +1,17 @@
 // The secure store can't list its keys. So values live in numbered slots, and a stored count of
 // the slots ever used is enough to find them all, even when the database is gone.
-import { Refusal } from '../../core/input/errors';
+import { UserError } from '../../core/input/errors';
 import type { OpenSecret } from '../../core/tools/types';
-import { readMemo, writeMemo } from '../../db/memos';
+import { readMetadata, writeMetadata } from '../../db/metadata';
 import {
   deleteAllSecrets,
   deleteSecret,
   listSecrets,
-  putSecrets,
+  upsertSecrets,
   type Secret,
 } from '../../db/secrets';
 import { commit } from '../commit';
-import { inTurn } from '../inTurn';
+import { enqueue } from '../queue';
 import type { Services } from '../services';
 
 export const PIN_KEY = 'pin';
@@ -29,7 +29,7 @@ function keysInUse({ db }: Services): Set<string> {
 }
 
 /** Deletes every value that no label points to. */
-export async function sweepVault(services: Services): Promise<void> {
+export async function deleteUnusedValues(services: Services): Promise<void> {
   const slots = await slotCount(services);
   const used = keysInUse(services);
   for (let slot = 0; slot < slots; slot += 1) {
@@ -63,7 +63,7 @@ export async function storeSecrets(
     storeRows(rows);
   } finally {
     // The outcome stands either way, and the next sweep takes what this one leaves.
-    await sweepVault(services).catch(logError);
+    await deleteUnusedValues(services).catch(logError);
   }
 }
 
@@ -73,38 +73,38 @@ export async function openSecret(
 ): Promise<OpenSecret> {
   const value = await secureStore.get(secureKey);
   if (value === null)
-    throw new Refusal(`This phone has lost the value of “${label}”. Edit or delete that secret.`);
+    throw new UserError(`This phone has lost the value of “${label}”. Edit or delete that secret.`);
   return { id, label, value };
 }
 
 export function saveSecret(services: Services, secret: OpenSecret): Promise<void> {
-  return inTurn(services.db, () =>
+  return enqueue(services.db, () =>
     storeSecrets(services, [secret], (rows) =>
-      commit(services, 'secrets', (tx) => putSecrets(tx, rows)),
+      commit(services, 'secrets', (tx) => upsertSecrets(tx, rows)),
     ),
   );
 }
 
 export function removeSecret(services: Services, id: string): Promise<void> {
-  return inTurn(services.db, async () => {
+  return enqueue(services.db, async () => {
     // An export in the cache may hold its value.
     await services.files.clearCache();
     commit(services, 'secrets', (tx) => deleteSecret(tx, id));
     // If this fails, the sweep at the next launch takes the value.
-    await sweepVault(services).catch(services.logError);
+    await deleteUnusedValues(services).catch(services.logError);
   });
 }
 
 /** The PIN goes last, so that a failure halfway never leaves values open to a new one. */
 export async function eraseVault(services: Services): Promise<void> {
   commit(services, 'secrets', deleteAllSecrets);
-  await sweepVault(services);
+  await deleteUnusedValues(services);
   for (const key of [SLOTS_KEY, TRIES_KEY, PIN_KEY]) await services.secureStore.remove(key);
 }
 
 /** The iOS keychain outlives an uninstall. A new database empties it once, before any use. */
-export async function claimVault(services: Services): Promise<void> {
-  if (readMemo(services.db, 'ownsVault')) return;
+export async function initVault(services: Services): Promise<void> {
+  if (readMetadata(services.db, 'ownsVault')) return;
   await eraseVault(services);
-  writeMemo(services.db, 'ownsVault', true);
+  writeMetadata(services.db, 'ownsVault', true);
 }

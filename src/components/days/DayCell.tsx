@@ -10,8 +10,8 @@ import { useLocale } from '../../state/stores';
 import { inkOf } from '../../theme/palette';
 import { HOLD_MS, RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
+import { Touchable } from '../UI/buttons/Touchable';
 import { Icon } from '../UI/Icon';
-import { Tappable } from '../UI/Tappable';
 import { Text } from '../UI/Text';
 
 type Props = {
@@ -44,7 +44,7 @@ export const DayCell = memo(function DayCell({
   ];
 
   return (
-    <Tappable
+    <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={() => onPress(day)}
@@ -65,7 +65,7 @@ export const DayCell = memo(function DayCell({
           <View style={[styles.noteDot, { backgroundColor: inkOf(palette, look.tone) }]} />
         )}
       </View>
-    </Tappable>
+    </Touchable>
   );
 });
 

@@ -12,11 +12,11 @@ import type { Status } from '../../core/attendance/types';
 import type { Day } from '../../core/time/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
-import { useDayActions } from '../../state/dayEdits';
+import { useDayActions } from '../../state/days';
 import { useLocale } from '../../state/stores';
-import { Button } from '../UI/Button';
-import { Field } from '../UI/Field';
-import { Sheet } from '../UI/Sheet';
+import { Button } from '../UI/buttons/Button';
+import { Field } from '../UI/forms/Field';
+import { Sheet } from '../UI/overlays/Sheet';
 
 type Props = { day: CalendarDay; today: Day; onClose: () => void };
 
@@ -42,7 +42,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
     return canClose;
   }
 
-  function log(picked: Status): void {
+  function handleLog(picked: Status): void {
     closeIf(note.ok && edits.log([day.date], picked, note.value));
   }
 
@@ -56,7 +56,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
     return isKept;
   }
 
-  const close = (): boolean => closeIf(keepNote());
+  const handleClose = (): boolean => closeIf(keepNote());
 
   function discardNote(revertTo: string | null): void {
     setNoteText(revertTo ?? '');
@@ -65,33 +65,33 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   }
 
   // A deleted entry takes its note with it. Clearing a plan leaves a typed note to be dealt with.
-  function clear(): void {
+  function handleClear(): void {
     if (!edits.clear([day.date])) return;
     if (day.entry) discardNote(null);
-    else close();
+    else handleClose();
   }
 
-  function openNote(id: string): void {
-    if (close()) navigation.navigate('NoteEditor', { id });
+  function handleOpenNote(id: string): void {
+    if (handleClose()) navigation.navigate('NoteEditor', { id });
   }
 
   return (
     <Sheet
       title={dayTitle(day.date, locale)}
       subtitle={day.entry?.source === 'auto' ? `${status} · detected automatically` : status}
-      onClose={close}
+      onClose={handleClose}
     >
       {day.entry && <OfficeVisit entry={day.entry} />}
       {canLog && (
         <>
-          <StatusButtons current={day.entry?.status} onPick={log} tinted />
+          <StatusButtons current={day.entry?.status} onPick={handleLog} tinted />
           <Field
             label="Note"
             placeholder="Optional"
             value={noteText}
             onChangeText={setNoteText}
             returnKeyType="done"
-            onSubmitEditing={day.entry && close}
+            onSubmitEditing={day.entry && handleClose}
             error={note.error ?? (needsStatus ? 'Pick a status to keep this note.' : null)}
           />
         </>
@@ -115,7 +115,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           onPress={() => closeIf(edits.plan([day.date], 'leave'))}
         />
       )}
-      <LinkedNotes date={day.date} onOpen={openNote} />
+      <LinkedNotes date={day.date} onOpen={handleOpenNote} />
       <HolidayButton day={day} name={holidayName} onDone={() => keepNote() && onClose()} />
       {(day.entry ?? day.plan) && (
         <Button
@@ -124,7 +124,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           icon="trash-outline"
           look="plain"
           hue="danger"
-          onPress={clear}
+          onPress={handleClear}
         />
       )}
     </Sheet>

@@ -4,7 +4,7 @@ import { HolidayForm } from './HolidayForm';
 import type { HolidayName } from './useHolidayName';
 import type { CalendarDay } from '../../core/attendance/calendar';
 import { useHolidayActions } from '../../state/holidays';
-import { Button } from '../UI/Button';
+import { Button } from '../UI/buttons/Button';
 
 type Props = { day: CalendarDay; name: HolidayName; onDone: () => void };
 

@@ -5,8 +5,8 @@ import { parseOptionalText } from '../../core/input/parsed';
 import type { Day } from '../../core/time/days';
 import { KIND_NAMES } from '../../core/wording/days';
 import { useHolidayActions } from '../../state/holidays';
-import { Button } from '../UI/Button';
-import { Field } from '../UI/Field';
+import { Button } from '../UI/buttons/Button';
+import { Field } from '../UI/forms/Field';
 
 type Props = { date: Day; name: HolidayName; onSaved: () => void; onDiscarded: () => void };
 

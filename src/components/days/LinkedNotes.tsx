@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { Day } from '../../core/time/days';
 import { noteTitle } from '../../core/wording/notes';
 import { useLinkedNotes } from '../../state/linkedNotes';
-import { Group } from '../UI/Group';
-import { ReadError } from '../UI/ReadError';
-import { LinkRow } from '../UI/Row';
+import { ReadError } from '../UI/feedback/ReadError';
+import { Group } from '../UI/layout/Group';
+import { LinkRow } from '../UI/layout/Row';
 
 export function LinkedNotes({
   date,

@@ -7,8 +7,8 @@ import { KIND_NAMES } from '../../core/wording/days';
 import type { Hue, Tone } from '../../theme/palette';
 import { RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
+import { Touchable } from '../UI/buttons/Touchable';
 import { Icon } from '../UI/Icon';
-import { Tappable } from '../UI/Tappable';
 import { Text } from '../UI/Text';
 
 type Props = {
@@ -35,7 +35,7 @@ export function StatusButtons({ current, onPick, tinted, disabled }: Props): Rea
         const selected = status === current;
         const { backgroundColor, tone } = lookOf(hue, selected);
         return (
-          <Tappable
+          <Touchable
             key={status}
             aria-label={KIND_NAMES[status]}
             aria-selected={selected}
@@ -56,7 +56,7 @@ export function StatusButtons({ current, onPick, tinted, disabled }: Props): Rea
                 <Icon name="checkmark-circle" tone={tone} />
               </View>
             )}
-          </Tappable>
+          </Touchable>
         );
       })}
     </View>

@@ -5,7 +5,7 @@ import { STATUS_LOOKS } from './dayLooks';
 import { STATUSES, type Status } from '../../core/attendance/types';
 import { KIND_NAMES } from '../../core/wording/days';
 import { usePalette } from '../../theme/useTheme';
-import { Tappable } from '../UI/Tappable';
+import { Touchable } from '../UI/buttons/Touchable';
 import { Text } from '../UI/Text';
 
 type Props = {
@@ -22,7 +22,7 @@ export function StatusChips({ subject, onPick }: Props): ReactElement {
       {STATUSES.map((status) => {
         const { hue } = STATUS_LOOKS[status];
         return (
-          <Tappable
+          <Touchable
             key={status}
             aria-label={`Log ${subject} as ${KIND_NAMES[status]}`}
             onPress={() => onPick(status)}
@@ -33,7 +33,7 @@ export function StatusChips({ subject, onPick }: Props): ReactElement {
                 {KIND_NAMES[status]}
               </Text>
             </View>
-          </Tappable>
+          </Touchable>
         );
       })}
     </View>

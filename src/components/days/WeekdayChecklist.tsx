@@ -4,8 +4,8 @@ import type { Weekday } from '../../core/time/days';
 import { toggleWeekday, weekOrder } from '../../core/time/weeks';
 import { weekdayName } from '../../core/wording/dates';
 import { useLocale } from '../../state/stores';
-import { Group } from '../UI/Group';
-import { CheckRow } from '../UI/Row';
+import { Group } from '../UI/layout/Group';
+import { CheckRow } from '../UI/layout/Row';
 
 type Props = { chosen: Weekday[]; onChange: (chosen: Weekday[]) => void };
 

@@ -5,7 +5,7 @@ import type { Weekday } from '../../core/time/days';
 import { weekOrder } from '../../core/time/weeks';
 import { weekdayName } from '../../core/wording/dates';
 import { useLocale } from '../../state/stores';
-import { Tappable } from '../UI/Tappable';
+import { Touchable } from '../UI/buttons/Touchable';
 import { Text } from '../UI/Text';
 
 export function WeekdayHeadings({
@@ -28,14 +28,14 @@ export function WeekdayHeadings({
         </View>
       );
     return (
-      <Tappable
+      <Touchable
         key={weekday}
         aria-label={`Select ${weekdayName(weekday)}s`}
         onPress={() => onSelect(weekday)}
         style={styles.heading}
       >
         {name}
-      </Tappable>
+      </Touchable>
     );
   }
 

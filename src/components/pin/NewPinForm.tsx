@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { PinField } from './PinField';
 import { parsePin } from '../../core/tools/secrets';
 import { usePinStore } from '../../state/stores';
-import { Button } from '../UI/Button';
-import { Card } from '../UI/Card';
+import { Button } from '../UI/buttons/Button';
+import { Card } from '../UI/layout/Card';
 import { Text } from '../UI/Text';
 
 export function NewPinForm({ title, onDone }: { title: string; onDone: () => void }): ReactElement {
@@ -16,7 +16,7 @@ export function NewPinForm({ title, onDone }: { title: string; onDone: () => voi
   const pin = parsePin(first);
   const differs = pin.ok && pin.value !== second.trim();
 
-  async function save(): Promise<void> {
+  async function handleSave(): Promise<void> {
     setTriedToSave(true);
     if (pin.ok && !differs && (await setPin(pin.value))) onDone();
   }
@@ -35,10 +35,10 @@ export function NewPinForm({ title, onDone }: { title: string; onDone: () => voi
         label="Repeat the PIN"
         value={second}
         onChangeText={setSecond}
-        onSubmitEditing={save}
+        onSubmitEditing={handleSave}
         error={triedToSave && differs ? 'The two PINs don’t match.' : null}
       />
-      <Button label="Save PIN" busy={isBusy} onPress={save} />
+      <Button label="Save PIN" busy={isBusy} onPress={handleSave} />
     </Card>
   );
 }

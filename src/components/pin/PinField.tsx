@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Field } from '../UI/Field';
+import { Field } from '../UI/forms/Field';
 
 export function PinField(props: ComponentProps<typeof Field>): ReactElement {
   return (

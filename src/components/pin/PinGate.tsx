@@ -4,8 +4,8 @@ import { NewPinForm } from './NewPinForm';
 import { UnlockForm } from './UnlockForm';
 import { usePinStore } from '../../state/stores';
 import { NO_SECURE_STORE } from '../../state/stores/pin';
-import { ConfirmedButton } from '../UI/ConfirmedButton';
-import { EmptyState } from '../UI/EmptyState';
+import { ConfirmedButton } from '../UI/buttons/ConfirmedButton';
+import { EmptyState } from '../UI/feedback/EmptyState';
 
 const RESET = {
   question: 'Erase all secrets?',
@@ -13,7 +13,7 @@ const RESET = {
   verb: 'Erase',
 };
 
-/** Asks for the PIN, or has one set if there is none. Every way to the secrets goes through it. */
+/** Asks for the PIN, or for a new one if there is none. Every way to the secrets goes through it. */
 export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null {
   const gate = usePinStore((state) => state.gate);
   const readGate = usePinStore((state) => state.readGate);
@@ -22,11 +22,11 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
 
   // It opens through state, so that a check that ends after the gate has gone opens nothing.
   const [isOpen, setOpen] = useState(false);
-  const handleOpen = useEffectEvent(onOpen);
+  const reportOpen = useEffectEvent(onOpen);
   useEffect(() => {
-    if (isOpen) handleOpen();
+    if (isOpen) reportOpen();
   }, [isOpen]);
-  const open = (): void => setOpen(true);
+  const handleOpen = (): void => setOpen(true);
 
   if (gate === null) return null;
   if (gate === 'unreadable') {
@@ -39,7 +39,7 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
       />
     );
   }
-  if (gate.state === 'unset') return <NewPinForm title="Set a PIN" onDone={open} />;
+  if (gate.state === 'unset') return <NewPinForm title="Set a PIN" onDone={handleOpen} />;
   if (gate.state === 'orphaned') {
     return (
       <>
@@ -55,7 +55,7 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
   }
   return (
     <>
-      <UnlockForm tries={gate.tries} onOpen={open} />
+      <UnlockForm tries={gate.tries} onOpen={handleOpen} />
       <ConfirmedButton label="Forgot PIN?" {...RESET} onConfirm={reset} />
     </>
   );

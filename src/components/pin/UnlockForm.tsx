@@ -1,15 +1,21 @@
 import { useState, type ReactElement } from 'react';
 
 import { PinField } from './PinField';
-import { lockedSeconds, parsePin, triesLeft, type Tries } from '../../core/tools/secrets';
+import { lockedSeconds, parsePin, triesLeft, type PinAttempts } from '../../core/tools/secrets';
 import { countOf } from '../../core/wording/amounts';
 import { useNow } from '../../hooks/useNow';
 import { usePinStore } from '../../state/stores';
-import { Button } from '../UI/Button';
-import { Card } from '../UI/Card';
-import { Remark } from '../UI/Remark';
+import { Button } from '../UI/buttons/Button';
+import { IconText } from '../UI/IconText';
+import { Card } from '../UI/layout/Card';
 
-export function UnlockForm({ tries, onOpen }: { tries: Tries; onOpen: () => void }): ReactElement {
+export function UnlockForm({
+  tries,
+  onOpen,
+}: {
+  tries: PinAttempts;
+  onOpen: () => void;
+}): ReactElement {
   const tryPin = usePinStore((state) => state.tryPin);
   const isBusy = usePinStore((state) => state.isBusy);
   const [text, setText] = useState('');
@@ -21,7 +27,7 @@ export function UnlockForm({ tries, onOpen }: { tries: Tries; onOpen: () => void
       ? `Wrong PIN. ${countOf(triesLeft(tries), 'try', 'tries')} left.`
       : null;
 
-  async function unlock(): Promise<void> {
+  async function handleUnlock(): Promise<void> {
     const pin = parsePin(text);
     setTypo(pin.error);
     if (!pin.ok) return;
@@ -37,11 +43,17 @@ export function UnlockForm({ tries, onOpen }: { tries: Tries; onOpen: () => void
         autoFocus
         value={text}
         onChangeText={setText}
-        onSubmitEditing={unlock}
+        onSubmitEditing={handleUnlock}
         error={wait > 0 ? 'Too many wrong tries.' : (typo ?? wrong)}
       />
-      {wait > 0 && <Remark icon="time-outline" text={`Try again in ${wait} s.`} />}
-      <Button label="Unlock" icon="lock-open" disabled={wait > 0} busy={isBusy} onPress={unlock} />
+      {wait > 0 && <IconText icon="time-outline" text={`Try again in ${wait} s.`} />}
+      <Button
+        label="Unlock"
+        icon="lock-open"
+        disabled={wait > 0}
+        busy={isBusy}
+        onPress={handleUnlock}
+      />
     </Card>
   );
 }

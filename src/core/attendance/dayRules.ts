@@ -1,5 +1,5 @@
 import type { CalendarDay } from './calendar';
-import { Refusal } from '../input/errors';
+import { UserError } from '../input/errors';
 import { parseOptionalText, type Parsed } from '../input/parsed';
 import type { Day, Weekday } from '../time/days';
 
@@ -15,17 +15,17 @@ const REFUSALS = {
   'in the past': 'A past day can’t be planned.',
 };
 
-export type Obstacle = keyof typeof REFUSALS;
+export type SkipReason = keyof typeof REFUSALS;
 
 /** Why the day can't take a new entry, or null when it can. */
-export function whyNotLog(day: CalendarDay, today: Day): Obstacle | null {
+export function whyNotLog(day: CalendarDay, today: Day): SkipReason | null {
   if (day.entry) return 'already logged';
   if (isBlocked(day)) return 'weekend';
   return day.date > today ? 'in the future' : null;
 }
 
 /** An entry can always be corrected, even on what is now a weekend or a future day. */
-export function whyNotSetStatus(day: CalendarDay, today: Day): Obstacle | null {
+export function whyNotSetStatus(day: CalendarDay, today: Day): SkipReason | null {
   return day.entry ? null : whyNotLog(day, today);
 }
 
@@ -35,7 +35,7 @@ export function isBlocked({ kind }: CalendarDay): boolean {
 }
 
 /** Why the day can't take a plan, or null when it can. */
-export function whyNotPlan(day: CalendarDay, today: Day): Obstacle | null {
+export function whyNotPlan(day: CalendarDay, today: Day): SkipReason | null {
   if (day.entry) return 'already logged';
   if (day.kind === 'weekend' || day.kind === 'holiday') return day.kind;
   return day.date < today ? 'in the past' : null;
@@ -46,9 +46,9 @@ export function isPlanOffered(day: CalendarDay, today: Day): boolean {
   return day.date > today && whyNotPlan(day, today) === null;
 }
 
-export function refuseIfAny(obstacles: (Obstacle | null)[]): void {
+export function assertAllowed(obstacles: (SkipReason | null)[]): void {
   const obstacle = obstacles.find(Boolean);
-  if (obstacle) throw new Refusal(REFUSALS[obstacle]);
+  if (obstacle) throw new UserError(REFUSALS[obstacle]);
 }
 
 export function whyNotWeekend(weekendDays: Weekday[]): string | null {

@@ -1,4 +1,4 @@
-import { whereabouts } from './detection';
+import { proximityOf } from './detection';
 import { OFFICE } from '../../../dev/sample';
 import { northOfTheOffice } from '../../../test/helpers/auto';
 
@@ -18,6 +18,6 @@ test.each([
   (metres, accuracyM, age, where) => {
     const position = { ...northOfTheOffice(metres, accuracyM), takenAt: 0 };
 
-    expect(whereabouts(position, OFFICE, new Date(age * 1000))).toBe(where);
+    expect(proximityOf(position, OFFICE, new Date(age * 1000))).toBe(where);
   },
 );

@@ -40,18 +40,18 @@ export type Arrival = {
   plan?: Plan;
 };
 
-export type Whereabouts = 'inside' | 'outside' | 'unknown';
+export type Proximity = 'inside' | 'outside' | 'unknown';
 
 export function isAccurate({ accuracyM }: Position): boolean {
   return accuracyM >= 0 && accuracyM <= COARSEST_M;
 }
 
 /** A coarse position can rule the office out, but only an accurate one puts the user in it. */
-export function whereabouts(
+export function proximityOf(
   position: Position | null,
   office: OfficeLocation,
   now: Date,
-): Whereabouts {
+): Proximity {
   // iOS marks an invalid position with a negative accuracy.
   if (!position || position.accuracyM < 0) return 'unknown';
   if (now.getTime() - position.takenAt > OLDEST_MS) return 'unknown';

@@ -1,7 +1,7 @@
 import type { Point } from './coordinates';
-import { fold } from '../input/normalize';
+import { normalizeForSearch } from '../input/normalize';
 
-const MOST_MATCHES = 5;
+const MAX_MATCHES = 5;
 
 export type Place = Point & { name: string; region: string };
 
@@ -14,7 +14,7 @@ export type PlaceList = {
 };
 
 export function placeKey(text: string): string {
-  return fold(text.replace(/[-,.()]/g, ' ')).replaceAll("'", '');
+  return normalizeForSearch(text.replace(/[-,.()]/g, ' ')).replaceAll("'", '');
 }
 
 function hasWordStarting(key: string, word: string): boolean {
@@ -37,7 +37,7 @@ export function findPlaces({ regions, regionKeys, places }: PlaceList, query: st
       hasWordStarting(key, first) &&
       rest.every((word) => hasWordStarting(key, word) || hasWordStarting(regionKey, word));
     if (fits) matches.push({ name, region, lat, lon });
-    if (matches.length === MOST_MATCHES) break;
+    if (matches.length === MAX_MATCHES) break;
   }
   return matches;
 }

@@ -1,6 +1,6 @@
 // The weekend, holidays and targets decide a month's figures. So in a merge, a month takes each
 // of them whole from one side.
-import type { Everything } from './format';
+import type { UserData } from './format';
 import { monthOf, eachMonth, yearOf, type Month } from '../time/days';
 
 export type FileMonths = {
@@ -18,12 +18,12 @@ function earliest(months: Iterable<Month>, latest: Month): Month {
   return [...months].reduce((first, month) => (month < first ? month : first), latest);
 }
 
-function loggedMonths({ entries }: Everything): Set<Month> {
+function loggedMonths({ entries }: UserData): Set<Month> {
   return new Set(entries.map(({ date }) => monthOf(date)));
 }
 
 /** Which months take a rule from the file. */
-export function fileMonths(phone: Everything, file: Everything, thisMonth: Month): FileMonths {
+export function fileMonths(phone: UserData, file: UserData, thisMonth: Month): FileMonths {
   const onPhone = loggedMonths(phone);
   const inFile = loggedMonths(file);
   const phoneStart = earliest(onPhone, thisMonth);

@@ -5,7 +5,7 @@ import * as schema from './schemas';
 
 export const APP = 'lanyard';
 export const VERSION = 1;
-export const MOST_BYTES = 50 * 1024 * 1024;
+export const MAX_BYTES = 50 * 1024 * 1024;
 
 function firstRepeat(keys: string[]): string | undefined {
   const seen = new Set<string>();
@@ -32,7 +32,7 @@ function listOf<Key extends string, Row extends Record<Key, string>>(
   return v.nullish(list, []);
 }
 
-const everything = v.object({
+const userData = v.object({
   settings: schema.settings,
   entries: listOf(schema.dayEntry, 'date'),
   plans: listOf(schema.plan, 'date'),
@@ -49,11 +49,11 @@ const everything = v.object({
 });
 
 /** All that the user has stored, secrets aside. */
-export type Everything = v.InferOutput<typeof everything>;
+export type UserData = v.InferOutput<typeof userData>;
 
 export const backup = v.object({
   exportedAt: field.timestamp,
-  ...everything.entries,
+  ...userData.entries,
   secrets: listOf(schema.openSecret, 'id'),
 });
 

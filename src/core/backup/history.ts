@@ -1,11 +1,11 @@
-import type { Backup, Everything } from './format';
+import type { Backup, UserData } from './format';
 import { byKey } from './rows';
 
 /** `part` is a key of the backup. The office and the payday are single, so their `key` is empty. */
 export type Deletion = { part: string; key: string; deletedAt: string };
 
 /** What the phone holds, and what it remembers of the user's changes. */
-export type PhoneData = Everything & {
+export type PhoneData = UserData & {
   secrets: { id: string }[];
   changedSettings: Set<string>;
   deletions: Deletion[];
@@ -26,14 +26,14 @@ export function everHeld(phone: PhoneData, part: 'pastWeekends' | 'holidays' | '
 }
 
 /** The file, with each record deleted since it was made giving way to what took its place. */
-export function withoutDeleted(file: Backup, phone: PhoneData): Everything {
+export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
   const deletedIn = (part: keyof Backup): Set<string> =>
     keysDeletedSince(phone.deletions, part, file.exportedAt);
 
   function remaining<Key extends string, Row extends Record<Key, string>>(
     part: keyof Backup,
     key: Key,
-    rowsOf: (side: Everything) => Row[],
+    rowsOf: (side: UserData) => Row[],
   ): Row[] {
     const deleted = deletedIn(part);
     const onPhone = byKey(key, rowsOf(phone));

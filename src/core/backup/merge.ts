@@ -1,5 +1,5 @@
 import { fileMonths } from './fileMonths';
-import { type Backup, type Everything } from './format';
+import { type Backup, type UserData } from './format';
 import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
 import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
 import { mergedTargets } from './mergeTargets';
@@ -27,7 +27,7 @@ function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Se
 }
 
 /** Adds what the phone never had, and undoes nothing that the user did since the file was made. */
-export function merged(phone: PhoneData, backup: Backup, options: MergeOptions): Everything {
+export function merged(phone: PhoneData, backup: Backup, options: MergeOptions): UserData {
   const file = options.restoresDeleted ? backup : withoutDeleted(backup, phone);
   const months = fileMonths(phone, file, options.thisMonth);
 

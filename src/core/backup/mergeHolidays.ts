@@ -1,5 +1,5 @@
 import type { FileMonths } from './fileMonths';
-import type { Everything } from './format';
+import type { UserData } from './format';
 import { everHeld, type PhoneData } from './history';
 import { byKey, union } from './rows';
 import type { Holiday, HolidayList } from '../holidays/types';
@@ -20,7 +20,7 @@ function coveredByList(holidays: Holiday[]): (date: Day) => boolean {
   return (date) => monthOf(date) >= monthOf(first) && yearOf(date) <= yearOf(last);
 }
 
-export function mergedHolidays(phone: PhoneData, file: Everything, months: FileMonths): Holidays {
+export function mergedHolidays(phone: PhoneData, file: UserData, months: FileMonths): Holidays {
   const isSet = phone.changedSettings.has('holidayList') || everHeld(phone, 'holidays');
   const isFromFile = isSet
     ? months.ifSet(phone.holidays.filter(isListed).map(({ date }) => monthOf(date)))
@@ -40,7 +40,7 @@ export function mergedHolidays(phone: PhoneData, file: Everything, months: FileM
 }
 
 /** The list that lets the file's listed days return, or null if that would mix two lists. */
-function listRestoring({ holidays, holidayList }: Holidays, file: Everything): HolidayList | null {
+function listRestoring({ holidays, holidayList }: Holidays, file: UserData): HolidayList | null {
   const fileList = file.settings.holidayList;
   const inFile = byKey('date', file.holidays);
   if (!holidayList)
@@ -58,7 +58,7 @@ function listRestoring({ holidays, holidayList }: Holidays, file: Everything): H
 /** Brings back the file's holidays on the deleted dates. */
 export function withHolidaysRestored(
   current: Holidays,
-  file: Everything,
+  file: UserData,
   deleted: Set<Day>,
 ): Holidays {
   const held = byKey('date', current.holidays);

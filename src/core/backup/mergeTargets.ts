@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { FileMonths } from './fileMonths';
-import type { Everything } from './format';
+import type { UserData } from './format';
 import { everHeld, type PhoneData } from './history';
 import { byKey } from './rows';
 import type { MonthTarget } from '../targets/types';
@@ -12,11 +12,7 @@ function carriedTo(month: Month, target: MonthTarget | undefined): MonthTarget {
 }
 
 /** A target carries forward, so a row is added wherever the wrong side's would carry on. */
-export function mergedTargets(
-  phone: PhoneData,
-  file: Everything,
-  months: FileMonths,
-): MonthTarget[] {
+export function mergedTargets(phone: PhoneData, file: UserData, months: FileMonths): MonthTarget[] {
   const phoneRows = byKey('month', phone.targets);
   const fileRows = byKey('month', file.targets);
   const isFromFile = everHeld(phone, 'targets')

@@ -1,5 +1,5 @@
 import type { FileMonths } from './fileMonths';
-import type { Everything } from './format';
+import type { UserData } from './format';
 import { everHeld, type PhoneData } from './history';
 import { union } from './rows';
 import type { Month, Weekday } from '../time/days';
@@ -7,9 +7,9 @@ import { sameWeekdays } from '../time/weeks';
 
 export function mergedWeekends(
   phone: PhoneData,
-  file: Everything,
+  file: UserData,
   months: FileMonths,
-): { weekendDays: Weekday[]; pastWeekends: Everything['pastWeekends'] } {
+): { weekendDays: Weekday[]; pastWeekends: UserData['pastWeekends'] } {
   const isSet = phone.changedSettings.has('weekendDays') || everHeld(phone, 'pastWeekends');
   const isFromFile = isSet ? (month: Month) => months.earlier.includes(month) : months.ifUnset;
   const { weekendDays } = (isSet ? phone : file).settings;

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { APP, backup, MOST_BYTES, VERSION, type Backup } from './format';
+import { APP, backup, MAX_BYTES, VERSION, type Backup } from './format';
 import { measureJson } from './measure';
-import { Refusal } from '../input/errors';
+import { UserError } from '../input/errors';
 
 const DEEPEST = 32;
 // More than 50 MB of real records hold, and few enough to fit in a phone's memory once parsed.
@@ -10,12 +10,12 @@ const MOST_VALUES = 3_000_000;
 
 const header = v.object({ app: v.literal(APP), schemaVersion: v.optional(v.unknown()) });
 
-export function notRecognized(cause: string): Refusal {
-  return new Refusal(`File not recognized: ${cause}.`);
+export function notRecognized(cause: string): UserError {
+  return new UserError(`File not recognized: ${cause}.`);
 }
 
-export function refuseIfTooLarge(bytes: number): void {
-  if (bytes > MOST_BYTES) throw notRecognized('it is over 50 MB');
+export function assertImportSize(bytes: number): void {
+  if (bytes > MAX_BYTES) throw notRecognized('it is over 50 MB');
 }
 
 /** The engine's own messages quote the file, which may hold secrets. */
@@ -38,7 +38,7 @@ function jsonIn(bytes: Uint8Array): unknown {
 }
 
 /** "entries, record 4, date "2026-02-30" is not a date" */
-function faultText({ path, input, message, type }: v.BaseIssue<unknown>): string {
+function issueText({ path, input, message, type }: v.BaseIssue<unknown>): string {
   const keys = path?.map(({ key }) => (typeof key === 'number' ? `record ${key + 1}` : key)) ?? [];
   const place = keys.join(', ');
   if (input === undefined) return `${place} is missing`;
@@ -57,6 +57,6 @@ export function parseBackup(bytes: Uint8Array): Backup {
   if (json.schemaVersion !== VERSION) throw notRecognized(`its schemaVersion is not ${VERSION}`);
 
   const result = v.safeParse(backup, json, { abortEarly: true });
-  if (!result.success) throw notRecognized(faultText(result.issues[0]));
+  if (!result.success) throw notRecognized(issueText(result.issues[0]));
   return result.output;
 }

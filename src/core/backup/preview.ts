@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Backup, Everything } from './format';
+import type { Backup, UserData } from './format';
 import { keysDeletedSince, type PhoneData } from './history';
 import { merged, secretsToAdd } from './merge';
 import { byKey } from './rows';
 import type { Month } from '../time/days';
 
-type Contents = Everything & { secrets: { id: string }[] };
+type Contents = UserData & { secrets: { id: string }[] };
 
 /** The parts of a backup that a user can see. */
 export type Part = Exclude<keyof Contents, 'overruledDays'>;

@@ -7,7 +7,7 @@ import { SOURCES, STATUSES } from '../attendance/types';
 import { RADIUS_M } from '../auto/coordinates';
 import { LINE_LIMIT } from '../input/parsed';
 import { DEFAULT_SETTINGS } from '../settings/settings';
-import { LONGEST_FOCUS_MIN } from '../tools/focus';
+import { MAX_FOCUS_MIN } from '../tools/focus';
 import { BODY_LIMIT, fitsBodyLimit } from '../tools/notes';
 import { parseSecretValue } from '../tools/secrets';
 import { FOCUS_STATES, REPEAT_TYPES } from '../tools/types';
@@ -118,8 +118,8 @@ export const coffeeDay = v.object({ date: field.day, count: field.whole(0) });
 export const focusSession = v.object({
   id: field.line,
   startedAt: field.timestamp,
-  plannedMin: field.whole(1, LONGEST_FOCUS_MIN),
-  actualSec: field.whole(0, LONGEST_FOCUS_MIN * 60),
+  plannedMin: field.whole(1, MAX_FOCUS_MIN),
+  actualSec: field.whole(0, MAX_FOCUS_MIN * 60),
   state: field.oneOf(...FOCUS_STATES),
   pausedAt: field.orNull(field.timestamp),
   pausedMs: v.nullish(field.whole(Number.MIN_SAFE_INTEGER), 0),

@@ -1,7 +1,7 @@
 import type { Holiday, HolidayList } from './types';
-import { fold } from '../input/normalize';
+import { normalizeForSearch } from '../input/normalize';
 import { dayIn, daysBetween, monthOf, shiftDay, yearOf, type Day } from '../time/days';
-import type { Reach } from '../time/periods';
+import type { ChangeScope } from '../time/periods';
 
 export const EPOCH: Day = '2020-01-01';
 
@@ -40,7 +40,7 @@ function tickName({ name }: NamedDay): string {
 
 /** This year's and next year's holidays, by the name that the user ticks. */
 function tickableDays(data: HolidayData, area: Area, today: Day): NamedDay[] {
-  const holidays = holidaysOf(data, area, `${yearOf(today)}-01-01`, fillHorizon(today));
+  const holidays = holidaysOf(data, area, `${yearOf(today)}-01-01`, lastStoredDay(today));
   return holidays.map((holiday) => ({ date: holiday.date, name: tickName(holiday) }));
 }
 
@@ -62,13 +62,13 @@ export function observedHolidays(data: HolidayData, list: HolidayList, from: Day
 }
 
 /** The first day that a newly chosen list applies to. */
-export function listStart(reach: Reach, today: Day, firstEntry: Day | null): Day {
-  if (reach === 'fromThisMonth') return dayIn(monthOf(today), 1);
+export function listStart(scope: ChangeScope, today: Day, firstEntry: Day | null): Day {
+  if (scope === 'fromThisMonth') return dayIn(monthOf(today), 1);
   return `${yearOf(firstEntry !== null && firstEntry < today ? firstEntry : today)}-01-01`;
 }
 
 /** Holidays are stored up to the end of next year. */
-export function fillHorizon(today: Day): Day {
+export function lastStoredDay(today: Day): Day {
   return `${Number(yearOf(today)) + 1}-12-31`;
 }
 
@@ -81,9 +81,9 @@ export function findAreas(
   areas: Record<string, { name: string }>,
   query: string,
 ): { code: string; name: string }[] {
-  const wanted = fold(query);
+  const wanted = normalizeForSearch(query);
   return Object.entries(areas)
-    .map(([code, { name }]) => ({ code, name, key: fold(name) }))
+    .map(([code, { name }]) => ({ code, name, key: normalizeForSearch(name) }))
     .filter(({ key }) => key.includes(wanted))
     .sort((a, b) => (a.key < b.key ? -1 : 1));
 }

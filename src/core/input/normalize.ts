@@ -16,7 +16,7 @@ const PLAIN: Record<string, string> = {
 const PIECE = /.{1,500}/gu;
 
 /** Text as a search compares it: no case, no accents, no stray spaces. */
-export function fold(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text
     .toLowerCase()
     .replace(PIECE, (piece) => piece.normalize('NFD'))

@@ -1,4 +1,4 @@
-import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER, type Alert } from './alert';
+import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER, type AppNotification } from './types';
 import type { CalendarDay } from '../attendance/calendar';
 import { splitWallTime, wallTime, type Time, type WallTime } from '../time/clock';
 import type { Day, Weekday } from '../time/days';
@@ -10,7 +10,7 @@ import { dayTitle } from '../wording/dates';
 
 const DATES_AHEAD = 12;
 
-export type AlertSources = {
+export type NotificationSources = {
   weekendDays: Weekday[];
   reminders: Reminder[];
   salary: SalaryReminder | null;
@@ -19,7 +19,7 @@ export type AlertSources = {
 };
 
 /** One time on the wall clock at which a record notifies. */
-export type Firing = Omit<Alert, 'id' | 'trigger'> & { at: WallTime };
+export type Firing = Omit<AppNotification, 'id' | 'trigger'> & { at: WallTime };
 
 /** The day to start from, for a record that notifies at the given time. */
 type FirstDay = (time: Time) => Day;
@@ -41,7 +41,10 @@ export function reminderFirings(
   }));
 }
 
-export function salaryFirings({ salary, weekendDays }: AlertSources, firstDay: FirstDay): Firing[] {
+export function salaryFirings(
+  { salary, weekendDays }: NotificationSources,
+  firstDay: FirstDay,
+): Firing[] {
   if (!salary?.enabled) return [];
   return nextPaydays(salary, weekendDays, firstDay(salary.time), DATES_AHEAD).map((day) => ({
     owner: SALARY_OWNER,
@@ -52,7 +55,7 @@ export function salaryFirings({ salary, weekendDays }: AlertSources, firstDay: F
   }));
 }
 
-export function checkInFirings({ checkIn }: AlertSources, firstDay: FirstDay): Firing[] {
+export function checkInFirings({ checkIn }: NotificationSources, firstDay: FirstDay): Firing[] {
   if (!checkIn) return [];
   const from = firstDay(checkIn.time);
   return checkIn.days
@@ -68,7 +71,11 @@ export function checkInFirings({ checkIn }: AlertSources, firstDay: FirstDay): F
 }
 
 /** The owner's firing at that time, if the records call for one. */
-export function firingAt(sources: AlertSources, owner: string, at: WallTime): Firing | undefined {
+export function firingAt(
+  sources: NotificationSources,
+  owner: string,
+  at: WallTime,
+): Firing | undefined {
   const firstDay = (): Day => splitWallTime(at).day;
   const reminder = sources.reminders.find(({ id }) => reminderOwner(id) === owner);
   const firings = reminder

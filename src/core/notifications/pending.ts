@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { FOCUS_OWNER, repeatsAround, wallTimeOf, type Alert } from './alert';
-import { firingAt, type AlertSources } from './firings';
-import { datedAlert, focusAlert } from './plan';
+import { firingAt, type NotificationSources } from './firings';
+import { datedNotification, focusNotification } from './plan';
+import { FOCUS_OWNER, repeatsAround, wallTimeOf, type AppNotification } from './types';
 import { instantOf, readClock, splitWallTime, type Clock } from '../time/clock';
 
 /** The phone takes no date that is too near, so this is what "at once" means. */
@@ -10,41 +10,49 @@ export const AT_ONCE_MS = 5000;
 // How late Android may deliver an alarm that is not exact.
 const LATEST_MS = millisecondsInHour;
 
-function isSameAlert(a: Alert, b: Alert): boolean {
-  const textOf = ({ setAt, ...alert }: Alert): string => JSON.stringify(alert);
+function isSameNotification(a: AppNotification, b: AppNotification): boolean {
+  const textOf = ({ setAt, ...notification }: AppNotification): string =>
+    JSON.stringify(notification);
   return a.id === b.id && textOf(a) === textOf(b);
 }
 
-export function includesAlert(alerts: Alert[], wanted: Alert): boolean {
-  return alerts.some((alert) => isSameAlert(alert, wanted));
+export function includesNotification(
+  notifications: AppNotification[],
+  wanted: AppNotification,
+): boolean {
+  return notifications.some((notification) => isSameNotification(notification, wanted));
 }
 
 /**
- * The pending alerts whose time has passed, and that the records still call for. One that Android
+ * The pending notifications whose time has passed, and that the records still call for. One that Android
  * is late with stays as it is. One whose time a flight east skipped is brought forward.
  */
-export function overdueAlerts(pending: Alert[], sources: AlertSources, clock: Clock): Alert[] {
+export function overdueNotifications(
+  pending: AppNotification[],
+  sources: NotificationSources,
+  clock: Clock,
+): AppNotification[] {
   const now = clock.now().getTime();
   const { today } = readClock(clock);
 
-  return pending.flatMap((alert) => {
-    const { owner, trigger } = alert;
+  return pending.flatMap((notification) => {
+    const { owner, trigger } = notification;
     if (trigger.type !== 'date') return [];
     const isLate = trigger.at <= now;
     if (owner === FOCUS_OWNER) {
-      const wanted = focusAlert(sources.latestFocus);
-      return isLate && wanted && isSameAlert(alert, wanted) ? alert : [];
+      const wanted = focusNotification(sources.latestFocus);
+      return isLate && wanted && isSameNotification(notification, wanted) ? notification : [];
     }
 
-    const at = wallTimeOf(alert);
+    const at = wallTimeOf(notification);
     const isSkipped = splitWallTime(at).day <= today && instantOf(at, clock.timeZone()) <= now;
     const firing = (isLate || isSkipped) && firingAt(sources, owner, at);
-    return firing ? datedAlert(firing, Math.min(trigger.at, now + AT_ONCE_MS)) : [];
+    return firing ? datedNotification(firing, Math.min(trigger.at, now + AT_ONCE_MS)) : [];
   });
 }
 
-/** Scheduling such an alert again could drop its firing, or double it. */
-export function mayBeOnItsWay({ trigger }: Alert, clock: Clock): boolean {
+/** Scheduling such a notification again could drop its firing, or double it. */
+export function mayBeDelayed({ trigger }: AppNotification, clock: Clock): boolean {
   const now = clock.now().getTime();
   if (trigger.type === 'date') return trigger.at <= now + AT_ONCE_MS;
   return repeatsAround(trigger, readClock(clock).today, 1)

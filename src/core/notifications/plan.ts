@@ -1,11 +1,11 @@
-import { datedId, FOCUS_OWNER, type Alert, type Trigger } from './alert';
 import {
   checkInFirings,
   reminderFirings,
   salaryFirings,
-  type AlertSources,
+  type NotificationSources,
   type Firing,
 } from './firings';
+import { datedId, FOCUS_OWNER, type AppNotification, type Trigger } from './types';
 import {
   compareWallTimes,
   firstDayAhead,
@@ -21,31 +21,31 @@ import type { FocusSession, Reminder } from '../tools/types';
 import { countOf } from '../wording/amounts';
 
 // iOS keeps 64, and may lose them all when it is given more.
-export const MOST_PENDING = 60;
+export const MAX_PENDING = 60;
 
 /** The notifications that should be pending, in the order that they get a slot. */
-export type AlertPlan = {
+export type NotificationPlan = {
   /** The focus timer, then every repeating trigger and each item's next firing, soonest first. */
-  essential: Alert[];
+  essential: AppNotification[];
   /** The soonest of the rest. They matter only while the app stays closed. */
-  later: Alert[];
+  later: AppNotification[];
 };
 
 /** With no `repeats`, it fires once. */
 type PlannedFiring = Firing & { repeats?: Trigger };
 
-export function datedAlert({ at, ...content }: Firing, instant: number): Alert {
+export function datedNotification({ at, ...content }: Firing, instant: number): AppNotification {
   return { id: datedId(content.owner, at), ...content, trigger: { type: 'date', at: instant } };
 }
 
-function alertFor({ repeats, ...firing }: PlannedFiring, zone: string): Alert {
-  if (!repeats) return datedAlert(firing, instantOf(firing.at, zone));
+function notificationFor({ repeats, ...firing }: PlannedFiring, zone: string): AppNotification {
+  if (!repeats) return datedNotification(firing, instantOf(firing.at, zone));
   const { at, ...content } = firing;
   const slot = repeats.type === 'weekly' ? repeats.weekday : 'daily';
   return { id: `${content.owner}:${slot}`, ...content, trigger: repeats, zone };
 }
 
-export function focusAlert(session: FocusSession | null): Alert | null {
+export function focusNotification(session: FocusSession | null): AppNotification | null {
   if (session?.state !== 'running' && session?.state !== 'done') return null;
   return {
     id: FOCUS_OWNER,
@@ -64,7 +64,11 @@ function repeatingTrigger({ at }: Firing, { repeat }: Reminder): Trigger {
 }
 
 /** `fired` has the ids of firings that have come. After a flight west, their time is ahead again. */
-export function plannedAlerts(sources: AlertSources, clock: Clock, fired: string[]): AlertPlan {
+export function plannedNotifications(
+  sources: NotificationSources,
+  clock: Clock,
+  fired: string[],
+): NotificationPlan {
   const { weekendDays, latestFocus } = sources;
   const zone = clock.timeZone();
   const now = clock.now();
@@ -94,11 +98,12 @@ export function plannedAlerts(sources: AlertSources, clock: Clock, fired: string
   }
 
   const bySoonest = (a: Firing, b: Firing): number => compareWallTimes(a.at, b.at);
-  const toAlert = (firing: PlannedFiring): Alert => alertFor(firing, zone);
-  const focus = latestFocus && endsAt(latestFocus) > now.getTime() ? focusAlert(latestFocus) : null;
-  const room = Math.max(0, MOST_PENDING - essential.length);
+  const toNotification = (firing: PlannedFiring): AppNotification => notificationFor(firing, zone);
+  const focus =
+    latestFocus && endsAt(latestFocus) > now.getTime() ? focusNotification(latestFocus) : null;
+  const room = Math.max(0, MAX_PENDING - essential.length);
   return {
-    essential: [...(focus ? [focus] : []), ...essential.sort(bySoonest).map(toAlert)],
-    later: later.sort(bySoonest).slice(0, room).map(toAlert),
+    essential: [...(focus ? [focus] : []), ...essential.sort(bySoonest).map(toNotification)],
+    later: later.sort(bySoonest).slice(0, room).map(toNotification),
   };
 }

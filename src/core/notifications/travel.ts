@@ -2,10 +2,10 @@
 // must still come exactly once.
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
-import { datedId, repeatsAround, type Alert, type DeliveredAlert } from './alert';
-import { firingAt, type AlertSources } from './firings';
+import { firingAt, type NotificationSources } from './firings';
 import { AT_ONCE_MS } from './pending';
-import { datedAlert } from './plan';
+import { datedNotification } from './plan';
+import { datedId, repeatsAround, type AppNotification, type DeliveredNotification } from './types';
 import { instantOf, readClock, type Clock } from '../time/clock';
 
 /** The dates of two zones are never further apart. */
@@ -14,9 +14,9 @@ export const ZONE_GAP_DAYS = 2;
 /** When each firing came, or is set to come, by its dated id. The phone keeps no such record. */
 export type FiringTimes = Record<string, number>;
 
-export function firingTimesOf(alerts: Alert[]): FiringTimes {
+export function firingTimesOf(notifications: AppNotification[]): FiringTimes {
   return Object.fromEntries(
-    alerts.flatMap(({ id, trigger }) => (trigger.type === 'date' ? [[id, trigger.at]] : [])),
+    notifications.flatMap(({ id, trigger }) => (trigger.type === 'date' ? [[id, trigger.at]] : [])),
   );
 }
 
@@ -28,22 +28,26 @@ export function recentlyFired(times: FiringTimes, now: Date): FiringTimes {
   );
 }
 
-export type PhoneAlerts = { pending: Alert[]; tray: DeliveredAlert[]; repeatsFollowZone: boolean };
+export type PhoneNotifications = {
+  pending: AppNotification[];
+  tray: DeliveredNotification[];
+  repeatsFollowZone: boolean;
+};
 
 /**
- * For the repeating alerts that were set in another zone: the firings that have come though their
- * time is ahead here, and the alerts owed for those whose time was skipped. Nothing says when the
+ * For the repeating notifications that were set in another zone: the firings that have come though their
+ * time is ahead here, and the notifications owed for those whose time was skipped. Nothing says when the
  * zone changed, so a firing that may not have come is taken as still due.
  */
 export function repeatsAfterTravel(
-  { pending, tray, repeatsFollowZone }: PhoneAlerts,
-  sources: AlertSources,
+  { pending, tray, repeatsFollowZone }: PhoneNotifications,
+  sources: NotificationSources,
   clock: Clock,
-): { fired: FiringTimes; owed: Alert[] } {
+): { fired: FiringTimes; owed: AppNotification[] } {
   const now = clock.now().getTime();
   const zoneHere = clock.timeZone();
   const fired: FiringTimes = {};
-  const owed: Alert[] = [];
+  const owed: AppNotification[] = [];
 
   for (const { id, owner, trigger, zone = zoneHere, setAt = 0 } of pending) {
     if (trigger.type === 'date' || zone === zoneHere) continue;
@@ -57,10 +61,13 @@ export function repeatsAfterTravel(
       const here = instantOf(at, zoneHere);
       const hasCome =
         there <= Math.min(now, keptZoneUntil) ||
-        tray.some((shown) => shown.alert.id === id && shown.at.getTime() >= Math.min(there, here));
+        tray.some(
+          (shown) => shown.notification.id === id && shown.at.getTime() >= Math.min(there, here),
+        );
 
       if (hasCome && here > now) fired[datedId(owner, at)] = there;
-      if (!hasCome && here <= now && there > now) owed.push(datedAlert(firing, now + AT_ONCE_MS));
+      if (!hasCome && here <= now && there > now)
+        owed.push(datedNotification(firing, now + AT_ONCE_MS));
     }
   }
   return { fired, owed };

@@ -1,4 +1,4 @@
-import { periodAround, periodKey, retypePeriod, shiftPeriod } from './periods';
+import { periodAround, periodKey, changePeriodType, shiftPeriod } from './periods';
 
 test.each([
   ['2026-01', '2026-Q1'],
@@ -17,5 +17,5 @@ test.each([
   ['2026-01', '2026-09'],
   ['2025-01', '2025-12'],
 ])('the year from %s narrows to the month %s', (first, key) => {
-  expect(periodKey(retypePeriod({ type: 'year', first }, 'month', '2026-09'))).toBe(key);
+  expect(periodKey(changePeriodType({ type: 'year', first }, 'month', '2026-09'))).toBe(key);
 });

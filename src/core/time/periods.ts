@@ -7,7 +7,7 @@ export type PeriodType = 'month' | 'quarter' | 'year';
 export type Period = { type: PeriodType; first: Month };
 
 /** How far back a change to the weekend or the holidays goes. */
-export type Reach = 'fromThisMonth' | 'allMonths';
+export type ChangeScope = 'fromThisMonth' | 'allMonths';
 
 const LENGTH: Record<PeriodType, number> = { month: 1, quarter: 3, year: 12 };
 
@@ -32,7 +32,7 @@ export function quarterOf(month: Month): number {
 }
 
 /** The same stretch of time at another size. Going smaller lands on its latest part so far. */
-export function retypePeriod(period: Period, type: PeriodType, thisMonth: Month): Period {
+export function changePeriodType(period: Period, type: PeriodType, thisMonth: Month): Period {
   const last = lastMonthOf(period);
   return periodAround(last < thisMonth ? last : thisMonth, type);
 }

@@ -1,11 +1,11 @@
 import type { FocusSession } from './types';
 import { parseWholeNumber, type Parsed } from '../input/parsed';
 
-export const LONGEST_FOCUS_MIN = 180;
+export const MAX_FOCUS_MIN = 180;
 
 export function parseFocusMinutes(text: string): Parsed<number> {
-  const range = { min: 1, max: LONGEST_FOCUS_MIN };
-  return parseWholeNumber(text, range, `Enter 1 to ${LONGEST_FOCUS_MIN} minutes.`);
+  const range = { min: 1, max: MAX_FOCUS_MIN };
+  return parseWholeNumber(text, range, `Enter 1 to ${MAX_FOCUS_MIN} minutes.`);
 }
 
 export function isOpen({ state }: FocusSession): boolean {

@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities/decode';
 import { FilterXSS } from 'xss';
 
 import type { Note } from './types';
-import { fold } from '../input/normalize';
+import { normalizeForSearch } from '../input/normalize';
 import { parseOptionalText } from '../input/parsed';
 
 export const BODY_LIMIT = 200_000;
@@ -47,14 +47,14 @@ export function indexNote(note: Note): IndexedNote {
   const text = visibleText(bodyHtml);
   // The cut may fall inside an emoji, whose first half is then dropped.
   const preview = text.slice(0, PREVIEW_LENGTH).replace(/[\ud800-\udbff]$/, '');
-  return { ...note, bodyHtml, preview, searchText: fold(`${note.title} ${text}`) };
+  return { ...note, bodyHtml, preview, searchText: normalizeForSearch(`${note.title} ${text}`) };
 }
 
 export function isBlank({ title, preview, linkedDate }: IndexedNote): boolean {
   return title.trim() === '' && preview === '' && linkedDate === null;
 }
 
-export function faultsOf({ title, bodyHtml }: Note): { title?: string; body?: string } {
+export function validateNote({ title, bodyHtml }: Note): { title?: string; body?: string } {
   return {
     title: parseOptionalText(title, 'title').error,
     body: fitsBodyLimit(bodyHtml) ? undefined : 'This note is too long to save. Split it in two.',
@@ -62,11 +62,11 @@ export function faultsOf({ title, bodyHtml }: Note): { title?: string; body?: st
 }
 
 /** A faulty title or body keeps its last good value, so that the rest is still saved. */
-export function withoutFaults(note: Note, lastGood: Note): Note {
-  const faults = faultsOf(note);
+export function withoutInvalidFields(note: Note, lastGood: Note): Note {
+  const errors = validateNote(note);
   return {
     ...note,
-    title: (faults.title ? lastGood : note).title,
-    bodyHtml: (faults.body ? lastGood : note).bodyHtml,
+    title: (errors.title ? lastGood : note).title,
+    bodyHtml: (errors.body ? lastGood : note).bodyHtml,
   };
 }

@@ -5,27 +5,27 @@ const LOCKOUT_MS = 60_000;
 // Some iOS versions refuse a keychain value over about 2 KB.
 const SECRET_BYTES = 2000;
 
-export type Tries = { wrong: number; lockedUntil: number };
+export type PinAttempts = { wrong: number; lockedUntil: number };
 
-export const NO_TRIES: Tries = { wrong: 0, lockedUntil: 0 };
+export const NO_ATTEMPTS: PinAttempts = { wrong: 0, lockedUntil: 0 };
 
-export function afterWrongTry({ wrong }: Tries, now: Date): Tries {
+export function afterWrongTry({ wrong }: PinAttempts, now: Date): PinAttempts {
   if (wrong + 1 < TRIES) return { wrong: wrong + 1, lockedUntil: 0 };
   return { wrong: 0, lockedUntil: now.getTime() + LOCKOUT_MS };
 }
 
 /** Setting the clock back must not stretch a lockout. */
-export function withinOneLockout(tries: Tries, now: Date): Tries {
+export function capLockout(tries: PinAttempts, now: Date): PinAttempts {
   const latest = now.getTime() + LOCKOUT_MS;
   return tries.lockedUntil > latest ? { ...tries, lockedUntil: latest } : tries;
 }
 
-export function triesLeft({ wrong }: Tries): number {
+export function triesLeft({ wrong }: PinAttempts): number {
   return TRIES - wrong;
 }
 
-export function lockedSeconds(tries: Tries, now: Date): number {
-  return Math.max(0, Math.ceil((withinOneLockout(tries, now).lockedUntil - now.getTime()) / 1000));
+export function lockedSeconds(tries: PinAttempts, now: Date): number {
+  return Math.max(0, Math.ceil((capLockout(tries, now).lockedUntil - now.getTime()) / 1000));
 }
 
 export function parsePin(text: string): Parsed<string> {

@@ -1,5 +1,5 @@
 import type { CalendarDay, DayKind } from '../attendance/calendar';
-import type { Obstacle } from '../attendance/dayRules';
+import type { SkipReason } from '../attendance/dayRules';
 
 export const KIND_NAMES: Record<DayKind, string> = {
   office: 'Office',
@@ -25,7 +25,7 @@ export function dayStatusText(day: CalendarDay, isToday: boolean): string {
 }
 
 /** ". Skipped 3: weekend, holiday", to follow what was done. */
-export function skippedText(skipped: Obstacle[]): string {
+export function skippedText(skipped: SkipReason[]): string {
   return skipped.length === 0
     ? ''
     : `. Skipped ${skipped.length}: ${[...new Set(skipped)].join(', ')}`;

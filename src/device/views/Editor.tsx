@@ -28,7 +28,7 @@ export default function Editor({
     );
   }
 
-  function report(html: string): void {
+  function handleChange(html: string): void {
     latestHtml.current = html;
     onChange(html);
   }
@@ -48,7 +48,7 @@ export default function Editor({
       initialContentHTML={load.html}
       editorStyle={look}
       useContainer={false}
-      onChange={report}
+      onChange={handleChange}
       onContentProcessDidTerminate={handleProcessGone}
       onRenderProcessGone={handleProcessGone}
       editorInitializedCallback={listenToSelection}

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { CheckInRows } from '../../components/CheckInRows';
-import { Button } from '../../components/UI/Button';
-import { EmptyState } from '../../components/UI/EmptyState';
-import { Group } from '../../components/UI/Group';
-import { Row } from '../../components/UI/Row';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { EmptyState } from '../../components/UI/feedback/EmptyState';
+import { Group } from '../../components/UI/layout/Group';
+import { Row } from '../../components/UI/layout/Row';
+import { Screen } from '../../components/UI/layout/Screen';
 import type { StackProps } from '../../navigation/routes';
 import { useAutoModeActions } from '../../state/autoMode';
 import { useSettings } from '../../state/settings';
@@ -33,7 +33,7 @@ export default function AutoSetupScreen({ navigation }: StackProps<'AutoSetup'>)
   const isIos = Platform.OS === 'ios';
   const wording = isIos ? IOS_WORDING : ANDROID_WORDING;
 
-  async function ask(): Promise<void> {
+  async function handleContinue(): Promise<void> {
     setAsking(true);
     await turnOn();
     navigation.popTo('Tabs', { screen: 'Today' });
@@ -41,7 +41,7 @@ export default function AutoSetupScreen({ navigation }: StackProps<'AutoSetup'>)
 
   const footer = (
     <>
-      <Button label="Continue" busy={isAsking} onPress={ask} />
+      <Button label="Continue" busy={isAsking} onPress={handleContinue} />
       {/* Apple allows only the one button here. */}
       {!isIos && <Button label="Not now" look="plain" onPress={navigation.popToTop} />}
     </>

@@ -6,9 +6,9 @@ import { MonthSummary } from './components/MonthSummary';
 import { SelectionBar } from './components/SelectionBar';
 import { UsualDaysButton } from './components/UsualDaysButton';
 import { useSelection } from './useSelection';
-import { Button } from '../../components/UI/Button';
-import { IconButton } from '../../components/UI/IconButton';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { IconButton } from '../../components/UI/buttons/IconButton';
+import { Screen } from '../../components/UI/layout/Screen';
 import { monthOf, type Month } from '../../core/time/days';
 import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import type { TabRoutes } from '../../navigation/routes';
@@ -20,13 +20,13 @@ export default function CalendarScreen({
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
   const query = useMonth(route.params?.month ?? null);
   const [selection, select] = useSelection();
-  const showThisMonth = (): void => navigation.setParams({ month: null });
-  useReturnOnNewDay(showThisMonth);
+  const handleShowThisMonth = (): void => navigation.setParams({ month: null });
+  useReturnOnNewDay(handleShowThisMonth);
 
   if (!query.data) return <Screen title="Calendar" query={query} />;
 
   const { today, month, summary } = query.data;
-  const showMonth = (next: Month): void =>
+  const handleShowMonth = (next: Month): void =>
     navigation.setParams({ month: next === monthOf(today) ? null : next });
   const actions = selection ? (
     <Button label="Cancel" icon="close" look="dashed" small onPress={() => select(null)} />
@@ -37,7 +37,7 @@ export default function CalendarScreen({
           icon="today-outline"
           label="Back to today"
           hue="primary"
-          onPress={showThisMonth}
+          onPress={handleShowThisMonth}
         />
       )}
       <Button label="Select" icon="checkmark-done" look="dashed" small onPress={() => select([])} />
@@ -59,7 +59,7 @@ export default function CalendarScreen({
         today={today}
         selection={selection}
         onSelect={select}
-        onShowMonth={showMonth}
+        onShowMonth={handleShowMonth}
       />
       {!selection && <UsualDaysButton days={summary.days} />}
       {!selection && <MonthSummary summary={summary} today={today} />}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimitField } from './components/LimitField';
 import { WeekChart } from './components/WeekChart';
-import { Card } from '../../components/UI/Card';
-import { IconButton } from '../../components/UI/IconButton';
-import { Remark } from '../../components/UI/Remark';
-import { Screen } from '../../components/UI/Screen';
+import { IconButton } from '../../components/UI/buttons/IconButton';
+import { IconText } from '../../components/UI/IconText';
+import { Card } from '../../components/UI/layout/Card';
+import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 import { isOverLimit } from '../../core/tools/coffee';
 import { useAnnouncedChange } from '../../hooks/useAnnouncement';
@@ -53,7 +53,7 @@ export default function CoffeeScreen(): ReactElement {
           />
         </View>
         {isOver && (
-          <Remark icon="warning" tone="danger" text={`Over your limit of ${limit}`} centered />
+          <IconText icon="warning" tone="danger" text={`Over your limit of ${limit}`} centered />
         )}
       </Card>
       <WeekChart week={week} limit={limit} />

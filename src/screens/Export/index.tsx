@@ -1,25 +1,25 @@
 import { useState, type ReactElement } from 'react';
 
 import { PinGate } from '../../components/pin/PinGate';
-import { Button } from '../../components/UI/Button';
-import { Card } from '../../components/UI/Card';
-import { Fact } from '../../components/UI/Fact';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { LabeledValue } from '../../components/UI/LabeledValue';
+import { Card } from '../../components/UI/layout/Card';
+import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
-import { useIsAttended } from '../../hooks/useIsAttended';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useBackupActions, useRecordCounts } from '../../state/backup';
 
 export default function ExportScreen(): ReactElement {
-  const isAttended = useIsAttended();
+  const isActive = useIsScreenActive();
   const query = useRecordCounts();
   const counts = query.data;
   const { isBusy, share } = useBackupActions();
   const [step, setStep] = useState<'summary' | 'pin' | 'confirm'>('summary');
   const hasSecrets = counts?.some(({ name, onPhone }) => name === 'secrets' && onPhone > 0);
 
-  if (!isAttended && step !== 'summary') setStep('summary');
+  if (!isActive && step !== 'summary') setStep('summary');
 
-  function shareWithSecrets(): void {
+  function handleShareWithSecrets(): void {
     setStep('summary');
     void share(true);
   }
@@ -39,7 +39,7 @@ export default function ExportScreen(): ReactElement {
           <Text tone="muted">
             They will be readable by anyone who gets the file. Your PIN does not protect it.
           </Text>
-          <Button label="Include secrets" hue="danger" onPress={shareWithSecrets} />
+          <Button label="Include secrets" hue="danger" onPress={handleShareWithSecrets} />
           <Button label="Cancel" look="dashed" onPress={() => setStep('summary')} />
         </Card>
       </Screen>
@@ -69,9 +69,9 @@ export default function ExportScreen(): ReactElement {
         {counts
           ?.filter(({ name }) => name !== 'secrets')
           .map(({ name, label, onPhone }) => (
-            <Fact key={name} label={label} value={onPhone} />
+            <LabeledValue key={name} label={label} value={onPhone} />
           ))}
-        {hasSecrets && <Fact label="Secrets" value="Left out" />}
+        {hasSecrets && <LabeledValue label="Secrets" value="Left out" />}
       </Card>
     </Screen>
   );

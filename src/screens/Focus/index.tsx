@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { HistoryCard } from './components/HistoryCard';
 import { NewSession } from './components/NewSession';
 import { OpenSession } from './components/OpenSession';
-import { Heading } from '../../components/UI/Heading';
-import { PagedList } from '../../components/UI/PagedList';
-import { Screen } from '../../components/UI/Screen';
+import { Heading } from '../../components/UI/layout/Heading';
+import { PagedList } from '../../components/UI/layout/PagedList';
+import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 import { durationText, isOpen } from '../../core/tools/focus';
 import { usePagination } from '../../hooks/usePagination';
-import { useWhenText } from '../../hooks/useWhenText';
+import { useTimestampText } from '../../hooks/useWhenText';
 import { useFocusActions, useFocusSessions } from '../../state/focus';
 
 export default function FocusScreen(): ReactElement {
-  const whenText = useWhenText();
+  const timestampText = useTimestampText();
   const { start, remove } = useFocusActions();
   const { limit, loadMore } = usePagination();
   const query = useFocusSessions(limit);
@@ -34,7 +34,7 @@ export default function FocusScreen(): ReactElement {
         renderItem={(session) => (
           <HistoryCard
             session={session}
-            when={whenText(session.startedAt)}
+            when={timestampText(session.startedAt)}
             onDelete={() => remove(session.id)}
           />
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListForm } from './components/ListForm';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import { useHolidayList } from '../../state/holidays';
 
 export default function HolidayListScreen(): ReactElement {

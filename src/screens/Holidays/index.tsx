@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { AddHoliday } from './components/AddHoliday';
-import { EmptyState } from '../../components/UI/EmptyState';
-import { Group } from '../../components/UI/Group';
-import { IconButton } from '../../components/UI/IconButton';
-import { Pager } from '../../components/UI/Pager';
-import { Remark } from '../../components/UI/Remark';
-import { LinkRow, Row } from '../../components/UI/Row';
-import { Screen } from '../../components/UI/Screen';
+import { IconButton } from '../../components/UI/buttons/IconButton';
+import { EmptyState } from '../../components/UI/feedback/EmptyState';
+import { IconText } from '../../components/UI/IconText';
+import { Group } from '../../components/UI/layout/Group';
+import { Pager } from '../../components/UI/layout/Pager';
+import { LinkRow, Row } from '../../components/UI/layout/Row';
+import { Screen } from '../../components/UI/layout/Screen';
 import { areaName } from '../../core/holidays/lists';
 import { dayTitle } from '../../core/wording/dates';
 import type { StackProps } from '../../navigation/routes';
@@ -37,7 +37,7 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
           onPress={() => navigation.navigate('HolidayList')}
         />
       </Group>
-      <Remark
+      <IconText
         icon="information-circle-outline"
         text="Some lists are incomplete. Check these days against your employer’s."
       />

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 
 import { NoteForm } from './components/NoteForm';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import type { StackProps } from '../../navigation/routes';
 import { useNote } from '../../state/notes';
 

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
 import { NoteCard } from './components/NoteCard';
-import { Button } from '../../components/UI/Button';
-import { EmptyState } from '../../components/UI/EmptyState';
-import { Field } from '../../components/UI/Field';
-import { PagedList } from '../../components/UI/PagedList';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { EmptyState } from '../../components/UI/feedback/EmptyState';
+import { Field } from '../../components/UI/forms/Field';
+import { PagedList } from '../../components/UI/layout/PagedList';
+import { Screen } from '../../components/UI/layout/Screen';
 import { usePagination } from '../../hooks/usePagination';
-import { useWhenText } from '../../hooks/useWhenText';
+import { useTimestampText } from '../../hooks/useWhenText';
 import type { StackProps } from '../../navigation/routes';
 import { useNotes } from '../../state/notes';
 import { useServices } from '../../state/services';
 
 export default function NotesScreen({ navigation }: StackProps<'Notes'>): ReactElement {
   const { crypto } = useServices();
-  const whenText = useWhenText();
+  const timestampText = useTimestampText();
   const [search, setSearch] = useState('');
   const { limit, loadMore, reset } = usePagination();
   const query = useNotes(search, limit);
@@ -46,7 +46,11 @@ export default function NotesScreen({ navigation }: StackProps<'Notes'>): ReactE
           items={notes}
           keyOf={(note) => note.id}
           renderItem={(note) => (
-            <NoteCard note={note} edited={whenText(note.updatedAt)} onPress={() => open(note.id)} />
+            <NoteCard
+              note={note}
+              edited={timestampText(note.updatedAt)}
+              onPress={() => open(note.id)}
+            />
           )}
           onEndReached={() => loadMore(notes.length)}
           header={

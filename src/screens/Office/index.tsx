@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { OfficeForm } from './components/OfficeForm';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import { useAutoMode } from '../../state/autoMode';
 
 export default function OfficeScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/UI/Card';
-import { Screen } from '../../components/UI/Screen';
+import { Card } from '../../components/UI/layout/Card';
+import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 
 const STATEMENT = [

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/UI/Button';
-import { ConfirmedButton } from '../../components/UI/ConfirmedButton';
-import { DiscardGuard } from '../../components/UI/DiscardGuard';
-import { Field } from '../../components/UI/Field';
-import { FieldError } from '../../components/UI/FieldError';
-import { Group } from '../../components/UI/Group';
-import { PickerRow } from '../../components/UI/PickerRow';
-import { CheckRow } from '../../components/UI/Row';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { ConfirmedButton } from '../../components/UI/buttons/ConfirmedButton';
+import { DiscardGuard } from '../../components/UI/forms/DiscardGuard';
+import { Field } from '../../components/UI/forms/Field';
+import { FieldError } from '../../components/UI/forms/FieldError';
+import { PickerRow } from '../../components/UI/forms/PickerRow';
+import { Group } from '../../components/UI/layout/Group';
+import { CheckRow } from '../../components/UI/layout/Row';
+import { Screen } from '../../components/UI/layout/Screen';
 import { parseRequiredText } from '../../core/input/parsed';
 import { readClock, splitWallTime, wallTime } from '../../core/time/clock';
 import { nextFullHour, REPEATS, whyNotSchedule } from '../../core/tools/reminders';
@@ -37,7 +37,7 @@ export default function ReminderEditorScreen({
     setErrors({});
   }
 
-  function save(): void {
+  function handleSave(): void {
     const title = parseRequiredText(draft.title, 'title');
     const keepsSchedule = draft.at === existing?.at && draft.repeat === existing.repeat;
     const timeError = keepsSchedule ? null : whyNotSchedule(draft, readClock(clock));
@@ -51,7 +51,7 @@ export default function ReminderEditorScreen({
   return (
     <Screen
       title={existing ? 'Reminder' : 'New reminder'}
-      footer={<Button label="Save reminder" disabled={isDone} onPress={save} />}
+      footer={<Button label="Save reminder" disabled={isDone} onPress={handleSave} />}
     >
       <Field
         label="Title"

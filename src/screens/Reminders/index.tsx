@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ReminderCard } from './components/ReminderCard';
 import { NotificationBanner } from '../../components/NotificationBanner';
-import { Button } from '../../components/UI/Button';
-import { EmptyState } from '../../components/UI/EmptyState';
-import { PagedList } from '../../components/UI/PagedList';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { EmptyState } from '../../components/UI/feedback/EmptyState';
+import { PagedList } from '../../components/UI/layout/PagedList';
+import { Screen } from '../../components/UI/layout/Screen';
 import { usePagination } from '../../hooks/usePagination';
 import type { StackProps } from '../../navigation/routes';
 import { useReminderActions, useReminders } from '../../state/reminders';

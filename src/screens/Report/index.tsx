@@ -3,12 +3,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { DayList } from './components/DayList';
 import { Summary } from './components/Summary';
 import { PeriodPicker } from '../../components/PeriodPicker';
-import { Button } from '../../components/UI/Button';
-import { DiscardGuard } from '../../components/UI/DiscardGuard';
-import { Field } from '../../components/UI/Field';
-import { Group } from '../../components/UI/Group';
-import { SwitchRow } from '../../components/UI/Row';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { DiscardGuard } from '../../components/UI/forms/DiscardGuard';
+import { Field } from '../../components/UI/forms/Field';
+import { Group } from '../../components/UI/layout/Group';
+import { SwitchRow } from '../../components/UI/layout/Row';
+import { Screen } from '../../components/UI/layout/Screen';
 import { parseOptionalText } from '../../core/input/parsed';
 import { listedDays } from '../../core/report/content';
 import { periodKey } from '../../core/time/periods';
@@ -36,7 +36,7 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
 
   const { period, today } = report;
 
-  function exportPdf(): void {
+  function handleExportPdf(): void {
     if (saveName()) void share(period, withNotes);
   }
 
@@ -44,7 +44,9 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
     <Screen
       title="Report"
       query={query}
-      footer={<Button label="Export" icon="share-outline" busy={isBusy} onPress={exportPdf} />}
+      footer={
+        <Button label="Export" icon="share-outline" busy={isBusy} onPress={handleExportPdf} />
+      }
     >
       <PeriodPicker period={period} today={today} onChange={navigation.setParams} />
       <Summary report={report} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SalaryForm } from './components/SalaryForm';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import { useSalary } from '../../state/salary';
 
 export default function SalaryScreen(): ReactElement {

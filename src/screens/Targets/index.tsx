@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { TargetForm } from './components/TargetForm';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import type { Month } from '../../core/time/days';
 import type { StackProps } from '../../navigation/routes';
 import { useMarkHolidayHintSeen, useTargets } from '../../state/targets';

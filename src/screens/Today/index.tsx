@@ -7,7 +7,7 @@ import { CatchUp } from './components/CatchUp';
 import { LogButtons } from './components/LogButtons';
 import { StatusBanner } from './components/StatusBanner';
 import { WeekCard } from './components/WeekCard';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import { dayTitle } from '../../core/wording/dates';
 import { useLocale, useSessionStore } from '../../state/stores';
 import { useDismissCatchUp, useToday } from '../../state/today';

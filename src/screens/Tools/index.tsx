@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tile } from './components/Tile';
+import { IconButton } from '../../components/UI/buttons/IconButton';
 import type { IconName } from '../../components/UI/Icon';
-import { IconButton } from '../../components/UI/IconButton';
-import { Screen } from '../../components/UI/Screen';
-import { NOT_SCHEDULED } from '../../core/notifications/alert';
+import { Screen } from '../../components/UI/layout/Screen';
+import { NOT_SCHEDULED } from '../../core/notifications/types';
 import { useAddCups } from '../../state/coffee';
 import { useNotificationStore } from '../../state/stores';
-import { useToolLines, type Tool, type ToolLine } from '../../state/toolLines';
+import { useToolSummaries, type Tool, type ToolSummary } from '../../state/toolSummaries';
 import type { Hue } from '../../theme/palette';
 
 const ROWS: { tool: Tool; name: string; icon: IconName; hue: Hue }[][] = [
@@ -30,10 +30,10 @@ const ROWS: { tool: Tool; name: string; icon: IconName; hue: Hue }[][] = [
 export default function ToolsScreen(): ReactElement {
   const navigation = useNavigation();
   const addCups = useAddCups();
-  const query = useToolLines();
+  const query = useToolSummaries();
   const unscheduled = useNotificationStore((state) => state.unscheduled);
 
-  function warningFor({ owner, warning }: ToolLine): string | undefined {
+  function warningFor({ owner, warning }: ToolSummary): string | undefined {
     return owner && unscheduled.includes(owner) ? NOT_SCHEDULED : warning;
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { WeekdayChecklist } from '../../components/days/WeekdayChecklist';
-import { Screen } from '../../components/UI/Screen';
+import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 import { useSaveSettings, useSettings } from '../../state/settings';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
+import { ChangeScopeDialog } from '../../components/ChangeScopeDialog';
 import { WeekdayChecklist } from '../../components/days/WeekdayChecklist';
-import { ReachDialog } from '../../components/ReachDialog';
-import { Button } from '../../components/UI/Button';
-import { DiscardGuard } from '../../components/UI/DiscardGuard';
-import { FieldError } from '../../components/UI/FieldError';
-import { Screen } from '../../components/UI/Screen';
+import { Button } from '../../components/UI/buttons/Button';
+import { DiscardGuard } from '../../components/UI/forms/DiscardGuard';
+import { FieldError } from '../../components/UI/forms/FieldError';
+import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 import { whyNotWeekend } from '../../core/attendance/dayRules';
 import type { Weekday } from '../../core/time/days';
-import type { Reach } from '../../core/time/periods';
+import type { ChangeScope } from '../../core/time/periods';
 import { sameWeekdays } from '../../core/time/weeks';
 import { useSaveWeekend, useWeekend } from '../../state/weekend';
 
@@ -26,22 +26,22 @@ export default function WeekendScreen(): ReactElement {
   const hasChanges = !sameWeekdays(chosen, weekendDays);
   const error = whyNotWeekend(chosen);
 
-  function store(reach: Reach): void {
+  function handleApply(scope: ChangeScope): void {
     setAsking(false);
-    setDone(saveWeekend(chosen, reach));
+    setDone(saveWeekend(chosen, scope));
   }
 
-  function save(): void {
+  function handleSave(): void {
     // With nothing changed, Save can still extend an earlier change to all months.
     if (!hasChanges && !hasKeptWeekends) setDone(true);
     else if (hasEarlierEntries) setAsking(true);
-    else store('allMonths');
+    else handleApply('allMonths');
   }
 
   const footer = (
     <>
       <FieldError message={error} />
-      <Button label="Save weekend" disabled={error !== null} onPress={save} />
+      <Button label="Save weekend" disabled={error !== null} onPress={handleSave} />
     </>
   );
   return (
@@ -51,7 +51,7 @@ export default function WeekendScreen(): ReactElement {
         already logged are kept.
       </Text>
       <WeekdayChecklist chosen={chosen} onChange={setEdited} />
-      {isAsking && <ReachDialog onChoose={store} onCancel={() => setAsking(false)} />}
+      {isAsking && <ChangeScopeDialog onChoose={handleApply} onCancel={() => setAsking(false)} />}
       <DiscardGuard hasChanges={hasChanges} isDone={isDone} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ShowError } from './snackbar';
-import { inTurn } from '../../actions/inTurn';
+import { enqueue } from '../../actions/queue';
 import { readGate, setPin, tryPin, type Gate } from '../../actions/secrets/pin';
 import { eraseVault } from '../../actions/secrets/vault';
 import type { Services } from '../../actions/services';
@@ -35,7 +35,7 @@ export function createPinStore(services: Services, showError: ShowError): StoreA
       if (get().isBusy) return false;
       set({ isBusy: true });
       try {
-        return (await inTurn(services.db, work)) !== false;
+        return (await enqueue(services.db, work)) !== false;
       } catch (error) {
         showError(error, NO_SECURE_STORE);
         return false;

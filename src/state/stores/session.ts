@@ -2,15 +2,15 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { launch } from '../../actions/launch';
 import type { Services } from '../../actions/services';
-import { Refusal } from '../../core/input/errors';
-import type { Alert } from '../../core/notifications/alert';
+import { UserError } from '../../core/input/errors';
+import type { AppNotification } from '../../core/notifications/types';
 import { readClock } from '../../core/time/clock';
 import type { Day } from '../../core/time/days';
 import { writeFlag } from '../../kv/flags';
 
 const UNREADABLE = 'Your records could not be opened. They are unchanged.';
 
-type Destination = 'Office' | Alert['opens'];
+type Destination = 'Office' | AppNotification['opens'];
 
 export type SessionState = {
   phase: 'starting' | 'onboarding' | 'ready';
@@ -45,7 +45,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         set({ phase: onboarded ? 'ready' : 'onboarding', lastTab, failure: null });
       } catch (error) {
         services.logError(error);
-        set({ failure: error instanceof Refusal ? error.message : UNREADABLE });
+        set({ failure: error instanceof UserError ? error.message : UNREADABLE });
       }
     },
     leaveOnboarding: (destination) => set({ phase: 'ready', destination }),

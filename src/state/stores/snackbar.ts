@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Services } from '../../actions/services';
-import { Refusal } from '../../core/input/errors';
+import { UserError } from '../../core/input/errors';
 
 const SHOWN_FOR_MS = 5000;
 
 export type Notice = { message: string; tone: 'done' | 'problem'; undo?: () => void };
 
-/** Shows a `Refusal`'s own message. Any other error is logged, and shown as the fallback. */
+/** Shows a `UserError`'s own message. Any other error is logged, and shown as the fallback. */
 export type ShowError = (error: unknown, fallback: string) => void;
 
 export type SnackbarState = {
@@ -32,8 +32,11 @@ export function createSnackbarStore({ logError }: Services): StoreApi<SnackbarSt
       setTimeout(() => get().dismiss(notice), SHOWN_FOR_MS);
     },
     showError(error, fallback) {
-      if (!(error instanceof Refusal)) logError(error);
-      get().show({ message: error instanceof Refusal ? error.message : fallback, tone: 'problem' });
+      if (!(error instanceof UserError)) logError(error);
+      get().show({
+        message: error instanceof UserError ? error.message : fallback,
+        tone: 'problem',
+      });
     },
     dismiss: (notice) => set({ notices: get().notices.filter((other) => other !== notice) }),
     addHost(id) {

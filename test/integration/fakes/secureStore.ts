@@ -1,4 +1,4 @@
-const MOST_BYTES = 2048;
+const MAX_BYTES = 2048;
 
 function checked(key: string) {
   if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
@@ -16,7 +16,7 @@ export function fakeSecureStore() {
         WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
         getItemAsync: async (key: string) => items.get(checked(key)) ?? null,
         async setItemAsync(key: string, value: string) {
-          if (Buffer.byteLength(value) > MOST_BYTES) throw new Error('The value is too large.');
+          if (Buffer.byteLength(value) > MAX_BYTES) throw new Error('The value is too large.');
           items.set(checked(key), value);
         },
         async deleteItemAsync(key: string) {

@@ -6,8 +6,8 @@ import { Swipeable } from './Swipeable';
 import { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
-import { Card } from '../../../components/UI/Card';
-import { Pager } from '../../../components/UI/Pager';
+import { Card } from '../../../components/UI/layout/Card';
+import { Pager } from '../../../components/UI/layout/Pager';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { datesUnderHeading, toggleDates } from '../../../core/attendance/selection';
 import { shiftMonth, type Day, type Month } from '../../../core/time/days';
@@ -41,15 +41,15 @@ export function MonthCard({
   const sheet = useOpenDay(days, datesWithNotes);
   const drag = useDragToSelect(weeks, selection ?? [], onSelect);
 
-  const step = (direction: number): void => onShowMonth(shiftMonth(month, direction));
+  const handleStep = (direction: number): void => onShowMonth(shiftMonth(month, direction));
   const toggle = (dates: Day[]): void => onSelect(toggleDates(selection ?? [], dates));
-  const press = selection ? (day: CalendarDay) => toggle([day.date]) : sheet.open;
+  const handlePress = selection ? (day: CalendarDay) => toggle([day.date]) : sheet.open;
 
   return (
     <Card style={styles.card}>
-      <Pager title={monthTitle(month)} unit="month" onStep={step} />
+      <Pager title={monthTitle(month)} unit="month" onStep={handleStep} />
       <WeekdayHeadings onSelect={(weekday) => toggle(datesUnderHeading(days, weekday, today))} />
-      <Swipeable onStep={step} rival={drag.gesture} onLayout={drag.measure}>
+      <Swipeable onStep={handleStep} rival={drag.gesture} onLayout={drag.measure}>
         {weeks.map((week, row) => (
           <WeekRow
             key={row}
@@ -57,7 +57,7 @@ export function MonthCard({
             today={today}
             datesWithNotes={datesWithNotes}
             selection={selection}
-            onPress={press}
+            onPress={handlePress}
           />
         ))}
       </Swipeable>

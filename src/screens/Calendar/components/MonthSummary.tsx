@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { statusCounts } from '../../../components/days/statusCounts';
 import { TargetPips } from '../../../components/targets/TargetPips';
-import { Card } from '../../../components/UI/Card';
 import { Counts } from '../../../components/UI/Counts';
-import { Remark } from '../../../components/UI/Remark';
+import { IconText } from '../../../components/UI/IconText';
+import { Card } from '../../../components/UI/layout/Card';
 import { progressOf } from '../../../core/targets/progress';
 import type { Summary } from '../../../core/targets/summary';
 import type { Day } from '../../../core/time/days';
@@ -32,7 +32,7 @@ export function MonthSummary({ summary, today }: Props): ReactElement {
       {days.map(
         ({ date, holiday }) =>
           holiday && (
-            <Remark
+            <IconText
               key={date}
               icon="flag"
               text={`${dayAndMonth(date, locale, 'abbreviated')}: ${holiday.name}`}

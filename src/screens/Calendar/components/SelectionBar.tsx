@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusChips } from '../../../components/days/StatusChips';
-import { Button } from '../../../components/UI/Button';
-import { Card } from '../../../components/UI/Card';
+import { Button } from '../../../components/UI/buttons/Button';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/time/days';
-import { useDayActions } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/days';
 
 type Props = { dates: Day[]; today: Day; onDone: () => void };
 

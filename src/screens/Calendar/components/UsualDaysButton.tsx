@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../components/UI/Button';
+import { Button } from '../../../components/UI/buttons/Button';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { usualDatesToPlan } from '../../../core/attendance/selection';
 import { countOf } from '../../../core/wording/amounts';
-import { useDayActions } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/days';
 import { useSettings } from '../../../state/settings';
 
 export function UsualDaysButton({ days }: { days: CalendarDay[] }): ReactElement | null {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Field } from '../../../components/UI/Field';
+import { Field } from '../../../components/UI/forms/Field';
 import { parseCoffeeLimit } from '../../../core/tools/coffee';
 
 type Props = { limit: number | null; onChange: (limit: number | null) => void };
@@ -8,7 +8,7 @@ type Props = { limit: number | null; onChange: (limit: number | null) => void };
 export function LimitField({ limit, onChange }: Props): ReactElement {
   const [text, setText] = useState(String(limit ?? ''));
 
-  function edit(next: string): void {
+  function handleEdit(next: string): void {
     setText(next);
     const parsed = parseCoffeeLimit(next);
     if (parsed.ok) onChange(parsed.value);
@@ -23,7 +23,7 @@ export function LimitField({ limit, onChange }: Props): ReactElement {
       maxLength={2}
       returnKeyType="done"
       value={text}
-      onChangeText={edit}
+      onChangeText={handleEdit}
       error={parseCoffeeLimit(text).error}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ColumnChart } from '../../../components/charts/ColumnChart';
-import { Card } from '../../../components/UI/Card';
+import { Card } from '../../../components/UI/layout/Card';
 import { weekdayOf } from '../../../core/time/days';
 import { isOverLimit } from '../../../core/tools/coffee';
 import type { CoffeeDay } from '../../../core/tools/types';

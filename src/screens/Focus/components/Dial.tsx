@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Ring } from '../../../components/UI/Ring';
+import { ProgressRing } from '../../../components/UI/feedback/ProgressRing';
 import { Text } from '../../../components/UI/Text';
 
 type Props = { state: string; clock: string; caption: string; filled: number };
@@ -9,7 +9,7 @@ type Props = { state: string; clock: string; caption: string; filled: number };
 export function Dial({ state, clock, caption, filled }: Props): ReactElement {
   return (
     <View accessible role="timer" aria-label={`${state}, ${clock} ${caption}`} style={styles.dial}>
-      <Ring filled={filled} size={216} hue="secondary">
+      <ProgressRing filled={filled} size={216} hue="secondary">
         <Text tone="secondary" strong tight>
           {state}
         </Text>
@@ -19,7 +19,7 @@ export function Dial({ state, clock, caption, filled }: Props): ReactElement {
         <Text tone="muted" tight>
           {caption}
         </Text>
-      </Ring>
+      </ProgressRing>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Dialog } from '../../../components/UI/Dialog';
-import { Group } from '../../../components/UI/Group';
-import { IconButton } from '../../../components/UI/IconButton';
-import { Row } from '../../../components/UI/Row';
+import { IconButton } from '../../../components/UI/buttons/IconButton';
+import { Group } from '../../../components/UI/layout/Group';
+import { Row } from '../../../components/UI/layout/Row';
+import { Dialog } from '../../../components/UI/overlays/Dialog';
 import { Text } from '../../../components/UI/Text';
 import { sessionLengthText } from '../../../core/tools/focus';
 import type { FocusSession } from '../../../core/tools/types';

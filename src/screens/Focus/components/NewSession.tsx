@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Dial } from './Dial';
-import { Button } from '../../../components/UI/Button';
-import { Card } from '../../../components/UI/Card';
-import { Choices } from '../../../components/UI/Choices';
-import { Field } from '../../../components/UI/Field';
+import { Button } from '../../../components/UI/buttons/Button';
+import { Field } from '../../../components/UI/forms/Field';
+import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
+import { Card } from '../../../components/UI/layout/Card';
 import { parseFocusMinutes } from '../../../core/tools/focus';
 
 const LENGTHS = [
@@ -19,7 +19,7 @@ export function NewSession({ onStart }: { onStart: (minutes: number) => void }):
 
   return (
     <>
-      <Choices
+      <RadioGroup
         label="Length"
         hue="secondary"
         options={LENGTHS}

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dial } from './Dial';
 import { NotificationBanner } from '../../../components/NotificationBanner';
-import { Button } from '../../../components/UI/Button';
-import { Card } from '../../../components/UI/Card';
-import { Remark } from '../../../components/UI/Remark';
-import { FOCUS_OWNER, NOT_SCHEDULED } from '../../../core/notifications/alert';
+import { Button } from '../../../components/UI/buttons/Button';
+import { IconText } from '../../../components/UI/IconText';
+import { Card } from '../../../components/UI/layout/Card';
+import { FOCUS_OWNER, NOT_SCHEDULED } from '../../../core/notifications/types';
 import { countdownClock, endsAt, remainingMs, shareDone } from '../../../core/tools/focus';
 import type { FocusSession } from '../../../core/tools/types';
 import { useNow } from '../../../hooks/useNow';
-import { useWhenText } from '../../../hooks/useWhenText';
+import { useTimestampText } from '../../../hooks/useWhenText';
 import { useFocusActions } from '../../../state/focus';
 import { useNotificationStore } from '../../../state/stores';
 
@@ -31,7 +31,7 @@ function TickingDial({ session }: { session: FocusSession }): ReactElement {
 export function OpenSession({ session }: { session: FocusSession }): ReactElement {
   const { pause, resume, stop } = useFocusActions();
   const isScheduled = useNotificationStore((state) => !state.unscheduled.includes(FOCUS_OWNER));
-  const end = useWhenText()(new Date(endsAt(session)).toISOString());
+  const end = useTimestampText()(new Date(endsAt(session)).toISOString());
   const isRunning = session.state === 'running';
   const ending = isScheduled ? `You’ll be notified ${end}` : `Notification ${NOT_SCHEDULED}`;
 
@@ -40,7 +40,7 @@ export function OpenSession({ session }: { session: FocusSession }): ReactElemen
       <NotificationBanner />
       <Card>
         <TickingDial session={session} />
-        <Remark
+        <IconText
           icon={isRunning ? 'notifications-outline' : 'pause'}
           text={isRunning ? ending : 'A pause doesn’t count as focus'}
           centered

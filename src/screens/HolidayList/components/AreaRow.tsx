@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Field } from '../../../components/UI/Field';
-import { CheckRow, LinkRow } from '../../../components/UI/Row';
-import { Sheet } from '../../../components/UI/Sheet';
+import { Field } from '../../../components/UI/forms/Field';
+import { CheckRow, LinkRow } from '../../../components/UI/layout/Row';
+import { Sheet } from '../../../components/UI/overlays/Sheet';
 import { Text } from '../../../components/UI/Text';
 import { findAreas } from '../../../core/holidays/lists';
 
-const MOST_SHOWN = 60;
+const MAX_SHOWN = 60;
 
 type Props = {
   label: string;
@@ -36,7 +36,7 @@ export function AreaRow({ label, areas, code, onChange }: Props): ReactElement {
         <Sheet title={label} onClose={() => setQuery(null)}>
           <Field label="Search" autoCorrect={false} value={query} onChangeText={setQuery} />
           <View role="radiogroup">
-            {matches.slice(0, MOST_SHOWN).map((area) => (
+            {matches.slice(0, MAX_SHOWN).map((area) => (
               <CheckRow
                 key={area.code}
                 role="radio"
@@ -47,7 +47,7 @@ export function AreaRow({ label, areas, code, onChange }: Props): ReactElement {
             ))}
           </View>
           {matches.length === 0 && <Text tone="muted">No match.</Text>}
-          {matches.length > MOST_SHOWN && <Text tone="muted">Search to see the rest.</Text>}
+          {matches.length > MAX_SHOWN && <Text tone="muted">Search to see the rest.</Text>}
         </Sheet>
       )}
     </>

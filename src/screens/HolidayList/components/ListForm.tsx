@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 
 import { AreaRow } from './AreaRow';
 import { RemoveListButton } from './RemoveListButton';
-import { ReachDialog } from '../../../components/ReachDialog';
-import { Button } from '../../../components/UI/Button';
-import { DiscardGuard } from '../../../components/UI/DiscardGuard';
-import { Group } from '../../../components/UI/Group';
-import { Remark } from '../../../components/UI/Remark';
-import { CheckRow } from '../../../components/UI/Row';
-import { Screen } from '../../../components/UI/Screen';
+import { ChangeScopeDialog } from '../../../components/ChangeScopeDialog';
+import { Button } from '../../../components/UI/buttons/Button';
+import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
+import { IconText } from '../../../components/UI/IconText';
+import { Group } from '../../../components/UI/layout/Group';
+import { CheckRow } from '../../../components/UI/layout/Row';
+import { Screen } from '../../../components/UI/layout/Screen';
 import { removedDays, ticksFor } from '../../../core/holidays/lists';
 import type { Day } from '../../../core/time/days';
-import type { Reach } from '../../../core/time/periods';
+import type { ChangeScope } from '../../../core/time/periods';
 import { fullDate } from '../../../core/wording/dates';
 import { useHolidayActions, type HolidayListData } from '../../../state/holidays';
 import { useLocale } from '../../../state/stores';
@@ -71,20 +71,20 @@ export function ListForm({
     setEdited({ ...draft, observed: isTicked(name) ? others : [...others, name], unmarked });
   }
 
-  function store(reach: Reach): void {
+  function handleApply(scope: ChangeScope): void {
     setAsking(false);
-    setDone(chooseList(choice, reach));
+    setDone(chooseList(choice, scope));
   }
 
-  const save = (): void => (hasEarlierEntries ? setAsking(true) : store('allMonths'));
+  const handleSave = (): void => (hasEarlierEntries ? setAsking(true) : handleApply('allMonths'));
 
   const footer = (
     <>
-      <Button label="Save holidays" disabled={!isPlaced} onPress={save} />
+      <Button label="Save holidays" disabled={!isPlaced} onPress={handleSave} />
       {list && (
         <RemoveListButton
           hasEarlierEntries={hasEarlierEntries}
-          onRemove={(reach) => setDone(removeList(reach))}
+          onRemove={(scope) => setDone(removeList(scope))}
         />
       )}
     </>
@@ -121,9 +121,9 @@ export function ListForm({
           ))}
         </Group>
       ) : (
-        <Remark icon="earth" text="Choose where you work to see its holidays." />
+        <IconText icon="earth" text="Choose where you work to see its holidays." />
       )}
-      {isAsking && <ReachDialog onChoose={store} onCancel={() => setAsking(false)} />}
+      {isAsking && <ChangeScopeDialog onChoose={handleApply} onCancel={() => setAsking(false)} />}
       <DiscardGuard hasChanges={edited !== null} isDone={isDone} />
     </Screen>
   );

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
-import { ReachDialog } from '../../../components/ReachDialog';
-import { Button } from '../../../components/UI/Button';
-import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
-import type { Reach } from '../../../core/time/periods';
+import { ChangeScopeDialog } from '../../../components/ChangeScopeDialog';
+import { Button } from '../../../components/UI/buttons/Button';
+import { ConfirmedButton } from '../../../components/UI/buttons/ConfirmedButton';
+import type { ChangeScope } from '../../../core/time/periods';
 
 const LABEL = 'Remove list';
 
-type Props = { hasEarlierEntries: boolean; onRemove: (reach: Reach) => void };
+type Props = { hasEarlierEntries: boolean; onRemove: (scope: ChangeScope) => void };
 
 export function RemoveListButton({ hasEarlierEntries, onRemove }: Props): ReactElement {
   const [isAsking, setAsking] = useState(false);
 
-  function handleChoose(reach: Reach): void {
+  function handleChoose(scope: ChangeScope): void {
     setAsking(false);
-    onRemove(reach);
+    onRemove(scope);
   }
 
   if (!hasEarlierEntries) {
@@ -32,7 +32,7 @@ export function RemoveListButton({ hasEarlierEntries, onRemove }: Props): ReactE
   return (
     <>
       <Button label={LABEL} small look="plain" hue="danger" onPress={() => setAsking(true)} />
-      {isAsking && <ReachDialog onChoose={handleChoose} onCancel={() => setAsking(false)} />}
+      {isAsking && <ChangeScopeDialog onChoose={handleChoose} onCancel={() => setAsking(false)} />}
     </>
   );
 }

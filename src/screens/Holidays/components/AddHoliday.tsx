@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { HolidayForm } from '../../../components/days/HolidayForm';
 import { useHolidayName } from '../../../components/days/useHolidayName';
-import { Button } from '../../../components/UI/Button';
-import { PickerRow } from '../../../components/UI/PickerRow';
-import { Sheet } from '../../../components/UI/Sheet';
+import { Button } from '../../../components/UI/buttons/Button';
+import { PickerRow } from '../../../components/UI/forms/PickerRow';
+import { Sheet } from '../../../components/UI/overlays/Sheet';
 import { yearOf, type Day } from '../../../core/time/days';
 
 export function AddHoliday({
@@ -16,10 +16,10 @@ export function AddHoliday({
 }): ReactElement {
   const [date, setDate] = useState<Day | null>(null);
   const name = useHolidayName();
-  const close = (): void => setDate(null);
+  const handleClose = (): void => setDate(null);
 
   function finish(added: Day): void {
-    close();
+    handleClose();
     onAdded(yearOf(added));
   }
 
@@ -27,9 +27,14 @@ export function AddHoliday({
     <>
       <Button label="Add a holiday" icon="add" look="dashed" onPress={() => setDate(today)} />
       {date && (
-        <Sheet title="Add a holiday" onClose={() => name.requestClose() && close()}>
+        <Sheet title="Add a holiday" onClose={() => name.requestClose() && handleClose()}>
           <PickerRow mode="date" label="Date" value={date} onChange={setDate} />
-          <HolidayForm date={date} name={name} onSaved={() => finish(date)} onDiscarded={close} />
+          <HolidayForm
+            date={date}
+            name={name}
+            onSaved={() => finish(date)}
+            onDiscarded={handleClose}
+          />
         </Sheet>
       )}
     </>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Backup } from '../../../core/backup/format';
-import { useWhenText } from '../../../hooks/useWhenText';
+import { useTimestampText } from '../../../hooks/useWhenText';
 import type { PhoneCount } from '../../../state/backup';
 
 export function Comparison({
@@ -14,10 +14,10 @@ export function Comparison({
   backup: Backup;
   counts: PhoneCount[];
 }): ReactElement {
-  const whenText = useWhenText();
+  const timestampText = useTimestampText();
   return (
     <>
-      <Card title={`Exported ${whenText(backup.exportedAt)}`} style={styles.card}>
+      <Card title={`Exported ${timestampText(backup.exportedAt)}`} style={styles.card}>
         <View aria-hidden style={styles.row}>
           <Text tone="muted" tight style={styles.count}>
             File

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../components/UI/Button';
-import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
+import { Button } from '../../../components/UI/buttons/Button';
+import { ConfirmedButton } from '../../../components/UI/buttons/ConfirmedButton';
 
 export function MergeOrReplace({
   isBusy,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
-import { Fact } from '../../../components/UI/Fact';
+import { LabeledValue } from '../../../components/UI/LabeledValue';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { MergePreview, PartCount } from '../../../core/backup/preview';
 import { PART_LABELS } from '../../../core/wording/backupParts';
@@ -20,7 +20,7 @@ function CountsCard({
     <View accessible aria-label={`${title}: ${spoken}`}>
       <Card aria-hidden title={title} style={styles.card}>
         {counts.map(({ part, count }) => (
-          <Fact key={part} label={PART_LABELS[part]} value={count} />
+          <LabeledValue key={part} label={PART_LABELS[part]} value={count} />
         ))}
       </Card>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ColumnChart } from '../../../components/charts/ColumnChart';
-import { Card } from '../../../components/UI/Card';
+import { Card } from '../../../components/UI/layout/Card';
 import type { Summary } from '../../../core/targets/summary';
 import type { Day } from '../../../core/time/days';
 import { isInRange } from '../../../core/time/ranges';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
-import { Divider } from '../../../components/UI/Divider';
-import { Meter } from '../../../components/UI/Meter';
+import { ProgressBar } from '../../../components/UI/feedback/ProgressBar';
+import { Card } from '../../../components/UI/layout/Card';
+import { Divider } from '../../../components/UI/layout/Divider';
 import { Text } from '../../../components/UI/Text';
 import type { Insights } from '../../../core/insights/insights';
 import { changeText, habitsText, weekdayHabits } from '../../../core/insights/patterns';
@@ -27,7 +27,7 @@ export function Patterns({ insights }: { insights: Insights }): ReactElement {
               <Text variant="caption" strong centered tight>
                 {weekdayName(weekday, 'abbreviated')}
               </Text>
-              <Meter part={office} whole={worked} hue="primary" />
+              <ProgressBar part={office} whole={worked} hue="primary" />
               <Text variant="caption" tone="muted" centered tight>
                 {office}/{worked}
               </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Summary } from '../../../core/targets/summary';
 import type { PeriodType } from '../../../core/time/periods';

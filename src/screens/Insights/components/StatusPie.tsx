@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
-import { Card } from '../../../components/UI/Card';
 import { IconChip } from '../../../components/UI/IconChip';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { DayCounts } from '../../../core/attendance/counts';
 import { STATUSES } from '../../../core/attendance/types';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { BARE_PLOT, ChartFrame } from '../../../components/charts/ChartFrame';
-import { Card } from '../../../components/UI/Card';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { TrendPoint } from '../../../core/insights/insights';
 import { monthOf } from '../../../core/time/days';

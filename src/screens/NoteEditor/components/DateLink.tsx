@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../../components/UI/Button';
-import { PickerRow } from '../../../components/UI/PickerRow';
-import { Sheet } from '../../../components/UI/Sheet';
+import { Button } from '../../../components/UI/buttons/Button';
+import { PickerRow } from '../../../components/UI/forms/PickerRow';
+import { Sheet } from '../../../components/UI/overlays/Sheet';
 import { readClock } from '../../../core/time/clock';
 import type { Day } from '../../../core/time/days';
 import { dayAndMonth } from '../../../core/wording/dates';

@@ -5,12 +5,12 @@ import { shallow } from 'zustand/shallow';
 
 import { DateLink } from './DateLink';
 import { RichText } from './RichText';
-import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
-import { DiscardGuard } from '../../../components/UI/DiscardGuard';
-import { Field } from '../../../components/UI/Field';
-import { FieldError } from '../../../components/UI/FieldError';
-import { Screen } from '../../../components/UI/Screen';
-import { faultsOf, withoutFaults } from '../../../core/tools/notes';
+import { ConfirmedButton } from '../../../components/UI/buttons/ConfirmedButton';
+import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
+import { Field } from '../../../components/UI/forms/Field';
+import { FieldError } from '../../../components/UI/forms/FieldError';
+import { Screen } from '../../../components/UI/layout/Screen';
+import { validateNote, withoutInvalidFields } from '../../../core/tools/notes';
 import type { Note } from '../../../core/tools/types';
 import { useNoteActions } from '../../../state/notes';
 import { GUTTER } from '../../../theme/tokens';
@@ -26,17 +26,17 @@ export function NoteForm({ opened }: { opened: Note }): ReactElement {
   const [stored, setStored] = useState(opened);
   const [isDeleted, setDeleted] = useState(false);
   const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const faults = faultsOf(note);
+  const errors = validateNote(note);
 
   function edit(change: Partial<Note>): void {
     if (isDeleted) return;
     const next = { ...note, ...change };
-    const storable = withoutFaults(next, stored);
+    const storable = withoutInvalidFields(next, stored);
     setNote(next);
     if (save(storable)) setStored(storable);
   }
 
-  function backAfterLastChange(): void {
+  function handleBack(): void {
     clearTimeout(leaving.current);
     leaving.current = setTimeout(navigation.goBack, LAST_CHANGE_MS);
   }
@@ -55,16 +55,16 @@ export function NoteForm({ opened }: { opened: Note }): ReactElement {
     </>
   );
   return (
-    <Screen title="Note" fixed headerAction={actions} onBack={backAfterLastChange}>
+    <Screen title="Note" fixed headerAction={actions} onBack={handleBack}>
       <View style={styles.form}>
         <Field
           label="Title"
           placeholder="Untitled"
           value={note.title}
           onChangeText={(title) => edit({ title })}
-          error={faults.title}
+          error={errors.title}
         />
-        <FieldError message={faults.body} />
+        <FieldError message={errors.body} />
         <RichText initialHtml={opened.bodyHtml} onChange={(bodyHtml) => edit({ bodyHtml })} />
       </View>
       <DiscardGuard hasChanges={!shallow(note, stored)} isDone={isDeleted} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
+import { Touchable } from '../../../components/UI/buttons/Touchable';
 import { Icon } from '../../../components/UI/Icon';
-import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
 import type { Format } from '../../../device/views/types';
 import { dashed, RADIUS } from '../../../theme/tokens';
@@ -40,7 +40,7 @@ export function Toolbar({ active, onToggle }: Props): ReactElement {
   return (
     <View role="toolbar" style={styles.bar}>
       {BUTTONS.map(({ format, label, sign }) => (
-        <Tappable
+        <Touchable
           key={format}
           aria-label={label}
           aria-selected={active.includes(format)}
@@ -48,7 +48,7 @@ export function Toolbar({ active, onToggle }: Props): ReactElement {
           style={[styles.button, active.includes(format) && styles.active]}
         >
           {sign}
-        </Tappable>
+        </Touchable>
       ))}
     </View>
   );

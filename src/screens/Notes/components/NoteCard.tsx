@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
-import { Tappable } from '../../../components/UI/Tappable';
+import { Touchable } from '../../../components/UI/buttons/Touchable';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import { fullDate } from '../../../core/wording/dates';
 import { noteTitle } from '../../../core/wording/notes';
-import type { NoteLine } from '../../../state/notes';
+import type { NoteSummary } from '../../../state/notes';
 import { useLocale } from '../../../state/stores';
 
-type Props = { note: NoteLine; edited: string; onPress: () => void };
+type Props = { note: NoteSummary; edited: string; onPress: () => void };
 
 export function NoteCard({ note, edited, onPress }: Props): ReactElement {
   const locale = useLocale();
@@ -17,7 +17,7 @@ export function NoteCard({ note, edited, onPress }: Props): ReactElement {
   const link = note.linkedDate ? ` · for ${fullDate(note.linkedDate, locale, 'abbreviated')}` : '';
 
   return (
-    <Tappable
+    <Touchable
       aria-label={`${title}, edited ${edited}`}
       accessibilityHint={note.preview}
       onPress={onPress}
@@ -32,7 +32,7 @@ export function NoteCard({ note, edited, onPress }: Props): ReactElement {
           {link}
         </Text>
       </Card>
-    </Tappable>
+    </Touchable>
   );
 }
 

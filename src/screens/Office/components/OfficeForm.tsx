@@ -4,12 +4,12 @@ import { shallow } from 'zustand/shallow';
 
 import { OfficePicker } from './OfficePicker';
 import { RadiusCard } from './RadiusCard';
-import { Button } from '../../../components/UI/Button';
-import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
-import { DiscardGuard } from '../../../components/UI/DiscardGuard';
-import { Field } from '../../../components/UI/Field';
-import { FieldError } from '../../../components/UI/FieldError';
-import { Screen } from '../../../components/UI/Screen';
+import { Button } from '../../../components/UI/buttons/Button';
+import { ConfirmedButton } from '../../../components/UI/buttons/ConfirmedButton';
+import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
+import { Field } from '../../../components/UI/forms/Field';
+import { FieldError } from '../../../components/UI/forms/FieldError';
+import { Screen } from '../../../components/UI/layout/Screen';
 import { RADIUS_M, type Point } from '../../../core/auto/coordinates';
 import { parseOptionalText } from '../../../core/input/parsed';
 import { useAutoModeActions, type AutoModeData } from '../../../state/autoMode';
@@ -39,7 +39,7 @@ export function OfficeForm({
   };
   const hasChanges = typed ? !shallow(typed, office) : nameText !== '';
 
-  function save(): void {
+  function handleSave(): void {
     setTriedToSave(true);
     if (!typed || !name.ok || !auto.saveOffice(typed)) return;
 
@@ -53,7 +53,7 @@ export function OfficeForm({
   const footer = (
     <>
       <FieldError message={triedToSave && !pin ? 'Place the pin first.' : null} />
-      <Button label="Save office" onPress={save} />
+      <Button label="Save office" onPress={handleSave} />
     </>
   );
   return (

@@ -2,8 +2,8 @@ import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBox } from './SearchBox';
-import { Button } from '../../../components/UI/Button';
-import { Remark } from '../../../components/UI/Remark';
+import { Button } from '../../../components/UI/buttons/Button';
+import { IconText } from '../../../components/UI/IconText';
 import { pointText, type Point } from '../../../core/auto/coordinates';
 import { isAccurate, type Position } from '../../../core/auto/detection';
 import type { Place } from '../../../core/auto/places';
@@ -27,25 +27,25 @@ export function OfficePicker({ pin, radiusM, onChange }: Props): ReactElement {
     ? 'Long-press the map on your office.'
     : 'Paste your office’s coordinates, or use your location when you are there.';
 
-  function place(point: Point, newDoubt: string | null = null): void {
+  function handlePlace(point: Point, newDoubt: string | null = null): void {
     stopLocating();
     onChange(point);
     setDoubt(newDoubt);
   }
 
   function goTo(point: Point, span: number, newDoubt: string | null = null): void {
-    place(point, newDoubt);
+    handlePlace(point, newDoubt);
     setFocus({ ...point, span });
   }
 
-  const goToCity = (city: Place): void =>
+  const handlePickCity = (city: Place): void =>
     goTo(city, SPAN.city, `This is the centre of ${city.name}.`);
   const goToPhone = (position: Position): void =>
     goTo(position, SPAN.street, isAccurate(position) ? null : 'This position is only approximate.');
 
   return (
     <>
-      <SearchBox onPickPlace={goToCity} onPickPoint={(point) => goTo(point, SPAN.street)} />
+      <SearchBox onPickPlace={handlePickCity} onPickPoint={(point) => goTo(point, SPAN.street)} />
       {OfficeMap && (
         <View style={[styles.map, { backgroundColor: palette.sunken }]}>
           <Suspense>
@@ -54,13 +54,13 @@ export function OfficePicker({ pin, radiusM, onChange }: Props): ReactElement {
               radiusM={radiusM}
               focus={focus}
               color={palette.primary.ink}
-              onLongPress={place}
+              onLongPress={handlePlace}
             />
           </Suspense>
         </View>
       )}
-      <Remark icon="location" text={pin ? `Pin at ${pointText(pin)}` : howToPlace} />
-      {doubt && <Remark icon="warning" tone="warning" text={`${doubt} ${howToPlace}`} />}
+      <IconText icon="location" text={pin ? `Pin at ${pointText(pin)}` : howToPlace} />
+      {doubt && <IconText icon="warning" tone="warning" text={`${doubt} ${howToPlace}`} />}
       <Button
         label="Use my current location"
         icon="locate"

@@ -2,8 +2,8 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
-import { IconButton } from '../../../components/UI/IconButton';
+import { IconButton } from '../../../components/UI/buttons/IconButton';
+import { Card } from '../../../components/UI/layout/Card';
 import { RADIUS_M, stepRadius } from '../../../core/auto/coordinates';
 import { useAnnouncedChange } from '../../../hooks/useAnnouncement';
 import { TOUCH_TARGET } from '../../../theme/tokens';

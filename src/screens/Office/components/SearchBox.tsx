@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Field } from '../../../components/UI/Field';
-import { Group } from '../../../components/UI/Group';
-import { Remark } from '../../../components/UI/Remark';
-import { LinkRow } from '../../../components/UI/Row';
+import { Field } from '../../../components/UI/forms/Field';
+import { IconText } from '../../../components/UI/IconText';
+import { Group } from '../../../components/UI/layout/Group';
+import { LinkRow } from '../../../components/UI/layout/Row';
 import { parseCoordinates, pointText, type Point } from '../../../core/auto/coordinates';
 import { findLink, parseMapLink } from '../../../core/auto/mapLinks';
 import type { Place } from '../../../core/auto/places';
@@ -62,7 +62,7 @@ export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
           />
         </Group>
       )}
-      {!isOnline && <Remark icon="cloud-offline-outline" text="Search unavailable offline" />}
+      {!isOnline && <IconText icon="cloud-offline-outline" text="Search unavailable offline" />}
       {places.length > 0 && (
         <Group caption={isOnline ? undefined : 'Places stored on this phone'}>
           {places.map((place, rank) => (
@@ -76,7 +76,7 @@ export function SearchBox({ onPickPlace, onPickPoint }: Props): ReactElement {
         </Group>
       )}
       {isSearching && places.length === 0 && (
-        <Remark icon="search" text={link ? NO_POINT : NO_PLACE} />
+        <IconText icon="search" text={link ? NO_POINT : NO_PLACE} />
       )}
     </>
   );

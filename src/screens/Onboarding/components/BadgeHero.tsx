@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
-import { BadgeSlot } from '../../../components/UI/BadgeSlot';
-import { Button } from '../../../components/UI/Button';
-import { Card } from '../../../components/UI/Card';
+import { Button } from '../../../components/UI/buttons/Button';
 import { IconChip } from '../../../components/UI/IconChip';
+import { BadgeSlot } from '../../../components/UI/layout/BadgeSlot';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import { STATUSES } from '../../../core/attendance/types';
 import { RADIUS } from '../../../theme/tokens';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TARGET_INPUTS, TARGET_TYPES } from '../../../components/targets/targetInputs';
-import { Choices } from '../../../components/UI/Choices';
-import { Field } from '../../../components/UI/Field';
-import { Heading } from '../../../components/UI/Heading';
+import { Field } from '../../../components/UI/forms/Field';
+import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
+import { Heading } from '../../../components/UI/layout/Heading';
 import { Text } from '../../../components/UI/Text';
 import type { TargetDraft } from '../../../core/targets/draft';
 
@@ -35,7 +35,7 @@ type Props = {
 export function FirstTarget({ draft, onChange, error }: Props): ReactElement {
   const [preset, setPreset] = useState(NONE);
 
-  function choose(next: Preset): void {
+  function handleChoose(next: Preset): void {
     if (next === preset) return;
     setPreset(next);
     onChange(next.draft);
@@ -44,16 +44,16 @@ export function FirstTarget({ draft, onChange, error }: Props): ReactElement {
   return (
     <View style={styles.section}>
       <Heading title="Monthly office target" aside="Optional" />
-      <Choices
+      <RadioGroup
         label="Monthly office target"
         look="chips"
         options={OPTIONS}
         value={preset}
-        onChange={choose}
+        onChange={handleChoose}
       />
       {preset === OTHER && draft && (
         <>
-          <Choices
+          <RadioGroup
             label="Target type"
             options={TARGET_TYPES}
             value={draft.type}

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
-import { Remark } from '../../../components/UI/Remark';
-import { Tappable } from '../../../components/UI/Tappable';
+import { Touchable } from '../../../components/UI/buttons/Touchable';
+import { Toggle } from '../../../components/UI/forms/Toggle';
+import { IconText } from '../../../components/UI/IconText';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
-import { Toggle } from '../../../components/UI/Toggle';
-import { NOT_SCHEDULED } from '../../../core/notifications/alert';
+import { NOT_SCHEDULED } from '../../../core/notifications/types';
 import { splitWallTime } from '../../../core/time/clock';
 import type { Day } from '../../../core/time/days';
 import { REPEATS } from '../../../core/tools/reminders';
 import { nearTimeText } from '../../../core/wording/dates';
-import type { ReminderLine } from '../../../state/reminders';
+import type { ReminderListItem } from '../../../state/reminders';
 import { useLocale } from '../../../state/stores';
 
-type Props = ReminderLine & {
+type Props = ReminderListItem & {
   today: Day;
   onOpen: () => void;
   onToggle: (enabled: boolean) => void;
@@ -30,7 +30,7 @@ export function ReminderCard({ reminder, next, today, onOpen, onToggle }: Props)
 
   return (
     <Card style={styles.card}>
-      <Tappable
+      <Touchable
         aria-label={`${title}, ${line}${isUnscheduled ? `, ${NOT_SCHEDULED}` : ''}`}
         onPress={onOpen}
         style={styles.words}
@@ -39,8 +39,8 @@ export function ReminderCard({ reminder, next, today, onOpen, onToggle }: Props)
           {title}
         </Text>
         <Text tone="muted">{line}</Text>
-        {isUnscheduled && <Remark icon="notifications-off" tone="warning" text={NOT_SCHEDULED} />}
-      </Tappable>
+        {isUnscheduled && <IconText icon="notifications-off" tone="warning" text={NOT_SCHEDULED} />}
+      </Touchable>
       {next && <Toggle label={title} value={enabled} onChange={onToggle} />}
     </Card>
   );

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { dayLook } from '../../../components/days/dayLooks';
-import { Button } from '../../../components/UI/Button';
-import { Group } from '../../../components/UI/Group';
-import { Row } from '../../../components/UI/Row';
+import { Button } from '../../../components/UI/buttons/Button';
+import { Group } from '../../../components/UI/layout/Group';
+import { Row } from '../../../components/UI/layout/Row';
 import { Text } from '../../../components/UI/Text';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { statusText } from '../../../core/report/content';

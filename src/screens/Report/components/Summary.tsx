@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { statusCounts } from '../../../components/days/statusCounts';
-import { Card } from '../../../components/UI/Card';
 import { Counts } from '../../../components/UI/Counts';
-import { Divider } from '../../../components/UI/Divider';
-import { Fact } from '../../../components/UI/Fact';
-import { Remark } from '../../../components/UI/Remark';
+import { IconText } from '../../../components/UI/IconText';
+import { LabeledValue } from '../../../components/UI/LabeledValue';
+import { Card } from '../../../components/UI/layout/Card';
+import { Divider } from '../../../components/UI/layout/Divider';
 import { Text } from '../../../components/UI/Text';
 import {
   hasEntries,
@@ -39,14 +39,14 @@ export function Summary({ report }: { report: Report }): ReactElement {
         ]}
       />
       <Divider />
-      <Fact
+      <LabeledValue
         label={`Office, whole ${period.type}`}
         value={percentText(counts.officePct)}
         hue="primary"
       />
       <Text tone="muted">{workedShareText(counts)}</Text>
       <Divider />
-      <Fact
+      <LabeledValue
         label="Target"
         value={verdictText(total)}
         hue={total?.verdict === 'met' ? 'success' : 'primary'}
@@ -54,13 +54,13 @@ export function Summary({ report }: { report: Report }): ReactElement {
       <Text tone="muted">{targetLines(report).join(' ')}</Text>
       {period.type !== 'month' &&
         months.map((month) => (
-          <Fact
+          <LabeledValue
             key={month.range.first}
             label={`${monthName(month.range.first, 'abbreviated')} · ${officeDaysText(month)}`}
             value={verdictText(month.total)}
           />
         ))}
-      {recordsBegin && <Remark icon="information-circle-outline" text={recordsBegin} />}
+      {recordsBegin && <IconText icon="information-circle-outline" text={recordsBegin} />}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
 import { Icon } from '../../../components/UI/Icon';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/time/days';
 import { countdownText } from '../../../core/tools/payday';

@@ -3,14 +3,14 @@ import { shallow } from 'zustand/shallow';
 
 import { NextPayday } from './NextPayday';
 import { NotificationBanner } from '../../../components/NotificationBanner';
-import { Button } from '../../../components/UI/Button';
-import { DiscardGuard } from '../../../components/UI/DiscardGuard';
-import { Field } from '../../../components/UI/Field';
-import { Group } from '../../../components/UI/Group';
-import { PickerRow } from '../../../components/UI/PickerRow';
-import { SwitchRow } from '../../../components/UI/Row';
-import { Screen } from '../../../components/UI/Screen';
-import { NOT_SCHEDULED } from '../../../core/notifications/alert';
+import { Button } from '../../../components/UI/buttons/Button';
+import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
+import { Field } from '../../../components/UI/forms/Field';
+import { PickerRow } from '../../../components/UI/forms/PickerRow';
+import { Group } from '../../../components/UI/layout/Group';
+import { SwitchRow } from '../../../components/UI/layout/Row';
+import { Screen } from '../../../components/UI/layout/Screen';
+import { NOT_SCHEDULED } from '../../../core/notifications/types';
 import { nextPaydays, parsePayday } from '../../../core/tools/payday';
 import type { SalaryReminder } from '../../../core/tools/types';
 import { useSaveSalary, type SalaryData } from '../../../state/salary';
@@ -37,7 +37,7 @@ export function SalaryForm({
   const typed = payday.ok ? { ...draft, payday: payday.value } : null;
   const [next] = typed ? nextPaydays(typed, weekendDays, today, 1) : [];
 
-  function save(): void {
+  function handleSave(): void {
     setTriedToSave(true);
     if (!typed) return;
     setDraft(draftOf(typed));
@@ -45,7 +45,7 @@ export function SalaryForm({
   }
 
   return (
-    <Screen title="Salary Reminder" footer={<Button label="Save payday" onPress={save} />}>
+    <Screen title="Salary Reminder" footer={<Button label="Save payday" onPress={handleSave} />}>
       {salary?.enabled && <NotificationBanner />}
       <NextPayday payday={next} today={today} />
       <Field

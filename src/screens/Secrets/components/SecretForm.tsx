@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../../components/UI/Button';
-import { Card } from '../../../components/UI/Card';
-import { ConfirmedButton } from '../../../components/UI/ConfirmedButton';
-import { Field } from '../../../components/UI/Field';
-import { IconButton } from '../../../components/UI/IconButton';
+import { Button } from '../../../components/UI/buttons/Button';
+import { ConfirmedButton } from '../../../components/UI/buttons/ConfirmedButton';
+import { IconButton } from '../../../components/UI/buttons/IconButton';
+import { Field } from '../../../components/UI/forms/Field';
+import { Card } from '../../../components/UI/layout/Card';
 import { parseRequiredText } from '../../../core/input/parsed';
 import { parseSecretValue } from '../../../core/tools/secrets';
 import { useSecretActions } from '../../../state/secrets';
@@ -22,7 +22,7 @@ export function SecretForm({ draft, onChange, onDone }: Props): ReactElement {
   const label = parseRequiredText(draft.label, 'label');
   const value = parseSecretValue(draft.value);
 
-  async function save(): Promise<void> {
+  async function handleSave(): Promise<void> {
     setTriedToSave(true);
     if (
       label.ok &&
@@ -62,7 +62,7 @@ export function SecretForm({ draft, onChange, onDone }: Props): ReactElement {
           />
         }
       />
-      <Button label="Save secret" busy={secrets.isBusy} onPress={save} />
+      <Button label="Save secret" busy={secrets.isBusy} onPress={handleSave} />
       {id && (
         <ConfirmedButton
           label="Delete secret"

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/UI/IconButton';
-import { Tappable } from '../../../components/UI/Tappable';
+import { IconButton } from '../../../components/UI/buttons/IconButton';
+import { Touchable } from '../../../components/UI/buttons/Touchable';
 import { Text } from '../../../components/UI/Text';
 import { useSecretActions, type Secret } from '../../../state/secrets';
 
@@ -20,7 +20,7 @@ export function SecretRow({
 
   return (
     <View style={styles.row}>
-      <Tappable
+      <Touchable
         aria-label={`${secret.label}, ${value ?? 'hidden'}`}
         accessibilityHint="Shows or hides the value"
         onPress={() => (value === null ? reveal(secret, setValue) : setValue(null))}
@@ -32,7 +32,7 @@ export function SecretRow({
         <Text variant="row" tone={value === null ? 'muted' : 'text'}>
           {value ?? MASK}
         </Text>
-      </Tappable>
+      </Touchable>
       <IconButton icon="copy-outline" label={`Copy ${secret.label}`} onPress={() => copy(secret)} />
       <IconButton icon="create-outline" label={`Edit ${secret.label}`} onPress={onEdit} />
     </View>

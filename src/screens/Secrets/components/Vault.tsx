@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { SecretForm, type SecretDraft } from './SecretForm';
 import { SecretRow } from './SecretRow';
 import { NewPinForm } from '../../../components/pin/NewPinForm';
-import { Button } from '../../../components/UI/Button';
-import { EmptyState } from '../../../components/UI/EmptyState';
-import { Group } from '../../../components/UI/Group';
+import { Button } from '../../../components/UI/buttons/Button';
+import { EmptyState } from '../../../components/UI/feedback/EmptyState';
+import { Group } from '../../../components/UI/layout/Group';
 import { useSecretActions, useSecrets, type Secret } from '../../../state/secrets';
 import { useSnackbarStore } from '../../../state/stores';
 
@@ -23,7 +23,7 @@ export function Vault({ form, onFormChange, onCancel }: Props): ReactElement {
   const { data: secrets } = useSecrets();
   const { reveal } = useSecretActions();
   const show = useSnackbarStore((state) => state.show);
-  const backToList = (): void => onFormChange(null);
+  const handleBackToList = (): void => onFormChange(null);
   const openForm = (draft: SecretDraft): void =>
     onFormChange({ type: 'secret', opened: draft, draft });
 
@@ -33,21 +33,21 @@ export function Vault({ form, onFormChange, onCancel }: Props): ReactElement {
     if (!(await reveal(secret, open))) open('');
   }
 
-  function confirmPinChange(): void {
+  function handlePinChanged(): void {
     show({ message: 'PIN changed', tone: 'done' });
-    backToList();
+    handleBackToList();
   }
 
   if (form) {
     return (
       <>
         {form.type === 'pin' ? (
-          <NewPinForm title="Change the PIN" onDone={confirmPinChange} />
+          <NewPinForm title="Change the PIN" onDone={handlePinChanged} />
         ) : (
           <SecretForm
             draft={form.draft}
             onChange={(draft) => onFormChange({ ...form, draft })}
-            onDone={backToList}
+            onDone={handleBackToList}
           />
         )}
         <Button label="Cancel" look="plain" onPress={onCancel} />

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { Dialog } from '../../../components/UI/Dialog';
-import { LinkRow } from '../../../components/UI/Row';
+import { LinkRow } from '../../../components/UI/layout/Row';
+import { Dialog } from '../../../components/UI/overlays/Dialog';
 import { useErase } from '../../../state/erase';
 
 export function EraseRow(): ReactElement {
   const { erase, isBusy } = useErase();
   const [isAsking, setAsking] = useState(false);
 
-  function confirm(): void {
+  function handleConfirm(): void {
     setAsking(false);
     void erase();
   }
@@ -25,7 +25,7 @@ export function EraseRow(): ReactElement {
         <Dialog
           question="Erase all data?"
           consequence="Every entry, note and secret on this phone will be deleted. You can’t undo this."
-          confirm={{ label: 'Erase', hue: 'danger', onPress: confirm }}
+          confirm={{ label: 'Erase', hue: 'danger', onPress: handleConfirm }}
           onCancel={() => setAsking(false)}
         />
       )}

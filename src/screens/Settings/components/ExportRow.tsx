@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LinkRow } from '../../../components/UI/Row';
-import { useWhenText } from '../../../hooks/useWhenText';
+import { LinkRow } from '../../../components/UI/layout/Row';
+import { useTimestampText } from '../../../hooks/useWhenText';
 import { useLastBackupAt } from '../../../state/backupStatus';
 
 export function ExportRow(): ReactElement {
   const navigation = useNavigation();
-  const whenText = useWhenText();
+  const timestampText = useTimestampText();
   const { data: madeAt, readFailed } = useLastBackupAt();
-  const lastBackup = madeAt ? `Last backup: ${whenText(madeAt)}` : 'No backup yet';
+  const lastBackup = madeAt ? `Last backup: ${timestampText(madeAt)}` : 'No backup yet';
 
   return (
     <LinkRow

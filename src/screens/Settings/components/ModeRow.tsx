@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ModeChoice } from '../../../components/ModeChoice';
-import { Remark } from '../../../components/UI/Remark';
-import { LinkRow } from '../../../components/UI/Row';
-import { Sheet } from '../../../components/UI/Sheet';
+import { IconText } from '../../../components/UI/IconText';
+import { LinkRow } from '../../../components/UI/layout/Row';
+import { Sheet } from '../../../components/UI/overlays/Sheet';
 import type { Settings } from '../../../core/settings/settings';
 import { useAutoMode, useAutoModeActions } from '../../../state/autoMode';
 
@@ -14,7 +14,7 @@ export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
   const { startSetup, turnOff } = useAutoModeActions();
   const [isOpen, setOpen] = useState(false);
 
-  function choose(next: Settings['mode']): void {
+  function handleChoose(next: Settings['mode']): void {
     setOpen(false);
     if (next === 'manual') turnOff();
     else if (mode === 'manual' && startSetup())
@@ -32,8 +32,10 @@ export function ModeRow({ mode }: { mode: Settings['mode'] }): ReactElement {
       />
       {isOpen && (
         <Sheet title="Tracking mode" onClose={() => setOpen(false)}>
-          <ModeChoice value={mode} onChange={choose} />
-          {!data?.office && <Remark icon="location" text="Auto starts with placing your office." />}
+          <ModeChoice value={mode} onChange={handleChoose} />
+          {!data?.office && (
+            <IconText icon="location" text="Auto starts with placing your office." />
+          )}
         </Sheet>
       )}
     </>

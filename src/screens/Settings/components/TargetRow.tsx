@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LinkRow } from '../../../components/UI/Row';
+import { LinkRow } from '../../../components/UI/layout/Row';
 import type { JudgedPeriod } from '../../../core/targets/judge';
 import { countOf, targetText } from '../../../core/wording/amounts';
 import { useMonth } from '../../../state/calendar';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CheckRow, LinkRow } from '../../../components/UI/Row';
-import { Sheet } from '../../../components/UI/Sheet';
+import { CheckRow, LinkRow } from '../../../components/UI/layout/Row';
+import { Sheet } from '../../../components/UI/overlays/Sheet';
 import type { Settings } from '../../../core/settings/settings';
 
 const THEMES = [

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { TARGET_INPUTS } from '../../../components/targets/targetInputs';
-import { Card } from '../../../components/UI/Card';
-import { Choices } from '../../../components/UI/Choices';
-import { FieldError } from '../../../components/UI/FieldError';
-import { IconButton } from '../../../components/UI/IconButton';
+import { IconButton } from '../../../components/UI/buttons/IconButton';
+import { FieldError } from '../../../components/UI/forms/FieldError';
+import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import { stepTarget, type TargetDraft } from '../../../core/targets/draft';
 import { RADIUS, TIGHT_TEXT_SCALE, TYPE } from '../../../theme/tokens';
@@ -63,7 +63,7 @@ export function AmountCard({ draft, onChange, error, workingDays }: Props): Reac
         {CAPTIONS[draft.type]}
       </Text>
       <FieldError message={error} />
-      <Choices
+      <RadioGroup
         label="Common targets"
         look="chips"
         options={PRESETS[draft.type]}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/UI/Banner';
+import { Banner } from '../../../components/UI/feedback/Banner';
 
 export function HolidayHint(): ReactElement {
   const navigation = useNavigation();

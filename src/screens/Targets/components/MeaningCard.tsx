@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TargetPips } from '../../../components/targets/TargetPips';
-import { Card } from '../../../components/UI/Card';
-import { Divider } from '../../../components/UI/Divider';
-import { Fact } from '../../../components/UI/Fact';
-import { Remark } from '../../../components/UI/Remark';
+import { IconText } from '../../../components/UI/IconText';
+import { LabeledValue } from '../../../components/UI/LabeledValue';
+import { Card } from '../../../components/UI/layout/Card';
+import { Divider } from '../../../components/UI/layout/Divider';
 import { Text } from '../../../components/UI/Text';
 import type { DayCounts } from '../../../core/attendance/counts';
 import { leaveShortfall } from '../../../core/targets/advice';
@@ -23,12 +23,12 @@ export function MeaningCard({ counts, period }: Props): ReactElement {
 
   return (
     <Card title="What that means" style={styles.card}>
-      <Fact label="Working days" value={workingDays} />
-      {isPercent && leave > 0 && <Fact label="Less leave" value={`− ${leave}`} />}
+      <LabeledValue label="Working days" value={workingDays} />
+      {isPercent && leave > 0 && <LabeledValue label="Less leave" value={`− ${leave}`} />}
       <Divider />
       {period ? (
         <>
-          <Fact
+          <LabeledValue
             label={isPercent ? `${period.target.value}% of ${countedDays}` : 'Required'}
             value={countOf(period.required, 'office day')}
             hue="primary"
@@ -38,7 +38,7 @@ export function MeaningCard({ counts, period }: Props): ReactElement {
             {period.done} done · {period.planned} planned · {progressOf(period).unplanned} more
             needed
           </Text>
-          {shortfall && <Remark icon="warning" tone="warning" text={shortfall} />}
+          {shortfall && <IconText icon="warning" tone="warning" text={shortfall} />}
         </>
       ) : (
         <Text tone="muted">Enter a target to see how many days it comes to.</Text>

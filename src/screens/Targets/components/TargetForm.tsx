@@ -4,14 +4,14 @@ import { AmountCard } from './AmountCard';
 import { HolidayHint } from './HolidayHint';
 import { MeaningCard } from './MeaningCard';
 import { TARGET_TYPES } from '../../../components/targets/targetInputs';
-import { Button } from '../../../components/UI/Button';
-import { Choices } from '../../../components/UI/Choices';
-import { DiscardGuard } from '../../../components/UI/DiscardGuard';
-import { Group } from '../../../components/UI/Group';
-import { Pager } from '../../../components/UI/Pager';
-import { Remark } from '../../../components/UI/Remark';
-import { SwitchRow } from '../../../components/UI/Row';
-import { Screen } from '../../../components/UI/Screen';
+import { Button } from '../../../components/UI/buttons/Button';
+import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
+import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
+import { IconText } from '../../../components/UI/IconText';
+import { Group } from '../../../components/UI/layout/Group';
+import { Pager } from '../../../components/UI/layout/Pager';
+import { SwitchRow } from '../../../components/UI/layout/Row';
+import { Screen } from '../../../components/UI/layout/Screen';
 import { draftOf, parseTarget, type TargetDraft } from '../../../core/targets/draft';
 import { judgePeriod } from '../../../core/targets/judge';
 import type { Target } from '../../../core/targets/types';
@@ -50,19 +50,23 @@ export function TargetForm({
     setDone(saveTarget({ month, target, carryForward }));
   }
 
-  function save(): void {
+  function handleSave(): void {
     setTriedToSave(true);
     if (parsed.ok) store(parsed.value);
   }
 
   return (
-    <Screen title="Targets" query={query} footer={<Button label="Save target" onPress={save} />}>
+    <Screen
+      title="Targets"
+      query={query}
+      footer={<Button label="Save target" onPress={handleSave} />}
+    >
       <Pager
         title={monthTitle(month)}
         unit="month"
         onStep={(direction) => onShowMonth(shiftMonth(month, direction))}
       />
-      <Choices
+      <RadioGroup
         label="Target type"
         options={TARGET_TYPES}
         value={draft.type}
@@ -77,7 +81,10 @@ export function TargetForm({
       <MeaningCard counts={counts} period={preview} />
       {hintsAtHolidays && <HolidayHint />}
       {month < monthOf(today) ? (
-        <Remark icon="information-circle-outline" text={`This changes ${monthName(month)} only.`} />
+        <IconText
+          icon="information-circle-outline"
+          text={`This changes ${monthName(month)} only.`}
+        />
       ) : (
         <Group>
           <SwitchRow

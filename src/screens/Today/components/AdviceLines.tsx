@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Touchable } from '../../../components/UI/buttons/Touchable';
 import { Icon } from '../../../components/UI/Icon';
-import { Tappable } from '../../../components/UI/Tappable';
 import { Text } from '../../../components/UI/Text';
 import type { Advice } from '../../../core/targets/advice';
 import { dashed, RADIUS } from '../../../theme/tokens';
@@ -14,7 +14,7 @@ export function AdviceLines({ advice }: { advice: Advice }): ReactElement {
   const navigation = useNavigation();
   const { headline, detail, nextStep } = advice;
 
-  function takeStep(): void {
+  function handleNextStep(): void {
     if (nextStep?.leadsTo === 'calendar') {
       navigation.navigate('Tabs', { screen: 'Calendar', params: { month: null } });
     } else {
@@ -28,7 +28,7 @@ export function AdviceLines({ advice }: { advice: Advice }): ReactElement {
         <Text strong>{headline}</Text> · {detail}
       </Text>
       {nextStep && (
-        <Tappable aria-label={nextStep.label} onPress={takeStep} style={styles.step}>
+        <Touchable aria-label={nextStep.label} onPress={handleNextStep} style={styles.step}>
           <Icon
             name={nextStep.leadsTo === 'calendar' ? 'calendar-outline' : 'disc-outline'}
             size={18}
@@ -38,7 +38,7 @@ export function AdviceLines({ advice }: { advice: Advice }): ReactElement {
             {nextStep.label}
           </Text>
           <Icon name="chevron-forward" size={16} tone="primary" />
-        </Tappable>
+        </Touchable>
       )}
     </>
   );

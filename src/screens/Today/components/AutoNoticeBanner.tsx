@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/UI/Banner';
+import { Banner } from '../../../components/UI/feedback/Banner';
 import { useAutoMode, useAutoModeActions } from '../../../state/autoMode';
 
 const CAUSES = {

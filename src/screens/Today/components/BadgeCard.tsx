@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AdviceLines } from './AdviceLines';
-import { BadgeSlot } from '../../../components/UI/BadgeSlot';
-import { Card } from '../../../components/UI/Card';
+import { Touchable } from '../../../components/UI/buttons/Touchable';
+import { ProgressRing } from '../../../components/UI/feedback/ProgressRing';
 import { Icon } from '../../../components/UI/Icon';
-import { Ring } from '../../../components/UI/Ring';
-import { Tappable } from '../../../components/UI/Tappable';
+import { BadgeSlot } from '../../../components/UI/layout/BadgeSlot';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { DayCounts } from '../../../core/attendance/counts';
 import { adviceFor } from '../../../core/targets/advice';
@@ -31,7 +31,7 @@ export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <BadgeSlot />
-      <Tappable
+      <Touchable
         aria-label={spoken}
         accessibilityHint="Opens Targets"
         onPress={() => navigation.navigate('Targets')}
@@ -47,7 +47,7 @@ export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
           <Icon name="chevron-forward" size={14} tone="muted" />
         </View>
         <View style={styles.ring}>
-          <Ring
+          <ProgressRing
             {...ringShares(period, monthCounts)}
             size={ringSize}
             hue={period?.verdict === 'met' ? 'success' : 'primary'}
@@ -67,9 +67,9 @@ export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
             <Text variant="caption" tone="muted" tight>
               {(period?.required ?? office) === 1 ? 'office day' : 'office days'}
             </Text>
-          </Ring>
+          </ProgressRing>
         </View>
-      </Tappable>
+      </Touchable>
       <AdviceLines advice={adviceFor(period, monthCounts)} />
     </Card>
   );

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusChips } from '../../../components/days/StatusChips';
-import { Card } from '../../../components/UI/Card';
-import { IconButton } from '../../../components/UI/IconButton';
+import { IconButton } from '../../../components/UI/buttons/IconButton';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Day } from '../../../core/time/days';
 import { dayTitle } from '../../../core/wording/dates';
-import { useDayActions } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/days';
 import { useLocale } from '../../../state/stores';
 import { RADIUS } from '../../../theme/tokens';
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { StatusButtons } from '../../../components/days/StatusButtons';
-import { Remark } from '../../../components/UI/Remark';
+import { IconText } from '../../../components/UI/IconText';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { isBlocked, WEEKEND_MESSAGE } from '../../../core/attendance/dayRules';
-import { useDayActions } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/days';
 
 export function LogButtons({ today }: { today: CalendarDay }): ReactElement {
   const { logToday } = useDayActions();
   const isWeekend = isBlocked(today);
   return (
     <>
-      {isWeekend && <Remark icon="moon" text={WEEKEND_MESSAGE} centered />}
+      {isWeekend && <IconText icon="moon" text={WEEKEND_MESSAGE} centered />}
       <StatusButtons current={today.entry?.status} onPick={logToday} disabled={isWeekend} />
     </>
   );

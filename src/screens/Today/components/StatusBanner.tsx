@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { STATUS_LOOKS } from '../../../components/days/dayLooks';
-import { Banner, type BannerProps } from '../../../components/UI/Banner';
+import { Banner, type BannerProps } from '../../../components/UI/feedback/Banner';
 import type { CalendarDay, DayKind } from '../../../core/attendance/calendar';
 import { isLeftToUser } from '../../../core/auto/detection';
 import { holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
 import { useLastDetection } from '../../../state/autoMode';
-import { useDayActions } from '../../../state/dayEdits';
+import { useDayActions } from '../../../state/days';
 import { useLocale } from '../../../state/stores';
 
 const BANNERS: Record<DayKind, BannerProps> = {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
-import { Card } from '../../../components/UI/Card';
+import { Card } from '../../../components/UI/layout/Card';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import type { Day } from '../../../core/time/days';
 import { rangeAround } from '../../../core/time/ranges';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
+import { Touchable } from '../../../components/UI/buttons/Touchable';
 import { Icon, type IconName } from '../../../components/UI/Icon';
-import { Remark } from '../../../components/UI/Remark';
-import { Tappable } from '../../../components/UI/Tappable';
+import { IconText } from '../../../components/UI/IconText';
+import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Hue } from '../../../theme/palette';
 import { dashed, RADIUS } from '../../../theme/tokens';
@@ -25,7 +25,7 @@ export function Tile({ name, line, warning, icon, hue, onPress, shortcut }: Prop
   const { tint, ink } = usePalette()[hue];
   return (
     <Card style={styles.tile}>
-      <Tappable
+      <Touchable
         aria-label={[name, line, warning].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.face}
@@ -42,9 +42,9 @@ export function Tile({ name, line, warning, icon, hue, onPress, shortcut }: Prop
           <Text tone="muted" tight>
             {line}
           </Text>
-          {warning && <Remark icon="warning" tone="warning" text={warning} />}
+          {warning && <IconText icon="warning" tone="warning" text={warning} />}
         </View>
-      </Tappable>
+      </Touchable>
       {shortcut && <View style={[styles.shortcut, dashed(ink)]}>{shortcut}</View>}
     </Card>
   );

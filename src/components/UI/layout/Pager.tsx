@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncedChange } from '../../../hooks/useAnnouncement';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../Text';
+
+type Props = {
+  title: string;
+  /** What one step is, for the arrows' labels: "month". */
+  unit: string;
+  onStep: (direction: 1 | -1) => void;
+  atEnd?: boolean;
+};
+
+export function Pager({ title, unit, onStep, atEnd }: Props): ReactElement {
+  useAnnouncedChange(title);
+  return (
+    <View style={styles.pager}>
+      <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+      <Text variant="cardTitle" role="heading" centered style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label={`Next ${unit}`}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

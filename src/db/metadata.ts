@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { metadata } from './schema';
+import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
+import type { FiringTimes } from '../core/notifications/travel';
+import type { Day } from '../core/time/days';
+
+/** What the app notes for itself between launches. It belongs to this phone, not to a backup. */
+type Metadata = {
+  autoNotice: AutoNotice;
+  lastDetection: Detection;
+  lastArrival: Arrival;
+  /** Whatever an earlier install left in the secure store has been removed. */
+  ownsVault: true;
+  lastBackupAt: string;
+  backupOfferAnsweredOn: Day;
+  firingTimes: FiringTimes;
+  holidayHintSeen: true;
+};
+
+export function readMetadata<Key extends keyof Metadata>(
+  db: Database,
+  key: Key,
+): Metadata[Key] | null {
+  const row = db.select().from(metadata).where(eq(metadata.key, key)).get();
+  return row ? (row.value as Metadata[Key]) : null;
+}
+
+export function writeMetadata<Key extends keyof Metadata>(
+  db: Database,
+  key: Key,
+  value: Metadata[Key] | null,
+): void {
+  if (value === null) db.delete(metadata).where(eq(metadata.key, key)).run();
+  else
+    db.insert(metadata)
+      .values({ key, value })
+      .onConflictDoUpdate({ target: metadata.key, set: { value } })
+      .run();
+}

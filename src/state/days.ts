@@ -1,0 +1,72 @@
+import { useSave } from './mutation';
+import { useServices } from './services';
+import {
+  answerCheckIn,
+  clearDays,
+  logDays,
+  planDays,
+  setDayNote,
+  type Edit,
+} from '../actions/editDays';
+import type { Services } from '../actions/services';
+import type { Plan, Status } from '../core/attendance/types';
+import { UserError } from '../core/input/errors';
+import { readClock } from '../core/time/clock';
+import type { Day } from '../core/time/days';
+import { countOf } from '../core/wording/amounts';
+import { dayTitle } from '../core/wording/dates';
+import { KIND_NAMES, skippedText } from '../core/wording/days';
+
+/** Each edit returns whether it was saved. */
+type DayActions = {
+  logToday: (status: Status) => boolean;
+  log: (dates: Day[], status: Status, note?: string | null) => boolean;
+  answerCheckIn: (date: Day, status: Status) => boolean;
+  saveNote: (date: Day, note: string | null) => boolean;
+  plan: (dates: Day[], plannedStatus: Plan['plannedStatus']) => boolean;
+  clear: (dates: Day[]) => boolean;
+};
+
+function subjectText({ clock, readLocale }: Services, dates: Day[]): string {
+  const [first, ...rest] = dates;
+  if (first === undefined || rest.length > 0) return countOf(dates.length, 'day');
+  return first === readClock(clock).today ? 'Today' : dayTitle(first, readLocale(), 'abbreviated');
+}
+
+export function useDayActions(): DayActions {
+  const { clock } = useServices();
+  const save = useSave();
+
+  function edit(outcome: string, action: (services: Services) => Edit): boolean {
+    return save((services) => {
+      const { changed, skipped, undo } = action(services);
+      services.haptics.tick().catch(services.logError);
+      if (changed.length > 0)
+        return {
+          message: `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}`,
+          undo,
+        };
+      // With nothing skipped either, it was a double tap, and the first tap's Undo stays.
+      if (skipped.length > 0) throw new UserError(`Nothing changed${skippedText(skipped)}`);
+    });
+  }
+
+  const log: DayActions['log'] = (dates, status, note) =>
+    edit(`logged as ${KIND_NAMES[status]}`, (services) => logDays(services, dates, status, note));
+
+  return {
+    log,
+    logToday: (status) => log([readClock(clock).today], status),
+    answerCheckIn: (date, status) =>
+      edit(`logged as ${KIND_NAMES[status]}`, (services) => answerCheckIn(services, date, status)),
+    saveNote: (date, note) =>
+      edit(note ? 'has a new note' : 'has no note now', (services) =>
+        setDayNote(services, date, note),
+      ),
+    plan: (dates, plannedStatus) =>
+      edit(plannedStatus === 'leave' ? 'booked as leave' : 'planned', (services) =>
+        planDays(services, dates, plannedStatus),
+      ),
+    clear: (dates) => edit('cleared', (services) => clearDays(services, dates)),
+  };
+}
