@@ -7,7 +7,7 @@ export function entryOn(date: Day, status: Status, fields: Partial<DayEntry> = {
   return { date, status, source: 'manual', createdAt: at, updatedAt: at, ...details, ...fields };
 }
 
-export function planOn(date: Day, plannedStatus: Plan['plannedStatus'] = 'office'): Plan {
+export function planOn(date: Day, plannedStatus: Status = 'office'): Plan {
   return { date, plannedStatus, createdAt: '2026-01-01T08:00:00.000Z' };
 }
 

@@ -1,5 +1,3 @@
-import { commit } from './commit';
-import type { Services } from './services';
 import type { CalendarDay } from '../core/attendance/calendar';
 import {
   assertAllowed,
@@ -7,7 +5,7 @@ import {
   whyNotSetStatus,
   type SkipReason,
 } from '../core/attendance/dayRules';
-import type { Plan, Status } from '../core/attendance/types';
+import type { Status } from '../core/attendance/types';
 import { readClock, type Moment } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import type { Database } from '../db/database';
@@ -16,6 +14,8 @@ import { readDates } from '../db/days';
 import { insertEntries, updateEntries } from '../db/entries';
 import { markOverruled } from '../db/overruledDays';
 import { upsertPlans } from '../db/plans';
+import { commit } from './commit';
+import type { Services } from './services';
 
 export type Edit = { changed: Day[]; skipped: SkipReason[]; undo: () => void };
 
@@ -89,13 +89,9 @@ export function setDayNote(services: Services, date: Day, note: string | null): 
   });
 }
 
-export function planDays(
-  services: Services,
-  dates: Day[],
-  plannedStatus: Plan['plannedStatus'],
-): Edit {
-  // Planning a run of office days goes round booked leave. On its own, such a day can be planned.
-  const keepsLeave = plannedStatus === 'office' && dates.length > 1;
+export function planDays(services: Services, dates: Day[], plannedStatus: Status): Edit {
+  // Planning a run of days goes round booked leave. On its own, such a day can be planned.
+  const keepsLeave = plannedStatus !== 'leave' && dates.length > 1;
   return editDays(services, dates, {
     whyNot: (day, today) =>
       keepsLeave && day.kind === 'bookedLeave' ? 'on leave' : whyNotPlan(day, today),

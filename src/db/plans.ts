@@ -1,15 +1,15 @@
-import type { Database } from './database';
-import { plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
 import { assertAllowed, whyNotPlan } from '../core/attendance/dayRules';
-import type { Plan } from '../core/attendance/types';
+import type { Status } from '../core/attendance/types';
 import type { Moment } from '../core/time/clock';
+import type { Database } from './database';
+import { plans } from './schema';
 
 /** Sets or replaces the days' plans. Refuses a weekend, a holiday, a past day and a logged day. */
 export function upsertPlans(
   db: Database,
   days: CalendarDay[],
-  plannedStatus: Plan['plannedStatus'],
+  plannedStatus: Status,
   now: Moment,
 ): void {
   if (days.length === 0) return;

@@ -19,7 +19,7 @@ export const entries = sqliteTable('entries', {
 
 export const plans = sqliteTable('plans', {
   date: text().primaryKey(),
-  plannedStatus: text({ enum: ['office', 'leave'] }).notNull(),
+  plannedStatus: text({ enum: STATUSES }).notNull(),
   createdAt: text().notNull(),
 });
 

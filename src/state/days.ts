@@ -1,5 +1,3 @@
-import { useSave } from './mutation';
-import { useServices } from './services';
 import {
   answerCheckIn,
   clearDays,
@@ -9,13 +7,15 @@ import {
   type Edit,
 } from '../actions/editDays';
 import type { Services } from '../actions/services';
-import type { Plan, Status } from '../core/attendance/types';
+import type { Status } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
 import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
 import { KIND_NAMES, skippedText } from '../core/wording/days';
+import { useSave } from './mutation';
+import { useServices } from './services';
 
 /** Each edit returns whether it was saved. */
 type DayActions = {
@@ -23,9 +23,11 @@ type DayActions = {
   log: (dates: Day[], status: Status, note?: string | null) => boolean;
   answerCheckIn: (date: Day, status: Status) => boolean;
   saveNote: (date: Day, note: string | null) => boolean;
-  plan: (dates: Day[], plannedStatus: Plan['plannedStatus']) => boolean;
+  plan: (dates: Day[], plannedStatus: Status) => boolean;
   clear: (dates: Day[]) => boolean;
 };
+
+const PLAN_OUTCOMES = { office: 'planned', wfh: 'planned as WFH', leave: 'booked as leave' };
 
 function subjectText({ clock, readLocale }: Services, dates: Day[]): string {
   const [first, ...rest] = dates;
@@ -64,9 +66,7 @@ export function useDayActions(): DayActions {
         setDayNote(services, date, note),
       ),
     plan: (dates, plannedStatus) =>
-      edit(plannedStatus === 'leave' ? 'booked as leave' : 'planned', (services) =>
-        planDays(services, dates, plannedStatus),
-      ),
+      edit(PLAN_OUTCOMES[plannedStatus], (services) => planDays(services, dates, plannedStatus)),
     clear: (dates) => edit('cleared', (services) => clearDays(services, dates)),
   };
 }

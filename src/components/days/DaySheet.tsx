@@ -106,6 +106,15 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           onPress={() => closeIf(edits.plan([day.date], 'office'))}
         />
       )}
+      {canPlan && day.kind !== 'plannedWfh' && (
+        <Button
+          label="Plan WFH"
+          icon="home-outline"
+          look="dashed"
+          hue="teal"
+          onPress={() => closeIf(edits.plan([day.date], 'wfh'))}
+        />
+      )}
       {canPlan && day.kind !== 'bookedLeave' && (
         <Button
           label="Book leave"

@@ -21,6 +21,8 @@ export function dayLook(kind: DayKind, palette: Palette): DayLook {
   switch (kind) {
     case 'planned':
       return { box: dashed(palette.primary.graphic), tone: 'primary', icon: 'business-outline' };
+    case 'plannedWfh':
+      return { box: dashed(palette.teal.graphic), tone: 'teal', icon: 'home-outline' };
     case 'bookedLeave':
       return { box: dashed(palette.accent.graphic), tone: 'accent', icon: 'airplane-outline' };
     case 'unlogged':

@@ -5,7 +5,7 @@ import { datesIn, type DayRange } from '../time/ranges';
 
 /** What a date counts as. Each date has exactly one kind, and every figure is a count of kinds. */
 export type DayKind =
-  Status | 'bookedLeave' | 'planned' | 'open' | 'unlogged' | 'weekend' | 'holiday';
+  Status | 'bookedLeave' | 'planned' | 'plannedWfh' | 'open' | 'unlogged' | 'weekend' | 'holiday';
 
 export type CalendarDay = {
   date: Day;
@@ -30,11 +30,16 @@ function byDate<Row extends { date: Day }>(rows: Row[]): Map<Day, Row> {
   return new Map(rows.map((row) => [row.date, row]));
 }
 
+const PLAN_KINDS = { office: 'planned', wfh: 'plannedWfh', leave: 'bookedLeave' } as const;
+
 function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKind {
-  const onLeave = plan?.plannedStatus === 'leave';
-  if (date < today) return onLeave ? 'leave' : 'unlogged';
-  if (onLeave) return 'bookedLeave';
-  return plan ? 'planned' : 'open';
+  if (date < today) return plan?.plannedStatus === 'leave' ? 'leave' : 'unlogged';
+  return plan ? PLAN_KINDS[plan.plannedStatus] : 'open';
+}
+
+/** A day that could still be spent in the office. */
+export function isAvailable({ kind }: CalendarDay): boolean {
+  return kind === 'open' || kind === 'planned';
 }
 
 export function calendarDays(records: DayRecords, today: Day): CalendarDay[] {

@@ -8,7 +8,11 @@ export type DayCounts = {
   /** Past working days with no entry and no booked leave. */
   unlogged: number;
   daysLeft: number;
+  /** The days left that have no WFH plan. */
+  available: number;
   plannedOffice: number;
+  /** Holidays on days that would have been worked. */
+  holidays: number;
   workingDays: number;
   /** Working days outside leave: what the office percentage is a share of. */
   countedDays: number;
@@ -29,6 +33,7 @@ export function countDays(days: CalendarDay[]): DayCounts {
     leave: 0,
     bookedLeave: 0,
     planned: 0,
+    plannedWfh: 0,
     open: 0,
     unlogged: 0,
     weekend: 0,
@@ -38,7 +43,8 @@ export function countDays(days: CalendarDay[]): DayCounts {
 
   const { office, wfh, unlogged } = count;
   const leave = count.leave + count.bookedLeave;
-  const daysLeft = count.open + count.planned;
+  const available = count.open + count.planned;
+  const daysLeft = available + count.plannedWfh;
   const daysWorked = office + wfh;
   const countedDays = daysWorked + unlogged + daysLeft;
   return {
@@ -47,7 +53,9 @@ export function countDays(days: CalendarDay[]): DayCounts {
     leave,
     unlogged,
     daysLeft,
+    available,
     plannedOffice: count.planned,
+    holidays: count.holiday,
     workingDays: countedDays + leave,
     countedDays,
     officePct: percentOf(office, countedDays),

@@ -20,4 +20,4 @@ export type DayEntry = {
 };
 
 /** A plan for `leave` is booked leave. */
-export type Plan = { date: Day; plannedStatus: 'office' | 'leave'; createdAt: string };
+export type Plan = { date: Day; plannedStatus: Status; createdAt: string };

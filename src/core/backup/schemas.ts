@@ -26,7 +26,7 @@ export const dayEntry = v.object({
 
 export const plan = v.object({
   date: field.day,
-  plannedStatus: field.oneOf('office', 'leave'),
+  plannedStatus: field.oneOf(...STATUSES),
   createdAt: field.timestamp,
 });
 

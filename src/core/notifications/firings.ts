@@ -59,7 +59,10 @@ export function checkInFirings({ checkIn }: NotificationSources, firstDay: First
   if (!checkIn) return [];
   const from = firstDay(checkIn.time);
   return checkIn.days
-    .filter(({ date, kind }) => date >= from && ['open', 'planned', 'unlogged'].includes(kind))
+    .filter(
+      ({ date, kind }) =>
+        date >= from && ['open', 'planned', 'plannedWfh', 'unlogged'].includes(kind),
+    )
     .map(({ date }) => ({
       owner: CHECK_IN_OWNER,
       title: 'Where did you work?',

@@ -27,6 +27,7 @@ const KIND_WORDS: Record<DayKind, string> = {
   leave: 'Leave',
   bookedLeave: 'Leave',
   planned: 'Planned office (not counted)',
+  plannedWfh: 'Planned work from home',
   open: 'Still to come',
   unlogged: 'Not logged',
   weekend: 'Weekend',

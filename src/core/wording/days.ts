@@ -7,6 +7,7 @@ export const KIND_NAMES: Record<DayKind, string> = {
   leave: 'Leave',
   bookedLeave: 'Booked leave',
   planned: 'Planned',
+  plannedWfh: 'Planned WFH',
   open: 'Nothing planned',
   unlogged: 'Not logged',
   weekend: 'Weekend',

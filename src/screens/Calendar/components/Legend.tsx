@@ -13,6 +13,7 @@ const KINDS: DayKind[] = [
   'wfh',
   'leave',
   'planned',
+  'plannedWfh',
   'bookedLeave',
   'holiday',
   'unlogged',

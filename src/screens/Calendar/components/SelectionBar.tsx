@@ -34,7 +34,15 @@ export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
             label="Plan office"
             small
             onPress={() => finishIf(plan(dates, 'office'))}
-            style={styles.half}
+            style={styles.plan}
+          />
+          <Button
+            label="Plan WFH"
+            look="dashed"
+            hue="teal"
+            small
+            onPress={() => finishIf(plan(dates, 'wfh'))}
+            style={styles.plan}
           />
           <Button
             label="Book leave"
@@ -42,7 +50,7 @@ export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
             hue="accent"
             small
             onPress={() => finishIf(plan(dates, 'leave'))}
-            style={styles.half}
+            style={styles.plan}
           />
         </View>
       )}
@@ -64,6 +72,12 @@ export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { gap: 4, padding: 10 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
-  half: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 6,
+    rowGap: 4,
+  },
+  plan: { flexGrow: 1, paddingHorizontal: 6 },
 });

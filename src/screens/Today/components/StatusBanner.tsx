@@ -16,6 +16,7 @@ const BANNERS: Record<DayKind, BannerProps> = {
   leave: { ...STATUS_LOOKS.leave, title: 'On leave today' },
   bookedLeave: { icon: 'airplane-outline', hue: 'accent', title: 'Leave booked for today' },
   planned: { icon: 'business-outline', hue: 'slate', title: 'Office planned · not logged yet' },
+  plannedWfh: { icon: 'home-outline', hue: 'slate', title: 'WFH planned · not logged yet' },
   open: { icon: 'time-outline', hue: 'slate', title: 'Not logged yet' },
   unlogged: { icon: 'time-outline', hue: 'slate', title: 'Not logged yet' },
   weekend: { icon: 'moon', hue: 'slate', title: 'Day off' },
