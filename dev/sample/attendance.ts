@@ -3,8 +3,18 @@ import { datesOf, monthOf, eachMonth, shiftMonth, type Day } from '../../src/cor
 
 export function entryOn(date: Day, status: Status, fields: Partial<DayEntry> = {}): DayEntry {
   const at = `${date}T08:10:00.000Z`;
-  const details = { note: null, officeName: null, arrivedAt: null, leftAt: null };
-  return { date, status, source: 'manual', createdAt: at, updatedAt: at, ...details, ...fields };
+  const details = { note: null, kind: null, otherHalf: null, homeHours: null, recordedOn: null };
+  const visit = { officeName: null, arrivedAt: null, leftAt: null };
+  return {
+    date,
+    status,
+    source: 'manual',
+    createdAt: at,
+    updatedAt: at,
+    ...details,
+    ...visit,
+    ...fields,
+  };
 }
 
 export function planOn(date: Day, plannedStatus: Status = 'office'): Plan {

@@ -1,8 +1,11 @@
+import { commit } from './commit';
+import type { Services } from './services';
 import type { CalendarDay } from '../core/attendance/calendar';
 import {
   assertAllowed,
   whyNotPlan,
   whyNotSetStatus,
+  whyNotWorked,
   type SkipReason,
 } from '../core/attendance/dayRules';
 import type { Status } from '../core/attendance/types';
@@ -14,8 +17,6 @@ import { readDates } from '../db/days';
 import { insertEntries, updateEntries } from '../db/entries';
 import { markOverruled } from '../db/overruledDays';
 import { upsertPlans } from '../db/plans';
-import { commit } from './commit';
-import type { Services } from './services';
 
 export type Edit = { changed: Day[]; skipped: SkipReason[]; undo: () => void };
 
@@ -26,6 +27,7 @@ type Steps = {
 };
 
 const NO_VISIT = { officeName: null, arrivedAt: null, leftAt: null };
+const NO_DETAILS = { kind: null, otherHalf: null, homeHours: null };
 
 const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 
@@ -57,9 +59,9 @@ export function logDays(
 ): Edit {
   const fields = { status, source: 'manual', note } as const;
   return editDays(services, dates, {
-    // A drag across a holiday doesn't mean that it was worked. On its own, it can be logged.
+    // A drag across a holiday or a day off doesn't mean that it was worked. Alone, it can be logged.
     whyNot: (day, today) =>
-      day.kind === 'holiday' && dates.length > 1 ? 'holiday' : whyNotSetStatus(day, today),
+      (dates.length > 1 ? whyNotWorked(day) : null) ?? whyNotSetStatus(day, today),
     isNeeded: ({ entry }) =>
       entry?.status !== status || (note !== undefined && note !== entry.note),
     apply(tx, days, now) {
@@ -67,7 +69,7 @@ export function logDays(
       const corrected = days.filter(({ entry }) => entry && entry.status !== status);
       // The same status again keeps its source: a detected day is better evidence.
       const confirmed = days.filter(({ entry }) => entry?.status === status);
-      updateEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT }, now);
+      updateEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT, ...NO_DETAILS }, now);
       updateEntries(tx, toDates(confirmed), { note }, now);
       insertEntries(tx, unlogged, fields, now);
     },

@@ -34,6 +34,7 @@ export function readUserData(db: Database): UserData {
     plans: db.select().from(tables.plans).all(),
     targets: db.select().from(tables.targets).all().map(targetOf),
     holidays: db.select().from(tables.holidays).all(),
+    daysOff: db.select().from(tables.daysOff).all(),
     pastWeekends: db.select().from(tables.pastWeekends).all(),
     overruledDays: db.select().from(tables.overruledDays).all(),
     officeLocation: readOffice(db),
@@ -85,6 +86,7 @@ export function replaceUserData(tx: Database, all: UserData): void {
   replaceRows(tx, tables.plans, all.plans);
   replaceRows(tx, tables.targets, all.targets);
   replaceRows(tx, tables.holidays, all.holidays);
+  replaceRows(tx, tables.daysOff, all.daysOff);
   replaceRows(tx, tables.pastWeekends, all.pastWeekends);
   replaceRows(tx, tables.overruledDays, all.overruledDays);
   replaceRows(tx, tables.offices, office ? [office] : []);

@@ -1,6 +1,7 @@
 import { between } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
+import { readDaysOffPatterns } from './daysOff';
 import { entries, holidays, pastWeekends, plans } from './schema';
 import { readSettings } from './settings';
 import { calendarDays, type CalendarDay } from '../core/attendance/calendar';
@@ -32,6 +33,7 @@ export function readDays(db: Database, range: DayRange, today: Day): CalendarDay
         .from(holidays)
         .where(between(holidays.date, first, last))
         .all(),
+      daysOff: readDaysOffPatterns(db, range),
     },
     today,
   );

@@ -12,6 +12,7 @@ beforeEach(async () => {
   ({ db } = await phoneWith({
     ...SAMPLE,
     pastWeekends: [{ month: '2026-01', weekendDays: [5, 6] }],
+    daysOff: [{ from: '2026-01-01', weekdays: [5] }],
     overruledDays: [{ date: '2026-09-02' }],
     secrets: [{ id: 'a', label: 'Door', secureKey: 'secret.0' }],
   }));

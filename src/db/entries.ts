@@ -9,7 +9,7 @@ import type { Moment } from '../core/time/clock';
 import { monthOf, type Day, type Month } from '../core/time/days';
 
 type EntryFields = Pick<DayEntry, 'status' | 'source'> &
-  Partial<Pick<DayEntry, 'note' | 'officeName' | 'arrivedAt' | 'leftAt'>>;
+  Partial<Omit<DayEntry, 'date' | 'createdAt' | 'updatedAt' | 'recordedOn'>>;
 
 export function firstEntryDate(db: Database): Day | null {
   const dates = db.select({ date: entries.date }).from(entries);
@@ -31,7 +31,7 @@ export function insertEntries(
   if (days.length === 0) return;
   assertAllowed(days.map((day) => whyNotLog(day, now.today)));
 
-  const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp };
+  const stamps = { createdAt: now.timestamp, updatedAt: now.timestamp, recordedOn: now.today };
   tx.insert(entries)
     .values(days.map(({ date }) => ({ date, ...fields, ...stamps })))
     .run();
@@ -40,7 +40,7 @@ export function insertEntries(
   if (planned.length > 0) tx.delete(plans).where(inArray(plans.date, planned)).run();
 }
 
-/** A field that is undefined keeps its value. */
+/** A field that is undefined keeps its value. Setting the status records the day anew. */
 export function updateEntries(
   db: Database,
   dates: Day[],
@@ -49,7 +49,7 @@ export function updateEntries(
 ): void {
   if (dates.length === 0) return;
   db.update(entries)
-    .set({ ...fields, updatedAt: now.timestamp })
+    .set({ ...fields, updatedAt: now.timestamp, recordedOn: fields.status && now.today })
     .where(inArray(entries.date, dates))
     .run();
 }

@@ -12,7 +12,9 @@ export function holidaysInYear(db: Database, year: string): Holiday[] {
   return db
     .select()
     .from(holidays)
-    .where(between(holidays.date, `${year}-01-01`, `${year}-12-31`))
+    .where(
+      and(between(holidays.date, `${year}-01-01`, `${year}-12-31`), eq(holidays.dayOff, false)),
+    )
     .orderBy(holidays.date)
     .all();
 }
@@ -36,7 +38,7 @@ export function setHoliday(db: Database, date: Day, holiday: Holiday | null): vo
 export function insertHoliday(db: Database, { date, name }: NamedDay): void {
   const existing = db.select().from(holidays).where(eq(holidays.date, date)).get();
   if (existing) throw new UserError(`That day is already a holiday: ${existing.name}`);
-  setHoliday(db, date, { date, name, fromList: false });
+  setHoliday(db, date, { date, name, fromList: false, dayOff: false });
 }
 
 /** A date that is a holiday already keeps its name. */

@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { SOURCES, STATUSES } from '../core/attendance/types';
+import { ENTRY_KINDS, SOURCES, STATUSES } from '../core/attendance/types';
 import type { HolidayList } from '../core/holidays/types';
 import type { Weekday } from '../core/time/days';
 import { FOCUS_STATES, REPEAT_TYPES } from '../core/tools/types';
@@ -15,6 +15,10 @@ export const entries = sqliteTable('entries', {
   officeName: text(),
   arrivedAt: text(),
   leftAt: text(),
+  kind: text({ enum: ENTRY_KINDS }),
+  otherHalf: text({ enum: STATUSES }),
+  homeHours: real(),
+  recordedOn: text(),
 });
 
 export const plans = sqliteTable('plans', {
@@ -27,6 +31,13 @@ export const holidays = sqliteTable('holidays', {
   date: text().primaryKey(),
   name: text().notNull(),
   fromList: integer({ mode: 'boolean' }).notNull().default(false),
+  dayOff: integer({ mode: 'boolean' }).notNull().default(false),
+});
+
+export const daysOff = sqliteTable('daysOff', {
+  from: text().primaryKey(),
+  weekdays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
+  everyOtherWeek: text(),
 });
 
 export const targets = sqliteTable('targets', {
@@ -54,6 +65,9 @@ export const settings = sqliteTable('settings', {
   checkIn: integer({ mode: 'boolean' }).notNull(),
   checkInTime: text().notNull(),
   theme: text({ enum: ['system', 'light', 'dark'] }).notNull(),
+  repeatUsualDays: integer({ mode: 'boolean' }).notNull().default(false),
+  usualHomeHours: real(),
+  homeDayLimit: integer(),
 });
 
 export const offices = sqliteTable('offices', {

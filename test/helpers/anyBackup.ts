@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { withFittingDetails } from '../../src/core/attendance/details';
+import { ENTRY_KINDS, STATUSES } from '../../src/core/attendance/types';
 import { consecutiveDays, eachMonth } from '../../src/core/time/days';
 
 // Few keys, so that two backups often hold the same record.
@@ -15,6 +17,8 @@ const from = (min, max) => fc.integer({ min, max });
 const record = (fields) => fc.record(fields, { noNullPrototype: true });
 const listOf = (key, fields) =>
   fc.uniqueArray(record(fields), { selector: (row) => row[key], maxLength: 4 });
+
+const hours = from(1, 24 * 60).map((minutes) => minutes / 60);
 
 const target = fc.oneof(
   record({ month, type: fc.constant('none') }),
@@ -39,6 +43,9 @@ export const anyBackup = record({
       }),
     ),
     usualDays: weekendDays,
+    repeatUsualDays: fc.boolean(),
+    usualHomeHours: fc.option(hours),
+    homeDayLimit: fc.option(from(1, 366)),
     catchUpDismissedAt: fc.option(date),
     checkIn: fc.boolean(),
     checkInTime: time,
@@ -47,21 +54,28 @@ export const anyBackup = record({
   entries: listOf('date', {
     date,
     status: fc.constantFrom('office', 'wfh', 'leave'),
-    source: fc.constantFrom('manual', 'auto'),
+    source: fc.constantFrom('manual', 'auto', 'import'),
+    kind: fc.constantFrom(null, ...ENTRY_KINDS),
+    otherHalf: fc.constantFrom(null, ...STATUSES),
+    homeHours: fc.option(hours),
+    recordedOn: fc.option(date),
     note: fc.option(words),
     officeName: fc.option(words),
     arrivedAt: fc.option(time),
     leftAt: fc.option(time),
     createdAt: stamp,
     updatedAt: stamp,
-  }),
+  }).map((entries) => entries.map(withFittingDetails)),
   plans: listOf('date', {
     date,
     plannedStatus: fc.constantFrom('office', 'leave'),
     createdAt: stamp,
   }),
   targets: fc.uniqueArray(target, { selector: (row) => row.month, maxLength: 3 }),
-  holidays: listOf('date', { date, name: words, fromList: fc.boolean() }),
+  holidays: listOf('date', { date, name: words, fromList: fc.boolean(), dayOff: fc.boolean() }).map(
+    (rows) => rows.map((row) => ({ ...row, dayOff: row.dayOff && !row.fromList })),
+  ),
+  daysOff: listOf('from', { from: date, weekdays: weekendDays, everyOtherWeek: fc.option(date) }),
   pastWeekends: listOf('month', { month, weekendDays }),
   overruledDays: listOf('date', { date }),
   officeLocation: fc.option(

@@ -22,7 +22,14 @@ export function weekdaysOf(month: string) {
     .map(({ date }) => date);
 }
 
-const NO_RECORDS = { weekendDays: [0, 6], pastWeekends: [], entries: [], plans: [], holidays: [] };
+const NO_RECORDS = {
+  weekendDays: [0, 6],
+  pastWeekends: [],
+  entries: [],
+  plans: [],
+  holidays: [],
+  daysOff: [],
+};
 
 /** The range's figures from the given rows, with no database. */
 export function summaryOf(range, { targets = [], ...records }, today) {

@@ -31,6 +31,8 @@ export function dayLook(kind: DayKind, palette: Palette): DayLook {
       return { box: edged, tone: 'text' };
     case 'weekend':
       return { box: resting, tone: 'muted' };
+    case 'dayOff':
+      return { box: resting, tone: 'muted', icon: 'moon' };
     case 'holiday':
       return { box: resting, tone: 'muted', icon: 'flag' };
     default: {

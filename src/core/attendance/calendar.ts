@@ -1,11 +1,21 @@
-import type { DayEntry, Plan, Status } from './types';
+import { isOffUnder } from './daysOff';
+import { hasStatus } from './details';
+import type { DayEntry, DaysOffPattern, Plan, Status } from './types';
 import type { Holiday } from '../holidays/types';
 import { monthOf, type Day, type Month, type Weekday } from '../time/days';
 import { datesIn, type DayRange } from '../time/ranges';
 
 /** What a date counts as. Each date has exactly one kind, and every figure is a count of kinds. */
 export type DayKind =
-  Status | 'bookedLeave' | 'planned' | 'plannedWfh' | 'open' | 'unlogged' | 'weekend' | 'holiday';
+  | Status
+  | 'bookedLeave'
+  | 'planned'
+  | 'plannedWfh'
+  | 'open'
+  | 'unlogged'
+  | 'weekend'
+  | 'dayOff'
+  | 'holiday';
 
 export type CalendarDay = {
   date: Day;
@@ -13,7 +23,10 @@ export type CalendarDay = {
   kind: DayKind;
   entry: DayEntry | undefined;
   plan: Plan | undefined;
+  /** Never a single day off, although those are stored among the holidays. */
   holiday: Holiday | undefined;
+  /** What makes the date a day off, even if it was then logged. */
+  dayOff: 'single' | 'pattern' | undefined;
 };
 
 /** The stored rows that decide what each date of a range is. */
@@ -24,6 +37,8 @@ export type DayRecords = {
   entries: DayEntry[];
   plans: Plan[];
   holidays: Holiday[];
+  /** In order. */
+  daysOff: DaysOffPattern[];
 };
 
 function byDate<Row extends { date: Day }>(rows: Row[]): Map<Day, Row> {
@@ -42,24 +57,38 @@ export function isAvailable({ kind }: CalendarDay): boolean {
   return kind === 'open' || kind === 'planned';
 }
 
+/** How much of the day counts as the status: 1, 0.5 or 0. */
+export function shareOf({ kind, entry }: CalendarDay, status: Status): number {
+  if (entry?.otherHalf) return hasStatus(entry, status) ? 0.5 : 0;
+  return kind === status ? 1 : 0;
+}
+
 export function calendarDays(records: DayRecords, today: Day): CalendarDay[] {
   const entries = byDate(records.entries);
   const plans = byDate(records.plans);
   const holidays = byDate(records.holidays);
   const pastWeekends = new Map(records.pastWeekends.map((row) => [row.month, row.weekendDays]));
+  const isOff = isOffUnder(records.daysOff);
+
+  function dayOffOn(date: Day, weekday: Weekday): CalendarDay['dayOff'] {
+    if (holidays.get(date)?.dayOff) return 'single';
+    return isOff(date, weekday) ? 'pattern' : undefined;
+  }
 
   return datesIn(records.range).map(({ date, weekday }) => {
     const entry = entries.get(date);
     const plan = plans.get(date);
-    const holiday = holidays.get(date);
+    const dayOff = dayOffOn(date, weekday);
+    const holiday = dayOff === 'single' ? undefined : holidays.get(date);
     const weekendDays = pastWeekends.get(monthOf(date)) ?? records.weekendDays;
 
     let kind: DayKind;
     if (entry) kind = entry.status;
     else if (weekendDays.includes(weekday)) kind = 'weekend';
+    else if (dayOff) kind = 'dayOff';
     else if (holiday) kind = 'holiday';
     else kind = kindOfWorkingDay(date, plan, today);
 
-    return { date, weekday, kind, entry, plan, holiday };
+    return { date, weekday, kind, entry, plan, holiday, dayOff };
   });
 }

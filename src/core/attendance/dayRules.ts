@@ -10,6 +10,7 @@ const REFUSALS = {
   'already logged': 'That day is already logged.',
   weekend: WEEKEND_MESSAGE,
   holiday: 'A holiday can’t be planned, and is logged only on its own.',
+  'day off': 'A day off can’t be planned, and is logged only on its own.',
   'on leave': 'Those days are booked as leave.',
   'in the future': 'A future day can only be planned.',
   'in the past': 'A past day can’t be planned.',
@@ -34,11 +35,16 @@ export function isBlocked({ kind }: CalendarDay): boolean {
   return kind === 'weekend';
 }
 
+/** Why the date is no working day, or null when it is one. */
+export function whyNotWorked({ kind }: CalendarDay): SkipReason | null {
+  if (kind === 'dayOff') return 'day off';
+  return kind === 'weekend' || kind === 'holiday' ? kind : null;
+}
+
 /** Why the day can't take a plan, or null when it can. */
 export function whyNotPlan(day: CalendarDay, today: Day): SkipReason | null {
   if (day.entry) return 'already logged';
-  if (day.kind === 'weekend' || day.kind === 'holiday') return day.kind;
-  return day.date < today ? 'in the past' : null;
+  return whyNotWorked(day) ?? (day.date < today ? 'in the past' : null);
 }
 
 /** Today can hold a plan, but a screen offers to log it instead. */

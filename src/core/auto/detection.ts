@@ -22,7 +22,14 @@ export type AutoNotice = LocationAccess | 'locationOff' | 'fenceRefused' | 'setu
 
 /** What seeing the user at the office did to the day. */
 export type ArrivalResult =
-  'logged' | 'alreadyLogged' | 'weekend' | 'holiday' | 'bookedLeave' | 'deleted' | 'notSaved';
+  | 'logged'
+  | 'alreadyLogged'
+  | 'weekend'
+  | 'dayOff'
+  | 'holiday'
+  | 'bookedLeave'
+  | 'deleted'
+  | 'notSaved';
 
 export type Detection = {
   day: Day;
@@ -66,7 +73,8 @@ export function resultOfArrival(
   wasOverruled: boolean,
 ): ArrivalResult {
   if (entry) return 'alreadyLogged';
-  if (kind === 'weekend' || kind === 'holiday' || kind === 'bookedLeave') return kind;
+  if (kind === 'weekend' || kind === 'dayOff' || kind === 'holiday' || kind === 'bookedLeave')
+    return kind;
   return wasOverruled ? 'deleted' : 'logged';
 }
 

@@ -38,6 +38,7 @@ const userData = v.object({
   plans: listOf(schema.plan, 'date'),
   targets: listOf(schema.monthTarget, 'month'),
   holidays: listOf(schema.holiday, 'date'),
+  daysOff: listOf(schema.daysOffPattern, 'from'),
   pastWeekends: listOf(schema.pastWeekend, 'month'),
   overruledDays: listOf(v.object({ date: field.day }), 'date'),
   officeLocation: field.orNull(schema.officeLocation),

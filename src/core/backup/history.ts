@@ -21,7 +21,10 @@ export function keysDeletedSince(
 }
 
 /** Whether the phone has any such record, or ever had. */
-export function everHeld(phone: PhoneData, part: 'pastWeekends' | 'holidays' | 'targets'): boolean {
+export function everHeld(
+  phone: PhoneData,
+  part: 'pastWeekends' | 'holidays' | 'daysOff' | 'targets',
+): boolean {
   return phone[part].length > 0 || phone.deletions.some((row) => row.part === part);
 }
 
@@ -50,6 +53,7 @@ export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
     plans: remaining('plans', 'date', (side) => side.plans),
     targets: remaining('targets', 'month', (side) => side.targets),
     holidays: remaining('holidays', 'date', (side) => side.holidays),
+    daysOff: remaining('daysOff', 'from', (side) => side.daysOff),
     overruledDays: remaining('overruledDays', 'date', (side) => side.overruledDays),
     notes: remaining('notes', 'id', (side) => side.notes),
     reminders: remaining('reminders', 'id', (side) => side.reminders),

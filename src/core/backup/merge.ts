@@ -1,6 +1,7 @@
 import { fileMonths } from './fileMonths';
-import { type Backup, type UserData } from './format';
+import type { Backup, UserData } from './format';
 import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
+import { mergedDaysOff } from './mergeDaysOff';
 import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
 import { mergedTargets } from './mergeTargets';
 import { mergedWeekends } from './mergeWeekends';
@@ -17,8 +18,10 @@ function later<Row extends { updatedAt: string }>(onPhone: Row, inFile: Row): Ro
 }
 
 function mergedEntry(onPhone: DayEntry, inFile: DayEntry): DayEntry {
-  const manual = inFile.source === 'manual' ? inFile : onPhone;
-  const winner = onPhone.source === inFile.source ? later(onPhone, inFile) : manual;
+  // An imported entry is the user's own word, as a manual one is.
+  const isAuto = ({ source }: DayEntry): boolean => source === 'auto';
+  const manual = isAuto(inFile) ? onPhone : inFile;
+  const winner = isAuto(onPhone) === isAuto(inFile) ? later(onPhone, inFile) : manual;
   return { ...winner, note: winner.note || onPhone.note };
 }
 
@@ -52,6 +55,7 @@ export function merged(phone: PhoneData, backup: Backup, options: MergeOptions):
     plans: union('date', phone.plans, file.plans).filter(({ date }) => !logged.has(date)),
     targets: mergedTargets(phone, file, months),
     holidays,
+    daysOff: mergedDaysOff(phone, file, months),
     pastWeekends,
     overruledDays: union('date', phone.overruledDays, file.overruledDays),
     officeLocation,

@@ -32,6 +32,7 @@ function keyed(all: Contents): Keyed {
     plans: byKey('date', all.plans),
     targets: byKey('month', all.targets),
     holidays: byKey('date', all.holidays),
+    daysOff: byKey('from', all.daysOff),
     pastWeekends: byKey('month', all.pastWeekends),
     notes: byKey('id', all.notes),
     reminders: byKey('id', all.reminders),

@@ -1,9 +1,13 @@
 // What a backup's records must look like. Only an import loads this, and the library with it.
+
 import * as v from 'valibot';
 
 import * as field from './fields';
 import { NOTE_LIMIT } from '../attendance/dayRules';
-import { SOURCES, STATUSES } from '../attendance/types';
+import { fitsEntry, hasStatus } from '../attendance/details';
+import { MAX_HOME_DAY_LIMIT } from '../attendance/homeDayLimit';
+import { MAX_HOME_HOURS } from '../attendance/homeHours';
+import { ENTRY_KINDS, SOURCES, STATUSES } from '../attendance/types';
 import { RADIUS_M } from '../auto/coordinates';
 import { LINE_LIMIT } from '../input/parsed';
 import { DEFAULT_SETTINGS } from '../settings/settings';
@@ -12,7 +16,9 @@ import { BODY_LIMIT, fitsBodyLimit } from '../tools/notes';
 import { parseSecretValue } from '../tools/secrets';
 import { FOCUS_STATES, REPEAT_TYPES } from '../tools/types';
 
-export const dayEntry = v.object({
+const hours = field.between(0, MAX_HOME_HOURS);
+
+const entryFields = v.object({
   date: field.day,
   status: field.oneOf(...STATUSES),
   source: field.oneOf(...SOURCES),
@@ -22,7 +28,24 @@ export const dayEntry = v.object({
   officeName: field.orNull(field.line),
   arrivedAt: field.orNull(field.time),
   leftAt: field.orNull(field.time),
+  kind: field.orNull(field.oneOf(...ENTRY_KINDS)),
+  otherHalf: field.orNull(field.oneOf(...STATUSES)),
+  homeHours: field.orNull(hours),
+  recordedOn: field.orNull(field.day),
 });
+
+export const dayEntry = v.pipe(
+  entryFields,
+  v.check(({ status, otherHalf }) => otherHalf !== status, 'has the same status for both halves'),
+  v.check(
+    (entry) => entry.kind === null || fitsEntry(entry.kind, entry),
+    'has a kind that does not fit its status',
+  ),
+  v.check(
+    (entry) => entry.homeHours === null || hasStatus(entry, 'wfh'),
+    'has home hours but no WFH',
+  ),
+);
 
 export const plan = v.object({
   date: field.day,
@@ -34,6 +57,13 @@ export const holiday = v.object({
   date: field.day,
   name: field.line,
   fromList: v.nullish(field.flag, false),
+  dayOff: v.nullish(field.flag, false),
+});
+
+export const daysOffPattern = v.object({
+  from: field.day,
+  weekdays: v.nullish(field.weekdays, []),
+  everyOtherWeek: field.orNull(field.day),
 });
 
 export const pastWeekend = v.object({ month: field.month, weekendDays: field.weekend });
@@ -71,6 +101,9 @@ export const settings = v.object({
   reportName: field.orNull(field.line),
   holidayList: field.orNull(holidayList),
   usualDays: v.nullish(field.weekdays, DEFAULT_SETTINGS.usualDays),
+  repeatUsualDays: v.nullish(field.flag, DEFAULT_SETTINGS.repeatUsualDays),
+  usualHomeHours: field.orNull(hours),
+  homeDayLimit: field.orNull(field.whole(1, MAX_HOME_DAY_LIMIT)),
   catchUpDismissedAt: field.orNull(field.day),
   checkIn: v.nullish(field.flag, DEFAULT_SETTINGS.checkIn),
   checkInTime: v.nullish(field.time, DEFAULT_SETTINGS.checkInTime),

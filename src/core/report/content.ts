@@ -21,6 +21,8 @@ export type Report = {
 
 const VERDICTS = { met: 'Met', inProgress: 'In progress', notMet: 'Not met' };
 
+const SOURCE_WORDS = { manual: 'Manual', auto: 'Auto', import: 'Imported' };
+
 const KIND_WORDS: Record<DayKind, string> = {
   office: 'Office',
   wfh: 'Work from home',
@@ -31,6 +33,7 @@ const KIND_WORDS: Record<DayKind, string> = {
   open: 'Still to come',
   unlogged: 'Not logged',
   weekend: 'Weekend',
+  dayOff: 'Day off',
   holiday: 'Holiday',
 };
 
@@ -39,8 +42,12 @@ export function verdictText(result: TargetResult | null): string {
 }
 
 export function statusText(day: CalendarDay): string {
+  const otherHalf = day.entry?.otherHalf;
+  const status = otherHalf
+    ? `½ ${KIND_WORDS[day.kind]}, ½ ${KIND_WORDS[otherHalf]}`
+    : KIND_WORDS[day.kind];
   const name = holidayName(day);
-  return name ? `${KIND_WORDS[day.kind]} · ${name}` : KIND_WORDS[day.kind];
+  return name ? `${status} · ${name}` : status;
 }
 
 function isLeave({ kind }: CalendarDay): boolean {
@@ -48,7 +55,7 @@ function isLeave({ kind }: CalendarDay): boolean {
 }
 
 export function sourceText(day: CalendarDay): string {
-  if (day.entry) return day.entry.source === 'auto' ? 'Auto' : 'Manual';
+  if (day.entry) return SOURCE_WORDS[day.entry.source];
   return isLeave(day) ? 'Booked' : '–';
 }
 

@@ -10,6 +10,11 @@ export type Settings = {
   reportName: string | null;
   holidayList: HolidayList | null;
   usualDays: Weekday[];
+  repeatUsualDays: boolean;
+  /** What logging WFH stamps on a day. Null while home hours are off. */
+  usualHomeHours: number | null;
+  /** The most home days allowed in a calendar year. */
+  homeDayLimit: number | null;
   /** Today stops asking about this day and those before it. */
   catchUpDismissedAt: Day | null;
   checkIn: boolean;
@@ -24,6 +29,9 @@ export const DEFAULT_SETTINGS: Settings = {
   coffeeLimit: null,
   holidayList: null,
   usualDays: [],
+  repeatUsualDays: false,
+  usualHomeHours: null,
+  homeDayLimit: null,
   catchUpDismissedAt: null,
   checkIn: false,
   checkInTime: '17:00',

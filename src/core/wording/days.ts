@@ -1,5 +1,6 @@
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { SkipReason } from '../attendance/dayRules';
+import type { EntryKind } from '../attendance/types';
 
 export const KIND_NAMES: Record<DayKind, string> = {
   office: 'Office',
@@ -11,7 +12,15 @@ export const KIND_NAMES: Record<DayKind, string> = {
   open: 'Nothing planned',
   unlogged: 'Not logged',
   weekend: 'Weekend',
+  dayOff: 'Day off',
   holiday: 'Holiday',
+};
+
+export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
+  otherSite: 'Other site',
+  travel: 'Travel',
+  sick: 'Sick',
+  other: 'Other',
 };
 
 /** Null if the day is no holiday, or one that was given no name. */

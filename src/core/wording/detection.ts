@@ -29,6 +29,7 @@ function outcomeText(
   if (result === 'logged' && entry?.source === 'auto') return 'logged Office';
   if (result === 'alreadyLogged' && entry) return 'already logged';
   if (result === 'weekend' && kind === 'weekend') return 'weekend, not logged';
+  if (result === 'dayOff' && kind === 'dayOff') return 'day off, not logged';
   if (result === 'holiday' && kind === 'holiday') return 'holiday, not logged';
   if (result === 'deleted' && !entry) return 'you deleted this day, so it was left';
   if (result === 'notSaved' && !entry) return 'you arrived, but it could not be saved';

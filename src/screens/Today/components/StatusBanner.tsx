@@ -19,7 +19,8 @@ const BANNERS: Record<DayKind, BannerProps> = {
   plannedWfh: { icon: 'home-outline', hue: 'slate', title: 'WFH planned · not logged yet' },
   open: { icon: 'time-outline', hue: 'slate', title: 'Not logged yet' },
   unlogged: { icon: 'time-outline', hue: 'slate', title: 'Not logged yet' },
-  weekend: { icon: 'moon', hue: 'slate', title: 'Day off' },
+  weekend: { icon: 'moon', hue: 'slate', title: 'Weekend' },
+  dayOff: { icon: 'moon', hue: 'slate', title: 'Day off today' },
   holiday: { icon: 'flag', hue: 'slate', title: 'Holiday today' },
 };
 

@@ -1,0 +1,1 @@
+export const MAX_HOME_DAY_LIMIT = 366;
