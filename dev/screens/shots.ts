@@ -18,6 +18,8 @@ const addSecret = (label: string): Step[] => [
   type('Value', '4821#'),
   tap('Save secret'),
 ];
+const NEW_WEEKEND = [tap('Settings'), tap(/^Weekend days/), tap('Friday'), tap('Save weekend')];
+const WEEKEND_FROM_NEXT_MONTH = [...NEW_WEEKEND, tap('From next month')];
 
 export const SHOTS: Shot[] = [
   { name: 'onboarding', query: 'data=fresh' },
@@ -38,10 +40,9 @@ export const SHOTS: Shot[] = [
   { name: 'targets-error', query: EMPTY, steps: [tap(RING), type('Office days', '25')] },
   { name: 'settings', steps: [tap('Settings')] },
   { name: 'settings-theme', steps: [tap('Settings'), tap(/^Theme/)] },
-  {
-    name: 'settings-weekend',
-    steps: [tap('Settings'), tap(/^Weekend days/), tap('Friday'), tap('Save weekend')],
-  },
+  { name: 'settings-weekend', steps: NEW_WEEKEND },
+  { name: 'settings-weekend-next-month', steps: WEEKEND_FROM_NEXT_MONTH },
+  { name: 'weekend-next-month', steps: [...WEEKEND_FROM_NEXT_MONTH, tap(/^Weekend days/)] },
   { name: 'settings-privacy', steps: [tap('Settings'), tap('Privacy')] },
   { name: 'insights', steps: [tap('Insights')] },
   { name: 'insights-foot', steps: [tap('Insights'), scrollTo('Work patterns')] },

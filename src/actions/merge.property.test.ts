@@ -81,7 +81,7 @@ const EDITS = {
   weekend: [
     ({ db }, days, from) => changeWeekend(db, days, from),
     fc.constantFrom([0, 6], [5, 6], [0]),
-    fc.constantFrom(null, '2026-09'),
+    fc.constantFrom(null, '2026-09', '2026-10'),
   ],
   target: [({ db }, change) => saveTarget(db, change, '2026-09'), targetChange],
   settings: [({ db }, change) => updateSettings(db, change), settingsChange],

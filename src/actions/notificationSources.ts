@@ -8,6 +8,7 @@ import { latestFocusSessions, readOpenFocusSession } from '../db/focus';
 import { remindersAfter, type StoredReminder } from '../db/reminders';
 import { readSalary, type StoredSalary } from '../db/salary';
 import { readSettings } from '../db/settings';
+import { readWeekends } from '../db/weekends';
 
 // Long enough to reach past a month of leave with the app closed.
 const CHECK_IN_DAYS = 42;
@@ -28,7 +29,7 @@ export function readCheckInSources({ db, clock, readLocale }: Services): StoredS
   const { today } = readClock(clock);
   const range = { first: firstDayOwed(today), last: shiftDay(today, CHECK_IN_DAYS - 1) };
   return {
-    weekendDays,
+    weekends: { weekendDays, pastWeekends: [] },
     checkIn: checkIn
       ? { time: checkInTime, days: readDays(db, range, today), locale: readLocale() }
       : null,
@@ -40,9 +41,11 @@ export function readCheckInSources({ db, clock, readLocale }: Services): StoredS
 
 export function readNotificationSources(services: Services): StoredSources {
   const { db, clock } = services;
+  const from = firstDayOwed(readClock(clock).today);
   return {
     ...readCheckInSources(services),
-    reminders: remindersAfter(db, wallTime(firstDayOwed(readClock(clock).today), '00:00')),
+    weekends: readWeekends(db, from),
+    reminders: remindersAfter(db, wallTime(from, '00:00')),
     salary: readSalary(db),
     latestFocus: readOpenFocusSession(db) ?? latestFocusSessions(db, 1)[0] ?? null,
   };

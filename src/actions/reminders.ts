@@ -18,12 +18,12 @@ import type { Database } from '../db/database';
 import { readMetadata } from '../db/metadata';
 import {
   deleteReminder,
-  upsertReminder,
   remindersAfter,
   remindersUpTo,
+  upsertReminder,
   type StoredReminder,
 } from '../db/reminders';
-import { readSettings } from '../db/settings';
+import { readWeekends } from '../db/weekends';
 
 /** `next` is null once a one-off has come. */
 export type ReminderListItem = { reminder: StoredReminder; next: WallTime | null };
@@ -34,17 +34,18 @@ export function listReminders(
   clock: Clock,
   earlierLimit: number,
 ): ReminderListItem[] {
-  const { weekendDays } = readSettings(db);
+  const { today } = readClock(clock);
+  const weekends = readWeekends(db, today);
   const now = clock.now();
   const zone = clock.timeZone();
   const fired = recentlyFired(readMetadata(db, 'firingTimes') ?? {}, now);
-  const lastNight = wallTime(shiftDay(readClock(clock).today, -1), '23:59');
+  const lastNight = wallTime(shiftDay(today, -1), '23:59');
 
   const upcoming: { reminder: StoredReminder; next: WallTime }[] = [];
   const passed = remindersUpTo(db, lastNight, earlierLimit);
   for (const reminder of remindersAfter(db, lastNight)) {
     const from = firstDayAhead(splitWallTime(reminder.at).time, now, zone);
-    const next = nextFirings(reminder, weekendDays, from, ZONE_GAP_DAYS + 1).find(
+    const next = nextFirings(reminder, weekends, from, ZONE_GAP_DAYS + 1).find(
       (at) => !(datedId(reminderOwner(reminder.id), at) in fired),
     );
     if (next) upcoming.push({ reminder, next });

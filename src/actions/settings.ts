@@ -1,9 +1,9 @@
 import { commit } from './commit';
 import type { Services } from './services';
+import type { WeekendScope } from '../core/attendance/weekends';
 import type { Settings } from '../core/settings/settings';
 import { currentMonth } from '../core/time/clock';
-import type { Weekday } from '../core/time/days';
-import type { ChangeScope } from '../core/time/periods';
+import { shiftMonth, type Weekday } from '../core/time/days';
 import { updateSettings } from '../db/settings';
 import { changeWeekend } from '../db/weekends';
 
@@ -11,7 +11,10 @@ export function saveSettings(services: Services, change: Partial<Settings>): voi
   commit(services, 'settings', (tx) => updateSettings(tx, change));
 }
 
-export function saveWeekend(services: Services, weekendDays: Weekday[], scope: ChangeScope): void {
-  const from = scope === 'allMonths' ? null : currentMonth(services.clock);
+export function saveWeekend(services: Services, weekendDays: Weekday[], scope: WeekendScope): void {
+  const month = currentMonth(services.clock);
+  const from = { allMonths: null, fromThisMonth: month, fromNextMonth: shiftMonth(month, 1) }[
+    scope
+  ];
   commit(services, 'settings', (tx) => changeWeekend(tx, weekendDays, from));
 }

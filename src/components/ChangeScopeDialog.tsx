@@ -16,7 +16,7 @@ export function ChangeScopeDialog({
       question="Change earlier months too?"
       consequence="“From this month on” leaves your old reports as they are. “All months” counts them again."
       confirm={{ label: 'From this month on', onPress: () => onChoose('fromThisMonth') }}
-      alternative={{ label: 'All months', onPress: () => onChoose('allMonths') }}
+      alternatives={[{ label: 'All months', onPress: () => onChoose('allMonths') }]}
       onCancel={onCancel}
     />
   );

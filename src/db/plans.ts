@@ -1,9 +1,17 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
 import { assertAllowed, whyNotPlan } from '../core/attendance/dayRules';
 import type { Status } from '../core/attendance/types';
 import type { Moment } from '../core/time/clock';
-import type { Database } from './database';
-import { plans } from './schema';
+import type { Day } from '../core/time/days';
+
+export function firstBookedLeaveDate(db: Database): Day | null {
+  const leave = db.select({ date: plans.date }).from(plans).where(eq(plans.plannedStatus, 'leave'));
+  return leave.orderBy(plans.date).limit(1).get()?.date ?? null;
+}
 
 /** Sets or replaces the days' plans. Refuses a weekend, a holiday, a past day and a logged day. */
 export function upsertPlans(

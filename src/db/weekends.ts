@@ -2,15 +2,18 @@ import { gte } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { firstEntryDate } from './entries';
+import { firstBookedLeaveDate } from './plans';
 import { pastWeekends } from './schema';
 import { readSettings, updateSettings } from './settings';
 import { whyNotWeekend } from '../core/attendance/dayRules';
+import type { Weekends } from '../core/attendance/weekends';
 import { UserError } from '../core/input/errors';
 import {
-  monthOf,
   eachMonth,
+  monthOf,
   shiftMonth,
   yearOf,
+  type Day,
   type Month,
   type Weekday,
 } from '../core/time/days';
@@ -19,13 +22,31 @@ export function hasKeptWeekends(db: Database): boolean {
   return db.select().from(pastWeekends).limit(1).get() !== undefined;
 }
 
-// From January of the first entry's year, so that quarter and year reports stand too.
+/** The weekend of every date from the given one on. */
+export function readWeekends(db: Database, from: Day): Weekends {
+  return {
+    weekendDays: readSettings(db).weekendDays,
+    pastWeekends: db
+      .select()
+      .from(pastWeekends)
+      .where(gte(pastWeekends.month, monthOf(from)))
+      .all(),
+  };
+}
+
+/** The first entry or booked leave before the month. */
+export function firstRecordBefore(db: Database, month: Month): Day | null {
+  const dates = [firstEntryDate(db), firstBookedLeaveDate(db)];
+  return dates.filter((date) => date !== null && monthOf(date) < month).sort()[0] ?? null;
+}
+
+// From January of the first record's year, so that quarter and year reports stand too.
 function keepWeekendBefore(db: Database, from: Month): void {
-  const firstEntry = firstEntryDate(db);
-  if (firstEntry === null || monthOf(firstEntry) >= from) return;
+  const first = firstRecordBefore(db, from);
+  if (first === null) return;
 
   const { weekendDays } = readSettings(db);
-  const months = eachMonth(`${yearOf(firstEntry)}-01`, shiftMonth(from, -1));
+  const months = eachMonth(`${yearOf(first)}-01`, shiftMonth(from, -1));
   db.insert(pastWeekends)
     .values(months.map((month) => ({ month, weekendDays })))
     .onConflictDoNothing()

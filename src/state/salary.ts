@@ -2,21 +2,21 @@ import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { useNotificationStore } from './stores';
 import { saveSalary } from '../actions/salary';
+import type { Weekends } from '../core/attendance/weekends';
 import { readClock } from '../core/time/clock';
-import type { Day, Weekday } from '../core/time/days';
+import type { Day } from '../core/time/days';
 import type { SalaryReminder } from '../core/tools/types';
 import { readSalary, type StoredSalary } from '../db/salary';
-import { readSettings } from '../db/settings';
+import { readWeekends } from '../db/weekends';
 
-export type SalaryData = { today: Day; weekendDays: Weekday[]; salary: StoredSalary | null };
+export type SalaryData = { today: Day; weekends: Weekends; salary: StoredSalary | null };
 
 export const useSalary = createQueryHook(
   ['salary', 'scheduling', 'settings'],
-  ({ db, clock }): SalaryData => ({
-    today: readClock(clock).today,
-    weekendDays: readSettings(db).weekendDays,
-    salary: readSalary(db),
-  }),
+  ({ db, clock }): SalaryData => {
+    const { today } = readClock(clock);
+    return { today, weekends: readWeekends(db, today), salary: readSalary(db) };
+  },
 );
 
 export function useSaveSalary(): (salary: SalaryReminder) => void {

@@ -1,20 +1,33 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { saveWeekend } from '../actions/settings';
-import { currentMonth } from '../core/time/clock';
-import type { Weekday } from '../core/time/days';
-import type { ChangeScope } from '../core/time/periods';
-import { hasEntriesBefore } from '../db/entries';
-import { readSettings } from '../db/settings';
-import { hasKeptWeekends } from '../db/weekends';
+import { weekendChangesAfter, weekendIn, type WeekendScope } from '../core/attendance/weekends';
+import { readClock } from '../core/time/clock';
+import { monthOf, type Weekday } from '../core/time/days';
+import { firstRecordBefore, hasKeptWeekends, readWeekends } from '../db/weekends';
 
-export const useWeekend = createQueryHook(['attendance', 'settings'], ({ db, clock }) => ({
-  weekendDays: readSettings(db).weekendDays,
-  hasEarlierEntries: hasEntriesBefore(db, currentMonth(clock)),
-  hasKeptWeekends: hasKeptWeekends(db),
-}));
+/** This month's weekend, and next month's if it is to change then. */
+export const useCurrentWeekend = createQueryHook(['settings'], ({ db, clock }) => {
+  const { today } = readClock(clock);
+  const weekends = readWeekends(db, today);
+  return {
+    thisMonth: weekendIn(monthOf(today), weekends),
+    nextMonth: weekendChangesAfter(today, weekends) ? weekends.weekendDays : null,
+  };
+});
 
-export function useSaveWeekend(): (weekendDays: Weekday[], scope: ChangeScope) => boolean {
+export const useWeekend = createQueryHook(['attendance', 'settings'], ({ db, clock }) => {
+  const { today } = readClock(clock);
+  const weekends = readWeekends(db, today);
+  return {
+    weekendDays: weekends.weekendDays,
+    startsNextMonth: weekendChangesAfter(today, weekends),
+    hasEarlierRecords: firstRecordBefore(db, monthOf(today)) !== null,
+    hasKeptWeekends: hasKeptWeekends(db),
+  };
+});
+
+export function useSaveWeekend(): (weekendDays: Weekday[], scope: WeekendScope) => boolean {
   const save = useSave();
   return (weekendDays, scope) => save((services) => saveWeekend(services, weekendDays, scope));
 }

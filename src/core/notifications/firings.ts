@@ -1,7 +1,8 @@
 import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER, type AppNotification } from './types';
 import type { CalendarDay } from '../attendance/calendar';
+import type { Weekends } from '../attendance/weekends';
 import { splitWallTime, wallTime, type Time, type WallTime } from '../time/clock';
-import type { Day, Weekday } from '../time/days';
+import type { Day } from '../time/days';
 import type { Locale } from '../time/locale';
 import { nextPaydays } from '../tools/payday';
 import { nextFirings } from '../tools/reminders';
@@ -11,7 +12,7 @@ import { dayTitle } from '../wording/dates';
 const DATES_AHEAD = 12;
 
 export type NotificationSources = {
-  weekendDays: Weekday[];
+  weekends: Weekends;
   reminders: Reminder[];
   salary: SalaryReminder | null;
   latestFocus: FocusSession | null;
@@ -26,13 +27,13 @@ type FirstDay = (time: Time) => Day;
 
 export function reminderFirings(
   reminder: Reminder,
-  weekendDays: Weekday[],
+  weekends: Weekends,
   firstDay: FirstDay,
   count = DATES_AHEAD,
 ): Firing[] {
   if (!reminder.enabled) return [];
   const from = firstDay(splitWallTime(reminder.at).time);
-  return nextFirings(reminder, weekendDays, from, count).map((at) => ({
+  return nextFirings(reminder, weekends, from, count).map((at) => ({
     owner: reminderOwner(reminder.id),
     title: reminder.title,
     body: 'Reminder',
@@ -42,11 +43,11 @@ export function reminderFirings(
 }
 
 export function salaryFirings(
-  { salary, weekendDays }: NotificationSources,
+  { salary, weekends }: NotificationSources,
   firstDay: FirstDay,
 ): Firing[] {
   if (!salary?.enabled) return [];
-  return nextPaydays(salary, weekendDays, firstDay(salary.time), DATES_AHEAD).map((day) => ({
+  return nextPaydays(salary, weekends, firstDay(salary.time), DATES_AHEAD).map((day) => ({
     owner: SALARY_OWNER,
     title: 'Payday',
     body: 'Your salary is due today.',
@@ -82,7 +83,7 @@ export function firingAt(
   const firstDay = (): Day => splitWallTime(at).day;
   const reminder = sources.reminders.find(({ id }) => reminderOwner(id) === owner);
   const firings = reminder
-    ? reminderFirings(reminder, sources.weekendDays, firstDay, 1)
+    ? reminderFirings(reminder, sources.weekends, firstDay, 1)
     : [...salaryFirings(sources, firstDay), ...checkInFirings(sources, firstDay)];
   return firings.find((firing) => firing.owner === owner && firing.at === at);
 }

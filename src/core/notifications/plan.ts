@@ -2,8 +2,8 @@ import {
   checkInFirings,
   reminderFirings,
   salaryFirings,
-  type NotificationSources,
   type Firing,
+  type NotificationSources,
 } from './firings';
 import { datedId, FOCUS_OWNER, type AppNotification, type Trigger } from './types';
 import {
@@ -16,7 +16,7 @@ import {
 } from '../time/clock';
 import { weekdayOf, type Day } from '../time/days';
 import { endsAt } from '../tools/focus';
-import { fitsRepeatingTrigger } from '../tools/reminders';
+import { repeatingTriggerCount } from '../tools/reminders';
 import type { FocusSession, Reminder } from '../tools/types';
 import { countOf } from '../wording/amounts';
 
@@ -69,20 +69,20 @@ export function plannedNotifications(
   clock: Clock,
   fired: string[],
 ): NotificationPlan {
-  const { weekendDays, latestFocus } = sources;
+  const { weekends, latestFocus } = sources;
   const zone = clock.timeZone();
   const now = clock.now();
   const firstDay = (time: Time): Day => firstDayAhead(time, now, zone);
   const isToCome = ({ owner, at }: Firing): boolean => !fired.includes(datedId(owner, at));
 
   function planReminder(reminder: Reminder): PlannedFiring[] {
-    const triggers = reminder.repeat === 'weekdays' ? 7 - weekendDays.length : 1;
     const from = firstDay(splitWallTime(reminder.at).time);
-    const next = reminderFirings(reminder, weekendDays, () => from, triggers);
+    const triggers = repeatingTriggerCount(reminder, weekends, from);
+    const next = reminderFirings(reminder, weekends, () => from, triggers);
     // A repeating trigger can't skip a firing that has come.
-    if (fitsRepeatingTrigger(reminder, weekendDays, from) && next.every(isToCome))
+    if (triggers > 0 && next.every(isToCome))
       return next.map((firing) => ({ ...firing, repeats: repeatingTrigger(firing, reminder) }));
-    return reminderFirings(reminder, weekendDays, () => from);
+    return reminderFirings(reminder, weekends, () => from);
   }
 
   const items: PlannedFiring[][] = [

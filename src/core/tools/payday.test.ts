@@ -9,7 +9,18 @@ test.each([
   [16, false, [0, 6], '2026-09-16', '2026-09-16'],
 ])(
   'payday %i, shifted %s, weekend %j, on %s is next on %s',
-  (payday, shiftWeekend, weekend, today, next) => {
-    expect(nextPaydays({ payday, shiftWeekend }, weekend, today, 1)).toEqual([next]);
+  (payday, shiftWeekend, weekendDays, today, next) => {
+    const weekends = { weekendDays, pastWeekends: [] };
+
+    expect(nextPaydays({ payday, shiftWeekend }, weekends, today, 1)).toEqual([next]);
   },
 );
+
+test('a payday that moves into the month before avoids that month’s weekend', () => {
+  // 1 November 2026 is a Sunday, and Saturday is a working day from November on.
+  const weekends = { weekendDays: [0], pastWeekends: [{ month: '2026-10', weekendDays: [0, 6] }] };
+
+  expect(nextPaydays({ payday: 1, shiftWeekend: true }, weekends, '2026-10-16', 1)).toEqual([
+    '2026-10-30',
+  ]);
+});

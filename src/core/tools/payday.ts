@@ -1,4 +1,5 @@
 import type { SalaryReminder } from './types';
+import { isWeekend, type Weekends } from '../attendance/weekends';
 import { parseWholeNumber, type Parsed } from '../input/parsed';
 import {
   dayOrLastIn,
@@ -6,30 +7,23 @@ import {
   monthOf,
   shiftDay,
   shiftMonth,
-  weekdayOf,
   type Day,
   type Month,
-  type Weekday,
 } from '../time/days';
 
 type PayRule = Pick<SalaryReminder, 'payday' | 'shiftWeekend'>;
 
-function paydayFor(month: Month, { payday, shiftWeekend }: PayRule, weekendDays: Weekday[]): Day {
+function paydayFor(month: Month, { payday, shiftWeekend }: PayRule, weekends: Weekends): Day {
   let day = dayOrLastIn(month, payday);
-  while (shiftWeekend && weekendDays.includes(weekdayOf(day))) day = shiftDay(day, -1);
+  while (shiftWeekend && isWeekend(day, weekends)) day = shiftDay(day, -1);
   return day;
 }
 
 /** On payday, the first of them is today. */
-export function nextPaydays(
-  rule: PayRule,
-  weekendDays: Weekday[],
-  today: Day,
-  count: number,
-): Day[] {
+export function nextPaydays(rule: PayRule, weekends: Weekends, today: Day, count: number): Day[] {
   const paydays: Day[] = [];
   for (let month = monthOf(today); paydays.length < count; month = shiftMonth(month, 1)) {
-    const day = paydayFor(month, rule, weekendDays);
+    const day = paydayFor(month, rule, weekends);
     if (day >= today) paydays.push(day);
   }
   return paydays;

@@ -6,6 +6,7 @@ import { consecutiveDays, shiftDay } from '../time/days';
 
 const NOW = { today: '2026-09-16', time: '09:41' };
 const COMING_DAYS = consecutiveDays(NOW.today, 300);
+const anyWeekend = fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 });
 
 /** The definition, asked of one day at a time. */
 function firesOn(day, start, repeat, weekendDays) {
@@ -28,16 +29,22 @@ test('the next firings equal a plain day-by-day search', () => {
       fc.integer({ min: -100, max: 100 }).map((offset) => shiftDay(NOW.today, offset)),
       fc.constantFrom('09:40', '09:41', '09:42'),
       fc.constantFrom(...REPEATS.map(({ value }) => value)),
-      fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 }),
-      (start, time, repeat, weekendDays) => {
+      anyWeekend,
+      anyWeekend,
+      (start, time, repeat, thisMonth, later) => {
+        const weekends = {
+          weekendDays: later,
+          pastWeekends: [{ month: '2026-09', weekendDays: thisMonth }],
+        };
         const plain = COMING_DAYS.filter(
-          (day) => day >= start && firesOn(day, start, repeat, weekendDays),
+          (day) =>
+            day >= start && firesOn(day, start, repeat, day < '2026-10-01' ? thisMonth : later),
         )
           .map((day) => `${day}T${time}`)
           .filter((at) => at > `${NOW.today}T${NOW.time}`);
 
         const from = firstDayAhead(time, new Date(`${NOW.today}T${NOW.time}Z`), 'UTC');
-        expect(nextFirings({ at: `${start}T${time}`, repeat }, weekendDays, from, 6)).toEqual(
+        expect(nextFirings({ at: `${start}T${time}`, repeat }, weekends, from, 6)).toEqual(
           plain.slice(0, 6),
         );
       },

@@ -1,4 +1,5 @@
 import type { Reminder } from './types';
+import { isWeekend, weekendChangesAfter, type Weekends } from '../attendance/weekends';
 import { splitWallTime, wallTime, type Moment, type WallTime } from '../time/clock';
 import {
   dayOfMonth,
@@ -8,9 +9,7 @@ import {
   shiftMonth,
   weekdayOf,
   type Day,
-  type Weekday,
 } from '../time/days';
-import { weekOrder } from '../time/weeks';
 
 type Schedule = Pick<Reminder, 'at' | 'repeat'>;
 
@@ -22,54 +21,59 @@ export const REPEATS = [
   { value: 'monthly', label: 'Monthly' },
 ] as const;
 
-/** The weekdays that it fires on, or null if it doesn't repeat by the week. */
-function weekdaysOf({ at, repeat }: Schedule, weekendDays: Weekday[]): Weekday[] | null {
-  if (repeat === 'daily') return weekOrder(0);
-  if (repeat === 'weekdays') return weekOrder(0).filter((day) => !weekendDays.includes(day));
-  return repeat === 'weekly' ? [weekdayOf(splitWallTime(at).day)] : null;
+function workdayFrom(from: Day, weekends: Weekends): Day {
+  return isWeekend(from, weekends) ? workdayFrom(shiftDay(from, 1), weekends) : from;
 }
 
-function nextOfWeekdays(from: Day, weekdays: Weekday[]): Day {
-  const start = weekdayOf(from);
-  return shiftDay(from, Math.min(...weekdays.map((weekday) => (weekday - start + 7) % 7)));
-}
-
-function firingDayFrom(from: Day, schedule: Schedule, weekendDays: Weekday[]): Day | null {
-  const weekdays = weekdaysOf(schedule, weekendDays);
-  if (weekdays) return nextOfWeekdays(from, weekdays);
-
-  const start = splitWallTime(schedule.at).day;
-  if (schedule.repeat === 'none') return start >= from ? start : null;
-  const inMonth = dayOrLastIn(monthOf(from), dayOfMonth(start));
-  return inMonth >= from ? inMonth : dayOrLastIn(shiftMonth(monthOf(from), 1), dayOfMonth(start));
+/** The first day from the given one on that fits the repeat, even before the reminder's start. */
+function firingDayFrom(from: Day, { at, repeat }: Schedule, weekends: Weekends): Day | null {
+  const start = splitWallTime(at).day;
+  switch (repeat) {
+    case 'none':
+      return start >= from ? start : null;
+    case 'daily':
+      return from;
+    case 'weekdays':
+      return workdayFrom(from, weekends);
+    case 'weekly':
+      return shiftDay(from, (weekdayOf(start) - weekdayOf(from) + 7) % 7);
+    case 'monthly': {
+      const inMonth = dayOrLastIn(monthOf(from), dayOfMonth(start));
+      return inMonth >= from
+        ? inMonth
+        : dayOrLastIn(shiftMonth(monthOf(from), 1), dayOfMonth(start));
+    }
+  }
 }
 
 /** Up to `count` firings from the given day on, none before the reminder's start. */
 export function nextFirings(
   schedule: Schedule,
-  weekendDays: Weekday[],
+  weekends: Weekends,
   from: Day,
   count: number,
 ): WallTime[] {
   const { day: start, time } = splitWallTime(schedule.at);
   const firings: WallTime[] = [];
 
-  let day = firingDayFrom(start > from ? start : from, schedule, weekendDays);
+  let day = firingDayFrom(start > from ? start : from, schedule, weekends);
   while (day !== null && firings.length < count) {
     firings.push(wallTime(day, time));
-    day = firingDayFrom(shiftDay(day, 1), schedule, weekendDays);
+    day = firingDayFrom(shiftDay(day, 1), schedule, weekends);
   }
   return firings;
 }
 
-/** The phone's repeating triggers have no start date, so they fit only if none would fire early. */
-export function fitsRepeatingTrigger(
-  schedule: Schedule,
-  weekendDays: Weekday[],
-  from: Day,
-): boolean {
-  const weekdays = weekdaysOf(schedule, weekendDays);
-  return weekdays !== null && nextOfWeekdays(from, weekdays) >= splitWallTime(schedule.at).day;
+/**
+ * How many of the phone's repeating triggers it takes, or 0 if they don't fit. They have no start
+ * or end date, so none may fire before the reminder's start or outlast a change of weekend.
+ */
+export function repeatingTriggerCount(schedule: Schedule, weekends: Weekends, from: Day): number {
+  const first = firingDayFrom(from, schedule, weekends);
+  if (first === null || first < splitWallTime(schedule.at).day) return 0;
+
+  const weekdays = weekendChangesAfter(from, weekends) ? 0 : 7 - weekends.weekendDays.length;
+  return { none: 0, daily: 1, weekdays, weekly: 1, monthly: 0 }[schedule.repeat];
 }
 
 export function whyNotSchedule({ at, repeat }: Schedule, now: Moment): string | null {

@@ -6,6 +6,7 @@ import { ExportRow } from './components/ExportRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
+import { WeekendRow } from './components/WeekendRow';
 import { CheckInRows } from '../../components/CheckInRows';
 import { Banner } from '../../components/UI/feedback/Banner';
 import { Group } from '../../components/UI/layout/Group';
@@ -37,12 +38,7 @@ export default function SettingsScreen(): ReactElement {
           value={office?.name ?? 'Not set'}
           onPress={() => navigation.navigate('Office')}
         />
-        <LinkRow
-          icon="calendar-clear"
-          label="Weekend days"
-          value={weekdayList(settings.weekendDays, locale)}
-          onPress={() => navigation.navigate('Weekend')}
-        />
+        <WeekendRow />
         <LinkRow
           icon="flag"
           label="Public holidays"

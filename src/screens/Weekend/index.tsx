@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { ChangeScopeDialog } from '../../components/ChangeScopeDialog';
+import { WeekendScopeDialog } from './components/WeekendScopeDialog';
 import { WeekdayChecklist } from '../../components/days/WeekdayChecklist';
 import { Button } from '../../components/UI/buttons/Button';
+import { Banner } from '../../components/UI/feedback/Banner';
 import { DiscardGuard } from '../../components/UI/forms/DiscardGuard';
 import { FieldError } from '../../components/UI/forms/FieldError';
 import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 import { whyNotWeekend } from '../../core/attendance/dayRules';
+import type { WeekendScope } from '../../core/attendance/weekends';
 import type { Weekday } from '../../core/time/days';
-import type { ChangeScope } from '../../core/time/periods';
 import { sameWeekdays } from '../../core/time/weeks';
 import { useSaveWeekend, useWeekend } from '../../state/weekend';
 
@@ -21,20 +22,20 @@ export default function WeekendScreen(): ReactElement {
   const [isDone, setDone] = useState(false);
   if (!query.data) return <Screen title="Weekend days" query={query} />;
 
-  const { weekendDays, hasEarlierEntries, hasKeptWeekends } = query.data;
+  const { weekendDays, startsNextMonth, hasEarlierRecords, hasKeptWeekends } = query.data;
   const chosen = edited ?? weekendDays;
   const hasChanges = !sameWeekdays(chosen, weekendDays);
   const error = whyNotWeekend(chosen);
 
-  function handleApply(scope: ChangeScope): void {
+  function handleApply(scope: WeekendScope): void {
     setAsking(false);
     setDone(saveWeekend(chosen, scope));
   }
 
   function handleSave(): void {
-    // With nothing changed, Save can still extend an earlier change to all months.
+    // With nothing changed, Save can still extend an earlier change to more months.
     if (!hasChanges && !hasKeptWeekends) setDone(true);
-    else if (hasEarlierEntries) setAsking(true);
+    else if (hasEarlierRecords) setAsking(true);
     else handleApply('allMonths');
   }
 
@@ -50,8 +51,16 @@ export default function WeekendScreen(): ReactElement {
         Weekend days can’t be logged or planned, and don’t count as working days. Days you have
         already logged are kept.
       </Text>
+      {startsNextMonth && !hasChanges && (
+        <Banner
+          icon="calendar-clear"
+          hue="secondary"
+          title="These days apply from next month."
+          detail="Save again to start sooner."
+        />
+      )}
       <WeekdayChecklist chosen={chosen} onChange={setEdited} />
-      {isAsking && <ChangeScopeDialog onChoose={handleApply} onCancel={() => setAsking(false)} />}
+      {isAsking && <WeekendScopeDialog onChoose={handleApply} onCancel={() => setAsking(false)} />}
       <DiscardGuard hasChanges={hasChanges} isDone={isDone} />
     </Screen>
   );

@@ -13,8 +13,8 @@ type Props = {
   question: string;
   consequence: string;
   confirm: Action & { hue?: Hue };
-  /** A second way to say yes. */
-  alternative?: Action;
+  /** Other ways to say yes. */
+  alternatives?: Action[];
   onCancel: () => void;
 };
 
@@ -22,7 +22,7 @@ export function Dialog({
   question,
   consequence,
   confirm,
-  alternative,
+  alternatives,
   onCancel,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -34,10 +34,12 @@ export function Dialog({
             {question}
           </Text>
           <Text tone="muted">{consequence}</Text>
-          {alternative ? (
+          {alternatives ? (
             <>
               <Button {...confirm} />
-              <Button {...alternative} look="dashed" />
+              {alternatives.map((action) => (
+                <Button key={action.label} {...action} look="dashed" />
+              ))}
               <Button label="Cancel" look="plain" onPress={onCancel} />
             </>
           ) : (

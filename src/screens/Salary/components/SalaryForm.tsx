@@ -24,7 +24,7 @@ function draftOf(salary: SalaryReminder | null): Draft {
 }
 
 export function SalaryForm({
-  data: { salary, today, weekendDays },
+  data: { salary, today, weekends },
 }: {
   data: SalaryData;
 }): ReactElement {
@@ -35,7 +35,7 @@ export function SalaryForm({
 
   const payday = parsePayday(draft.payday);
   const typed = payday.ok ? { ...draft, payday: payday.value } : null;
-  const [next] = typed ? nextPaydays(typed, weekendDays, today, 1) : [];
+  const [next] = typed ? nextPaydays(typed, weekends, today, 1) : [];
 
   function handleSave(): void {
     setTriedToSave(true);
