@@ -18,10 +18,12 @@ import { readClock } from '../core/time/clock';
 import { monthOf } from '../core/time/days';
 import { monthRange } from '../core/time/ranges';
 import { addCups } from '../db/coffee';
+import { readDates } from '../db/days';
 import { deleteFocusSession, upsertFocusSession } from '../db/focus';
 import { setHoliday } from '../db/holidays';
 import { deleteNote, upsertNote } from '../db/notes';
 import { replaceOffice } from '../db/office';
+import { upsertPlans } from '../db/plans';
 import { deleteReminder, upsertReminder } from '../db/reminders';
 import { upsertSalary } from '../db/salary';
 import { upsertSecrets } from '../db/secrets';
@@ -63,6 +65,11 @@ const EDITS = {
     (phone, date, to) => planDays(phone, [date], to),
     comingDay,
     fc.constantFrom('office', 'leave'),
+  ],
+  bookEarlier: [
+    (phone, date) =>
+      upsertPlans(phone.db, readDates(phone.db, [date], date), 'leave', nowOn(phone, date)),
+    fc.constantFrom('2026-03-06', '2026-07-03', '2026-08-28'),
   ],
   clear: [(phone, date) => clearDays(phone, [date]), day],
   undo: [(phone) => phone.lastEdit?.undo?.()],

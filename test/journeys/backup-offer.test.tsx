@@ -1,8 +1,10 @@
 import { act } from '@testing-library/react-native';
 
 import { logDays } from '../../src/actions/editDays';
-import { awayUntil, openApp, relaunch } from '../helpers/app';
-import { exportData, tapAndFinish } from '../helpers/backup';
+import { eachMonth } from '../../src/core/time/days';
+import { wait, awayUntil, openApp, relaunch } from '../helpers/app';
+import { chooseFile, exportData, tapAndFinish } from '../helpers/backup';
+import { fileWith } from '../helpers/backupFile';
 import { expectLoggedErrors } from '../helpers/phone';
 import { entryOn, weekdaysOf } from '../helpers/records';
 import { control, tap, text } from '../helpers/user';
@@ -62,6 +64,21 @@ test('past days that were filled in after the backup count', async () => {
 
   await act(() => logDays(phone, weekdaysOf('2026-07'), 'wfh'));
   await relaunch(phone);
+
+  expect(text(OFFER)).toBeOnTheScreen();
+});
+
+test('a merge of many old days doesn’t hide those logged since the backup', async () => {
+  const phone = await openApp();
+  await exportData(phone);
+  await wait(60_000);
+  await act(() => logDays(phone, weekdaysOf('2026-08'), 'office'));
+  const lastYear = eachMonth('2025-01', '2025-12').flatMap(weekdaysOf);
+  await tap('Import data');
+  await chooseFile(phone, fileWith({ entries: lastYear.map((date) => entryOn(date, 'wfh')) }));
+
+  await tapAndFinish('Merge');
+  await tap('Today');
 
   expect(text(OFFER)).toBeOnTheScreen();
 });

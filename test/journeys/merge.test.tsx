@@ -115,6 +115,31 @@ test('a quarter that only the phone has logged stands, whatever weekend the file
   expect(readReport(phone, parsePeriodKey('2026-Q1')!).summary.counts.workingDays).toBe(64);
 });
 
+describe('leave that the file booked in a past month that only the phone has logged', () => {
+  const entries = [entryOn('2026-08-03', 'office')];
+  const plans = [planOn('2026-08-14', 'leave')];
+  const leaveInAugust = () => readReport(phone, parsePeriodKey('2026-08')!).summary.counts.leave;
+
+  test('is left out', async () => {
+    phone = await openApp({ entries });
+
+    await merge(fileWith({ plans }));
+
+    expect(leaveInAugust()).toBe(0);
+  });
+
+  test('comes back if it was deleted on the phone and is asked for', async () => {
+    phone = await openApp({ entries, plans });
+    const file = await buildBackup(phone, false);
+    await act(() => clearDays(phone, ['2026-08-14']));
+    await choose(file);
+
+    await tapAndFinish('Bring them back', 'Merge');
+
+    expect(leaveInAugust()).toBe(1);
+  });
+});
+
 describe('on a new phone', () => {
   const settings = { mode: 'auto', weekendDays: [5, 6], checkIn: true, theme: 'dark' };
   const FILE = fileWith({ settings, officeLocation: OFFICE });

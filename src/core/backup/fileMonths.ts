@@ -6,7 +6,9 @@ import { monthOf, eachMonth, yearOf, type Month } from '../time/days';
 export type FileMonths = {
   /** Every month at which the side can change, in order. */
   span: Month[];
-  /** For a rule never set on the phone: all but the past months that only the phone has logged. */
+  /** A past month that only the phone has logged. Its figures stand. */
+  isSettled: (month: Month) => boolean;
+  /** For a rule never set on the phone: every month that is not settled. */
   ifUnset: (month: Month) => boolean;
   /** For a rule that the phone has, with rows of its own in the given months. */
   ifSet: (phoneRows: Month[]) => (month: Month) => boolean;
@@ -31,10 +33,13 @@ export function fileMonths(phone: UserData, file: UserData, thisMonth: Month): F
   const fileStartsFirst = start < phoneStart;
   // From January, so that quarter and year reports stand too.
   const span = eachMonth(`${yearOf(start)}-01`, thisMonth);
+  const isSettled = (month: Month): boolean =>
+    month < thisMonth && onPhone.has(month) && !inFile.has(month);
 
   return {
     span,
-    ifUnset: (month) => month >= thisMonth || !onPhone.has(month) || inFile.has(month),
+    isSettled,
+    ifUnset: (month) => !isSettled(month),
     ifSet(phoneRows) {
       // A file with no earlier days may be this phone's own, so it overrides none of its rows.
       const end = fileStartsFirst ? phoneStart : earliest(phoneRows, phoneStart);

@@ -1,4 +1,4 @@
-import { fileMonths } from './fileMonths';
+import { fileMonths, type FileMonths } from './fileMonths';
 import type { Backup, UserData } from './format';
 import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
 import { mergedDaysOff } from './mergeDaysOff';
@@ -6,9 +6,9 @@ import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
 import { mergedTargets } from './mergeTargets';
 import { mergedWeekends } from './mergeWeekends';
 import { byKey, union } from './rows';
-import type { DayEntry } from '../attendance/types';
+import type { DayEntry, Plan } from '../attendance/types';
 import { usableSettings, type Settings } from '../settings/settings';
-import type { Month } from '../time/days';
+import { monthOf, type Day, type Month } from '../time/days';
 import type { OpenSecret } from '../tools/types';
 
 export type MergeOptions = { thisMonth: Month; restoresDeleted: boolean };
@@ -25,6 +25,11 @@ function mergedEntry(onPhone: DayEntry, inFile: DayEntry): DayEntry {
   return { ...winner, note: winner.note || onPhone.note };
 }
 
+/** Booked leave counts in a month's figures, so a settled month gets none back unless asked. */
+function plansToTake(file: UserData, months: FileMonths, restored: Set<Day>): Plan[] {
+  return file.plans.filter(({ date }) => !months.isSettled(monthOf(date)) || restored.has(date));
+}
+
 function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Settings> {
   return Object.fromEntries(Object.entries(settings).filter(([name]) => changedSettings.has(name)));
 }
@@ -33,26 +38,23 @@ function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Se
 export function merged(phone: PhoneData, backup: Backup, options: MergeOptions): UserData {
   const file = options.restoresDeleted ? backup : withoutDeleted(backup, phone);
   const months = fileMonths(phone, file, options.thisMonth);
+  const restored = (part: keyof Backup): Set<string> =>
+    keysDeletedSince(options.restoresDeleted ? phone.deletions : [], part, backup.exportedAt);
 
   const { weekendDays, pastWeekends } = mergedWeekends(phone, file, months);
   const marked = mergedHolidays(phone, file, months);
-  const { holidays, holidayList } = options.restoresDeleted
-    ? withHolidaysRestored(
-        marked,
-        file,
-        keysDeletedSince(phone.deletions, 'holidays', backup.exportedAt),
-      )
-    : marked;
+  const { holidays, holidayList } = withHolidaysRestored(marked, file, restored('holidays'));
   const settings = { ...file.settings, ...settingsChangedOn(phone), weekendDays, holidayList };
 
   const entries = union('date', phone.entries, file.entries, mergedEntry);
   const logged = byKey('date', entries);
+  const filePlans = plansToTake(file, months, restored('plans'));
   const officeLocation = phone.officeLocation ?? file.officeLocation;
 
   return {
     settings: usableSettings(settings, officeLocation),
     entries,
-    plans: union('date', phone.plans, file.plans).filter(({ date }) => !logged.has(date)),
+    plans: union('date', phone.plans, filePlans).filter(({ date }) => !logged.has(date)),
     targets: mergedTargets(phone, file, months),
     holidays,
     daysOff: mergedDaysOff(phone, file, months),

@@ -1,16 +1,18 @@
-/** Where both lists hold a key, the phone's row stays unless `choose` says otherwise. */
+/**
+ * Where both lists hold a key, the phone's row stays unless `choose` says otherwise. The phone's
+ * come last, because the backup offer counts the entries that were stored last.
+ */
 export function union<Row>(
   key: keyof Row,
   phone: Row[],
   file: Row[],
   choose: (onPhone: Row, inFile: Row) => Row = (onPhone) => onPhone,
 ): Row[] {
-  const rows = byKey(key, phone);
-  for (const row of file) {
-    const onPhone = rows.get(row[key]);
-    rows.set(row[key], onPhone ? choose(onPhone, row) : row);
-  }
-  return [...rows.values()];
+  const onPhone = byKey(key, phone);
+  const inFile = byKey(key, file);
+  const added = file.filter((row) => !onPhone.has(row[key]));
+  const kept = phone.map((row) => choose(row, inFile.get(row[key]) ?? row));
+  return [...added, ...kept];
 }
 
 export function byKey<Row, Key extends keyof Row>(key: Key, rows: Row[]): Map<Row[Key], Row> {
