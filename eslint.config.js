@@ -116,8 +116,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // React Navigation's getComponent loads a screen on first use, through require.
-    files: ['src/navigation/*.tsx'],
+    // Screens and the file parsers load on first use, through require.
+    files: ['src/navigation/*.tsx', 'src/core/files/libraries.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

@@ -8,12 +8,15 @@ import { createPhone, type Phone } from './standIns';
 import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
 import { buildReportHtml, readReport } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
+import { buildPlanIcs } from '../src/actions/sharePlan';
 import { day } from '../src/core/backup/fields';
+import { csvText, DEFAULT_CSV_CHOICES } from '../src/core/files/write/csv';
 import { UserError } from '../src/core/input/errors';
-import { parsePeriodKey, type Period } from '../src/core/time/periods';
+import { listedDays } from '../src/core/report/content';
+import { periodRange, parsePeriodKey, type Period } from '../src/core/time/periods';
 import { prepareDatabase } from '../src/db/database';
 
-const USAGE = `Usage: npm run -s inspect -- figures|report FILE PERIOD [--today YYYY-MM-DD]
+const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- export FILE [--today YYYY-MM-DD]
 PERIOD is written 2026-09, 2026-Q3 or 2026.`;
 
@@ -67,10 +70,18 @@ async function inspect(): Promise<string> {
   if (command === 'export') return buildBackup(phone, false);
   if (command === 'figures' && period) return figuresText(phone, period);
   if (command === 'report' && period) return buildReportHtml(phone, period, false);
+  if (command === 'csv' && period)
+    return csvText(listedDays(readReport(phone, period)), DEFAULT_CSV_CHOICES, phone.readLocale());
+  if (command === 'ics' && period) return buildPlanIcs(phone, periodRange(period));
   throw new UserError(USAGE);
 }
 
-inspect().then(console.log, (error: Error) => {
+/** A CSV or ICS file comes with its own line end. */
+function print(output: string): void {
+  process.stdout.write(output === '' || output.endsWith('\n') ? output : `${output}\n`);
+}
+
+inspect().then(print, (error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -9,8 +9,9 @@ type CachedFile = { content: string; paper?: Paper };
 
 export type FilesStandIn = Files & {
   cache: Map<string, CachedFile>;
-  /** The text of the file that the user picks. Null cancels the picker. */
-  toPick: string | null;
+  /** The text or the bytes of the file that the user picks. Null cancels the picker. */
+  toPick: string | Uint8Array | null;
+  sharedTexts: string[];
   shared: (CachedFile & { name: string; kind: string })[];
 };
 
@@ -27,6 +28,7 @@ export function createFiles(): FilesStandIn {
   const files: FilesStandIn = {
     cache,
     shared,
+    sharedTexts: [],
     toPick: null,
     async write(name, content, kind) {
       cache.set(name, kind === 'pdf' ? read(atob(content)) : { content });
@@ -34,8 +36,9 @@ export function createFiles(): FilesStandIn {
     },
     async pick() {
       if (files.toPick === null) return null;
-      const bytes = new TextEncoder().encode(files.toPick);
-      cache.set(PICKED, { content: files.toPick });
+      const bytes =
+        typeof files.toPick === 'string' ? new TextEncoder().encode(files.toPick) : files.toPick;
+      cache.set(PICKED, { content: new TextDecoder().decode(bytes) });
       return {
         size: bytes.length,
         read: async () => bytes,
@@ -44,6 +47,9 @@ export function createFiles(): FilesStandIn {
     },
     async share(uri, kind) {
       shared.push({ ...read(uri), name: uri, kind });
+    },
+    async shareText(message) {
+      files.sharedTexts.push(message);
     },
     clearCache: async () => cache.clear(),
   };

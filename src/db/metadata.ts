@@ -13,6 +13,8 @@ type Metadata = {
   lastArrival: Arrival;
   /** Whatever an earlier install left in the secure store has been removed. */
   ownsVault: true;
+  /** Part of the UID of each calendar event that this phone exports. */
+  calendarId: string;
   lastBackupAt: string;
   backupOfferAnsweredOn: Day;
   firingTimes: FiringTimes;

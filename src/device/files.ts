@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 export type FileKind = keyof typeof KINDS;
 
@@ -16,6 +16,8 @@ export type PickedFile = {
 export type Files = {
   /** Resolves when the sheet closes, whether or not anything was sent. */
   share: (uri: string, kind: FileKind) => Promise<void>;
+  /** Opens the same sheet with a message in place of a file. */
+  shareText: (message: string) => Promise<void>;
   /** A PDF's content is base64. */
   write: (name: string, content: string, kind: FileKind) => Promise<{ uri: string; size: number }>;
   /** Null if the user cancels. */
@@ -26,6 +28,8 @@ export type Files = {
 const KINDS = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  ics: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' },
 };
 
 const OUTBOX = 'Exports';
@@ -33,6 +37,9 @@ const CACHE_FOLDERS = [OUTBOX, 'Print', 'DocumentPicker'];
 
 export const phoneFiles: Files = {
   share: (uri, kind) => shareAsync(uri, KINDS[kind]),
+  async shareText(message) {
+    await Share.share({ message });
+  },
   async write(name, content, kind) {
     const file = new File(Paths.cache, OUTBOX, name);
     file.create({ overwrite: true, intermediates: true });
@@ -42,7 +49,7 @@ export const phoneFiles: Files = {
   async pick() {
     // Android reads the original, because Expo Go puts a copy out of the app's reach.
     const isCopy = Platform.OS === 'ios';
-    // Any type, because Android often gives JSON the wrong one.
+    // Any type, because Android often gives JSON, CSV and ICS the wrong one.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopy });
     if (!assets?.[0]) return null;
 

@@ -9,6 +9,8 @@ jest.mock('react-native-gifted-charts', () => mockTooEarly());
 jest.mock('../../src/core/report/html', () => mockTooEarly());
 jest.mock('valibot', () => mockTooEarly());
 jest.mock('../../src/assets/data/holidays.json', () => mockTooEarly());
+jest.mock('papaparse', () => mockTooEarly());
+jest.mock('ical.js', () => mockTooEarly());
 jest.mock('xss', () => mockTooEarly());
 jest.mock('../../src/assets/data/places.json', () => mockTooEarly());
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MonthCard } from './components/MonthCard';
 import { MonthSummary } from './components/MonthSummary';
 import { SelectionBar } from './components/SelectionBar';
+import { SharePlanButton } from './components/SharePlanButton';
 import { UsualDaysButton } from './components/UsualDaysButton';
 import { useSelection } from './useSelection';
 import { Button } from '../../components/UI/buttons/Button';
@@ -63,6 +64,7 @@ export default function CalendarScreen({
       />
       {!selection && <UsualDaysButton days={summary.days} />}
       {!selection && <MonthSummary summary={summary} today={today} />}
+      {!selection && <SharePlanButton month={month} days={summary.days} />}
     </Screen>
   );
 }

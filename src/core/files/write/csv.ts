@@ -1,0 +1,70 @@
+import type { CalendarDay, DayKind } from '../../attendance/calendar';
+import { STATUS_OF_ENTRY_KIND } from '../../attendance/details';
+import { recordedText } from '../../report/recorded';
+import type { Day } from '../../time/days';
+import type { Locale } from '../../time/locale';
+import { weekdayName } from '../../wording/dates';
+import { ENTRY_KIND_NAMES, holidayName, KIND_NAMES } from '../../wording/days';
+import { FORMULA } from '../formulas';
+import { loadPapa } from '../libraries';
+
+export type CsvChoices = {
+  /** The days whose notes are included. */
+  noteDates: Day[];
+  showsLeaveKinds: boolean;
+};
+
+export const DEFAULT_CSV_CHOICES: CsvChoices = { noteDates: [], showsLeaveKinds: false };
+
+const HEADER = [
+  'Date',
+  'Weekday',
+  'Status',
+  'Other half',
+  'Kind',
+  'Home hours',
+  'Office',
+  'Arrived',
+  'Left',
+  'Recorded',
+  'Note',
+];
+
+// Import knows each of these. It would have to ask about "Holiday" and "Day off".
+const STATUS_WORDS: Record<DayKind, string> = {
+  ...KIND_NAMES,
+  planned: 'Planned office',
+  open: '',
+  holiday: 'Public holiday',
+  dayOff: 'Non-working day',
+};
+
+function kindText(day: CalendarDay, showsLeaveKinds: boolean): string | null {
+  if (day.kind === 'holiday') return holidayName(day);
+  const kind = day.entry?.kind;
+  const isShown = kind && (showsLeaveKinds || STATUS_OF_ENTRY_KIND[kind] !== 'leave');
+  return isShown ? ENTRY_KIND_NAMES[kind] : null;
+}
+
+/** A row for each of the days. The byte order mark and CRLF make Excel open it rightly. */
+export function csvText(days: CalendarDay[], choices: CsvChoices, locale: Locale): string {
+  const noteDates = new Set(choices.noteDates);
+  const rows = days.map((day) => {
+    const { date, weekday, kind, entry } = day;
+    return [
+      date,
+      weekdayName(weekday),
+      STATUS_WORDS[kind],
+      entry?.otherHalf && STATUS_WORDS[entry.otherHalf],
+      kindText(day, choices.showsLeaveKinds),
+      entry?.homeHours,
+      entry?.officeName,
+      entry?.arrivedAt,
+      entry?.leftAt,
+      recordedText(day, locale),
+      noteDates.has(date) ? entry?.note : null,
+    ];
+  });
+  const table = loadPapa().unparse([HEADER, ...rows], { newline: '\r\n', escapeFormulae: FORMULA });
+  return `\ufeff${table}\r\n`;
+}
