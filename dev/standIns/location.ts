@@ -1,9 +1,10 @@
 import { handleEnter, handleExit } from '../../src/actions/detectArrival';
 import type { Services } from '../../src/actions/services';
 import type { OfficeLocation } from '../../src/core/auto/coordinates';
+import type { FenceEvent } from '../../src/core/auto/crossing';
 import type { LocationAccess, Position } from '../../src/core/auto/detection';
 import type { Clock } from '../../src/core/time/clock';
-import type { FenceEvent, Geofence } from '../../src/device/geofence';
+import type { Geofence } from '../../src/device/geofence';
 import type { Locator } from '../../src/device/location';
 
 export type LocatorStandIn = Locator & {

@@ -1,3 +1,4 @@
+import { tryBookkeeping } from './bookkeeping';
 import { commit } from './commit';
 import { checkPresence, watchedOffice } from './detectArrival';
 import { enqueue } from './queue';
@@ -66,7 +67,7 @@ function hasAccessNotice(db: Database): boolean {
 }
 
 async function reconcileGeofence(services: Services): Promise<void> {
-  const { db, locator, geofence, logError } = services;
+  const { db, clock, locator, geofence, logError } = services;
   if (!watchedOffice(db) && !hasAccessNotice(db)) return geofence.stop();
 
   const access = await readAccess(locator, locator.access);
@@ -82,6 +83,7 @@ async function reconcileGeofence(services: Services): Promise<void> {
     return geofence.stop();
   }
 
+  tryBookkeeping(services, () => writeMetadata(db, 'fenceRegisteredAt', clock.now().getTime()));
   try {
     await geofence.start(office);
     setAutoNotice(services, null);

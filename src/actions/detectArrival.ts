@@ -1,9 +1,11 @@
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
+import { tryBookkeeping } from './bookkeeping';
 import { syncNotifications } from './notifications';
 import { enqueue } from './queue';
 import type { Services } from './services';
 import { withTimeout } from './timeout';
 import type { OfficeLocation } from '../core/auto/coordinates';
+import { isCrossing, type FenceEvent, type FenceState } from '../core/auto/crossing';
 import {
   isLeftToUser,
   proximityOf,
@@ -16,7 +18,6 @@ import { prepareDatabase, type Database } from '../db/database';
 import { readMetadata, writeMetadata } from '../db/metadata';
 import { readOffice } from '../db/office';
 import { readSettings } from '../db/settings';
-import type { FenceEvent } from '../device/geofence';
 
 // An iPhone can take 10 s to find itself.
 const FOREGROUND_WAIT_MS = 15_000;
@@ -36,7 +37,7 @@ async function readPosition(
   return (await withTimeout(waitMs, locator.position('balanced').catch(logError))) ?? null;
 }
 
-function record({ db, changes }: Services, result: Detection['result'], at: Moment): void {
+function saveDetection({ db, changes }: Services, result: Detection['result'], at: Moment): void {
   // A visit that the user may want to log stays on the banner, even once they are home.
   const sawNothing = result === 'outside' || result === 'unconfirmed';
   if (sawNothing && isLeftToUser(readMetadata(db, 'lastDetection'), at.today)) return;
@@ -60,8 +61,12 @@ export async function checkPresence(services: Services): Promise<Proximity | nul
   const at = readClock(clock);
   const where = proximityOf(position, office, clock.now());
   if (where === 'inside')
-    record(services, logArrival(services, { officeName: office.name, at, isCrossing: false }), at);
-  if (where === 'outside') record(services, 'outside', at);
+    saveDetection(
+      services,
+      logArrival(services, { officeName: office.name, at, isCrossing: false }),
+      at,
+    );
+  if (where === 'outside') saveDetection(services, 'outside', at);
   return where;
 }
 
@@ -73,7 +78,6 @@ async function processEvent(
   apply: (event: LocatedEvent) => Detection['result'] | null,
 ): Promise<void> {
   const { db, clock, locator } = services;
-  if (!watchedOffice(db)) return;
   // Read before the wait, during which the phone may suspend the app until another day.
   const at = readClock(clock);
   const pendingPosition = readPosition(services, BACKGROUND_WAIT_MS);
@@ -84,31 +88,51 @@ async function processEvent(
     const office = watchedOffice(db);
     if (!office) return;
     const result = apply({ office, where: proximityOf(position, office, clock.now()), at });
-    if (result) record(services, result, at);
+    if (result) saveDetection(services, result, at);
   });
   // With no screen open, nothing else would cancel today's check-in, or bring it back.
   await syncNotifications(services);
 }
 
+/** Stores which side of the fence the phone is on. Returns whether it got there just now. */
+function updateFenceState(
+  services: Services,
+  side: FenceState['side'],
+  event: FenceEvent,
+): boolean {
+  const { db, clock } = services;
+  const previous = readMetadata(db, 'fenceState');
+  const registeredAt = readMetadata(db, 'fenceRegisteredAt');
+  const current = { side, at: clock.now().getTime() };
+  tryBookkeeping(services, () => writeMetadata(db, 'fenceState', current));
+  return isCrossing(event, current, { previous, registeredAt });
+}
+
 /** The geofence task's work. It may run before any screen has, or with none at all. */
 export async function handleEnter(services: Services, event: FenceEvent): Promise<void> {
   prepareDatabase(services.db);
+  if (!watchedOffice(services.db)) return;
+  const hasJustEntered = updateFenceState(services, 'inside', event);
+
   if (event.mayBeOld) {
     const where = await checkPresence(services);
-    if (where === 'unknown') record(services, 'unconfirmed', readClock(services.clock));
+    if (where === 'unknown') saveDetection(services, 'unconfirmed', readClock(services.clock));
     if (where === 'inside') await syncNotifications(services);
     return;
   }
 
   await processEvent(services, ({ office, where, at }) => {
     if (where === 'outside') return 'outside';
-    return logArrival(services, { officeName: office.name, at, isCrossing: !event.mayBeRepeat });
+    return logArrival(services, { officeName: office.name, at, isCrossing: hasJustEntered });
   });
 }
 
 export async function handleExit(services: Services, event: FenceEvent): Promise<void> {
-  if (event.mayBeRepeat) return;
   prepareDatabase(services.db);
+  if (!watchedOffice(services.db)) return;
+  const hasJustLeft = updateFenceState(services, 'outside', event);
+  if (!hasJustLeft) return;
+
   await processEvent(services, ({ where, at }) => {
     if (where === 'outside' && withdrawArrival(services, at)) return 'passedBy';
     return logDeparture(services, at) ? 'left' : null;

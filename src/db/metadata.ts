@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { metadata } from './schema';
+import type { FenceState } from '../core/auto/crossing';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
 import type { FiringTimes } from '../core/notifications/travel';
 import type { Day } from '../core/time/days';
@@ -11,6 +12,8 @@ type Metadata = {
   autoNotice: AutoNotice;
   lastDetection: Detection;
   lastArrival: Arrival;
+  fenceState: FenceState;
+  fenceRegisteredAt: number;
   /** Whatever an earlier install left in the secure store has been removed. */
   ownsVault: true;
   /** Part of the UID of each calendar event that this phone exports. */

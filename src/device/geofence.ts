@@ -1,8 +1,10 @@
+import { getLastUpdateTimeAsync } from 'expo-application';
 import { GeofencingEventType, startGeofencingAsync } from 'expo-location';
 import { defineTask, isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { OfficeLocation } from '../core/auto/coordinates';
+import type { FenceEvent } from '../core/auto/crossing';
 
 const TASK = 'office-arrival';
 const REPEAT_MS = 10_000;
@@ -13,16 +15,9 @@ export type Geofence = {
   stop: () => Promise<void>;
 };
 
-export type FenceEvent = {
-  /** At each registration and cold start, the phone reports where it is as if it had just moved. */
-  mayBeRepeat: boolean;
-  /** iOS holds a closed app's events until it is opened, so one that comes then may be days old. */
-  mayBeOld: boolean;
-};
-
 type FenceHandlers = Record<'onEnter' | 'onExit', (event: FenceEvent) => Promise<void>>;
 
-let registeredAt = 0;
+let registeredAt: number | null = null;
 
 export const phoneGeofence: Geofence = {
   start({ id, lat, lon, radiusM }) {
@@ -45,18 +40,43 @@ export const phoneGeofence: Geofence = {
   },
 };
 
+/** An app that the user opened is in front, or has registered its fence. */
+function isHeadless(): boolean {
+  return (
+    Platform.OS === 'android' && AppState.currentState === 'background' && registeredAt === null
+  );
+}
+
+/** The later of the phone's start and the app's last update. Android repeats an event after each. */
+async function readLastRestart(): Promise<number> {
+  // React Native counts from the phone's start. Deep sleep is left out, so this is never too early.
+  const bootedAt = Date.now() - performance.now();
+  return Math.max(bootedAt, (await getLastUpdateTimeAsync()).getTime());
+}
+
 /** Call it while the entry file loads: an event for an undefined task unregisters the fence. */
 export function defineArrivalTask({ onEnter, onExit }: FenceHandlers): void {
   const launchedAt = Date.now();
-  // The task manager registers a saved fence again as the process starts.
-  registeredAt = launchedAt;
+  registeredAt = null;
+  let lastRestart: Promise<number> | undefined;
+
+  async function describeEvent(): Promise<FenceEvent> {
+    if (isHeadless()) {
+      // Events that come together await the same promise, and so stay in order.
+      lastRestart ??= readLastRestart();
+      return { mayBeRepeat: true, mayBeOld: false, noRestartSince: await lastRestart };
+    }
+    return {
+      // The task manager registers a saved fence again as the process starts.
+      mayBeRepeat: Date.now() - (registeredAt ?? launchedAt) < REPEAT_MS,
+      mayBeOld: Platform.OS === 'ios' && Date.now() - launchedAt < REPEAT_MS,
+    };
+  }
+
   defineTask<{ eventType: GeofencingEventType }>(TASK, async ({ data, error }) => {
     // The task manager logs what a task throws.
     if (error) throw new Error(`The geofence failed: ${error.message}`);
-    const event = {
-      mayBeRepeat: Date.now() - registeredAt < REPEAT_MS,
-      mayBeOld: Platform.OS === 'ios' && Date.now() - launchedAt < REPEAT_MS,
-    };
+    const event = await describeEvent();
     if (data.eventType === GeofencingEventType.Enter) await onEnter(event);
     if (data.eventType === GeofencingEventType.Exit) await onExit(event);
   });

@@ -181,6 +181,14 @@ test('a repeated Exit changes nothing', async () => {
   expect(entriesOf(phone)).toEqual(before);
 });
 
+test('a second Exit with no Enter between keeps the time of leaving', async () => {
+  const phone = await leaveAt(await arriveAtTen(), '17:30');
+
+  await leaveAt(phone, '21:00');
+
+  expect(entriesOf(phone)).toMatchObject([{ leftAt: '17:30' }]);
+});
+
 test('an Exit leaves a manual entry as it was', async () => {
   const entry = entryOn('2026-09-16', 'office');
 
