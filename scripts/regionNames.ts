@@ -1,19 +1,16 @@
-import Holidays from 'date-holidays';
+import areaNames from './areaNames.json';
+import holidays from '../src/assets/data/holidays.json';
 
-const COUNTRY_ALIASES: Record<string, string> = {
-  AE: 'UAE',
-  CI: 'Ivory Coast',
-  CZ: 'Czech Republic',
-  GB: 'UK Great Britain',
-  NL: 'The Netherlands Holland',
-  TR: 'Turkey',
-  US: 'USA United States of America',
-};
+const COUNTRY_ALIASES: Record<string, string[]> = areaNames.countryAliases;
+
+function namesByCode(regions: Record<string, { name: string }>): Record<string, string> {
+  return Object.fromEntries(Object.entries(regions).map(([code, { name }]) => [code, name]));
+}
 
 // By GeoNames' region code. For Canada and Australia, those are numbers of its own.
 const STATES: Record<string, Record<string, string>> = {
-  US: new Holidays().getStates('US', 'en'),
-  GB: new Holidays().getStates('GB', 'en'),
+  US: namesByCode(holidays.countries.US.regions),
+  GB: namesByCode(holidays.countries.GB.regions),
   CA: {
     '01': 'Alberta AB',
     '02': 'British Columbia BC',
@@ -39,5 +36,5 @@ const STATES: Record<string, Record<string, string>> = {
 
 /** What people type after a city's name, besides its country's usual name. */
 export function otherRegionNames(country: string, adminCode: string): string[] {
-  return [country, COUNTRY_ALIASES[country] ?? '', STATES[country]?.[adminCode] ?? ''];
+  return [country, ...(COUNTRY_ALIASES[country] ?? []), STATES[country]?.[adminCode] ?? ''];
 }

@@ -1,4 +1,5 @@
 import { OFFICE, SAMPLE, VISITED } from '../sample';
+import { OLD_HOLIDAYS } from '../sample/holidays';
 import { store } from '../sample/store';
 import { focusAt } from '../sample/tools';
 import { createPhone, type Phone } from '../standIns';
@@ -25,6 +26,7 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
     phone.notifier.permission = 'denied';
   }
   if (data === 'empty') store(phone, {});
+  if (data === 'old-holidays') store(phone, OLD_HOLIDAYS);
   if (data === 'arrived' || data === 'revoked') {
     store(phone, { settings: { mode: 'auto' }, offices: [OFFICE] });
     phone.locator.fix = { ...OFFICE, accuracyM: 20 };

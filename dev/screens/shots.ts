@@ -9,6 +9,13 @@ const RING = /^September: /;
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
 const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
 const ENGLAND = [tap(/^Country’s list/), tap(/^Region/), tap('England')];
+const OLD_HOLIDAYS = 'data=old-holidays&now=2027-01-08T09:00Z';
+const findCountry = (query: string): Step[] => [
+  ...HOLIDAYS,
+  tap(/^Country’s list/),
+  tap(/^Country,/),
+  type('Search', query),
+];
 const LONG =
   'Regional headquarters, north wing, fourth floor, beside the Donaudampfschifffahrtsgesellschaft';
 const SET_PIN = [type('New PIN', '1234'), type('Repeat the PIN', '1234'), tap('Save PIN')];
@@ -232,6 +239,27 @@ export const SHOTS: Shot[] = [
   {
     name: 'holidays-add-unsaved',
     steps: [...HOLIDAYS, tap('Add a holiday'), type('Holiday name', 'Diwali'), tap('Close')],
+  },
+  { name: 'holidays-search', steps: findCountry('England') },
+  {
+    name: 'holidays-optional',
+    steps: [...findCountry('Ontario'), tap('Canada'), scrollTo('Remembrance Day')],
+  },
+  {
+    name: 'holidays-list-estimated',
+    query: 'now=2027-01-08T09:00Z',
+    steps: [...findCountry('UAE'), tap('United Arab Emirates')],
+  },
+  {
+    name: 'holidays-estimated',
+    query: `${EMPTY}&now=2027-01-08T09:00Z`,
+    steps: [...findCountry('UAE'), tap('United Arab Emirates'), tap('Save holidays')],
+  },
+  { name: 'holidays-updated', query: OLD_HOLIDAYS, steps: HOLIDAYS },
+  {
+    name: 'holidays-review',
+    query: OLD_HOLIDAYS,
+    steps: [...HOLIDAYS, tap('Review'), tap('Add Boxing Day')],
   },
   { name: 'holidays-country', steps: [...HOLIDAYS, tap(/^Country’s list/), tap(/^Country,/)] },
   {

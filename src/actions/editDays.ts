@@ -1,4 +1,5 @@
 import { commit } from './commit';
+import { extendHolidayListForLog } from './holidays';
 import type { Services } from './services';
 import type { CalendarDay } from '../core/attendance/calendar';
 import {
@@ -58,6 +59,7 @@ export function logDays(
   note?: string | null,
 ): Edit {
   const fields = { status, source: 'manual', note } as const;
+  extendHolidayListForLog(services, dates);
   return editDays(services, dates, {
     // A drag across a holiday or a day off doesn't mean that it was worked. Alone, it can be logged.
     whyNot: (day, today) =>

@@ -5,14 +5,14 @@ import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
 import { clearDays, logDays, planDays, setDayNote } from './editDays';
-import { chooseHolidayList, holidayData, removeHolidayList } from './holidays';
+import { chooseHolidayList, removeHolidayList } from './holidays';
 import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 import { OFFICE } from '../../dev/sample';
 import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
 import { bytesOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
 import { parseBackup } from '../core/backup/parse';
-import { ticksFor } from '../core/holidays/lists';
+import { DEFAULT_TICKS } from '../core/holidays/lists';
 import { UserError } from '../core/input/errors';
 import { readClock } from '../core/time/clock';
 import { monthOf } from '../core/time/days';
@@ -127,9 +127,7 @@ const EDITS = {
 };
 
 function chooseList(phone, region, scope) {
-  const area = { country: 'GB', region };
-  const observed = ticksFor(holidayData(), area, '2026-09-16').map(({ name }) => name);
-  chooseHolidayList(phone, { ...area, observed, unmarked: [] }, scope);
+  chooseHolidayList(phone, { country: 'GB', region, ...DEFAULT_TICKS }, scope);
 }
 
 const anyEdits = fc.array(

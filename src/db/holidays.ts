@@ -1,22 +1,34 @@
-import { and, between, eq, gte } from 'drizzle-orm/sql';
+import { and, between, eq, gte, inArray, type SQL } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { holidays } from './schema';
 import { readSettings, updateSettings } from './settings';
-import type { NamedDay } from '../core/holidays/lists';
-import type { Holiday } from '../core/holidays/types';
+import type { Holiday, NamedDay } from '../core/holidays/types';
 import { UserError } from '../core/input/errors';
 import type { Day } from '../core/time/days';
+import type { DayRange } from '../core/time/ranges';
 
-export function holidaysInYear(db: Database, year: string): Holiday[] {
+/** Single days off are among them. */
+export function holidaysIn(db: Database, { first, last }: DayRange): Holiday[] {
   return db
     .select()
     .from(holidays)
-    .where(
-      and(between(holidays.date, `${year}-01-01`, `${year}-12-31`), eq(holidays.dayOff, false)),
-    )
+    .where(between(holidays.date, first, last))
     .orderBy(holidays.date)
     .all();
+}
+
+export function holidaysInYear(db: Database, year: string): Holiday[] {
+  const range = { first: `${year}-01-01`, last: `${year}-12-31` };
+  return holidaysIn(db, range).filter(({ dayOff }) => !dayOff);
+}
+
+export function firstListedHoliday(db: Database): Day | null {
+  const dates = db
+    .select({ date: holidays.date })
+    .from(holidays)
+    .where(eq(holidays.fromList, true));
+  return dates.orderBy(holidays.date).limit(1).get()?.date ?? null;
 }
 
 /** Marks a day by hand, or unmarks it. The chosen list remembers not to bring it back. */
@@ -45,7 +57,7 @@ export function insertHoliday(db: Database, { date, name }: NamedDay): void {
 export function insertListedHolidays(db: Database, days: NamedDay[]): void {
   if (days.length === 0) return;
   db.insert(holidays)
-    .values(days.map((day) => ({ ...day, fromList: true })))
+    .values(days.map(({ date, name }) => ({ date, name, fromList: true })))
     .onConflictDoNothing()
     .run();
 }
@@ -54,4 +66,18 @@ export function deleteListedHolidaysFrom(db: Database, from: Day): void {
   db.delete(holidays)
     .where(and(gte(holidays.date, from), eq(holidays.fromList, true)))
     .run();
+}
+
+function listedOn(days: NamedDay[]): SQL | undefined {
+  const dates = days.map(({ date }) => date);
+  return and(inArray(holidays.date, dates), eq(holidays.fromList, true));
+}
+
+export function deleteListedHolidays(db: Database, days: NamedDay[]): void {
+  db.delete(holidays).where(listedOn(days)).run();
+}
+
+/** From now on the days count as marked by hand. */
+export function detachFromList(db: Database, days: NamedDay[]): void {
+  db.update(holidays).set({ fromList: false }).where(listedOn(days)).run();
 }

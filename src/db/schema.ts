@@ -1,7 +1,7 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ENTRY_KINDS, SOURCES, STATUSES } from '../core/attendance/types';
-import type { HolidayList } from '../core/holidays/types';
+import type { StoredHolidayList } from '../core/holidays/types';
 import type { Weekday } from '../core/time/days';
 import { FOCUS_STATES, REPEAT_TYPES } from '../core/tools/types';
 
@@ -59,7 +59,7 @@ export const settings = sqliteTable('settings', {
   weekendDays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
   reportName: text(),
   coffeeLimit: integer(),
-  holidayList: text({ mode: 'json' }).$type<HolidayList>(),
+  holidayList: text({ mode: 'json' }).$type<StoredHolidayList>(),
   usualDays: text({ mode: 'json' }).$type<Weekday[]>().notNull(),
   catchUpDismissedAt: text(),
   checkIn: integer({ mode: 'boolean' }).notNull(),

@@ -4,17 +4,21 @@ import {
   addHoliday,
   chooseHolidayList,
   holidayData,
+  holidayListUpdates,
+  readHolidayList,
   removeHoliday,
   removeHolidayList,
+  reviewHolidayList,
 } from '../actions/holidays';
-import type { HolidayChoice, HolidayData } from '../core/holidays/lists';
-import type { Holiday, HolidayList } from '../core/holidays/types';
+import { areaName } from '../core/holidays/areas';
+import type { HolidayData } from '../core/holidays/data';
+import type { Holiday, HolidayChoice, HolidayList } from '../core/holidays/types';
+import type { ListUpdate } from '../core/holidays/updates';
 import { readClock } from '../core/time/clock';
 import { monthOf, yearOf, type Day } from '../core/time/days';
 import type { ChangeScope } from '../core/time/periods';
 import { hasEntriesBefore } from '../db/entries';
 import { holidaysInYear } from '../db/holidays';
-import { readSettings } from '../db/settings';
 
 /** Null follows today. */
 export const useHolidays = createQueryHook(['settings'], ({ db, clock }, chosen: string | null) => {
@@ -23,10 +27,21 @@ export const useHolidays = createQueryHook(['settings'], ({ db, clock }, chosen:
   return { today, year, holidays: holidaysInYear(db, year) };
 });
 
+/** Null while no list is chosen, and then the bundled lists are not loaded. */
+export const useChosenList = createQueryHook(['settings'], ({ db, clock }) => {
+  const list = readHolidayList(db);
+  if (!list) return null;
+  return {
+    name: areaName(holidayData(), list),
+    years: holidayData().countries[list.country]?.years,
+    updates: holidayListUpdates(db, list, readClock(clock).today),
+  };
+});
+
 export type HolidayListData = {
   today: Day;
   list: HolidayList | null;
-  countries: HolidayData;
+  data: HolidayData;
   hasEarlierEntries: boolean;
 };
 
@@ -36,8 +51,8 @@ export const useHolidayList = createQueryHook(
     const { today } = readClock(clock);
     return {
       today,
-      list: readSettings(db).holidayList,
-      countries: holidayData(),
+      list: readHolidayList(db),
+      data: holidayData(),
       hasEarlierEntries: hasEntriesBefore(db, monthOf(today)),
     };
   },
@@ -48,6 +63,7 @@ type HolidayActions = {
   unmarkHoliday: (holiday: Holiday) => boolean;
   chooseList: (choice: HolidayChoice, scope: ChangeScope) => boolean;
   removeList: (scope: ChangeScope) => boolean;
+  reviewList: (accepted: ListUpdate[], declined: ListUpdate[]) => boolean;
 };
 
 export function useHolidayActions(): HolidayActions {
@@ -61,5 +77,7 @@ export function useHolidayActions(): HolidayActions {
       })),
     chooseList: (choice, scope) => save((services) => chooseHolidayList(services, choice, scope)),
     removeList: (scope) => save((services) => removeHolidayList(services, scope)),
+    reviewList: (accepted, declined) =>
+      save((services) => reviewHolidayList(services, accepted, declined)),
   };
 }

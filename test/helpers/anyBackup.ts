@@ -37,7 +37,8 @@ export const anyBackup = record({
       record({
         country: fc.constantFrom('GB', 'DE'),
         region: fc.constantFrom(null, 'ENG', 'SCT'),
-        observed: fc.array(words, { maxLength: 3 }),
+        unticked: fc.array(words, { maxLength: 3 }),
+        extras: fc.array(words, { maxLength: 3 }),
         unmarked: fc.array(date, { maxLength: 2 }),
         filledTo: date,
       }),

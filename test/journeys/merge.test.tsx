@@ -7,8 +7,10 @@ import { clearDays, logDays } from '../../src/actions/editDays';
 import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidays';
 import { readReport } from '../../src/actions/report';
 import { removeSecret } from '../../src/actions/secrets/vault';
+import { DEFAULT_TICKS } from '../../src/core/holidays/lists';
 import { parsePeriodKey } from '../../src/core/time/periods';
-import { holidaysInYear, setHoliday } from '../../src/db/holidays';
+import { monthRange } from '../../src/core/time/ranges';
+import { holidaysIn, setHoliday } from '../../src/db/holidays';
 import { deleteNote } from '../../src/db/notes';
 import { deleteReminder } from '../../src/db/reminders';
 import { listSecrets } from '../../src/db/secrets';
@@ -164,10 +166,10 @@ describe('on a new phone', () => {
 
 describe('a backup with England’s holidays', () => {
   let file;
-  const LIST = { country: 'GB', observed: ['Summer bank holiday'], unmarked: [] };
+  const LIST = { country: 'GB', ...DEFAULT_TICKS };
   const chooseList = (region) =>
     act(() => chooseHolidayList(phone, { ...LIST, region }, 'allMonths'));
-  const holidays = () => holidaysInYear(phone.db, '2026').map(({ date }) => date);
+  const augustHolidays = () => holidaysIn(phone.db, monthRange('2026-08')).map(({ date }) => date);
 
   beforeEach(async () => {
     phone = await openApp({ entries: [entryOn('2026-09-01', 'office')] });
@@ -180,7 +182,7 @@ describe('a backup with England’s holidays', () => {
 
     await merge(file);
 
-    expect(holidays()).toEqual(['2026-08-03']);
+    expect(augustHolidays()).toEqual(['2026-08-03']);
   });
 
   test('does not mix them with Scotland’s when deleted records are brought back', async () => {
@@ -190,7 +192,7 @@ describe('a backup with England’s holidays', () => {
 
     await tapAndFinish('Bring them back', 'Merge');
 
-    expect(holidays()).toEqual(['2026-08-03']);
+    expect(augustHolidays()).toEqual(['2026-08-03']);
   });
 
   test('leaves a removed list removed', async () => {
@@ -198,7 +200,7 @@ describe('a backup with England’s holidays', () => {
 
     await merge(file);
 
-    expect(holidays()).toEqual([]);
+    expect(augustHolidays()).toEqual([]);
     expect(readSettings(phone.db).holidayList).toBeNull();
   });
 
@@ -208,7 +210,7 @@ describe('a backup with England’s holidays', () => {
 
     await tapAndFinish('Bring them back', 'Merge');
 
-    expect(holidays()).toEqual(['2026-08-31']);
+    expect(augustHolidays()).toEqual(['2026-08-31']);
     expect(readSettings(phone.db).holidayList).toMatchObject({ region: 'ENG' });
   });
 
@@ -218,6 +220,6 @@ describe('a backup with England’s holidays', () => {
 
     await tapAndFinish('Bring them back', 'Merge');
 
-    expect(holidays()).toEqual(['2026-08-31']);
+    expect(augustHolidays()).toEqual(['2026-08-31']);
   });
 });

@@ -1,11 +1,14 @@
+import isEqual from 'fast-deep-equal';
+
 import type { FileMonths } from './fileMonths';
 import type { UserData } from './format';
 import { everHeld, type PhoneData } from './history';
 import { byKey, union } from './rows';
-import type { Holiday, HolidayList } from '../holidays/types';
+import type { Holiday, StoredHolidayList } from '../holidays/types';
+import { currentArea, isVersion1 } from '../holidays/version1';
 import { monthOf, yearOf, type Day } from '../time/days';
 
-type Holidays = { holidays: Holiday[]; holidayList: HolidayList | null };
+type Holidays = { holidays: Holiday[]; holidayList: StoredHolidayList | null };
 
 const isListed = ({ fromList }: Holiday): boolean => fromList;
 
@@ -39,18 +42,29 @@ export function mergedHolidays(phone: PhoneData, file: UserData, months: FileMon
   };
 }
 
+/** Ticks whatever either list has ticked. Version 1's names don't compare with today's. */
+function withTicksOf(list: StoredHolidayList, other: StoredHolidayList): StoredHolidayList {
+  if (isVersion1(list) || isVersion1(other)) return list;
+  return {
+    ...list,
+    unticked: list.unticked.filter((name) => other.unticked.includes(name)),
+    extras: [...new Set([...list.extras, ...other.extras])],
+  };
+}
+
 /** The list that lets the file's listed days return, or null if that would mix two lists. */
-function listRestoring({ holidays, holidayList }: Holidays, file: UserData): HolidayList | null {
+function listRestoring(
+  { holidays, holidayList }: Holidays,
+  file: UserData,
+): StoredHolidayList | null {
   const fileList = file.settings.holidayList;
   const inFile = byKey('date', file.holidays);
   if (!holidayList)
     return holidays.filter(isListed).every(({ date }) => inFile.has(date)) ? fileList : null;
-  if (holidayList.country !== fileList?.country || holidayList.region !== fileList.region)
-    return null;
+  if (!fileList || !isEqual(currentArea(holidayList), currentArea(fileList))) return null;
 
   return {
-    ...holidayList,
-    observed: [...new Set([...holidayList.observed, ...fileList.observed])],
+    ...withTicksOf(holidayList, fileList),
     unmarked: holidayList.unmarked.filter((date) => !inFile.has(date)),
   };
 }

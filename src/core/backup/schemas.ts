@@ -86,13 +86,25 @@ export const monthTarget = v.variant(
 // Capitals only, so that a code never names something that every object has, such as `constructor`.
 const areaCode = field.shaped('[A-Z0-9-]{1,20}', 'is not a country or region code');
 
-const holidayList = v.object({
+const holidayNames = v.array(field.line, 'is not a list');
+const listFields = {
   country: areaCode,
   region: field.orNull(areaCode),
-  observed: v.array(field.line, 'is not a list'),
   unmarked: v.array(field.day, 'is not a list'),
   filledTo: field.day,
+};
+const version1List = v.object({ ...listFields, observed: holidayNames });
+const currentList = v.object({
+  ...listFields,
+  unticked: holidayNames,
+  extras: holidayNames,
+  needsReview: v.optional(field.flag),
 });
+
+// A union would not say which field is wrong.
+const holidayList = v.lazy((list) =>
+  v.is(v.object({ observed: v.unknown() }), list) ? version1List : currentList,
+);
 
 export const settings = v.object({
   mode: field.oneOf('manual', 'auto'),

@@ -1,89 +1,68 @@
-import type { Holiday, HolidayList } from './types';
-import { normalizeForSearch } from '../input/normalize';
-import { dayIn, daysBetween, monthOf, shiftDay, yearOf, type Day } from '../time/days';
+import { baseName, groupByHoliday, listedDays, type HolidayData, type ListedDay } from './data';
+import type { HolidayChoice, NamedDay } from './types';
+import { dayIn, monthOf, yearOf, type Day } from '../time/days';
 import type { ChangeScope } from '../time/periods';
+import type { DayRange } from '../time/ranges';
 
-export const EPOCH: Day = '2020-01-01';
+/** Every public holiday, and no optional day. */
+export const DEFAULT_TICKS = { unticked: [], extras: [], unmarked: [] };
 
-/** For each holiday's name, its dates as days since the epoch. */
-export type DaysByName = Record<string, number[]>;
+/** One row of the list: a holiday with its dates this year and next. */
+export type Tick = {
+  name: string;
+  isPublic: boolean;
+  days: NamedDay[];
+  /** Its dates that were removed one by one. While there are any, it shows as unticked. */
+  removed: Day[];
+  isTicked: boolean;
+};
 
-/** A region is stored as its differences from its country. */
-type Region = { name: string; added: DaysByName; removed: DaysByName };
-export type HolidayData = Record<
-  string,
-  { name: string; days: DaysByName; regions: Record<string, Region> }
->;
-
-type Area = Pick<HolidayList, 'country' | 'region'>;
-export type HolidayChoice = Area & Pick<HolidayList, 'observed' | 'unmarked'>;
-export type NamedDay = Pick<Holiday, 'date' | 'name'>;
-
-/** An area's holidays between two days, in order. Two of them may share a date. */
-export function holidaysOf(data: HolidayData, area: Area, from: Day, to: Day): NamedDay[] {
-  const country = data[area.country];
-  const region = area.region === null ? undefined : country?.regions[area.region];
-  const [first, last] = [daysBetween(EPOCH, from), daysBetween(EPOCH, to)];
-
-  return [country?.days, region?.added]
-    .flatMap((named) => Object.entries(named ?? {}))
-    .flatMap(([name, days]) => days.map((day) => ({ name, day })))
-    .filter(({ name, day }) => day >= first && day <= last && !region?.removed[name]?.includes(day))
-    .sort((a, b) => a.day - b.day)
-    .map(({ name, day }) => ({ date: shiftDay(EPOCH, day), name }));
+function isChosen(choice: HolidayChoice, name: string, isPublic: boolean): boolean {
+  return isPublic ? !choice.unticked.includes(name) : choice.extras.includes(name);
 }
 
-/** One tick covers a holiday and the day that stands in for it when it falls on a weekend. */
-function tickName({ name }: NamedDay): string {
-  return name.replace(' (substitute day)', '');
-}
-
-/** This year's and next year's holidays, by the name that the user ticks. */
-function tickableDays(data: HolidayData, area: Area, today: Day): NamedDay[] {
-  const holidays = holidaysOf(data, area, `${yearOf(today)}-01-01`, lastStoredDay(today));
-  return holidays.map((holiday) => ({ date: holiday.date, name: tickName(holiday) }));
-}
-
-/** Each name that can be ticked, with its first date. */
-export function ticksFor(data: HolidayData, area: Area, today: Day): NamedDay[] {
-  const ticks = tickableDays(data, area, today);
-  return ticks.filter((tick, index) => ticks.findIndex(({ name }) => name === tick.name) === index);
-}
-
-/** The days of a list that were removed one by one, by the name that the user ticks. */
-export function removedDays(data: HolidayData, choice: HolidayChoice, today: Day): NamedDay[] {
-  return tickableDays(data, choice, today).filter(({ date }) => choice.unmarked.includes(date));
-}
-
-export function observedHolidays(data: HolidayData, list: HolidayList, from: Day): NamedDay[] {
-  return holidaysOf(data, list, from, list.filledTo).filter(
-    (holiday) => list.observed.includes(tickName(holiday)) && !list.unmarked.includes(holiday.date),
+/** The days that the choice makes holidays. */
+export function chosenDays(data: HolidayData, choice: HolidayChoice, range: DayRange): ListedDay[] {
+  return listedDays(data, choice, range).filter(
+    (day) => isChosen(choice, baseName(day), day.isPublic) && !choice.unmarked.includes(day.date),
   );
 }
 
-/** The first day that a newly chosen list applies to. */
+export function ticksFor(data: HolidayData, choice: HolidayChoice, today: Day): Tick[] {
+  const listed = listedDays(data, choice, { first: yearStart(today), last: lastStoredDay(today) });
+  return [true, false].flatMap((isPublic) =>
+    groupByHoliday(listed.filter((day) => day.isPublic === isPublic)).map(({ name, days }) => {
+      const removed = days.map(({ date }) => date).filter((date) => choice.unmarked.includes(date));
+      const isTicked = isChosen(choice, name, isPublic) && removed.length === 0;
+      return { name, isPublic, days, removed, isTicked };
+    }),
+  );
+}
+
+/** Ticking a holiday also puts back its removed dates. */
+export function toggleTick(choice: HolidayChoice, tick: Tick): HolidayChoice {
+  const key = tick.isPublic ? 'unticked' : 'extras';
+  const others = choice[key].filter((name) => name !== tick.name);
+  const wasDefault = tick.isTicked === tick.isPublic;
+  return {
+    ...choice,
+    [key]: wasDefault ? [...others, tick.name] : others,
+    unmarked: choice.unmarked.filter((date) => !tick.removed.includes(date)),
+  };
+}
+
+export function yearStart(day: Day): Day {
+  return `${yearOf(day)}-01-01`;
+}
+
+/** The first day of a newly chosen list. All months include last year, which may yet be logged. */
 export function listStart(scope: ChangeScope, today: Day, firstEntry: Day | null): Day {
   if (scope === 'fromThisMonth') return dayIn(monthOf(today), 1);
-  return `${yearOf(firstEntry !== null && firstEntry < today ? firstEntry : today)}-01-01`;
+  const lastYear = `${Number(yearOf(today)) - 1}-01-01`;
+  return firstEntry !== null && firstEntry < lastYear ? yearStart(firstEntry) : lastYear;
 }
 
 /** Holidays are stored up to the end of next year. */
 export function lastStoredDay(today: Day): Day {
   return `${Number(yearOf(today)) + 1}-12-31`;
-}
-
-export function areaName(data: HolidayData, { country, region }: Area): string {
-  return data[country]?.regions[region ?? '']?.name ?? data[country]?.name ?? country;
-}
-
-/** Countries or regions whose name holds the query, in order of name. */
-export function findAreas(
-  areas: Record<string, { name: string }>,
-  query: string,
-): { code: string; name: string }[] {
-  const wanted = normalizeForSearch(query);
-  return Object.entries(areas)
-    .map(([code, { name }]) => ({ code, name, key: normalizeForSearch(name) }))
-    .filter(({ key }) => key.includes(wanted))
-    .sort((a, b) => (a.key < b.key ? -1 : 1));
 }

@@ -2,13 +2,28 @@ import type { Day } from '../time/days';
 
 /** With `dayOff`, it is no public holiday but a single day that the user doesn't work. */
 export type Holiday = { date: Day; name: string; fromList: boolean; dayOff: boolean };
+export type NamedDay = Pick<Holiday, 'date' | 'name'>;
 
-/** The country's list that was chosen, the holidays ticked in it, and how far it is stored. */
-export type HolidayList = {
-  country: string;
-  region: string | null;
-  observed: string[];
-  /** Its days that the user removed. */
+export type Area = { country: string; region: string | null };
+
+/** Only departures from the list are kept, so another year's one-off holiday needs no tick. */
+export type HolidayChoice = Area & {
+  /** The names of the public holidays that the user unticked. */
+  unticked: string[];
+  /** The names of the optional days that the user ticked. */
+  extras: string[];
+  /** The single dates that the user removed. */
   unmarked: Day[];
-  filledTo: Day;
 };
+
+export type HolidayList = HolidayChoice & {
+  /** Its days are stored up to this one. */
+  filledTo: Day;
+  /** Its ticks came from version 1, and the user has not yet been offered the unticked days. */
+  needsReview?: boolean;
+};
+
+/** Version 1 had another source, with its own names and region codes, and kept the ticked names. */
+export type Version1List = Area & { observed: string[]; unmarked: Day[]; filledTo: Day };
+
+export type StoredHolidayList = HolidayList | Version1List;

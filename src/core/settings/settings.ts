@@ -1,5 +1,5 @@
 import type { OfficeLocation } from '../auto/coordinates';
-import type { HolidayList } from '../holidays/types';
+import type { StoredHolidayList } from '../holidays/types';
 import type { Time } from '../time/clock';
 import type { Day, Weekday } from '../time/days';
 
@@ -8,7 +8,7 @@ export type Settings = {
   weekendDays: Weekday[];
   coffeeLimit: number | null;
   reportName: string | null;
-  holidayList: HolidayList | null;
+  holidayList: StoredHolidayList | null;
   usualDays: Weekday[];
   repeatUsualDays: boolean;
   /** What logging WFH stamps on a day. Null while home hours are off. */

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { AddHoliday } from './components/AddHoliday';
+import { UpdatesBanner } from './components/UpdatesBanner';
 import { IconButton } from '../../components/UI/buttons/IconButton';
 import { EmptyState } from '../../components/UI/feedback/EmptyState';
 import { IconText } from '../../components/UI/IconText';
@@ -8,10 +9,11 @@ import { Group } from '../../components/UI/layout/Group';
 import { Pager } from '../../components/UI/layout/Pager';
 import { LinkRow, Row } from '../../components/UI/layout/Row';
 import { Screen } from '../../components/UI/layout/Screen';
-import { areaName } from '../../core/holidays/lists';
+import { isEstimated } from '../../core/holidays/data';
 import { dayTitle } from '../../core/wording/dates';
+import { emptyYearHint } from '../../core/wording/holidays';
 import type { StackProps } from '../../navigation/routes';
-import { useHolidayActions, useHolidayList, useHolidays } from '../../state/holidays';
+import { useChosenList, useHolidayActions, useHolidays } from '../../state/holidays';
 import { useLocale } from '../../state/stores';
 
 export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): ReactElement {
@@ -19,7 +21,7 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
   const { unmarkHoliday } = useHolidayActions();
   const [chosenYear, setChosenYear] = useState<string | null>(null);
   const query = useHolidays(chosenYear);
-  const chosen = useHolidayList().data;
+  const chosen = useChosenList().data;
   if (!query.data) return <Screen title="Public holidays" query={query} />;
 
   const { today, year, holidays } = query.data;
@@ -33,14 +35,11 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
         <LinkRow
           icon="earth"
           label="Country’s list"
-          value={chosen?.list ? areaName(chosen.countries, chosen.list) : 'Choose'}
+          value={chosen?.name ?? 'Choose'}
           onPress={() => navigation.navigate('HolidayList')}
         />
       </Group>
-      <IconText
-        icon="information-circle-outline"
-        text="Some lists are incomplete. Check these days against your employer’s."
-      />
+      {chosen && chosen.updates.length > 0 && <UpdatesBanner updates={chosen.updates} />}
       <Pager
         title={year}
         unit="year"
@@ -50,7 +49,7 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
         <EmptyState
           icon="flag-outline"
           message={`No holidays in ${year}`}
-          detail="Choose your country’s list, or add days yourself."
+          detail={emptyYearHint(year, today, chosen?.years)}
         />
       ) : (
         <Group>
@@ -64,6 +63,12 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
             </Row>
           ))}
         </Group>
+      )}
+      {holidays.some(isEstimated) && (
+        <IconText
+          icon="information-circle-outline"
+          text="An estimated date can move by a day or two. If it does, remove it and add the right one."
+        />
       )}
     </Screen>
   );

@@ -23,7 +23,7 @@ const STATEMENT = [
   },
   {
     title: 'Bundled data',
-    text: 'Holiday lists come from the date-holidays project and its sources, mainly Wikipedia (CC BY-SA 4.0). Places come from GeoNames (CC BY 4.0). Headings are set in Fredoka (SIL Open Font License).',
+    text: 'Holiday lists come from the holidays package, © Vacanza Team and contributors (MIT License). Places come from GeoNames (CC BY 4.0). Headings are set in Fredoka (SIL Open Font License).',
   },
 ];
 

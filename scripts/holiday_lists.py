@@ -1,0 +1,126 @@
+"""Builds the bundled holiday lists from the holidays package. See src/assets/data/README.md."""
+
+import json
+import re
+import unicodedata
+from datetime import date
+from importlib.metadata import distribution
+from pathlib import Path
+from textwrap import shorten
+
+import holidays
+from holidays.registry import COUNTRIES
+
+EPOCH = date(2020, 1, 1)  # The same as in src/core/holidays/data.ts.
+LINE_LIMIT = 120  # The longest name that a backup takes.
+LAST_YEAR = 2040
+# After these years the package's Hindu calendar ends, and it leaves those days out silently.
+LAST_FULL_YEAR = {"BT": 2035, "FJ": 2035, "GY": 2035, "IN": 2035, "MU": 2035, "NP": 2032, "SR": 2035}
+
+# Swedish law treats its three "de facto" eves as public holidays.
+PUBLIC_CATEGORIES = {"public", "de_facto"}
+NOT_OFFERED = {"armed_forces", "half_day", "school", "unofficial", "workday"}
+# Holi is a gazetted holiday, which the package files as optional.
+ALSO_PUBLIC = {("IN", "Holi")}
+# Half days in other categories, and Sweden's 52 Sundays.
+NOT_A_DAY_OFF = re.compile(r"\((from \d+pm|afternoon)\)|^Sunday$", re.IGNORECASE)
+
+NAMES = json.loads(Path("scripts/areaNames.json").read_text("utf-8"))
+series = {}
+
+
+def tidy_name(name):
+    plain = re.sub(r" \((substituted from .*|the)\)", "", name).replace("'", "’")
+    return shorten(plain, LINE_LIMIT, placeholder="…")
+
+
+def days_in(country, region, years, categories):
+    """Pairs of a date and its name, in the country's own English where there is one."""
+    if not categories:
+        return set()
+    languages = holidays.country_holidays(country).supported_languages
+    english = next((tag for tag in languages if tag.startswith("en_") and tag != "en_US"), "en_US")
+    source = holidays.country_holidays(country, region, categories=categories, language=english)
+    # One wording everywhere lets the app put a holiday and its substitute under one tick.
+    source.observed_label = "%s (observed)"
+    source.observed_estimated_label = "%s (observed, estimated)"
+    for year in range(years[0], years[1] + 1):
+        source.get(date(year, 1, 1))  # Looking up a date fills in its year.
+    return {
+        (day, tidy_name(name))
+        for day in source
+        for name in source.get_list(day)
+        if not NOT_A_DAY_OFF.search(name)
+    }
+
+
+def by_name(days):
+    """Each name with the index of its dates in `series`, where equal lists are stored once."""
+    numbers = {}
+    for day, name in sorted(days):
+        numbers.setdefault(name, []).append((day - EPOCH).days)
+    return {name: series.setdefault(tuple(own), len(series)) for name, own in numbers.items()}
+
+
+def lists_of(country, region, years):
+    categories = set(holidays.country_holidays(country).supported_categories) - NOT_OFFERED
+    offered = days_in(country, region, years, categories)
+    # Few employers observe a US state's own days, so only the federal ones count as public.
+    public_region = None if country == "US" else region
+    public = days_in(country, public_region, years, categories & PUBLIC_CATEGORIES)
+    public |= {(day, name) for day, name in offered if (country, name) in ALSO_PUBLIC}
+    taken = {day for day, _ in public}
+    optional = {(day, name) for day, name in offered if day not in taken}
+    return {"public": by_name(public), "optional": by_name(optional)}
+
+
+def names_of(key, names):
+    english = [NAMES["englishNames"][key]] if key in NAMES["englishNames"] else []
+    first, *others = dict.fromkeys(map(tidy_name, english + names))
+    return {"name": first, "aliases": others}
+
+
+def region_code(region):
+    """A few regions have only a name, and a backup takes only capitals, digits and hyphens."""
+    plain = unicodedata.normalize("NFD", region).encode("ascii", "ignore").decode()
+    return plain.upper().replace(" ", "-")
+
+
+def differences(own, national):
+    return {name: own.get(name) for name in own | national if own.get(name) != national.get(name)}
+
+
+def country_of(code, class_name):
+    source = getattr(holidays, class_name)()
+    last_year = min(source.end_year, LAST_FULL_YEAR.get(code, LAST_YEAR))
+    years = [max(source.start_year, EPOCH.year), last_year]
+    national = lists_of(code, None, years)
+
+    regions = {}
+    for region, aliases in source.get_subdivision_aliases().items():
+        own = lists_of(code, region, years)
+        names = [alias for alias in aliases if not alias.isupper()] or [region]
+        regions[region_code(region)] = {
+            **names_of(f"{code}-{region}", names),
+            **{kind: differences(own[kind], national[kind]) for kind in national},
+        }
+    regions_differ = any(region["public"] or region["optional"] for region in regions.values())
+
+    name = re.match(r"(.*) holidays", source.__doc__)[1]
+    return {
+        **names_of(code, [name, *NAMES["countryAliases"].get(code, [])]),
+        "years": years,
+        **national,
+        "regions": regions if regions_differ else {},
+    }
+
+
+countries = {code: country_of(code, class_name) for class_name, code, *_ in COUNTRIES.values()}
+with_holidays = {code: country for code, country in countries.items() if country["public"]}
+data = {"countries": with_holidays, "series": list(series)}
+
+folder = Path("src/assets/data")
+text = json.dumps(data, ensure_ascii=False, separators=(",", ":"))
+(folder / "holidays.json").write_text(text, "utf-8")
+licence = distribution("holidays").read_text("licenses/LICENSE")
+(folder / "holidays.LICENSE.txt").write_text(licence, "utf-8")

@@ -1,0 +1,35 @@
+import { dayTitle, fullDate } from './dates';
+import { isEstimated } from '../holidays/data';
+import { lastStoredDay, type Tick } from '../holidays/lists';
+import type { NamedDay } from '../holidays/types';
+import { yearOf, type Day } from '../time/days';
+import type { Locale } from '../time/locale';
+
+/** "Sat 25 Dec, Mon 27 Dec 2027" or "Tue 9 Mar 2027 (estimated)", for each year that has a day. */
+export function datesByYear(days: NamedDay[], locale: Locale): string[] {
+  const years = new Set(days.map(({ date }) => yearOf(date)));
+  return [...years].map((year) => {
+    const own = days.filter(({ date }) => yearOf(date) === year);
+    const titles = own.map(({ date }) => dayTitle(date, locale, 'abbreviated'));
+    const dates = locale.dayFirst
+      ? `${titles.join(', ')} ${year}`
+      : `${titles.join('; ')}, ${year}`;
+    return own.some(isEstimated) ? `${dates} (estimated)` : dates;
+  });
+}
+
+export function tickHint({ days, removed }: Tick, locale: Locale): string | undefined {
+  if (removed.length === 0) return datesByYear(days, locale)[0];
+  return `Removed: ${removed.map((date) => fullDate(date, locale)).join(', ')}`;
+}
+
+/** What to do about a year with no holidays. `covered` is the chosen list's first and last year. */
+export function emptyYearHint(year: string, today: Day, covered?: [number, number]): string {
+  if (!covered) return 'Choose your country’s list, or add days yourself.';
+  const [first, last] = covered;
+  if (Number(year) < first || Number(year) > last)
+    return `This list covers ${first} to ${last}. Add other years’ days yourself.`;
+  if (year > yearOf(lastStoredDay(today)))
+    return `The list’s days will be added in January ${Number(year) - 1}.`;
+  return 'Add days yourself, or check your country’s list.';
+}
