@@ -1,3 +1,4 @@
+
 // Answers "what would the app show for this backup?" with the app's own code.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
@@ -5,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { is } from 'valibot';
 
 import { createPhone, type Phone } from './standIns';
+import { readStanding } from '../src/actions/attendance';
 import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
 import { buildReportHtml, readReport } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
@@ -13,11 +15,12 @@ import { day } from '../src/core/backup/fields';
 import { csvText, DEFAULT_CSV_CHOICES } from '../src/core/files/write/csv';
 import { UserError } from '../src/core/input/errors';
 import { listedDays } from '../src/core/report/content';
+import { readClock } from '../src/core/time/clock';
 import { periodRange, parsePeriodKey, type Period } from '../src/core/time/periods';
 import { prepareDatabase } from '../src/db/database';
 
 const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
-       npm run -s inspect -- export FILE [--today YYYY-MM-DD]
+       npm run -s inspect -- standing|export FILE [--today YYYY-MM-DD]
 PERIOD is written 2026-09, 2026-Q3 or 2026.`;
 
 async function phoneHolding(file: string, today: string | undefined): Promise<Phone> {
@@ -57,6 +60,21 @@ function figuresText(phone: Phone, period: Period): string {
   });
 }
 
+function standingText({ db, clock }: Phone): string {
+  const { period, firstShortfall, backBy } = readStanding(db, readClock(clock).today);
+  return JSON.stringify(
+    period && {
+      ...period.range,
+      required: period.required,
+      done: period.done,
+      planned: period.planned,
+      met: period.verdict && period.verdict === 'met',
+      firstShortfall: firstShortfall && firstShortfall.range.last,
+      backBy,
+    },
+  );
+}
+
 async function inspect(): Promise<string> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
@@ -68,6 +86,7 @@ async function inspect(): Promise<string> {
 
   const phone = await phoneHolding(file, values.today);
   if (command === 'export') return buildBackup(phone, false);
+  if (command === 'standing') return standingText(phone);
   if (command === 'figures' && period) return figuresText(phone, period);
   if (command === 'report' && period) return buildReportHtml(phone, period, false);
   if (command === 'csv' && period)

@@ -1,5 +1,6 @@
 import { entryOn, historyUpTo, planOn } from './attendance';
 import type { Stored } from './store';
+import { targetFrom } from './targets';
 import { focusAt, noteOn, reminderAt } from './tools';
 
 export const OFFICE = { id: 'office', name: 'Head office', lat: 53.481, lon: -2.237, radiusM: 200 };
@@ -15,10 +16,7 @@ export const SAMPLE: Stored = {
     ...['10', '11'].map((day) => entryOn(`2026-09-${day}`, 'leave')),
   ],
   plans: [planOn('2026-09-17'), planOn('2026-09-22'), planOn('2026-10-09', 'leave')],
-  targets: [
-    { month: '2025-10', type: 'days', value: 8 },
-    { month: '2026-04', type: 'percent', value: 50 },
-  ],
+  targets: [targetFrom('2025-10-01', 'days', 8), targetFrom('2026-04-01', 'percent', 50)],
   offices: [OFFICE],
   settings: { coffeeLimit: 4 },
   notes: [

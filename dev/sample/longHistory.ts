@@ -1,8 +1,9 @@
 import { readClock } from '../../src/core/time/clock';
-import { monthOf, shiftMonth } from '../../src/core/time/days';
+import { dayIn, monthOf, shiftMonth } from '../../src/core/time/days';
 import type { Phone } from '../standIns';
 import { historyUpTo } from './attendance';
 import type { Stored } from './store';
+import { targetFrom } from './targets';
 import { focusAt, noteOn, reminderAt } from './tools';
 
 const MINUTES = '<p>Agreed the <b>scope</b> at the café, and who follows up.</p>'.repeat(8);
@@ -13,7 +14,7 @@ export function longHistory({ clock }: Phone, months: number): Stored {
   const entries = historyUpTo(today, months);
   return {
     entries,
-    targets: [{ month: shiftMonth(monthOf(today), -months), type: 'percent', value: 50 }],
+    targets: [targetFrom(dayIn(shiftMonth(monthOf(today), -months), 1), 'percent', 50)],
     notes: entries.map(({ date }) =>
       noteOn(date, `Minutes ${date}`, { bodyHtml: MINUTES, linkedDate: date }),
     ),

@@ -1,20 +1,45 @@
 import { judgePeriods } from '../core/targets/judge';
-import { periodsIn } from '../core/targets/periods';
-import { summarize, type Attendance, type Summary } from '../core/targets/summary';
+import { periodsIn, targetOn } from '../core/targets/periods';
+import { rangeAhead, standingOf, type Standing } from '../core/targets/standing';
+import type { Attendance } from '../core/targets/summary';
+import type { StoredTarget } from '../core/targets/types';
 import { monthOf, type Day } from '../core/time/days';
-import { rangeAround, type DayRange } from '../core/time/ranges';
+import { joinRanges, monthRange, type DayRange } from '../core/time/ranges';
 import type { Database } from '../db/database';
 import { readDays } from '../db/days';
+import { firstEntryDate } from '../db/entries';
+import { lastPlanDate } from '../db/plans';
 import { readTargetsFrom } from '../db/targets';
 
-/** Reads the range's days, and any beyond it that its periods need, and judges those periods. */
-export function readAttendance(db: Database, range: DayRange, today: Day): Attendance {
-  const periods = periodsIn(readTargetsFrom(db, monthOf(range.first)), range);
-  const ends = [{ range }, ...periods].flatMap((each) => [each.range.first, each.range.last]);
-  const days = readDays(db, rangeAround(ends), today);
-  return { today, days, periods: judgePeriods(periods, days, today) };
+type Ranges = { judged: DayRange; shown: DayRange };
+
+/** Judges the periods that run in one range. It reads their days, and those of the other range. */
+function readAndJudge(
+  db: Database,
+  targets: StoredTarget[],
+  { judged, shown }: Ranges,
+  today: Day,
+): Attendance {
+  const firstEntry = firstEntryDate(db);
+  const periods = periodsIn(targets, judged, firstEntry ?? today);
+  const days = readDays(db, joinRanges([shown, ...periods.map(({ range }) => range)]), today);
+  return { today, firstEntry, days, periods: judgePeriods(periods, days, today) };
 }
 
-export function readSummary(db: Database, range: DayRange, today: Day): Summary {
-  return summarize(readAttendance(db, range, today), range);
+/** The range's days, any beyond it that its periods need, and those periods judged. */
+export function readAttendance(db: Database, range: DayRange, today: Day): Attendance {
+  return readAndJudge(db, readTargetsFrom(db, range.first), { judged: range, shown: range }, today);
+}
+
+/** Today's period and what lies ahead. Its days include the range that is shown. */
+export function readStanding(
+  db: Database,
+  today: Day,
+  shown = monthRange(monthOf(today)),
+): Standing & Attendance {
+  const targets = readTargetsFrom(db, today);
+  const lastPlan = lastPlanDate(db);
+  const judged = rangeAhead(targetOn(targets, today), today, lastPlan);
+  const attendance = readAndJudge(db, targets, { judged, shown }, today);
+  return { ...attendance, ...standingOf(attendance, lastPlan) };
 }

@@ -21,7 +21,7 @@ const exportOf = async (phone) => parseBackup(bytesOf(await buildBackup(phone, t
 /** The same for two backups that differ only in their order and their time. */
 function contentOf({ exportedAt, ...parts }) {
   const byKey = (rows) =>
-    Object.fromEntries(rows.map((row) => [row.id ?? row.date ?? row.month, row]));
+    Object.fromEntries(rows.map((row) => [row.id ?? row.date ?? row.month ?? row.from, row]));
   return Object.fromEntries(
     Object.entries(parts).map(([name, part]) => [name, Array.isArray(part) ? byKey(part) : part]),
   );

@@ -1,22 +1,26 @@
 import * as fc from 'fast-check';
 
-import { readSummary } from './attendance';
+import type {} from './attendance';
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
 import { clearDays, logDays, planDays, setDayNote } from './editDays';
 import { chooseHolidayList, removeHolidayList } from './holidays';
+import { readReport } from './report';
 import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
+import { changeTarget } from './targets';
 import { OFFICE } from '../../dev/sample';
+import { QUARTERLY, WEEKLY } from '../../dev/sample/targets';
 import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
 import { bytesOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
 import { parseBackup } from '../core/backup/parse';
 import { DEFAULT_TICKS } from '../core/holidays/lists';
 import { UserError } from '../core/input/errors';
+import { MONTHLY } from '../core/targets/types';
 import { readClock } from '../core/time/clock';
 import { monthOf } from '../core/time/days';
-import { monthRange } from '../core/time/ranges';
+import { periodAround } from '../core/time/periods';
 import { addCups } from '../db/coffee';
 import { readDates } from '../db/days';
 import { deleteFocusSession, upsertFocusSession } from '../db/focus';
@@ -28,7 +32,7 @@ import { deleteReminder, upsertReminder } from '../db/reminders';
 import { upsertSalary } from '../db/salary';
 import { upsertSecrets } from '../db/secrets';
 import { updateSettings } from '../db/settings';
-import { saveTarget } from '../db/targets';
+import type {} from '../db/targets';
 import { changeWeekend } from '../db/weekends';
 
 // Few keys, so that edits often meet on one record. 31 August is a holiday in England alone.
@@ -39,9 +43,20 @@ const id = fc.constantFrom('a', 'b');
 const words = fc.constantFrom('One', 'Two');
 const status = fc.constantFrom('office', 'wfh', 'leave');
 const targetChange = fc.record({
-  month: fc.constantFrom('2026-02', '2026-07', '2026-09', '2026-11'),
-  target: fc.constantFrom(null, { type: 'days', value: 8 }, { type: 'percent', value: 33.33 }),
-  carryForward: fc.boolean(),
+  schedule: fc.constantFrom(
+    ...['2026-02-01', '2026-07-01', '2026-09-01', '2026-11-01'].map((from) => ({
+      ...MONTHLY,
+      from,
+    })),
+    ...['2026-06-29', '2026-09-14'].map((from) => ({ ...MONTHLY, ...WEEKLY, from })),
+    { ...MONTHLY, ...QUARTERLY, from: '2026-05-01' },
+  ),
+  amount: fc.constantFrom(
+    null,
+    { type: 'days', value: 4, best: null, timeOffCounts: true },
+    { type: 'percent', value: 33.33, best: null, timeOffCounts: false },
+  ),
+  scope: fc.constantFrom('onePeriod', 'untilNext', 'replaceLater'),
 });
 const settingsChange = fc.record(
   { theme: fc.constantFrom('system', 'dark'), checkIn: fc.boolean(), reportName: fc.option(words) },
@@ -90,7 +105,7 @@ const EDITS = {
     fc.constantFrom([0, 6], [5, 6], [0]),
     fc.constantFrom(null, '2026-09', '2026-10'),
   ],
-  target: [({ db }, change) => saveTarget(db, change, '2026-09'), targetChange],
+  target: [changeTarget, targetChange],
   settings: [({ db }, change) => updateSettings(db, change), settingsChange],
   mode: [(phone, mode) => setMode(phone, mode), fc.constantFrom('auto', 'manual')],
   office: [({ db }, name) => replaceOffice(db, { ...OFFICE, name }), words],
@@ -195,11 +210,14 @@ test('a past month that only the phone has logged keeps all that decides its fig
     const months = monthsIn(await exportOf(phone)).filter(
       (month) => month < '2026-09' && !monthsIn(file).includes(month),
     );
-    const before = months.map((month) => readSummary(phone.db, monthRange(month), '2026-09-16'));
+    const figures = () =>
+      months.map((month) => {
+        const { days, counts, total } = readReport(phone, periodAround(month, 'month')).summary;
+        return { days, counts, total };
+      });
+    const before = figures();
 
     await importBackup(phone, file, 'merge');
 
-    expect(months.map((month) => readSummary(phone.db, monthRange(month), '2026-09-16'))).toEqual(
-      before,
-    );
+    expect(figures()).toEqual(before);
   }));

@@ -1,25 +1,26 @@
 import { commit } from './commit';
 import type { Services } from './services';
 import type { Settings } from '../core/settings/settings';
-import type { Target } from '../core/targets/types';
-import { currentMonth } from '../core/time/clock';
+import { startingNow } from '../core/targets/presets';
+import type { TargetRule } from '../core/targets/types';
+import { readClock } from '../core/time/clock';
 import { writeMetadata } from '../db/metadata';
 import { updateSettings } from '../db/settings';
-import { saveTarget } from '../db/targets';
+import { replaceTargets } from '../db/targets';
 import { writeFlag } from '../kv/flags';
 
 export function completeOnboarding(
   services: Services,
   mode: Settings['mode'],
-  target: Target | null,
+  rule: TargetRule | null,
 ): void {
-  const { flags, clock, logError } = services;
-  const month = currentMonth(clock);
+  const { flags, clock, readLocale, logError } = services;
+  const target = rule && startingNow(rule, readClock(clock).today, readLocale().firstWeekday);
   commit(services, 'settings', (tx) => {
     // Auto needs an office and permission, so the app starts in Manual and leads there.
     updateSettings(tx, { mode: 'manual' });
     if (mode === 'auto') writeMetadata(tx, 'autoNotice', 'setupUnfinished');
-    if (target) saveTarget(tx, { month, target, carryForward: true }, month);
+    if (target) replaceTargets(tx, [{ ...target, oneOff: false }]);
   });
   writeFlag(flags, 'onboarded', true).catch(logError);
 }

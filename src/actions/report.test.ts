@@ -1,5 +1,6 @@
 import { buildReportHtml } from './report';
 import { SAMPLE } from '../../dev/sample';
+import { targetFrom } from '../../dev/sample/targets';
 import { phoneWith } from '../../test/helpers/phone';
 import { entryOn, planOn, weekdaysOf } from '../../test/helpers/records';
 import { wordsOf } from '../../test/helpers/report';
@@ -24,7 +25,7 @@ test.each([
 test('a quarter gives each month’s own result', async () => {
   const stored = {
     entries: [entryOn('2026-02-02', 'office')],
-    targets: [{ month: '2026-02', type: 'days', value: 1 }],
+    targets: [targetFrom('2026-02-01', 'days', 1)],
   };
 
   expect(await reportOf(stored, '2026-01', 'quarter')).toContain(
@@ -65,7 +66,7 @@ test('a report says when leave left too few days for a days target', async () =>
   const entries = weekdaysOf('2026-08')
     .slice(6)
     .map((date) => entryOn(date, 'leave'));
-  const targets = [{ month: '2026-08', type: 'days', value: 8 }];
+  const targets = [targetFrom('2026-08-01', 'days', 8)];
 
   expect(await reportOf({ entries, targets }, '2026-08')).toContain(
     'Only 6 working days outside leave in August.',

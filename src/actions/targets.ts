@@ -1,13 +1,29 @@
+import { readAttendance } from './attendance';
 import { tryBookkeeping } from './bookkeeping';
 import { commit } from './commit';
 import type { Services } from './services';
-import type { TargetChange } from '../core/targets/carryForward';
-import { currentMonth } from '../core/time/clock';
+import { autoPlanRange, datesToPlan } from '../core/targets/autoPlan';
+import { applyTargetChange, type TargetChange } from '../core/targets/changes';
+import type { StoredTarget } from '../core/targets/types';
+import { readClock } from '../core/time/clock';
+import type { Day } from '../core/time/days';
 import { writeMetadata } from '../db/metadata';
-import { saveTarget } from '../db/targets';
+import { readSettings } from '../db/settings';
+import { readTargets, replaceTargets } from '../db/targets';
 
-export function changeTarget(services: Services, change: TargetChange): void {
-  commit(services, 'attendance', (tx) => saveTarget(tx, change, currentMonth(services.clock)));
+/** Returns the undo. */
+export function changeTarget(services: Services, change: TargetChange): () => void {
+  const before = readTargets(services.db);
+  const store = (targets: StoredTarget[]): void =>
+    commit(services, 'attendance', (tx) => replaceTargets(tx, targets));
+  store(applyTargetChange(before, change));
+  return () => store(before);
+}
+
+/** The office days that "Plan it for me" would add. */
+export function readDatesToPlan({ db, clock }: Services): Day[] {
+  const { today } = readClock(clock);
+  return datesToPlan(readAttendance(db, autoPlanRange(today), today), readSettings(db).usualDays);
 }
 
 export function markHolidayHintSeen(services: Services): void {

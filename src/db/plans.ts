@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { plans } from './schema';
@@ -28,4 +28,13 @@ export function upsertPlans(
     .values(days.map(({ date }) => ({ date, ...fields })))
     .onConflictDoUpdate({ target: plans.date, set: fields })
     .run();
+}
+
+export function lastPlanDate(db: Database): Day | null {
+  return (
+    db
+      .select({ date: max(plans.date) })
+      .from(plans)
+      .get()?.date ?? null
+  );
 }

@@ -40,10 +40,17 @@ export const daysOff = sqliteTable('daysOff', {
   everyOtherWeek: text(),
 });
 
+/** Type `none` fills only `from` and `oneOff`. */
 export const targets = sqliteTable('targets', {
-  month: text().primaryKey(),
+  from: text().primaryKey(),
   type: text({ enum: ['days', 'percent', 'none'] }).notNull(),
   value: real(),
+  unit: text({ enum: ['week', 'month'] }),
+  length: integer(),
+  rolling: integer({ mode: 'boolean' }),
+  best: integer(),
+  timeOffCounts: integer({ mode: 'boolean' }),
+  oneOff: integer({ mode: 'boolean' }).notNull(),
 });
 
 /** Months that keep an earlier weekend. */

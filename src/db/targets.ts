@@ -1,60 +1,34 @@
-import { desc, gt, gte, lte, max, sql } from 'drizzle-orm/sql';
+import { gte, lte, max, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { replaceRows } from './replaceRows';
 import { targets } from './schema';
-import { resumeMonth, type TargetChange } from '../core/targets/carryForward';
-import type { MonthTarget, Target } from '../core/targets/types';
-import type { Month } from '../core/time/days';
+import type { StoredTarget } from '../core/targets/types';
+import type { Day } from '../core/time/days';
 
-export function targetIn({ type, value }: typeof targets.$inferSelect): Target | null {
-  return type === 'none' || value === null ? null : { type, value };
+
+function selectTargets(db: Database, where?: SQL): StoredTarget[] {
+  const rows = db.select().from(targets).where(where).orderBy(targets.from).all();
+  return rows.map((row) =>
+    row.type === 'none'
+      ? { from: row.from, type: row.type, oneOff: row.oneOff }
+      : (row as StoredTarget),
+  );
 }
 
-/** The month's own target, or else the latest earlier month's. */
-export function targetFor(db: Database, month: Month): Target | null {
-  const row = db
-    .select()
-    .from(targets)
-    .where(lte(targets.month, month))
-    .orderBy(desc(targets.month))
-    .limit(1)
-    .get();
-  return row ? targetIn(row) : null;
+export function readTargets(db: Database): StoredTarget[] {
+  return selectTargets(db);
 }
 
-/** The target in force in that month and all later ones, in order. */
-export function readTargetsFrom(db: Database, month: Month): MonthTarget[] {
+/** The target in force on that day, and all later ones. */
+export function readTargetsFrom(db: Database, day: Day): StoredTarget[] {
   const inForce = db
-    .select({ month: max(targets.month) })
+    .select({ from: max(targets.from) })
     .from(targets)
-    .where(lte(targets.month, month));
-  return db
-    .select()
-    .from(targets)
-    .where(gte(targets.month, sql`coalesce((${inForce}), ${month})`))
-    .orderBy(targets.month)
-    .all()
-    .map((row) => ({ month: row.month, ...(targetIn(row) ?? { type: 'none' }) }));
+    .where(lte(targets.from, day));
+  return selectTargets(db, gte(targets.from, sql`coalesce((${inForce}), ${day})`));
 }
 
-/** The next month with a target of its own: where this month's stops carrying forward. */
-export function nextMonthWithOwnTarget(db: Database, month: Month): Month | null {
-  const later = db.select().from(targets).where(gt(targets.month, month));
-  return later.orderBy(targets.month).limit(1).get()?.month ?? null;
-}
-
-function upsertTarget(db: Database, month: Month, target: Target | null): void {
-  const stored = target ?? { type: 'none' as const, value: null };
-  db.insert(targets)
-    .values({ month, ...stored })
-    .onConflictDoUpdate({ target: targets.month, set: stored })
-    .run();
-}
-
-export function saveTarget(db: Database, change: TargetChange, thisMonth: Month): void {
-  db.transaction((tx) => {
-    const resumed = resumeMonth(change, thisMonth);
-    if (resumed) upsertTarget(tx, resumed, targetFor(tx, resumed));
-    upsertTarget(tx, change.month, change.target);
-  });
+export function replaceTargets(tx: Database, list: StoredTarget[]): void {
+  replaceRows(tx, targets, list);
 }

@@ -1,13 +1,13 @@
 import { openDatabaseSync } from 'expo-sqlite';
 
 import { connectDatabase } from './sqlite';
-import { targetFor } from '../db/targets';
+import { readMetadata } from '../db/metadata';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
 
 function nativeConnection() {
   const statement = {
-    executeForRawResultSync: () => ({ getAllSync: () => [['2026-09', 'days', 8]] }),
+    executeForRawResultSync: () => ({ getAllSync: () => [['holidayHintSeen', 'true']] }),
   };
   const connection = { prepareSync: jest.fn(() => statement) };
   jest.mocked(openDatabaseSync).mockReset().mockReturnValue(connection);
@@ -19,7 +19,7 @@ test('the file is opened by the first query, where a failure can be shown', () =
   const db = connectDatabase();
   expect(openDatabaseSync).not.toHaveBeenCalled();
 
-  expect(targetFor(db, '2026-09')).toEqual({ type: 'days', value: 8 });
+  expect(readMetadata(db, 'holidayHintSeen')).toBe(true);
   expect(openDatabaseSync).toHaveBeenCalledWith('lanyard.db');
 });
 
@@ -27,8 +27,8 @@ test('a repeated query reuses its native statement', () => {
   const connection = nativeConnection();
   const db = connectDatabase();
 
-  targetFor(db, '2026-09');
-  targetFor(db, '2026-10');
+  readMetadata(db, 'holidayHintSeen');
+  readMetadata(db, 'autoNotice');
 
   expect(connection.prepareSync).toHaveBeenCalledTimes(1);
 });

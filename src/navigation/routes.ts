@@ -17,7 +17,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
-  Targets: { thisMonthOnly: boolean } | undefined;
+  Targets: { thisPeriodOnly: boolean } | undefined;
   Weekend: undefined;
   Report: Period;
   Office: undefined;

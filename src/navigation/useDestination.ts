@@ -3,16 +3,18 @@ import { useEffect } from 'react';
 
 import { useSessionStore } from '../state/stores';
 
-/** Opens the screen that onboarding or a tapped notification asked for. */
+/** Opens the screens that onboarding or a tapped notification asked for. */
 export function useDestination(): void {
   const navigation = useNavigation();
-  const destination = useSessionStore((state) => state.destination);
-  const setDestination = useSessionStore((state) => state.setDestination);
+  const destinations = useSessionStore((state) => state.destinations);
+  const setDestinations = useSessionStore((state) => state.setDestinations);
 
   useEffect(() => {
-    if (destination === null) return;
-    if (destination === 'Today') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-    else navigation.navigate(destination, undefined, { pop: true });
-    setDestination(null);
-  }, [destination, setDestination, navigation]);
+    if (destinations.length === 0) return;
+    for (const destination of destinations) {
+      if (destination === 'Today') navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      else navigation.navigate(destination, undefined, { pop: true });
+    }
+    setDestinations([]);
+  }, [destinations, setDestinations, navigation]);
 }

@@ -11,13 +11,13 @@ export function useNotificationResponses(): void {
   const { notifier, logError } = useServices();
   const { answerCheckIn } = useDayActions();
   const setCheckInDay = useSessionStore((state) => state.setCheckInDay);
-  const setDestination = useSessionStore((state) => state.setDestination);
+  const setDestinations = useSessionStore((state) => state.setDestinations);
 
   const handleResponse = useEffectEvent(({ notification, button }: NotificationResponse) => {
     const status = STATUSES.find((each) => each === button);
     if (notification.asksAbout && status) answerCheckIn(notification.asksAbout, status);
     else if (notification.asksAbout) setCheckInDay(notification.asksAbout);
-    setDestination(notification.opens);
+    setDestinations([notification.opens]);
     notifier.dismiss(notification.id).catch(logError);
   });
 

@@ -77,7 +77,7 @@ export function useBackupActions(): BackupActions {
         await importBackup(services, backup, mode);
         void requestPermission();
         show({ message: 'Backup imported', tone: 'done' });
-        leaveOnboarding(null);
+        leaveOnboarding([]);
       }),
   };
 }

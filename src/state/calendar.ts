@@ -1,8 +1,8 @@
 import { createQueryHook } from './query';
-import { readSummary } from '../actions/attendance';
+import { readAttendance } from '../actions/attendance';
+import { overviewOf, overviewRange } from '../core/targets/monthOverview';
 import { readClock } from '../core/time/clock';
 import { monthOf, type Month } from '../core/time/days';
-import { monthRange } from '../core/time/ranges';
 
 /** Null follows today, also into a new month. */
 export const useMonth = createQueryHook(
@@ -10,6 +10,6 @@ export const useMonth = createQueryHook(
   ({ db, clock }, chosen: Month | null) => {
     const { today } = readClock(clock);
     const month = chosen ?? monthOf(today);
-    return { today, month, summary: readSummary(db, monthRange(month), today) };
+    return overviewOf(readAttendance(db, overviewRange(month, today), today), month);
   },
 );

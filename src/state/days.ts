@@ -1,3 +1,6 @@
+import { useSave } from './mutation';
+import { useServices } from './services';
+import { readStanding } from '../actions/attendance';
 import {
   answerCheckIn,
   clearDays,
@@ -7,15 +10,15 @@ import {
   type Edit,
 } from '../actions/editDays';
 import type { Services } from '../actions/services';
+import { readDatesToPlan } from '../actions/targets';
 import type { Status } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
+import { tripVerdict } from '../core/targets/advice';
 import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
 import { KIND_NAMES, skippedText } from '../core/wording/days';
-import { useSave } from './mutation';
-import { useServices } from './services';
 
 /** Each edit returns whether it was saved. */
 type DayActions = {
@@ -24,6 +27,7 @@ type DayActions = {
   answerCheckIn: (date: Day, status: Status) => boolean;
   saveNote: (date: Day, note: string | null) => boolean;
   plan: (dates: Day[], plannedStatus: Status) => boolean;
+  planForTarget: () => boolean;
   clear: (dates: Day[]) => boolean;
 };
 
@@ -35,17 +39,22 @@ function subjectText({ clock, readLocale }: Services, dates: Day[]): string {
   return first === readClock(clock).today ? 'Today' : dayTitle(first, readLocale(), 'abbreviated');
 }
 
+function tripText({ db, clock, readLocale }: Services): string {
+  const verdict = tripVerdict(readStanding(db, readClock(clock).today), readLocale());
+  return verdict ? `. ${verdict}` : '';
+}
+
 export function useDayActions(): DayActions {
   const { clock } = useServices();
   const save = useSave();
 
-  function edit(outcome: string, action: (services: Services) => Edit): boolean {
+  function edit(outcome: string, action: (services: Services) => Edit, isTrip = false): boolean {
     return save((services) => {
       const { changed, skipped, undo } = action(services);
       services.haptics.tick().catch(services.logError);
       if (changed.length > 0)
         return {
-          message: `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}`,
+          message: `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}${isTrip ? tripText(services) : ''}`,
           undo,
         };
       // With nothing skipped either, it was a double tap, and the first tap's Undo stays.
@@ -66,7 +75,13 @@ export function useDayActions(): DayActions {
         setDayNote(services, date, note),
       ),
     plan: (dates, plannedStatus) =>
-      edit(PLAN_OUTCOMES[plannedStatus], (services) => planDays(services, dates, plannedStatus)),
+      edit(
+        PLAN_OUTCOMES[plannedStatus],
+        (services) => planDays(services, dates, plannedStatus),
+        plannedStatus !== 'office',
+      ),
+    planForTarget: () =>
+      edit('planned', (services) => planDays(services, readDatesToPlan(services), 'office')),
     clear: (dates) => edit('cleared', (services) => clearDays(services, dates)),
   };
 }

@@ -1,14 +1,23 @@
 import { useSave } from './mutation';
 import { useSessionStore } from './stores';
 import { completeOnboarding } from '../actions/onboarding';
+import type { Destination } from './stores/session';
 import type { Settings } from '../core/settings/settings';
-import type { Target } from '../core/targets/types';
+import type { TargetRule } from '../core/targets/types';
 
-export function useFinishOnboarding(): (mode: Settings['mode'], target: Target | null) => void {
+/** `other` leads to the full form. */
+export type FirstTargetChoice = TargetRule | 'other' | 'none';
+
+export function useFinishOnboarding(): (mode: Settings['mode'], choice: FirstTargetChoice) => void {
   const save = useSave();
   const leaveOnboarding = useSessionStore((state) => state.leaveOnboarding);
-  return (mode, target) => {
-    const isSaved = save((services) => completeOnboarding(services, mode, target));
-    if (isSaved) leaveOnboarding(mode === 'auto' ? 'Office' : null);
+  return (mode, choice) => {
+    const rule = typeof choice === 'string' ? null : choice;
+    if (!save((services) => completeOnboarding(services, mode, rule))) return;
+
+    const destinations: Destination[] = [];
+    if (mode === 'auto') destinations.push('Office');
+    if (choice === 'other') destinations.push('Targets');
+    leaveOnboarding(destinations);
   };
 }

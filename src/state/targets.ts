@@ -3,40 +3,53 @@ import { useEffect } from 'react';
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { useServices } from './services';
-import { readSummary } from '../actions/attendance';
+import { readStanding } from '../actions/attendance';
 import { changeTarget, markHolidayHintSeen } from '../actions/targets';
-import type { TargetChange } from '../core/targets/carryForward';
-import type { Summary } from '../core/targets/summary';
+import type { CalendarDay } from '../core/attendance/calendar';
+import type { TargetChange } from '../core/targets/changes';
+import { periodOn } from '../core/targets/periods';
+import { shownPeriod, type ShownPeriod } from '../core/targets/shownPeriod';
+import type { TargetSchedule } from '../core/targets/types';
 import { readClock } from '../core/time/clock';
-import { monthOf, type Day, type Month } from '../core/time/days';
-import { monthRange } from '../core/time/ranges';
-import { monthName } from '../core/wording/dates';
+import type { Day } from '../core/time/days';
+import { readDays } from '../db/days';
+import { firstEntryDate } from '../db/entries';
 import { readMetadata } from '../db/metadata';
 import { readSettings } from '../db/settings';
-import { nextMonthWithOwnTarget } from '../db/targets';
+import { readTargets } from '../db/targets';
 
-export type TargetsData = {
+export type TargetsData = ShownPeriod & {
   today: Day;
-  month: Month;
-  summary: Summary;
-  carriesUntil: Month | null;
+  firstEntry: Day | null;
+  /** The period's days, with all that a rolling one reaches back over. */
+  days: CalendarDay[];
+  /** The first logged day, if it lies before the period and no target has held since. */
+  untargetedSince: Day | null;
   hintsAtHolidays: boolean;
 };
 
-/** Null follows today. */
 export const useTargets = createQueryHook(
   ['attendance', 'settings', 'hints'],
-  ({ db, clock }, chosen: Month | null): TargetsData => {
+  ({ db, clock }, day: Day | null, chosen: TargetSchedule | null): TargetsData => {
     const { today } = readClock(clock);
-    const month = chosen ?? monthOf(today);
+    const targets = readTargets(db);
+    const firstEntry = firstEntryDate(db);
+    const shown = shownPeriod(targets, today, day, chosen);
+    const { range } = periodOn(shown.schedule, shown.interval.first, firstEntry ?? today);
+    const isFirst = targets.every(({ from, type }) => type === 'none' || from > shown.previous);
     return {
+      ...shown,
       today,
-      month,
-      summary: readSummary(db, monthRange(month), today),
-      carriesUntil: nextMonthWithOwnTarget(db, month),
+      firstEntry,
+      days: readDays(db, range, today),
+      untargetedSince: isFirst && firstEntry && firstEntry <= shown.previous ? firstEntry : null,
       hintsAtHolidays: !readSettings(db).holidayList && !readMetadata(db, 'holidayHintSeen'),
     };
   },
+);
+
+export const useStanding = createQueryHook(['attendance', 'settings'], ({ db, clock }) =>
+  readStanding(db, readClock(clock).today),
 );
 
 /** The hint about holidays shows on one visit only. */
@@ -48,10 +61,8 @@ export function useMarkHolidayHintSeen(): void {
 export function useSaveTarget(): (change: TargetChange) => boolean {
   const save = useSave();
   return (change) =>
-    save((services) => {
-      changeTarget(services, change);
-      return {
-        message: `${monthName(change.month)}’s target ${change.target ? 'saved' : 'removed'}`,
-      };
-    });
+    save((services) => ({
+      undo: changeTarget(services, change),
+      message: change.amount ? 'Target saved' : 'Target removed',
+    }));
 }

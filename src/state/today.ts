@@ -1,39 +1,32 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { useSessionStore } from './stores';
-import { readAttendance } from '../actions/attendance';
+import { readStanding } from '../actions/attendance';
 import type { Services } from '../actions/services';
 import { saveSettings } from '../actions/settings';
 import type { CalendarDay } from '../core/attendance/calendar';
 import { dayToCatchUp } from '../core/attendance/catchUp';
-import { countDays, type DayCounts } from '../core/attendance/counts';
-import type { JudgedPeriod } from '../core/targets/judge';
+import type { Standing } from '../core/targets/standing';
 import { readClock } from '../core/time/clock';
 import { monthOf, shiftDay, shiftMonth, type Day } from '../core/time/days';
-import { isInRange, monthRange, rangeAround, sliceDays } from '../core/time/ranges';
+import { joinRanges, monthRange, rangeAround, sliceDays } from '../core/time/ranges';
 import { weekAround } from '../core/time/weeks';
-import { firstEntryDate } from '../db/entries';
 import { readSettings } from '../db/settings';
 
 type TodayData = {
   today: CalendarDay;
   week: CalendarDay[];
-  period: JudgedPeriod | null;
-  monthCounts: DayCounts;
+  standing: Standing;
   missedDay: Day | null;
 };
 
 function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null): TodayData {
   const { today: date } = readClock(clock);
   const weekDates = weekAround(date, readLocale().firstWeekday);
-  const thisMonth = monthRange(monthOf(date));
   // Last month is read too, for catching up.
-  const lastMonth = monthRange(shiftMonth(monthOf(date), -1));
-  const { days, periods } = readAttendance(
-    db,
-    rangeAround([lastMonth.first, thisMonth.last, ...weekDates]),
-    date,
-  );
+  const months = monthRange(shiftMonth(monthOf(date), -1), monthOf(date));
+  const standing = readStanding(db, date, joinRanges([months, rangeAround(weekDates)]));
+  const { days, firstEntry } = standing;
 
   const today = days.find((day) => day.date === date);
   if (!today) throw new Error(`The days around ${date} lack that day.`);
@@ -41,12 +34,10 @@ function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null):
   const asked = days.find((day) => day.date === checkInDay && day.kind === 'unlogged');
   return {
     today,
-    period: periods.find(({ range }) => isInRange(date, range)) ?? null,
-    monthCounts: countDays(sliceDays(days, thisMonth)),
-    week: days.filter((day) => weekDates.includes(day.date)),
+    standing,
+    week: sliceDays(days, rangeAround(weekDates)),
     missedDay:
-      asked?.date ??
-      dayToCatchUp(days, date, firstEntryDate(db), readSettings(db).catchUpDismissedAt),
+      asked?.date ?? dayToCatchUp(days, date, firstEntry, readSettings(db).catchUpDismissedAt),
   };
 }
 

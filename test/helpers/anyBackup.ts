@@ -20,10 +20,26 @@ const listOf = (key, fields) =>
 
 const hours = from(1, 24 * 60).map((minutes) => minutes / 60);
 
+const start = { from: month.map((name) => `${name}-01`), oneOff: fc.boolean() };
+const schedule = { ...start, unit: fc.constantFrom('week', 'month'), length: from(2, 12) };
 const target = fc.oneof(
-  record({ month, type: fc.constant('none') }),
-  record({ month, type: fc.constant('days'), value: from(1, 31) }),
-  record({ month, type: fc.constant('percent'), value: from(100, 10_000).map((n) => n / 100) }),
+  record({ ...start, type: fc.constant('none') }),
+  record({
+    ...schedule,
+    type: fc.constant('days'),
+    value: from(1, 14).map((halves) => halves / 2),
+    rolling: fc.constant(true),
+    best: fc.option(from(1, 2)),
+    timeOffCounts: fc.boolean(),
+  }),
+  record({
+    ...schedule,
+    type: fc.constant('percent'),
+    value: from(100, 10_000).map((n) => n / 100),
+    rolling: fc.boolean(),
+    best: fc.constant(null),
+    timeOffCounts: fc.constant(false),
+  }),
 );
 
 export const anyBackup = record({
@@ -69,10 +85,10 @@ export const anyBackup = record({
   }).map((entries) => entries.map(withFittingDetails)),
   plans: listOf('date', {
     date,
-    plannedStatus: fc.constantFrom('office', 'leave'),
+    plannedStatus: fc.constantFrom('office', 'wfh', 'leave'),
     createdAt: stamp,
   }),
-  targets: fc.uniqueArray(target, { selector: (row) => row.month, maxLength: 3 }),
+  targets: fc.uniqueArray(target, { selector: (row) => row.from, maxLength: 3 }),
   holidays: listOf('date', { date, name: words, fromList: fc.boolean(), dayOff: fc.boolean() }).map(
     (rows) => rows.map((row) => ({ ...row, dayOff: row.dayOff && !row.fromList })),
   ),

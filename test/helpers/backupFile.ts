@@ -1,7 +1,7 @@
 export function fileWith(parts = {}) {
   return JSON.stringify({
     app: 'lanyard',
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: '2026-09-16T08:00:00.000Z',
     settings: { mode: 'manual', weekendDays: [0, 6] },
     ...parts,

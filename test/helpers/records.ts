@@ -1,11 +1,8 @@
 import * as fc from 'fast-check';
 
 import { entryOn, planOn } from '../../dev/sample/attendance';
-import { calendarDays } from '../../src/core/attendance/calendar';
+import { targetFrom } from '../../dev/sample/targets';
 import type { Status } from '../../src/core/attendance/types';
-import { judgePeriods } from '../../src/core/targets/judge';
-import { periodsIn } from '../../src/core/targets/periods';
-import { summarize } from '../../src/core/targets/summary';
 import { datesOf, dayIn, shiftMonth } from '../../src/core/time/days';
 import { datesIn } from '../../src/core/time/ranges';
 
@@ -20,22 +17,6 @@ export function weekdaysOf(month: string) {
   return datesOf(month)
     .filter(({ weekday }) => weekday % 6 !== 0)
     .map(({ date }) => date);
-}
-
-const NO_RECORDS = {
-  weekendDays: [0, 6],
-  pastWeekends: [],
-  entries: [],
-  plans: [],
-  holidays: [],
-  daysOff: [],
-};
-
-/** The range's figures from the given rows, with no database. */
-export function summaryOf(range, { targets = [], ...records }, today) {
-  const days = calendarDays({ range, ...NO_RECORDS, ...records }, today);
-  const periods = judgePeriods(periodsIn(targets, range), days, today);
-  return summarize({ today, days, periods }, range);
 }
 
 export const anyMonth = fc
@@ -66,8 +47,8 @@ export function anyRecordsIn(range) {
     weekendDays,
     pastWeekends: fc.array(fc.record({ month: fc.constant(month), weekendDays }), { maxLength: 1 }),
     entries: rows(['office', 'wfh', 'leave'], entryOn),
-    plans: rows(['office', 'leave'], planOn),
+    plans: rows(['office', 'wfh', 'leave'], planOn),
     holidays: rows(['Holiday'], (date, name) => ({ date, name })),
-    targets: anyTarget.map((target) => [{ month, ...target }]),
+    targets: anyTarget.map((target) => [targetFrom(`${month}-01`, target.type, target.value)]),
   });
 }

@@ -6,7 +6,7 @@ import { holdAndDrag, tap, text } from '../helpers/user';
 
 test('a quarter logged day by day from a fresh install ends in the right PDF', async () => {
   const phone = await install({ now: '2026-07-01T08:00+01:00' });
-  await tap('60%', 'Get started', 'Settings', /^Public holidays/, /^Country’s list/);
+  await tap('60% a month', 'Get started', 'Settings', /^Public holidays/, /^Country’s list/);
   await tap(/^Region/, 'England', 'Save holidays', 'Back', 'Calendar', 'Next month');
   await holdAndDrag(/^Monday 10 August/, /^Friday 21 August/);
   await tap('Book leave', 'Today');

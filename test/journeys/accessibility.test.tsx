@@ -14,7 +14,7 @@ test.each([
   [['Tools', /^Reminders/, 'New']],
   [['Tools', /^Focus Timer/]],
   [['Settings']],
-  [['Settings', /^Monthly target/]],
+  [['Settings', /^Target/]],
   [['Settings', /^Office location/]],
   [['Settings', /^Public holidays/]],
 ])('after %p, every control has a name and is 44 points high', async (path) => {

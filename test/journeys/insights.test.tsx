@@ -1,4 +1,5 @@
 import { SAMPLE } from '../../dev/sample';
+import { targetFrom } from '../../dev/sample/targets';
 import { awayUntil, openApp } from '../helpers/app';
 import { entriesOn, entryOn, weekdaysOf } from '../helpers/records';
 import { control, labelled, tap, text } from '../helpers/user';
@@ -10,10 +11,7 @@ const SINCE_AUGUST = {
     ...entriesOn('2026-09', [1, 8, 15], 'office'),
     ...entriesOn('2026-09', [2], 'wfh'),
   ],
-  targets: [
-    { month: '2026-08', type: 'days', value: 4 },
-    { month: '2026-09', type: 'percent', value: 50 },
-  ],
+  targets: [targetFrom('2026-08-01', 'days', 4), targetFrom('2026-09-01', 'percent', 50)],
 };
 
 async function openInsights(stored) {

@@ -1,3 +1,4 @@
+import { targetFrom } from '../../dev/sample/targets';
 import { openApp } from '../helpers/app';
 import { breakStatements, rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
@@ -67,7 +68,7 @@ test('an edit that fails halfway changes no day', async () => {
 });
 
 test('booked leave lowers a percent target at once', async () => {
-  await openCalendar({ targets: [{ month: '2026-09', type: 'percent', value: 60 }] });
+  await openCalendar({ targets: [targetFrom('2026-09-01', 'percent', 60)] });
   expect(text('0 of 14 office days')).toBeOnTheScreen();
 
   await tap(/^Friday 25 September/, 'Book leave');

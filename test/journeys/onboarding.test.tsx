@@ -5,7 +5,7 @@ import { control, tap, text, type } from '../helpers/user';
 test('Skip starts in Manual mode with no target and no records', async () => {
   const phone = await install();
 
-  await tap('50%', 'Skip');
+  await tap('50% a month', 'Skip');
 
   expect(text('No target this month')).toBeOnTheScreen();
   expect(rowsOf(phone, 'settings')).toMatchObject([{ mode: 'manual' }]);
@@ -15,30 +15,35 @@ test('Skip starts in Manual mode with no target and no records', async () => {
 test('a chosen percentage becomes this month’s target', async () => {
   await install();
 
-  await tap('50%', 'Get started');
+  await tap('50% a month', 'Get started');
 
   expect(control(/^September: 0 of 11 office days/)).toBeOnTheScreen();
 });
 
-test('another target can be typed', async () => {
+test('3 days a week takes two taps', async () => {
   await install();
-  await tap('Other');
+
+  await tap('3 days a week', 'Get started');
+
+  expect(control(/^This week: 0 of 3 office days/)).toBeOnTheScreen();
+});
+
+test('Other leads to the full form', async () => {
+  await install();
+  await tap('Other', 'Get started');
 
   await type('Office days', ' 9 ');
-  await tap('Get started');
+  await tap('Save target');
 
   expect(control(/^September: 0 of 9 office days/)).toBeOnTheScreen();
 });
 
-test('an impossible target shows its error and stays on onboarding', async () => {
-  const phone = await install();
-  await tap('Other');
+test('with Auto mode, Other leads on to the office', async () => {
+  await install();
 
-  await type('Office days', '30');
-  await tap('Get started');
+  await tap(/^Auto/, 'Other', 'Get started', '8', 'Save target');
 
-  expect(text('Enter 1 to 22, September’s working days.')).toBeOnTheScreen();
-  expect(rowsOf(phone, 'targets')).toEqual([]);
+  expect(control('Save office')).toBeOnTheScreen();
 });
 
 test('onboarding does not return, even when a restore has lost the flags', async () => {

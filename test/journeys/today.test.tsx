@@ -1,4 +1,5 @@
 import { SAMPLE } from '../../dev/sample';
+import { targetFrom } from '../../dev/sample/targets';
 import { openApp, relaunch, wait } from '../helpers/app';
 import { expectLoggedErrors, rowsOf } from '../helpers/phone';
 import { entriesOn, entryOn, planOn } from '../helpers/records';
@@ -88,7 +89,7 @@ test('a phone that can’t vibrate still logs the day', async () => {
 test('the figures are turned into advice', async () => {
   await openApp(SAMPLE);
 
-  expect(text('4 more office days needed · 10 working days left')).toBeOnTheScreen();
+  expect(text('4 more office days needed · You can stay home 6 more days')).toBeOnTheScreen();
 });
 
 test('the advice leads to this month in the Calendar, wherever that was left', async () => {
@@ -102,7 +103,7 @@ test('the advice leads to this month in the Calendar, wherever that was left', a
 
 test('when leave puts a days target out of reach, Today offers to change this month alone', async () => {
   await openApp({
-    targets: [{ month: '2026-01', type: 'days', value: 20 }],
+    targets: [targetFrom('2026-01-01', 'days', 20)],
     entries: entriesOn('2026-09', [1, 2, 3, 4], 'leave'),
   });
   expect(text(/Only 18 working days outside leave/)).toBeOnTheScreen();

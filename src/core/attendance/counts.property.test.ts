@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { anyDayIn, anyMonth, anyRecordsIn, summaryOf } from '../../../test/helpers/records';
+import { anyDayIn, anyMonth, anyRecordsIn } from '../../../test/helpers/records';
+import { summaryOf } from '../../../test/helpers/targets';
 import { shiftDay } from '../time/days';
 
 const COUNTS = ['workingDays', 'office', 'wfh', 'leave', 'unlogged', 'daysLeft', 'plannedOffice'];
@@ -26,7 +27,7 @@ function plainCount({ range, records, today }) {
     else if (date < today) count.unlogged += 1;
     else {
       count.daysLeft += 1;
-      if (on(plans)) count.plannedOffice += 1;
+      if (on(plans)?.plannedStatus === 'office') count.plannedOffice += 1;
     }
   }
   return count;
@@ -53,6 +54,6 @@ test('the office percentage never passes 100', () =>
 
 test('a target never requires more than its period’s working days', () =>
   forAnyRange(({ periods }) => {
-    for (const { required, counts } of periods)
-      expect(required).toBeLessThanOrEqual(counts.workingDays);
+    for (const { required, intervals } of periods)
+      expect(required).toBeLessThanOrEqual(intervals[0].counts.workingDays);
   }));

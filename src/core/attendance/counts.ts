@@ -13,6 +13,8 @@ export type DayCounts = {
   wfh: number;
   /** Logged and booked. */
   leave: number;
+  /** The leave that is still to come. */
+  bookedLeave: number;
   /** Past working days with no entry and no booked leave. */
   unlogged: number;
   daysLeft: number;
@@ -77,6 +79,7 @@ export function countDays(days: CalendarDay[]): DayCounts {
     travel: byEntryKind.travel,
     wfh,
     leave,
+    bookedLeave: count.bookedLeave,
     unlogged,
     daysLeft,
     available,

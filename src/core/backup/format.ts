@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
+
 import * as field from './fields';
 import * as schema from './schemas';
+import { target, version1Target } from './targetSchemas';
+import type { StoredTarget } from '../targets/types';
 
 export const APP = 'lanyard';
-export const VERSION = 1;
+export const VERSION = 2;
 export const MAX_BYTES = 50 * 1024 * 1024;
 
 function firstRepeat(keys: string[]): string | undefined {
@@ -36,7 +39,7 @@ const userData = v.object({
   settings: schema.settings,
   entries: listOf(schema.dayEntry, 'date'),
   plans: listOf(schema.plan, 'date'),
-  targets: listOf(schema.monthTarget, 'month'),
+  targets: listOf<'from', StoredTarget>(target, 'from'),
   holidays: listOf(schema.holiday, 'date'),
   daysOff: listOf(schema.daysOffPattern, 'from'),
   pastWeekends: listOf(schema.pastWeekend, 'month'),
@@ -52,11 +55,17 @@ const userData = v.object({
 /** All that the user has stored, secrets aside. */
 export type UserData = v.InferOutput<typeof userData>;
 
-export const backup = v.object({
+const backup = v.object({
   exportedAt: field.timestamp,
   ...userData.entries,
   secrets: listOf(schema.openSecret, 'id'),
 });
+
+/** The schema of each released version. All of them give a backup in today's form. */
+export const BACKUP_VERSIONS = new Map<unknown, v.GenericSchema<unknown, Backup>>([
+  [1, v.object({ ...backup.entries, targets: listOf(version1Target, 'from') })],
+  [VERSION, backup],
+]);
 
 export type Backup = v.InferOutput<typeof backup>;
 

@@ -51,7 +51,7 @@ export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
     pastWeekends: file.pastWeekends,
     entries: remaining('entries', 'date', (side) => side.entries),
     plans: remaining('plans', 'date', (side) => side.plans),
-    targets: remaining('targets', 'month', (side) => side.targets),
+    targets: remaining('targets', 'from', (side) => side.targets),
     holidays: remaining('holidays', 'date', (side) => side.holidays),
     daysOff: remaining('daysOff', 'from', (side) => side.daysOff),
     overruledDays: remaining('overruledDays', 'date', (side) => side.overruledDays),

@@ -1,5 +1,6 @@
 import { merged } from './merge';
 import { parseBackup } from './parse';
+import { targetFrom } from '../../../dev/sample/targets';
 import { noteOn } from '../../../dev/sample/tools';
 import { bytesOf, fileWith } from '../../../test/helpers/backupFile';
 import { entryOn, planOn } from '../../../test/helpers/records';
@@ -19,7 +20,7 @@ function merge({ settings = {}, ...phone }, file) {
 }
 
 const loggedOn = (...dates) => dates.map((date) => entryOn(date, 'office'));
-const days = (month, value) => ({ month, type: 'days', value });
+const days = (month, value) => targetFrom(`${month}-01`, 'days', value);
 const listed = (date) => ({ date, name: 'Bank holiday', fromList: true });
 const listFor = (region) => ({
   holidayList: { country: 'GB', region, observed: [], unmarked: [], filledTo: '2027-12-31' },
@@ -138,7 +139,7 @@ describe('the file’s target', () => {
 
     expect(targets).toEqual([
       days('2026-03', 8),
-      { month: '2026-07', type: 'none' },
+      { from: '2026-07-01', type: 'none', oneOff: true },
       days('2026-09', 12),
     ]);
   });
@@ -151,7 +152,7 @@ describe('the file’s target', () => {
 
     expect(targets).toEqual([
       days('2026-03', 8),
-      { month: '2026-07', type: 'none' },
+      { from: '2026-07-01', type: 'none', oneOff: true },
       days('2026-08', 8),
     ]);
   });

@@ -24,7 +24,7 @@ test.each([
   ['a PDF', '%PDF-1.7\n1 0 obj', NOT_JSON],
   ['another app’s JSON', '{"todos": []}', 'it is another app’s file'],
   ['JSON that is only null', 'null', 'it is another app’s file'],
-  ['a newer version', fileWith({ schemaVersion: 2 }), 'it was made by a newer version of Lanyard'],
+  ['a newer version', fileWith({ schemaVersion: 3 }), 'it was made by a newer version of Lanyard'],
   ['nesting thousands deep', '['.repeat(5000) + ']'.repeat(5000), 'it is nested too deeply'],
   [
     'an impossible date',
@@ -53,7 +53,7 @@ test.each([
   ],
   [
     'a 140% target',
-    fileWith({ targets: [{ month: '2026-09', type: 'percent', value: 140 }] }),
+    fileWith({ schemaVersion: 1, targets: [{ month: '2026-09', type: 'percent', value: 140 }] }),
     'targets, record 1, value “140” is not a number from 1 to 100',
   ],
   [
@@ -64,7 +64,7 @@ test.each([
   [
     'an object as its version',
     fileWith({ schemaVersion: { toString: 1, valueOf: 1 } }),
-    'its schemaVersion is not 1',
+    'its schemaVersion is not 1 or 2',
   ],
   ['millions of empty records', `[${'{},'.repeat(1_600_000)}{}]`, 'it holds too many records'],
   [
@@ -132,4 +132,33 @@ test.each([
   ['brackets after quotes and backslashes', { title: '\\', bodyHtml: `"${'['.repeat(50)}` }],
 ])('a note may have %s', (_case, fields) => {
   expect(parse(fileWith({ notes: [{ ...NOTE, ...fields }] })).notes).toMatchObject([fields]);
+});
+
+describe('a target', () => {
+  const MONTH = {
+    from: '2026-09-01',
+    type: 'days',
+    value: 8,
+    unit: 'month',
+    length: 1,
+    rolling: false,
+  };
+  const parseTarget = (fields) =>
+    parseBackup(bytesOf(fileWith({ targets: [{ ...MONTH, ...fields }] }))).targets[0];
+
+  test('needs none of its optional fields', () => {
+    expect(parseTarget({})).toEqual({ ...MONTH, best: null, timeOffCounts: false, oneOff: false });
+  });
+
+  test.each([
+    [{ length: 13 }, 'is longer than 12 months'],
+    [{ from: '2026-09-02' }, 'counts months, but doesn’t start on the 1st'],
+    [{ best: 1 }, 'has a best, but is not a rolling days target'],
+    [{ rolling: true, length: 3, best: 4 }, 'has a best above its length'],
+    [{ type: 'percent', timeOffCounts: true }, 'counts time off, but is not a days target'],
+    [{ unit: 'week' }, 'asks for more than 7 days'],
+    [{ value: 2.5 }, 'asks for part of a day'],
+  ])('with %j is refused', (fields, cause) => {
+    expect(() => parseTarget(fields)).toThrow(`File not recognized: targets, record 1 ${cause}.`);
+  });
 });

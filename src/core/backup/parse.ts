@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { APP, backup, MAX_BYTES, VERSION, type Backup } from './format';
+import { BACKUP_VERSIONS, APP, MAX_BYTES, VERSION, type Backup } from './format';
 import { measureJson } from './measure';
 import { UserError } from '../input/errors';
 
@@ -54,9 +54,10 @@ export function parseBackup(bytes: Uint8Array): Backup {
   if (!v.is(header, json)) throw notRecognized('it is another app’s file');
   if (typeof json.schemaVersion === 'number' && json.schemaVersion > VERSION)
     throw notRecognized('it was made by a newer version of Lanyard');
-  if (json.schemaVersion !== VERSION) throw notRecognized(`its schemaVersion is not ${VERSION}`);
+  const schema = BACKUP_VERSIONS.get(json.schemaVersion);
+  if (!schema) throw notRecognized(`its schemaVersion is not 1 or ${VERSION}`);
 
-  const result = v.safeParse(backup, json, { abortEarly: true });
+  const result = v.safeParse(schema, json, { abortEarly: true });
   if (!result.success) throw notRecognized(issueText(result.issues[0]));
   return result.output;
 }

@@ -30,7 +30,7 @@ function keyed(all: Contents): Keyed {
   return {
     entries: byKey('date', all.entries),
     plans: byKey('date', all.plans),
-    targets: byKey('month', all.targets),
+    targets: byKey('from', all.targets),
     holidays: byKey('date', all.holidays),
     daysOff: byKey('from', all.daysOff),
     pastWeekends: byKey('month', all.pastWeekends),

@@ -68,21 +68,6 @@ export const daysOffPattern = v.object({
 
 export const pastWeekend = v.object({ month: field.month, weekendDays: field.weekend });
 
-const percent = v.pipe(
-  field.between(1, 100),
-  v.check((value) => Number(value.toFixed(2)) === value, 'has more than two decimals'),
-);
-
-export const monthTarget = v.variant(
-  'type',
-  [
-    v.object({ month: field.month, type: v.literal('days'), value: field.whole(1, 31) }),
-    v.object({ month: field.month, type: v.literal('percent'), value: percent }),
-    v.object({ month: field.month, type: v.literal('none') }),
-  ],
-  'is not one of days, percent, none',
-);
-
 // Capitals only, so that a code never names something that every object has, such as `constructor`.
 const areaCode = field.shaped('[A-Z0-9-]{1,20}', 'is not a country or region code');
 

@@ -1,9 +1,11 @@
+
 // What a report says. The preview and the PDF both show these, so they can't disagree.
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { DayCounts } from '../attendance/counts';
 import { leaveShortfall } from '../targets/advice';
-import type { JudgedPeriod, TargetResult } from '../targets/judge';
+import type { TargetResult } from '../targets/judge';
 import type { Summary } from '../targets/summary';
+import type { Target } from '../targets/types';
 import { monthOf, type Day } from '../time/days';
 import type { Locale } from '../time/locale';
 import type { Period } from '../time/periods';
@@ -38,7 +40,8 @@ const KIND_WORDS: Record<DayKind, string> = {
 };
 
 export function verdictText(result: TargetResult | null): string {
-  return result ? VERDICTS[result.verdict] : 'No target';
+  if (!result) return 'No target';
+  return result.verdict ? VERDICTS[result.verdict] : '–';
 }
 
 export function statusText(day: CalendarDay): string {
@@ -70,7 +73,7 @@ export function formulaLines({ office, workingDays, leave, officePct }: DayCount
   return [`${words}:`, `${office} ÷ (${workingDays} − ${leave}) × 100, to one decimal place.`];
 }
 
-function basisOf({ target, counts: { countedDays, workingDays } }: JudgedPeriod): string {
+function basisOf(target: Target, { countedDays, workingDays }: DayCounts): string {
   if (target.type === 'percent') return ` (${target.value}% of ${countedDays}, rounded up)`;
   return target.value > workingDays ? ' (capped at the working days)' : '';
 }
@@ -80,11 +83,16 @@ export function targetLines({ period, summary, months }: Report): string[] {
   const { total, periods } = summary;
   if (!total) return ['No target was set for this period.'];
 
-  const basis = period.type === 'month' ? periods.map(basisOf).join('') : '';
+  const basis =
+    period.type === 'month'
+      ? periods.map(({ target }) => basisOf(target, summary.counts)).join('')
+      : '';
   const lines = [`${total.done} of ${countOf(total.required, 'required office day')}${basis}.`];
   if (periods.length < months.length) lines.push('Only the months that have a target count.');
   if (total.verdict === 'inProgress') {
-    const daysLeft = periods.reduce((sum, { counts }) => sum + counts.daysLeft, 0);
+    const daysLeft = periods
+      .flatMap(({ intervals }) => intervals)
+      .reduce((sum, { counts }) => sum + counts.daysLeft, 0);
     lines.push(`${total.stillNeeded} more needed, ${countOf(daysLeft, 'working day')} left.`);
   }
   for (const judged of periods) {

@@ -16,9 +16,10 @@ import { STYLES } from './styles';
 import type { Summary } from '../targets/summary';
 import type { Time } from '../time/clock';
 import type { Locale } from '../time/locale';
-import { percentText, targetText } from '../wording/amounts';
+import { percentText } from '../wording/amounts';
 import { fullDate, monthName, timeText } from '../wording/dates';
 import { periodTitle } from '../wording/periods';
+import { targetText } from '../wording/targets';
 
 type Options = {
   name: string | null;

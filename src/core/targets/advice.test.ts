@@ -1,11 +1,13 @@
 import { adviceFor } from './advice';
-import { entriesOn, entryOn, planOn, summaryOf, weekdaysOf } from '../../../test/helpers/records';
-import { monthRange } from '../time/ranges';
+import { BEST_8_OF_12, targetFrom, WEEKLY } from '../../../dev/sample/targets';
+import { entriesOn, entryOn, planOn, weekdaysOf } from '../../../test/helpers/records';
+import { plansFor, standingWith } from '../../../test/helpers/targets';
 
 function advise(today, required, records = {}) {
-  const targets = required ? [{ month: '2026-09', type: 'days', value: required }] : [];
-  const { periods, counts } = summaryOf(monthRange('2026-09'), { targets, ...records }, today);
-  const { headline, detail, nextStep } = adviceFor(periods[0] ?? null, counts);
+  const targets = required ? [targetFrom('2026-09-01', 'days', required)] : [];
+  const { headline, detail, nextStep } = adviceFor(standingWith({ targets, ...records }, today), {
+    dayFirst: true,
+  });
   return [headline, detail, nextStep?.label];
 }
 
@@ -18,14 +20,14 @@ test('with no target, it suggests setting one', () => {
   expect(advise('2026-09-30', null)).toEqual([
     'No target this month',
     '1 working day left',
-    'Set a monthly target',
+    'Set a target',
   ]);
 });
 
 test('with nothing planned, it says how many days to plan', () => {
   expect(advise('2026-09-01', 1)).toEqual([
     '1 more office day needed',
-    '22 working days left',
+    'You can stay home 21 more days',
     'Plan 1 day to be on track.',
   ]);
 });
@@ -41,16 +43,16 @@ test('a met target asks for nothing more', () => {
 
   expect(advise('2026-09-16', 2, { entries })).toEqual([
     'Target met',
-    '11 working days left',
+    'You can stay home 11 more days',
     undefined,
   ]);
 });
 
 test('after an install in mid-month, it points to the unlogged days', () => {
   expect(advise('2026-09-21', 12)).toEqual([
-    '12 more office days needed',
-    '8 working days left',
     '14 earlier days are not logged',
+    '12 more office days needed',
+    'Fill in the earlier days',
   ]);
 });
 
@@ -72,4 +74,39 @@ test('when leave is the cause, it says so', () => {
   expect(advise('2026-09-23', 8, { entries: firstWeekdays(16, 'leave') })).toContain(
     'Only 6 working days outside leave',
   );
+});
+
+test('a day planned at home is no day to spare', () => {
+  const plans = plansFor('2026-09-28', '2026-09-30', 'wfh');
+
+  expect(advise('2026-09-21', 5, { plans })).toContain('No days to spare');
+});
+
+test('when WFH plans are the cause, it says that the plans fall short', () => {
+  const plans = plansFor('2026-09-28', '2026-09-30', 'wfh');
+
+  expect(advise('2026-09-21', 6, { plans })).toEqual([
+    '6 more office days needed',
+    'These plans fall short in September',
+    'Change your plans',
+  ]);
+});
+
+test('a rolling target that needs today says so', () => {
+  const targets = [targetFrom('2026-09-14', 'days', 3, BEST_8_OF_12)];
+
+  expect(advise('2026-09-16', null, { targets })).toContain('Go in today to stay on target');
+});
+
+test('a period that is cut short gets no advice', () => {
+  const targets = [
+    targetFrom('2026-09-01', 'days', 20),
+    targetFrom('2026-09-21', 'days', 3, WEEKLY),
+  ];
+
+  expect(advise('2026-09-16', null, { targets })).toEqual([
+    'Not judged',
+    'Your target changes on 21 Sep',
+    undefined,
+  ]);
 });

@@ -1,51 +1,134 @@
-import type { JudgedPeriod } from './judge';
+import { isOnTrack, wouldBeMet, type JudgedPeriod } from './judge';
+import type { Standing } from './standing';
 import type { DayCounts } from '../attendance/counts';
+import { shiftDay, type Day } from '../time/days';
+import type { Locale } from '../time/locale';
 import { countOf } from '../wording/amounts';
+import { dayAndMonth, dayTitle } from '../wording/dates';
+import { intervalNoun, shortfallText } from '../wording/targets';
+
+export type NextStep = { label: string } & (
+  { leadsTo: 'calendar'; day: Day } | { leadsTo: 'targets'; thisPeriodOnly: boolean }
+);
 
 export type Advice = {
   headline: string;
   detail: string;
   /** The one thing worth doing next. */
-  nextStep: { label: string; leadsTo: 'calendar' | 'newTarget' | 'thisMonthsTarget' } | null;
+  nextStep: NextStep | null;
 };
 
 /** Leave never lowers a days target, so it can put the target beyond the days that remain. */
-export function leaveShortfall({ counts: { countedDays }, required }: JudgedPeriod): string | null {
-  if (countedDays >= required) return null;
-  return `Only ${countOf(countedDays, 'working day')} outside leave`;
+export function leaveShortfall(period: JudgedPeriod): string | null {
+  if (wouldBeMet(period, ({ counts }) => counts.countedDays - counts.office)) return null;
+  const days = period.intervals.reduce((sum, { counts }) => sum + counts.countedDays, 0);
+  return `Only ${countOf(days, 'working day')} outside leave`;
 }
 
-function planningStep({ plannedOffice, daysLeft, unlogged }: DayCounts, needed: number): string {
-  if (needed > daysLeft) {
-    return `${countOf(unlogged, 'earlier day')} ${unlogged === 1 ? 'is' : 'are'} not logged`;
-  }
-  if (plannedOffice >= needed) return `On track with ${plannedOffice} planned.`;
-  if (plannedOffice === 0) return `Plan ${countOf(needed, 'day')} to be on track.`;
-  return `${plannedOffice} planned. Plan ${needed - plannedOffice} more to be on track.`;
+function daysLeftText({ daysLeft }: DayCounts): string {
+  return `${countOf(daysLeft, 'working day')} left`;
 }
 
-/** Turns the running period into where the user stands and what to do about it. */
-export function adviceFor(period: JudgedPeriod | null, month: DayCounts): Advice {
-  const { daysLeft, unlogged } = period?.counts ?? month;
-  const left = `${countOf(daysLeft, 'working day')} left`;
+function neededText({ stillNeeded }: JudgedPeriod): string {
+  return stillNeeded === 0 ? 'Target met' : `${countOf(stillNeeded, 'more office day')} needed`;
+}
 
-  if (!period) {
-    const nextStep = { label: 'Set a monthly target', leadsTo: 'newTarget' } as const;
-    return { headline: 'No target this month', detail: left, nextStep };
-  }
-  if (period.verdict === 'met') return { headline: 'Target met', detail: left, nextStep: null };
+function planningStep(period: JudgedPeriod, today: Day): NextStep | null {
+  const { planned, stillNeeded } = period;
+  if (stillNeeded === 0) return null;
 
-  const needed = period.stillNeeded;
-  if (needed > daysLeft + unlogged) {
+  let label = `${planned} planned. Plan ${Math.ceil(stillNeeded - planned)} more to be on track.`;
+  if (planned === 0) label = `Plan ${countOf(Math.ceil(stillNeeded), 'day')} to be on track.`;
+  if (isOnTrack(period)) label = `On track with ${planned} planned.`;
+  return { label, leadsTo: 'calendar', day: today };
+}
+
+function timeAtHomeText(
+  { today, counts, backBy }: Standing,
+  period: JudgedPeriod,
+  locale: Locale,
+): string {
+  if (backBy === today) return 'Go in today to stay on target';
+  if (backBy) return `Be back by ${dayTitle(backBy, locale, 'abbreviated')} at the latest`;
+  if (period.target.rolling || counts.available === 0) return daysLeftText(counts);
+
+  const spare = counts.available - period.stillNeeded;
+  return spare > 0 ? `You can stay home ${countOf(spare, 'more day')}` : 'No days to spare';
+}
+
+function plansAdvice(
+  today: Day,
+  period: JudgedPeriod,
+  failed: JudgedPeriod,
+  locale: Locale,
+): Advice {
+  const day = failed === period ? today : failed.interval.first;
+  return {
+    headline: neededText(period),
+    detail: shortfallText(failed, locale),
+    nextStep: { label: 'Change your plans', leadsTo: 'calendar', day },
+  };
+}
+
+/** For a running period that the available days are not enough for. */
+function shortfallAdvice(
+  { today, counts, lastUnlogged }: Standing,
+  period: JudgedPeriod,
+  locale: Locale,
+): Advice {
+  if (wouldBeMet(period, (each) => each.counts.daysLeft))
+    return plansAdvice(today, period, period, locale);
+
+  if (lastUnlogged && wouldBeMet(period, (each) => each.counts.daysLeft + each.counts.unlogged)) {
     return {
-      headline: 'Target out of reach',
-      detail: leaveShortfall(period) ?? `${needed} more needed, ${left}`,
-      nextStep: { label: 'Change this month’s target', leadsTo: 'thisMonthsTarget' },
+      headline: `${countOf(counts.unlogged, 'earlier day is', 'earlier days are')} not logged`,
+      detail: neededText(period),
+      nextStep: { label: 'Fill in the earlier days', leadsTo: 'calendar', day: lastUnlogged },
     };
   }
   return {
-    headline: `${countOf(needed, 'more office day')} needed`,
-    detail: left,
-    nextStep: { label: planningStep(period.counts, needed), leadsTo: 'calendar' },
+    headline: 'Target out of reach',
+    detail: leaveShortfall(period) ?? `${period.stillNeeded} more needed, ${daysLeftText(counts)}`,
+    nextStep: {
+      label: `Change this ${intervalNoun(period.target)}’s target`,
+      leadsTo: 'targets',
+      thisPeriodOnly: true,
+    },
   };
+}
+
+/** Turns the figures into where the user stands and what to do about it. */
+export function adviceFor(standing: Standing, locale: Locale): Advice {
+  const { today, period, counts, firstShortfall } = standing;
+
+  if (!period) {
+    const nextStep = { label: 'Set a target', leadsTo: 'targets', thisPeriodOnly: false } as const;
+    return { headline: 'No target this month', detail: daysLeftText(counts), nextStep };
+  }
+  if (period.isCutShort) {
+    const changesOn = dayAndMonth(shiftDay(period.range.last, 1), locale, 'abbreviated');
+    return {
+      headline: 'Not judged',
+      detail: `Your target changes on ${changesOn}`,
+      nextStep: null,
+    };
+  }
+  if (firstShortfall === period) return shortfallAdvice(standing, period, locale);
+  if (firstShortfall) return plansAdvice(today, period, firstShortfall, locale);
+  return {
+    headline: neededText(period),
+    detail: timeAtHomeText(standing, period, locale),
+    nextStep: planningStep(period, today),
+  };
+}
+
+/** What to say when time away from the office has just been planned. Null with no target. */
+export function tripVerdict(standing: Standing, locale: Locale): string | null {
+  const { period, firstShortfall } = standing;
+  if (!firstShortfall) return period && 'Your target still holds';
+  // A running period that no plan could save is not the trip's doing.
+  const isLostAnyway =
+    firstShortfall === period &&
+    !wouldBeMet(period, ({ counts }) => counts.daysLeft + counts.bookedLeave);
+  return isLostAnyway ? null : shortfallText(firstShortfall, locale);
 }

@@ -1,9 +1,9 @@
 import type { TargetPeriod } from './periods';
-import type { Target } from './types';
+import { scorePeriod, type CountedInterval, type ExtraOfficeDays } from './score';
 import type { CalendarDay } from '../attendance/calendar';
-import { countDays, type DayCounts } from '../attendance/counts';
+import { countDays } from '../attendance/counts';
 import type { Day } from '../time/days';
-import { sliceDays } from '../time/ranges';
+import { sliceDays, type DayRange } from '../time/ranges';
 
 export type TargetResult = {
   required: number;
@@ -11,34 +11,34 @@ export type TargetResult = {
   /** How much `done` would grow if every office plan were kept. */
   planned: number;
   stillNeeded: number;
-  verdict: 'met' | 'inProgress' | 'notMet';
+  /** Null for a period that has not begun, or that a later target cut short. */
+  verdict: 'met' | 'inProgress' | 'notMet' | null;
 };
 
-export type JudgedPeriod = TargetPeriod & TargetResult & { counts: DayCounts };
-
-export function requiredDays(target: Target, workingDays: number, leave: number): number {
-  if (target.type === 'days') return Math.min(target.value, workingDays);
-  // Whole hundredths of a percent: in floating point, 28% of 25 is a little over 7.
-  const hundredths = Math.round(target.value * 100);
-  return Math.ceil((hundredths * (workingDays - leave)) / 10_000);
-}
+export type JudgedPeriod = Omit<TargetPeriod, 'intervals'> &
+  TargetResult & {
+    intervals: CountedInterval[];
+    /** The intervals that count: all of them, or the best. */
+    counted: DayRange[];
+  };
 
 export function withVerdict(
-  amounts: Pick<TargetResult, 'required' | 'done' | 'planned'>,
-  isOver: boolean,
+  { required, done, planned }: Pick<TargetResult, 'required' | 'done' | 'planned'>,
+  { first, last }: DayRange,
+  today: Day,
 ): TargetResult {
-  const stillNeeded = Math.max(0, amounts.required - amounts.done);
-  const unmet = isOver ? 'notMet' : 'inProgress';
-  return { ...amounts, stillNeeded, verdict: stillNeeded === 0 ? 'met' : unmet };
+  const stillNeeded = Math.max(0, required - done);
+  const unmet = last < today ? 'notMet' : 'inProgress';
+  const verdict = stillNeeded === 0 ? 'met' : unmet;
+  return { required, done, planned, stillNeeded, verdict: first > today ? null : verdict };
 }
 
-export function judgePeriod(period: TargetPeriod, counts: DayCounts, today: Day): JudgedPeriod {
-  const amounts = {
-    required: requiredDays(period.target, counts.workingDays, counts.leave),
-    done: counts.office,
-    planned: counts.plannedOffice,
-  };
-  return { ...period, counts, ...withVerdict(amounts, period.range.last < today) };
+function judgePeriod(period: TargetPeriod, intervals: CountedInterval[], today: Day): JudgedPeriod {
+  const withCounts = { ...period, intervals };
+  const { required, done, counted } = scorePeriod(withCounts);
+  const planned = scorePeriod(withCounts, ({ counts }) => counts.plannedOffice).done - done;
+  const result = withVerdict({ required, done, planned }, period.interval, today);
+  return { ...withCounts, ...result, counted, verdict: period.isCutShort ? null : result.verdict };
 }
 
 /** The days must cover every period. */
@@ -47,7 +47,31 @@ export function judgePeriods(
   days: CalendarDay[],
   today: Day,
 ): JudgedPeriod[] {
-  return periods.map((period) =>
-    judgePeriod(period, countDays(sliceDays(days, period.range)), today),
-  );
+  // Rolling periods share most of their weeks, which need counting only once.
+  const counted = new Map<DayRange, CountedInterval>();
+  function count(interval: DayRange): CountedInterval {
+    const result = counted.get(interval) ?? {
+      ...interval,
+      counts: countDays(sliceDays(days, interval)),
+    };
+    counted.set(interval, result);
+    return result;
+  }
+
+  return periods.map((period) => judgePeriod(period, period.intervals.map(count), today));
+}
+
+export function wouldBeMet(period: JudgedPeriod, extra: ExtraOfficeDays): boolean {
+  const { done, required } = scorePeriod(period, extra);
+  return done >= required;
+}
+
+/** Whether it is met if every available day is spent in the office. */
+export function canBeMet(period: JudgedPeriod): boolean {
+  return wouldBeMet(period, ({ counts }) => counts.available);
+}
+
+/** Whether it is met if every office plan is kept. */
+export function isOnTrack(period: JudgedPeriod): boolean {
+  return wouldBeMet(period, ({ counts }) => counts.plannedOffice);
 }

@@ -1,4 +1,6 @@
-import { entriesOn, entryOn, planOn, summaryOf, weekdaysOf } from '../../../test/helpers/records';
+import { targetFrom } from '../../../dev/sample/targets';
+import { entriesOn, entryOn, planOn, weekdaysOf } from '../../../test/helpers/records';
+import { summaryOf } from '../../../test/helpers/targets';
 import { percentOf } from '../attendance/counts';
 import { monthRange } from '../time/ranges';
 
@@ -7,7 +9,7 @@ const percent = (value) => ({ type: 'percent', value });
 const days = (value) => ({ type: 'days', value });
 
 function figuresOf(month, { target, ...records } = {}, today = TODAY) {
-  const targets = target ? [{ month, ...target }] : [];
+  const targets = target ? [targetFrom(`${month}-01`, target.type, target.value)] : [];
   const { counts, total } = summaryOf(monthRange(month), { ...records, targets }, today);
   return { ...counts, result: total };
 }
@@ -62,7 +64,7 @@ describe('worked cases', () => {
   });
 
   test('8 days first set for February 2026 requires 16 in Q1', () => {
-    const targets = [{ month: '2026-02', ...days(8) }];
+    const targets = [targetFrom('2026-02-01', 'days', 8)];
 
     expect(summaryOf(monthRange('2026-01', '2026-03'), { targets }, TODAY)).toMatchObject({
       counts: { workingDays: 64 },
@@ -132,7 +134,7 @@ test.each([
 test('office days in a month with no target don’t count toward the quarter’s', () => {
   const records = {
     entries: entriesOn('2026-01', [5, 6], 'office'),
-    targets: [{ month: '2026-02', ...days(2) }],
+    targets: [targetFrom('2026-02-01', 'days', 2)],
   };
 
   expect(summaryOf(monthRange('2026-01', '2026-03'), records, TODAY)).toMatchObject({

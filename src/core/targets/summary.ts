@@ -1,35 +1,54 @@
 import { withVerdict, type JudgedPeriod, type TargetResult } from './judge';
+import { isMonthly } from './types';
 import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
 import type { Day } from '../time/days';
 import { isInRange, sliceDays, type DayRange } from '../time/ranges';
 
-/** A run of days, and the target's periods that overlap it. */
-export type Attendance = { today: Day; days: CalendarDay[]; periods: JudgedPeriod[] };
+/** A run of days, and the target's periods that run in it. */
+export type Attendance = {
+  today: Day;
+  firstEntry: Day | null;
+  days: CalendarDay[];
+  periods: JudgedPeriod[];
+};
 
 /** The figures of one range, such as a calendar month, quarter or year. */
 export type Summary = {
   range: DayRange;
   days: CalendarDay[];
   counts: DayCounts;
+  /** The target's periods that end in the range, and today's if the range holds today. */
   periods: JudgedPeriod[];
-  /** The periods added up. Null if there are none. */
+  /** Monthly targets added up. Null if there are none, or if another kind holds beside them. */
   total: TargetResult | null;
 };
 
-function addUp(periods: JudgedPeriod[], isOver: boolean): TargetResult | null {
-  if (periods.length === 0) return null;
+/** Other periods don't add up: they overlap each other, or reach out of the range. */
+export function addUpMonths(
+  periods: JudgedPeriod[],
+  range: DayRange,
+  today: Day,
+): TargetResult | null {
+  const months = periods.filter(({ target, isCutShort }) => isMonthly(target) && !isCutShort);
+  if (months.length === 0) return null;
   const sum = (name: 'required' | 'done' | 'planned'): number =>
-    periods.reduce((total, period) => total + period[name], 0);
+    months.reduce((total, month) => total + month[name], 0);
   return withVerdict(
     { required: sum('required'), done: sum('done'), planned: sum('planned') },
-    isOver,
+    range,
+    today,
   );
 }
 
 export function summarize(attendance: Attendance, range: DayRange): Summary {
+  const { today } = attendance;
   const days = sliceDays(attendance.days, range);
-  const periods = attendance.periods.filter((period) => isInRange(period.range.last, range));
-  const total = addUp(periods, range.last < attendance.today);
+  const periods = attendance.periods.filter(
+    ({ interval }) =>
+      isInRange(interval.last, range) || (isInRange(today, range) && isInRange(today, interval)),
+  );
+  const addsUp = periods.every(({ target }) => isMonthly(target));
+  const total = addsUp ? addUpMonths(periods, range, today) : null;
   return { range, days, counts: countDays(days), periods, total };
 }

@@ -57,9 +57,13 @@ export function shiftMonth(month: Month, count: number): Month {
   return lightFormat(addMonths(localDate(month), count), 'yyyy-MM');
 }
 
+export function monthsBetween(from: Day | Month, to: Day | Month): number {
+  return differenceInCalendarMonths(localDate(to), localDate(from));
+}
+
 /** Both ends included. */
 export function eachMonth(first: Month, last: Month): Month[] {
-  const length = differenceInCalendarMonths(localDate(last), localDate(first)) + 1;
+  const length = monthsBetween(first, last) + 1;
   return Array.from({ length }, (_, index) => shiftMonth(first, index));
 }
 

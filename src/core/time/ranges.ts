@@ -25,6 +25,11 @@ export function rangeAround(dates: Day[]): DayRange {
   };
 }
 
+/** The shortest range that holds all the ranges. There must be at least one. */
+export function joinRanges(ranges: DayRange[]): DayRange {
+  return rangeAround(ranges.flatMap(({ first, last }) => [first, last]));
+}
+
 export function isInRange(date: Day, { first, last }: DayRange): boolean {
   return date >= first && date <= last;
 }

@@ -5,9 +5,12 @@ export function weekOrder(firstWeekday: Weekday): Weekday[] {
   return Array.from({ length: 7 }, (_, column) => (firstWeekday + column) % 7);
 }
 
+export function weekStart(day: Day, firstWeekday: Weekday): Day {
+  return shiftDay(day, -weekOrder(firstWeekday).indexOf(weekdayOf(day)));
+}
+
 export function weekAround(day: Day, firstWeekday: Weekday): Day[] {
-  const column = weekOrder(firstWeekday).indexOf(weekdayOf(day));
-  return consecutiveDays(shiftDay(day, -column), 7);
+  return consecutiveDays(weekStart(day, firstWeekday), 7);
 }
 
 /** A month's days as rows of seven, with null before the 1st and after the last day. */

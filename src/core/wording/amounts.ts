@@ -1,12 +1,7 @@
 import type { Summary } from '../targets/summary';
-import type { Target } from '../targets/types';
 
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : plural}`;
-}
-
-export function targetText(target: Target): string {
-  return target.type === 'percent' ? `${target.value}%` : countOf(target.value, 'day');
 }
 
 export function percentText(percent: number | null): string {

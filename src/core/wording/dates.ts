@@ -1,8 +1,9 @@
-import type { Day as WeekdayIndex, Month as MonthIndex } from 'date-fns';
+import type { Month as MonthIndex, Day as WeekdayIndex } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 
 import type { Time } from '../time/clock';
 import {
+  monthOf,
   dayOfMonth,
   daysBetween,
   monthsIntoYear,
@@ -13,6 +14,7 @@ import {
   type Weekday,
 } from '../time/days';
 import type { Locale } from '../time/locale';
+import type { DayRange } from '../time/ranges';
 import { weekOrder } from '../time/weeks';
 
 type Width = 'wide' | 'abbreviated' | 'narrow';
@@ -76,4 +78,19 @@ export function nearTimeText(
   locale: Locale,
 ): string {
   return `${nearDayText(day, today, locale)} ${timeText(time, locale)}`;
+}
+
+/** "14 to 20 Sep", "28 Sep to 4 Oct" or "Sep 14 to 20" */
+export function dayRangeText({ first, last }: DayRange, locale: Locale): string {
+  const [from, to] = [first, last].map((day) => dayAndMonth(day, locale, 'abbreviated'));
+  if (monthOf(first) !== monthOf(last)) return `${from} to ${to}`;
+  return locale.dayFirst ? `${dayOfMonth(first)} to ${to}` : `${from} to ${dayOfMonth(last)}`;
+}
+
+/** "14 to 20 Sep 2026" or "28 Dec 2026 to 3 Jan 2027" */
+export function fullRangeText(range: DayRange, locale: Locale): string {
+  const { first, last } = range;
+  return yearOf(first) === yearOf(last)
+    ? dayRangeText(range, locale) + (locale.dayFirst ? ' ' : ', ') + yearOf(last)
+    : `${fullDate(first, locale, 'abbreviated')} to ${fullDate(last, locale, 'abbreviated')}`;
 }

@@ -14,19 +14,21 @@ import { monthOf, type Month } from '../../core/time/days';
 import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import type { TabRoutes } from '../../navigation/routes';
 import { useMonth } from '../../state/calendar';
+import { useDayActions } from '../../state/days';
 
 export default function CalendarScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
   const query = useMonth(route.params?.month ?? null);
+  const { planForTarget } = useDayActions();
   const [selection, select] = useSelection();
   const handleShowThisMonth = (): void => navigation.setParams({ month: null });
   useReturnOnNewDay(handleShowThisMonth);
 
   if (!query.data) return <Screen title="Calendar" query={query} />;
 
-  const { today, month, summary } = query.data;
+  const { today, month, days, weeks, needsPlans } = query.data;
   const handleShowMonth = (next: Month): void =>
     navigation.setParams({ month: next === monthOf(today) ? null : next });
   const actions = selection ? (
@@ -56,15 +58,19 @@ export default function CalendarScreen({
     >
       <MonthCard
         month={month}
-        days={summary.days}
+        days={days}
+        targetWeeks={weeks}
         today={today}
         selection={selection}
         onSelect={select}
         onShowMonth={handleShowMonth}
       />
-      {!selection && <UsualDaysButton days={summary.days} />}
-      {!selection && <MonthSummary summary={summary} today={today} />}
-      {!selection && <SharePlanButton month={month} days={summary.days} />}
+      {!selection && needsPlans && (
+        <Button label="Plan it for me" icon="sparkles" small onPress={planForTarget} />
+      )}
+      {!selection && <UsualDaysButton days={days} />}
+      {!selection && <MonthSummary overview={query.data} />}
+      {!selection && <SharePlanButton month={month} days={days} />}
     </Screen>
   );
 }

@@ -2,23 +2,26 @@ import { useState, type ReactElement } from 'react';
 
 import { TargetForm } from './components/TargetForm';
 import { Screen } from '../../components/UI/layout/Screen';
-import type { Month } from '../../core/time/days';
+import { scheduleOf, type ScheduleDraft } from '../../core/targets/scheduleDraft';
+import type { Day } from '../../core/time/days';
 import type { StackProps } from '../../navigation/routes';
 import { useMarkHolidayHintSeen, useTargets } from '../../state/targets';
 
 export default function TargetsScreen({ route }: StackProps<'Targets'>): ReactElement {
-  const [month, setMonth] = useState<Month | null>(null);
-  const query = useTargets(month);
-  const { data } = query;
+  const [day, setDay] = useState<Day | null>(null);
+  const [chosen, setChosen] = useState<ScheduleDraft | null>(null);
+  const query = useTargets(day, chosen && scheduleOf(chosen));
   useMarkHolidayHintSeen();
 
-  if (!data) return <Screen title="Targets" query={query} />;
+  if (!query.data) return <Screen title="Targets" query={query} />;
   return (
     <TargetForm
-      data={data}
+      data={query.data}
       query={query}
-      onShowMonth={setMonth}
-      thisMonthOnly={route.params?.thisMonthOnly ?? false}
+      chosen={chosen}
+      thisPeriodOnly={route.params?.thisPeriodOnly ?? false}
+      onChoose={setChosen}
+      onShowDay={setDay}
     />
   );
 }

@@ -18,7 +18,7 @@ export default function TodayScreen(): ReactElement {
   const dismissCatchUp = useDismissCatchUp();
   if (!query.data) return <Screen title="Today" query={query} />;
 
-  const { today, week, period, monthCounts, missedDay } = query.data;
+  const { today, week, standing, missedDay } = query.data;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
@@ -29,7 +29,7 @@ export default function TodayScreen(): ReactElement {
       <StatusBanner today={today} />
       {missedDay && <CatchUp date={missedDay} onDismiss={dismissCatchUp} />}
       <BackupOffer />
-      <BadgeCard today={today.date} period={period} monthCounts={monthCounts} />
+      <BadgeCard standing={standing} />
       <WeekCard week={week} today={today.date} />
     </Screen>
   );

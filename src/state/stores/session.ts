@@ -10,7 +10,7 @@ import { writeFlag } from '../../kv/flags';
 
 const UNREADABLE = 'Your records could not be opened. They are unchanged.';
 
-type Destination = 'Office' | AppNotification['opens'];
+export type Destination = 'Office' | 'Targets' | AppNotification['opens'];
 
 export type SessionState = {
   phase: 'starting' | 'onboarding' | 'ready';
@@ -18,14 +18,14 @@ export type SessionState = {
   failure: string | null;
   /** The tab to open on. It is used once. */
   lastTab: string | null;
-  /** A screen to open as soon as the tabs are up. */
-  destination: Destination | null;
+  /** Screens to open as soon as the tabs are up, the last one on top. */
+  destinations: Destination[];
   /** The day of a check-in that was tapped, for Today to ask about. */
   checkInDay: Day | null;
   start: () => Promise<void>;
-  leaveOnboarding: (destination: Destination | null) => void;
+  leaveOnboarding: (destinations: Destination[]) => void;
   returnToOnboarding: () => void;
-  setDestination: (destination: Destination | null) => void;
+  setDestinations: (destinations: Destination[]) => void;
   setCheckInDay: (day: Day | null) => void;
   rememberTab: (name: string) => void;
 };
@@ -35,7 +35,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     phase: 'starting',
     failure: null,
     lastTab: null,
-    destination: null,
+    destinations: [],
     checkInDay: null,
     async start() {
       // After a remount, the records are open already.
@@ -48,9 +48,9 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         set({ failure: error instanceof UserError ? error.message : UNREADABLE });
       }
     },
-    leaveOnboarding: (destination) => set({ phase: 'ready', destination }),
+    leaveOnboarding: (destinations) => set({ phase: 'ready', destinations }),
     returnToOnboarding: () => set({ phase: 'onboarding', lastTab: null, checkInDay: null }),
-    setDestination: (destination) => set({ destination }),
+    setDestinations: (destinations) => set({ destinations }),
     setCheckInDay: (checkInDay) => set({ checkInDay }),
     rememberTab(name) {
       set({ lastTab: null });

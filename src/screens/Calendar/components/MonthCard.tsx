@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Legend } from './Legend';
 import { Swipeable } from './Swipeable';
+import { WeekCount } from './WeekCount';
 import { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
@@ -10,6 +11,7 @@ import { Card } from '../../../components/UI/layout/Card';
 import { Pager } from '../../../components/UI/layout/Pager';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { datesUnderHeading, toggleDates } from '../../../core/attendance/selection';
+import type { TargetWeek } from '../../../core/targets/weeks';
 import { shiftMonth, type Day, type Month } from '../../../core/time/days';
 import { monthRange } from '../../../core/time/ranges';
 import { inWeeks } from '../../../core/time/weeks';
@@ -22,6 +24,7 @@ import { useDragToSelect } from '../useDragToSelect';
 type Props = {
   month: Month;
   days: CalendarDay[];
+  targetWeeks: TargetWeek[];
   today: Day;
   selection: Day[] | null;
   onSelect: (dates: Day[]) => void;
@@ -31,6 +34,7 @@ type Props = {
 export function MonthCard({
   month,
   days,
+  targetWeeks,
   today,
   selection,
   onSelect,
@@ -51,14 +55,16 @@ export function MonthCard({
       <WeekdayHeadings onSelect={(weekday) => toggle(datesUnderHeading(days, weekday, today))} />
       <Swipeable onStep={handleStep} rival={drag.gesture} onLayout={drag.measure}>
         {weeks.map((week, row) => (
-          <WeekRow
-            key={row}
-            days={week}
-            today={today}
-            datesWithNotes={datesWithNotes}
-            selection={selection}
-            onPress={handlePress}
-          />
+          <Fragment key={row}>
+            <WeekRow
+              days={week}
+              today={today}
+              datesWithNotes={datesWithNotes}
+              selection={selection}
+              onPress={handlePress}
+            />
+            {targetWeeks.length > 0 && <WeekCount row={week} weeks={targetWeeks} />}
+          </Fragment>
         ))}
       </Swipeable>
       <Legend />

@@ -1,27 +1,28 @@
 import type { ReactElement } from 'react';
 
+
 import { statusCounts } from '../../../components/days/statusCounts';
 import { TargetPips } from '../../../components/targets/TargetPips';
 import { Counts } from '../../../components/UI/Counts';
 import { IconText } from '../../../components/UI/IconText';
 import { Card } from '../../../components/UI/layout/Card';
+import type { MonthOverview } from '../../../core/targets/monthOverview';
 import { progressOf } from '../../../core/targets/progress';
-import type { Summary } from '../../../core/targets/summary';
-import type { Day } from '../../../core/time/days';
-import { isInRange } from '../../../core/time/ranges';
+import { isMonthly } from '../../../core/targets/types';
+import { monthOf } from '../../../core/time/days';
 import { officeDaysText } from '../../../core/wording/amounts';
 import { dayAndMonth, monthName } from '../../../core/wording/dates';
+import { periodName } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
-type Props = { summary: Summary; today: Day };
-
-export function MonthSummary({ summary, today }: Props): ReactElement {
-  const { range, days, counts, total } = summary;
+export function MonthSummary({ overview }: { overview: MonthOverview }): ReactElement {
+  const { today, month, days, period, counts } = overview;
   const locale = useLocale();
-  const title = isInRange(today, range) ? 'Month so far' : monthName(range.first);
+  const monthText = month === monthOf(today) ? 'Month so far' : monthName(month);
+  const title = period && !isMonthly(period.target) ? periodName(period, today, locale) : monthText;
   return (
-    <Card title={title} aside={officeDaysText(summary)}>
-      {total && <TargetPips progress={progressOf(total)} />}
+    <Card title={title} aside={officeDaysText({ counts, total: period })}>
+      {period && <TargetPips progress={progressOf(period)} />}
       <Counts
         counts={[
           ...statusCounts(counts),

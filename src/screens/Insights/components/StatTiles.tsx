@@ -19,7 +19,7 @@ export function StatTiles({ summary, type }: { summary: Summary; type: PeriodTyp
   const tiles = [
     { value: percentText(counts.officePct), caption: `of the ${type}` },
     { value: percentText(counts.workedPct), caption: 'of days worked' },
-    total
+    total?.verdict
       ? {
           value: `${total.done} of ${total.required}`,
           caption: TARGET_CAPTIONS[total.verdict],

@@ -1,75 +1,45 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TARGET_INPUTS, TARGET_TYPES } from '../../../components/targets/targetInputs';
-import { Field } from '../../../components/UI/forms/Field';
 import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
 import { Heading } from '../../../components/UI/layout/Heading';
 import { Text } from '../../../components/UI/Text';
-import type { TargetDraft } from '../../../core/targets/draft';
+import { COMMON_RULES } from '../../../core/targets/presets';
+import { ruleText } from '../../../core/wording/targets';
+import type { FirstTargetChoice } from '../../../state/onboarding';
 
-type Preset = { label: string; draft: TargetDraft | null; hint: string };
+import type {} from '../../../core/targets/amountDraft';
 
-const NONE: Preset = { label: 'None', draft: null, hint: 'You can set one any time.' };
-const OTHER: Preset = {
-  label: 'Other',
-  draft: { type: 'days', text: '' },
-  hint: 'Change it any time.',
-};
+const OPTIONS: { value: FirstTargetChoice; label: string }[] = [
+  ...COMMON_RULES.map((rule) => ({ value: rule, label: ruleText(rule) })),
+  { value: 'other', label: 'Other' },
+  { value: 'none', label: 'None' },
+];
 
-function percent(text: string, days: string): Preset {
-  const hint = `About ${days} days a week. Change it any time.`;
-  return { label: `${text}%`, draft: { type: 'percent', text }, hint };
+function hintFor(choice: FirstTargetChoice): string {
+  if (choice === 'none') return 'You can set one any time.';
+  if (choice === 'other')
+    return 'You will set it up next: any number of days, or a quarter, a year or an average.';
+  return choice.timeOffCounts
+    ? 'Leave and holidays count toward it. Change it any time.'
+    : 'Change it any time.';
 }
 
-const OPTIONS = [NONE, percent('40', '2'), percent('50', '2 or 3'), percent('60', '3'), OTHER].map(
-  (preset) => ({ value: preset, label: preset.label }),
-);
+type Props = { value: FirstTargetChoice; onChange: (choice: FirstTargetChoice) => void };
 
-type Props = {
-  draft: TargetDraft | null;
-  onChange: (draft: TargetDraft | null) => void;
-  error: string | undefined;
-};
-
-export function FirstTarget({ draft, onChange, error }: Props): ReactElement {
-  const [preset, setPreset] = useState(NONE);
-
-  function handleChoose(next: Preset): void {
-    if (next === preset) return;
-    setPreset(next);
-    onChange(next.draft);
-  }
-
+export function FirstTarget({ value, onChange }: Props): ReactElement {
   return (
     <View style={styles.section}>
-      <Heading title="Monthly office target" aside="Optional" />
+      <Heading title="Office target" aside="Optional" />
       <RadioGroup
-        label="Monthly office target"
+        label="Office target"
         look="chips"
         options={OPTIONS}
-        value={preset}
-        onChange={handleChoose}
+        value={value}
+        onChange={onChange}
       />
-      {preset === OTHER && draft && (
-        <>
-          <RadioGroup
-            label="Target type"
-            options={TARGET_TYPES}
-            value={draft.type}
-            onChange={(type) => onChange({ ...draft, type })}
-          />
-          <Field
-            {...TARGET_INPUTS[draft.type]}
-            value={draft.text}
-            onChangeText={(text) => onChange({ ...draft, text })}
-            returnKeyType="done"
-            error={error}
-          />
-        </>
-      )}
       <Text variant="caption" tone="muted">
-        {preset.hint}
+        {hintFor(value)}
       </Text>
     </View>
   );

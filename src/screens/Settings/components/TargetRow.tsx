@@ -3,24 +3,25 @@ import type { ReactElement } from 'react';
 
 import { LinkRow } from '../../../components/UI/layout/Row';
 import type { JudgedPeriod } from '../../../core/targets/judge';
-import { countOf, targetText } from '../../../core/wording/amounts';
-import { useMonth } from '../../../state/calendar';
+import { countOf } from '../../../core/wording/amounts';
+import { ruleText } from '../../../core/wording/targets';
+import { useStanding } from '../../../state/targets';
 
 function summary(period: JudgedPeriod | null): string {
   if (!period) return 'None';
   const { target, required } = period;
-  const days = countOf(required, 'day');
-  return target.type === 'days' ? days : `${targetText(target)} · ${days}`;
+  const rule = ruleText(target);
+  return target.type === 'days' ? rule : `${rule} · ${countOf(required, 'day')}`;
 }
 
 export function TargetRow(): ReactElement {
   const navigation = useNavigation();
-  const month = useMonth(null).data;
+  const standing = useStanding().data;
   return (
     <LinkRow
       icon="disc-outline"
-      label="Monthly target"
-      value={month ? summary(month.summary.periods[0] ?? null) : undefined}
+      label="Target"
+      value={standing ? summary(standing.period) : undefined}
       onPress={() => navigation.navigate('Targets')}
     />
   );

@@ -1,35 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { TARGET_INPUTS } from '../../../components/targets/targetInputs';
+
 import { IconButton } from '../../../components/UI/buttons/IconButton';
 import { FieldError } from '../../../components/UI/forms/FieldError';
 import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
-import { stepTarget, type TargetDraft } from '../../../core/targets/draft';
+import {
+  commonDays,
+  parseValue,
+  stepValue,
+  type AmountDraft,
+  type AmountLimits,
+} from '../../../core/targets/amountDraft';
+import { intervalNoun } from '../../../core/wording/targets';
 import { RADIUS, TIGHT_TEXT_SCALE, TYPE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 
-const PRESETS = {
-  days: ['4', '8', '10', '12', '16'].map((value) => ({ value, label: value })),
-  percent: ['20', '40', '50', '60', '80'].map((value) => ({ value, label: `${value}%` })),
-};
-
-const CAPTIONS = { days: 'office days in the month', percent: '% of working days' };
+const COMMON_PERCENTS = [20, 40, 50, 60, 80];
 
 type Props = {
-  draft: TargetDraft;
-  onChange: (draft: TargetDraft) => void;
-  error: string | undefined;
-  workingDays: number;
+  draft: AmountDraft;
+  limits: AmountLimits;
+  /** An empty field is no error until the user tries to save. */
+  showsEmptyError: boolean;
+  onChange: (change: Partial<AmountDraft>) => void;
 };
 
-export function AmountCard({ draft, onChange, error, workingDays }: Props): ReactElement {
+export function AmountCard({ draft, limits, showsEmptyError, onChange }: Props): ReactElement {
   const styles = useStyles();
-  const { label, inputMode } = TARGET_INPUTS[draft.type];
-  const setText = (text: string): void => onChange({ ...draft, text });
-  const step = (direction: 1 | -1): void => onChange(stepTarget(draft, direction, workingDays));
+  const { schedule, maxDays } = limits;
+  const isPercent = draft.type === 'percent';
+  const text = draft[draft.type];
+  const error = showsEmptyError || text !== '' ? parseValue(draft, limits).error : undefined;
+  const presets = (isPercent ? COMMON_PERCENTS : commonDays(schedule)).map((value) => ({
+    value: String(value),
+    label: isPercent ? `${value}%` : String(value),
+  }));
+  const daysCaption = schedule.rolling
+    ? `office days a ${schedule.unit}, on average`
+    : `office days in the ${intervalNoun(schedule)}`;
+
+  const setText = (next: string): void => onChange({ [draft.type]: next });
+  const step = (direction: 1 | -1): void => setText(stepValue(draft, direction, maxDays));
 
   return (
     <Card>
@@ -42,9 +56,9 @@ export function AmountCard({ draft, onChange, error, workingDays }: Props): Reac
           onPress={() => step(-1)}
         />
         <TextInput
-          aria-label={label}
-          inputMode={inputMode}
-          value={draft.text}
+          aria-label={isPercent ? 'Percent of working days' : 'Office days'}
+          inputMode={isPercent || schedule.rolling ? 'decimal' : 'numeric'}
+          value={text}
           onChangeText={setText}
           selectTextOnFocus
           returnKeyType="done"
@@ -60,14 +74,14 @@ export function AmountCard({ draft, onChange, error, workingDays }: Props): Reac
         />
       </View>
       <Text tone="muted" centered style={styles.caption}>
-        {CAPTIONS[draft.type]}
+        {isPercent ? '% of working days' : daysCaption}
       </Text>
       <FieldError message={error} />
       <RadioGroup
         label="Common targets"
         look="chips"
-        options={PRESETS[draft.type]}
-        value={draft.text}
+        options={presets}
+        value={text}
         onChange={setText}
       />
     </Card>

@@ -1,58 +1,97 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 
 import { AmountCard } from './AmountCard';
+import { CarryOn } from './CarryOn';
+import { DaysOptions } from './DaysOptions';
 import { HolidayHint } from './HolidayHint';
 import { MeaningCard } from './MeaningCard';
-import { TARGET_TYPES } from '../../../components/targets/targetInputs';
+import { ReplaceDialog } from './ReplaceDialog';
+import { ScheduleGroup } from './ScheduleGroup';
 import { Button } from '../../../components/UI/buttons/Button';
 import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
 import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
-import { IconText } from '../../../components/UI/IconText';
-import { Group } from '../../../components/UI/layout/Group';
 import { Pager } from '../../../components/UI/layout/Pager';
-import { SwitchRow } from '../../../components/UI/layout/Row';
 import { Screen } from '../../../components/UI/layout/Screen';
-import { draftOf, parseTarget, type TargetDraft } from '../../../core/targets/draft';
-import { judgePeriod } from '../../../core/targets/judge';
-import type { Target } from '../../../core/targets/types';
-import { monthOf, shiftMonth, type Month } from '../../../core/time/days';
-import { monthName, monthTitle } from '../../../core/wording/dates';
+import {
+  amountDraftOf,
+  amountOf,
+  maxDaysIn,
+  type AmountDraft,
+} from '../../../core/targets/amountDraft';
+import {
+  parseLength,
+  scheduleDraftOf,
+  type ScheduleDraft,
+} from '../../../core/targets/scheduleDraft';
+import { isMonthly, type TargetAmount } from '../../../core/targets/types';
+import type { Day } from '../../../core/time/days';
+import { sliceDays } from '../../../core/time/ranges';
+import { fullDate } from '../../../core/wording/dates';
+import { intervalNoun, intervalTitle } from '../../../core/wording/targets';
 import type { Query } from '../../../state/query';
+import { useLocale } from '../../../state/stores';
 import { useSaveTarget, type TargetsData } from '../../../state/targets';
+
+const TYPES = [
+  { value: 'days', label: 'Days' },
+  { value: 'percent', label: 'Percent' },
+] as const;
 
 type Props = {
   data: TargetsData;
   query: Query;
-  thisMonthOnly: boolean;
-  onShowMonth: (month: Month) => void;
+  /** Null until the user changes how the target is counted. */
+  chosen: ScheduleDraft | null;
+  thisPeriodOnly: boolean;
+  onChoose: (draft: ScheduleDraft) => void;
+  onShowDay: (day: Day) => void;
 };
 
 export function TargetForm({
-  data: { today, month, summary, carriesUntil, hintsAtHolidays },
+  data,
   query,
-  thisMonthOnly,
-  onShowMonth,
+  chosen,
+  thisPeriodOnly,
+  onChoose,
+  onShowDay,
 }: Props): ReactElement {
+  const { today, schedule, interval, stored, isNewSchedule, laterTargets, untargetedSince } = data;
+  const locale = useLocale();
   const saveTarget = useSaveTarget();
-  const { range, counts, periods } = summary;
-  const stored = { month, target: periods[0]?.target ?? null, workingDays: counts.workingDays };
-  const [edited, setDraft] = useState<TargetDraft | null>(null);
-  const [isDone, setDone] = useState(false);
-  const [carryForward, setCarryForward] = useState(!thisMonthOnly);
+  const [edits, setEdits] = useState<Partial<AmountDraft>>({});
+  const [carryChoice, setCarryChoice] = useState(thisPeriodOnly ? false : null);
   const [triedToSave, setTriedToSave] = useState(false);
+  const [isConfirming, setConfirming] = useState(false);
+  const [isDone, setDone] = useState(false);
 
-  const draft = edited ?? draftOf(stored);
-  const parsed = parseTarget(draft, stored);
-  const preview = parsed.ok ? judgePeriod({ target: parsed.value, range }, counts, today) : null;
-  const error = triedToSave || draft.text !== '' ? parsed.error : undefined;
+  const scheduleDraft = chosen ?? scheduleDraftOf(schedule, today, locale.firstWeekday);
+  const limits = { schedule, maxDays: maxDaysIn(schedule, sliceDays(data.days, interval)) };
+  const unedited = amountDraftOf(stored, limits);
+  const draft = { ...unedited, ...edits };
+  const amount = parseLength(scheduleDraft).ok ? amountOf(draft, limits) : null;
+  const carries = carryChoice ?? interval.last >= today;
+  const scope = carries ? 'untilNext' : 'onePeriod';
 
-  function store(target: Target | null): void {
-    setDone(saveTarget({ month, target, carryForward }));
+  const handleEdit = (change: Partial<AmountDraft>): void =>
+    setEdits({ ...edits, type: draft.type, ...change });
+
+  function store(saved: TargetAmount | null): void {
+    setConfirming(false);
+    setDone(saveTarget({ schedule, amount: saved, scope: isNewSchedule ? 'replaceLater' : scope }));
   }
 
   function handleSave(): void {
     setTriedToSave(true);
-    if (parsed.ok) store(parsed.value);
+    if (!amount) return;
+    if (isNewSchedule && laterTargets.length > 0) setConfirming(true);
+    else store(amount);
+  }
+
+  function handleStartFrom(day: Day): void {
+    setEdits(draft);
+    setCarryChoice(true);
+    onShowDay(day);
   }
 
   return (
@@ -62,48 +101,51 @@ export function TargetForm({
       footer={<Button label="Save target" onPress={handleSave} />}
     >
       <Pager
-        title={monthTitle(month)}
-        unit="month"
-        onStep={(direction) => onShowMonth(shiftMonth(month, direction))}
+        title={intervalTitle(schedule.unit, interval, locale)}
+        unit={intervalNoun(schedule)}
+        onStep={(direction) => onShowDay(direction > 0 ? data.next : data.previous)}
       />
+      <ScheduleGroup draft={scheduleDraft} today={today} onChange={onChoose} />
       <RadioGroup
         label="Target type"
-        options={TARGET_TYPES}
+        options={TYPES}
         value={draft.type}
-        onChange={(type) => setDraft(type === draft.type ? draft : draftOf(stored, type))}
+        onChange={(type) => handleEdit({ type })}
       />
       <AmountCard
         draft={draft}
-        onChange={setDraft}
-        error={error}
-        workingDays={counts.workingDays}
+        limits={limits}
+        showsEmptyError={triedToSave}
+        onChange={handleEdit}
       />
-      <MeaningCard counts={counts} period={preview} />
-      {hintsAtHolidays && <HolidayHint />}
-      {month < monthOf(today) ? (
-        <IconText
-          icon="information-circle-outline"
-          text={`This changes ${monthName(month)} only.`}
-        />
-      ) : (
-        <Group>
-          <SwitchRow
-            icon="repeat"
-            label="Use for later months"
-            hint={
-              carriesUntil
-                ? `Until ${monthTitle(carriesUntil)}, which has its own setting.`
-                : undefined
-            }
-            value={carryForward}
-            onChange={setCarryForward}
-          />
-        </Group>
+      {draft.type === 'days' && (chosen || !isMonthly(schedule) || unedited.timeOffCounts) && (
+        <DaysOptions draft={draft} schedule={schedule} onChange={handleEdit} />
       )}
-      {stored.target && (
+      <MeaningCard data={data} target={amount && { ...schedule, ...amount }} />
+      {data.hintsAtHolidays && <HolidayHint />}
+      <CarryOn shown={data} today={today} carries={carries} onChange={setCarryChoice} />
+      {untargetedSince && (
+        <Button
+          label={`Start from your first entry, ${fullDate(untargetedSince, locale, 'abbreviated')}`}
+          look="plain"
+          small
+          onPress={() => handleStartFrom(untargetedSince)}
+        />
+      )}
+      {stored && !isNewSchedule && (
         <Button label="Remove target" look="plain" hue="danger" onPress={() => store(null)} />
       )}
-      <DiscardGuard hasChanges={draft.text !== draftOf(stored, draft.type).text} isDone={isDone} />
+      {isConfirming && (
+        <ReplaceDialog
+          targets={laterTargets}
+          onReplace={() => store(amount)}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
+      <DiscardGuard
+        hasChanges={!isEqual(draft, { ...unedited, type: draft.type })}
+        isDone={isDone}
+      />
     </Screen>
   );
 }

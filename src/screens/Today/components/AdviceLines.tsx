@@ -2,23 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+
 import { Touchable } from '../../../components/UI/buttons/Touchable';
 import { Icon } from '../../../components/UI/Icon';
 import { Text } from '../../../components/UI/Text';
-import type { Advice } from '../../../core/targets/advice';
+import type { NextStep, Advice } from '../../../core/targets/advice';
+import { monthOf, type Day } from '../../../core/time/days';
 import { dashed, RADIUS } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 
-export function AdviceLines({ advice }: { advice: Advice }): ReactElement {
+export function AdviceLines({ advice, today }: { advice: Advice; today: Day }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { headline, detail, nextStep } = advice;
 
-  function handleNextStep(): void {
-    if (nextStep?.leadsTo === 'calendar') {
-      navigation.navigate('Tabs', { screen: 'Calendar', params: { month: null } });
+  function handleNextStep(step: NextStep): void {
+    if (step.leadsTo === 'calendar') {
+      const month = monthOf(step.day) === monthOf(today) ? null : monthOf(step.day);
+      navigation.navigate('Tabs', { screen: 'Calendar', params: { month } });
     } else {
-      navigation.navigate('Targets', { thisMonthOnly: nextStep?.leadsTo === 'thisMonthsTarget' });
+      navigation.navigate('Targets', { thisPeriodOnly: step.thisPeriodOnly });
     }
   }
 
@@ -28,7 +31,11 @@ export function AdviceLines({ advice }: { advice: Advice }): ReactElement {
         <Text strong>{headline}</Text> · {detail}
       </Text>
       {nextStep && (
-        <Touchable aria-label={nextStep.label} onPress={handleNextStep} style={styles.step}>
+        <Touchable
+          aria-label={nextStep.label}
+          onPress={() => handleNextStep(nextStep)}
+          style={styles.step}
+        >
           <Icon
             name={nextStep.leadsTo === 'calendar' ? 'calendar-outline' : 'disc-outline'}
             size={18}

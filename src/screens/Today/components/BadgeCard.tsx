@@ -9,24 +9,26 @@ import { Icon } from '../../../components/UI/Icon';
 import { BadgeSlot } from '../../../components/UI/layout/BadgeSlot';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
-import type { DayCounts } from '../../../core/attendance/counts';
 import { adviceFor } from '../../../core/targets/advice';
-import type { JudgedPeriod } from '../../../core/targets/judge';
 import { ringShares } from '../../../core/targets/progress';
-import type { Day } from '../../../core/time/days';
-import { officeDaysText, targetText } from '../../../core/wording/amounts';
+import type { Standing } from '../../../core/targets/standing';
+import { officeDaysText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
+import { periodName, targetText } from '../../../core/wording/targets';
+import { useLocale } from '../../../state/stores';
 import { RADIUS, TYPE } from '../../../theme/tokens';
 
-type Props = { today: Day; period: JudgedPeriod | null; monthCounts: DayCounts };
-
 /** The running period at a glance, drawn as an office badge. */
-export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
+export function BadgeCard({ standing }: { standing: Standing }): ReactElement {
+  const { today, period, counts } = standing;
+  const locale = useLocale();
   const navigation = useNavigation();
   const ringSize = useWindowDimensions().height < 900 ? 148 : 192;
-  const { office, plannedOffice } = monthCounts;
+  const name = period ? periodName(period, today, locale) : monthName(today);
+  const done = period?.done ?? counts.office;
+  const planned = period?.planned ?? counts.plannedOffice;
   const targetLine = period ? `Target ${targetText(period.target)}` : 'No target';
-  const spoken = `${monthName(today)}: ${officeDaysText({ counts: monthCounts, total: period })}, ${plannedOffice} planned. ${targetLine}`;
+  const spoken = `${name}: ${officeDaysText({ counts, total: period })}, ${planned} planned. ${targetLine}`;
 
   return (
     <Card style={styles.card}>
@@ -38,8 +40,8 @@ export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
         style={styles.face}
       >
         <View style={styles.heading}>
-          <Text variant="cardTitle" tight style={styles.month}>
-            {monthName(today)}
+          <Text variant="cardTitle" tight style={styles.name}>
+            {name}
           </Text>
           <Text tone="muted" tight>
             {targetLine}
@@ -48,12 +50,12 @@ export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
         </View>
         <View style={styles.ring}>
           <ProgressRing
-            {...ringShares(period, monthCounts)}
+            {...ringShares(period, counts)}
             size={ringSize}
             hue={period?.verdict === 'met' ? 'success' : 'primary'}
           >
             <Text variant="hero" tight numberOfLines={1} adjustsFontSizeToFit>
-              {office}
+              {done}
               {period && (
                 <Text
                   variant="row"
@@ -65,12 +67,12 @@ export function BadgeCard({ today, period, monthCounts }: Props): ReactElement {
               )}
             </Text>
             <Text variant="caption" tone="muted" tight>
-              {(period?.required ?? office) === 1 ? 'office day' : 'office days'}
+              {(period?.required ?? done) === 1 ? 'office day' : 'office days'}
             </Text>
           </ProgressRing>
         </View>
       </Touchable>
-      <AdviceLines advice={adviceFor(period, monthCounts)} />
+      <AdviceLines advice={adviceFor(standing, locale)} today={today} />
     </Card>
   );
 }
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 12, paddingTop: 20, borderRadius: RADIUS.sheet },
   face: { flexGrow: 1, gap: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
-  month: { flex: 1 },
+  name: { flex: 1 },
   // Android gives the whole line the height of its last part, which would clip the big number.
   required: { lineHeight: TYPE.hero.lineHeight },
   ring: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },

@@ -1,18 +1,20 @@
 import * as fc from 'fast-check';
 
-import { requiredDays } from './judge';
+import { shareOfDays } from './score';
+
+import type {} from './judge';
 
 test.each([
   [28, 7],
   [56, 14],
 ])('%i percent of 25 days requires exactly %i', (value, required) => {
-  expect(requiredDays({ type: 'percent', value }, 25, 0)).toBe(required);
+  expect(shareOfDays(value, 25)).toBe(required);
 });
 
 test('a percent target requires the fewest days that reach it', () => {
   return fc.assert(
     fc.property(fc.integer({ min: 100, max: 10_000 }), fc.nat(31), (hundredths, days) => {
-      const required = requiredDays({ type: 'percent', value: hundredths / 100 }, days, 0);
+      const required = Math.ceil(shareOfDays(hundredths / 100, days));
 
       expect(required * 10_000).toBeGreaterThanOrEqual(hundredths * days);
       expect((required - 1) * 10_000).toBeLessThan(hundredths * days);

@@ -1,0 +1,74 @@
+// Days come in halves, which floating point holds exactly. Percentages are turned into whole numbers.
+import type { Target } from './types';
+import type { DayCounts } from '../attendance/counts';
+import type { DayRange } from '../time/ranges';
+
+export type CountedInterval = DayRange & { counts: DayCounts };
+
+type IntervalScore = {
+  interval: DayRange;
+  done: number;
+  /** The most office days that it has room for. */
+  capacity: number;
+};
+
+type Score = {
+  done: number;
+  required: number;
+  /** The intervals that `done` is made of: all of them, or the best. */
+  counted: DayRange[];
+};
+
+/** For asking "what if?": how many more of an interval's days to take as office days. */
+export type ExtraOfficeDays = (interval: CountedInterval) => number;
+
+function scoreInterval(target: Target, interval: CountedInterval, extra: number): IntervalScore {
+  const { leave, holidays, workingDays } = interval.counts;
+  const office = interval.counts.office + extra;
+  if (!target.timeOffCounts) return { interval, done: office, capacity: workingDays };
+
+  // In an average, time off lifts its own week or month to the value, and no other.
+  const room = target.rolling ? Math.max(0, target.value - office) : Infinity;
+  const done = office + Math.min(leave + holidays, room);
+  return { interval, done, capacity: workingDays + holidays };
+}
+
+function roundUp(required: number, done: number): number {
+  return Number.isInteger(done) ? Math.ceil(required) : Math.ceil(required * 2) / 2;
+}
+
+function addUp(target: Target, scores: IntervalScore[]): Score {
+  const done = scores.reduce((sum, score) => sum + score.done, 0);
+  const capacity = scores.reduce((sum, score) => sum + score.capacity, 0);
+  const required = roundUp(Math.min(target.value * scores.length, capacity), done);
+  return { done, required, counted: scores.map(({ interval }) => interval) };
+}
+
+function addUpBest(target: Target, scores: IntervalScore[], best: number): Score {
+  // Of two equal weeks the shorter one is the better, and then the later.
+  const ranked = [...scores].reverse().sort((a, b) => b.done - a.done || a.capacity - b.capacity);
+  const top = addUp(target, ranked.slice(0, best));
+  if (top.done >= top.required) return top;
+
+  // Weeks with no room for more meet any target, even when a longer week outranks one of them.
+  const full = ranked.filter(({ done, capacity }) => done >= capacity);
+  return full.length >= best ? addUp(target, full.slice(0, best)) : top;
+}
+
+/** That share of the days. In floating point, 28% of 25 would be a little over 7. */
+export function shareOfDays(percent: number, days: number): number {
+  return (Math.round(percent * 100) * days) / 10_000;
+}
+
+export function scorePeriod(
+  { target, intervals }: { target: Target; intervals: CountedInterval[] },
+  extra: ExtraOfficeDays = () => 0,
+): Score {
+  const scores = intervals.map((interval) => scoreInterval(target, interval, extra(interval)));
+  if (target.type === 'days')
+    return target.best === null ? addUp(target, scores) : addUpBest(target, scores, target.best);
+
+  const done = scores.reduce((sum, score) => sum + score.done, 0);
+  const days = intervals.reduce((sum, { counts }) => sum + counts.countedDays, 0);
+  return { done, required: roundUp(shareOfDays(target.value, days), done), counted: intervals };
+}
