@@ -83,8 +83,7 @@ test('a check-in answered meanwhile leaves no entry', async () => {
   expect(rowsOf(phone, 'entries')).toEqual([]);
 });
 
-test('on Android, a second try clears a clipboard that the first could not', async () => {
-  phone = await phoneWith({}, { os: 'android' });
+test('a second try clears a clipboard that the first could not', async () => {
   await copySecret(phone, '4821');
   jest.spyOn(phone.clipboard, 'clear').mockRejectedValueOnce(new Error('Clipboard busy'));
   await expect(eraseAll(phone)).rejects.toThrow('Clipboard busy');

@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { SAMPLE } from '../../dev/sample';
 import * as tables from '../../src/db/schema';
 import { openApp, relaunch, wait } from '../helpers/app';
@@ -37,12 +35,19 @@ test('nothing is left anywhere on the phone', async () => {
   expect(left.filter(Boolean)).toEqual([]);
 });
 
-test('a copied secret leaves Android’s clipboard at once, and iOS’s at its expiry', async () => {
+test('a copied secret leaves the clipboard at once', async () => {
   await eraseAllData();
 
-  await wait(Platform.select({ android: 0, ios: 30_000 }));
-
   expect(phone.clipboard.text).toBe('');
+});
+
+test('what was copied after the secret’s 30 s stays on the clipboard', async () => {
+  await wait(30_000);
+  phone.clipboard.text = 'A shopping list';
+
+  await eraseAllData();
+
+  expect(phone.clipboard.text).toBe('A shopping list');
 });
 
 test('a note’s text is gone from the database’s bytes', async () => {

@@ -3,6 +3,7 @@ import type { Services } from '../services';
 
 const KEPT_MS = 30_000;
 const COPY_KEY = 'clipboard';
+const EXPIRY_KEY = 'clipboard.expiry';
 
 /** Kept in the secure store, because a timer dies with the app and a hash can give a value away. */
 type Copy = { expiresAt: number; salt: string; hash: string };
@@ -24,7 +25,9 @@ export function copySecret(services: Services, value: string): Promise<void> {
   const { clipboard, clock, crypto, secureStore } = services;
   return enqueue(clipboard, async () => {
     const expiresAt = clock.now().getTime() + KEPT_MS;
-    if (!clipboard.expiresByItself) {
+    if (clipboard.expiresByItself) {
+      await secureStore.set(EXPIRY_KEY, String(expiresAt));
+    } else {
       const salt = crypto.newSalt();
       const copy: Copy = { expiresAt, salt, hash: await crypto.sha256(`${salt}:${value}`) };
       await secureStore.set(COPY_KEY, JSON.stringify(copy));
@@ -34,10 +37,18 @@ export function copySecret(services: Services, value: string): Promise<void> {
   });
 }
 
-/** Leaves alone whatever the user has copied since. */
+/** iOS prompts on a read, so a secret is taken to be there until its expiry. */
+async function clearIfUnexpired({ clipboard, clock, secureStore }: Services): Promise<void> {
+  const expiresAt = Number(await secureStore.get(EXPIRY_KEY));
+  if (clock.now().getTime() < expiresAt) await clipboard.clear();
+  await secureStore.remove(EXPIRY_KEY);
+}
+
+/** Leaves alone whatever the user has copied since, where the phone can tell. */
 export function clearCopiedSecret(services: Services): Promise<void> {
   const { clipboard } = services;
   return enqueue(clipboard, async () => {
+    if (clipboard.expiresByItself) return clearIfUnexpired(services);
     const copy = await readCopy(services);
     if (copy) await clearIfHeld(services, copy, await clipboard.read());
   });
