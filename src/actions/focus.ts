@@ -1,6 +1,7 @@
+import { tryBookkeeping } from './bookkeeping';
 import { commit } from './commit';
 import type { Services } from './services';
-import { finished, remainingMs, started } from '../core/tools/focus';
+import { finished, remainingMs, started, withTimeSpent } from '../core/tools/focus';
 import type { FocusSession } from '../core/tools/types';
 import { deleteFocusSession, readOpenFocusSession, upsertFocusSession } from '../db/focus';
 
@@ -33,6 +34,15 @@ export function finishFocusIfDue(services: Services): number | null {
   if (leftMs > 0) return leftMs;
   changeFocus(services, finished);
   return null;
+}
+
+/** The app gets no warning that it will be killed, so a running session's time is stored as it goes. */
+export function storeFocusProgress(services: Services): void {
+  const { db, clock } = services;
+  tryBookkeeping(services, () => {
+    const session = readOpenFocusSession(db);
+    if (session?.state === 'running') upsertFocusSession(db, withTimeSpent(session, clock.now()));
+  });
 }
 
 export function removeFocusSession(services: Services, id: string): void {

@@ -1,19 +1,15 @@
-import { desc, eq, gte, inArray, sum } from 'drizzle-orm/sql';
+import { and, desc, eq, gte, inArray, not, sum } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { focusSessions } from './schema';
 import { instantOf, readClock, wallTime, type Clock } from '../core/time/clock';
 import type { FocusSession } from '../core/tools/types';
 
+const IS_OPEN = inArray(focusSessions.state, ['running', 'paused']);
+
 /** Running or paused. The app keeps one at most. */
 export function readOpenFocusSession(db: Database): FocusSession | null {
-  return (
-    db
-      .select()
-      .from(focusSessions)
-      .where(inArray(focusSessions.state, ['running', 'paused']))
-      .get() ?? null
-  );
+  return db.select().from(focusSessions).where(IS_OPEN).get() ?? null;
 }
 
 export function latestFocusSessions(db: Database, limit: number): FocusSession[] {
@@ -26,7 +22,7 @@ export function focusSecondsToday(db: Database, clock: Clock): number {
   const row = db
     .select({ seconds: sum(focusSessions.actualSec) })
     .from(focusSessions)
-    .where(gte(focusSessions.startedAt, midnight.toISOString()))
+    .where(and(gte(focusSessions.startedAt, midnight.toISOString()), not(IS_OPEN)))
     .get();
   return Number(row?.seconds ?? 0);
 }

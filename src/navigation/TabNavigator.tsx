@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { OpenTodayOnNewDay } from './OpenTodayOnNewDay';
 import type { TabRoutes } from './routes';
@@ -8,6 +8,7 @@ import { useDestination } from './useDestination';
 import { useNotificationResponses } from './useNotificationResponses';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { useClipboardExpiry } from '../hooks/background/useClipboardExpiry';
+import { useFocusProgress } from '../hooks/background/useFocusProgress';
 import { useFocusTimeout } from '../hooks/background/useFocusTimeout';
 import { useGeofenceSync } from '../hooks/background/useGeofenceSync';
 import { useHousekeeping } from '../hooks/background/useHousekeeping';
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactElement {
   useNotificationSync();
   useGeofenceSync();
   useFocusTimeout();
+  useFocusProgress();
   useClipboardExpiry();
   useNotificationResponses();
   useDestination();

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import * as focus from '../../src/core/tools/focus';
 import { awayUntil, kill, launch, openApp, remount, wait } from '../helpers/app';
 import { firedBy, rowsOf } from '../helpers/phone';
@@ -107,7 +109,36 @@ describe('a session of a killed app', () => {
     expect(text('today 09:41 · Ended while Lanyard was closed')).toBeOnTheScreen();
   });
 
-  test('claims no focus time', async () => {
+  test('keeps the minutes that it ran with the app open', async () => {
+    const phone = await startSession();
+    await wait(3 * 60_000 + 5000);
+
+    await killAndReopen(phone);
+
+    expect(text('2 min of 25 min')).toBeOnTheScreen();
+  });
+
+  test('keeps the time up to when the app was left', async () => {
+    const phone = await startSession();
+    await wait(140_000);
+    await act(() => phone.lifecycle.leave());
+
+    await killAndReopen(phone);
+
+    expect(rowsOf(phone, 'focusSessions')).toMatchObject([{ actualSec: 140 }]);
+  });
+
+  test('keeps the time from before a pause that had ended', async () => {
+    const phone = await startSession();
+    await wait(40_000);
+    await tap('Pause', 'Resume');
+
+    await killAndReopen(phone);
+
+    expect(rowsOf(phone, 'focusSessions')).toMatchObject([{ actualSec: 40 }]);
+  });
+
+  test('claims no time that the app didn’t see', async () => {
     await killAndReopen(await startSession());
 
     expect(text('25 min planned')).toBeOnTheScreen();
@@ -123,6 +154,15 @@ describe('a session of a killed app', () => {
 
     expect(text('12 min of 25 min')).toBeOnTheScreen();
   });
+});
+
+test('a running session is not yet in today’s total', async () => {
+  const phone = await startSession();
+  await wait(5 * 60_000);
+
+  await awayUntil(phone, '2026-09-16T09:50+01:00');
+
+  expect(text('0 min today')).toBeOnTheScreen();
 });
 
 test('a deleted session leaves the history and today’s total', async () => {

@@ -48,20 +48,25 @@ export function paused(session: FocusSession, now: Date): FocusSession {
   return { ...session, state: 'paused', pausedAt: session.pausedAt ?? now.toISOString() };
 }
 
+export function withTimeSpent(session: FocusSession, now: Date): FocusSession {
+  const actualSec = Math.floor((plannedMs(session) - remainingMs(session, now)) / 1000);
+  return { ...session, actualSec };
+}
+
 export function resumed(session: FocusSession, now: Date): FocusSession {
   const pause = session.pausedAt === null ? 0 : now.getTime() - Date.parse(session.pausedAt);
-  return { ...session, state: 'running', pausedAt: null, pausedMs: session.pausedMs + pause };
+  const pausedMs = session.pausedMs + pause;
+  return { ...withTimeSpent(session, now), state: 'running', pausedAt: null, pausedMs };
 }
 
 export function stopped(session: FocusSession, now: Date): FocusSession {
-  const actualSec = Math.floor((plannedMs(session) - remainingMs(session, now)) / 1000);
-  return { ...session, state: 'stopped', pausedAt: null, actualSec };
+  return { ...withTimeSpent(session, now), state: 'stopped', pausedAt: null };
 }
 
-/** For a session that the app was killed in. Unless it was paused, no focus time is known. */
+/** For a session that the app was killed in. It keeps the time that it was last seen to reach. */
 export function cutShort(session: FocusSession): FocusSession {
-  const knownUntil = new Date(session.pausedAt ?? session.startedAt);
-  return { ...stopped(session, knownUntil), endedWhileClosed: true };
+  const lastSeen = session.pausedAt ? withTimeSpent(session, new Date(session.pausedAt)) : session;
+  return { ...lastSeen, state: 'stopped', pausedAt: null, endedWhileClosed: true };
 }
 
 export function finished(session: FocusSession, now: Date): FocusSession {
@@ -80,10 +85,10 @@ export function durationText(seconds: number): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
-/** "25 min" when done, "12 min of 25 min" when stopped, "25 min planned" when that is unknown. */
+/** "25 min" when done, "12 min of 25 min" when stopped, "25 min planned" when no minute is known. */
 export function sessionLengthText(session: FocusSession): string {
   const { state, actualSec, plannedMin, endedWhileClosed } = session;
   if (state === 'done') return durationText(actualSec);
-  if (endedWhileClosed && actualSec === 0) return `${plannedMin} min planned`;
+  if (endedWhileClosed && actualSec < 60) return `${plannedMin} min planned`;
   return `${durationText(actualSec)} of ${plannedMin} min`;
 }
