@@ -47,22 +47,31 @@ function firingsOf(trigger: Trigger, from: number, to: number, zone: string): nu
 
 export function createNotifier(clock: Clock): NotifierStandIn {
   const pending = new Map<string, AppNotification>();
-  // As on Android, an alarm keeps the zone that it was set in.
+  // As on Android, an alarm keeps the zone that it was set in until it next fires.
   const zones = new Map<string, string>();
   const delivered: DeliveredNotification[] = [];
   const tray = new Map<string, DeliveredNotification>();
   let firedUpTo = clock.now().getTime();
   let listener: ((response: NotificationResponse) => void) | null = null;
   let launchResponse: NotificationResponse | null = null;
+  let lastTapped: DeliveredNotification | null = null;
+
+  function newFirings({ id, trigger }: AppNotification, now: number): number[] {
+    const here = clock.timeZone();
+    if (notifier.repeatsFollowZone || trigger.type === 'date')
+      return firingsOf(trigger, firedUpTo, now, here);
+
+    const [first] = firingsOf(trigger, firedUpTo, now, zones.get(id) ?? here);
+    if (first === undefined) return [];
+    zones.set(id, here);
+    return [first, ...firingsOf(trigger, first, now, here)];
+  }
 
   /** Fires what has come due since the last look, and returns what is still pending. */
   function stillPending(): Map<string, AppNotification> {
     const now = clock.now().getTime();
     for (const notification of pending.values()) {
-      const zone = notifier.repeatsFollowZone
-        ? clock.timeZone()
-        : (zones.get(notification.id) ?? 'UTC');
-      for (const at of firingsOf(notification.trigger, firedUpTo, now, zone)) {
+      for (const at of newFirings(notification, now)) {
         delivered.push({ notification, at: new Date(at) });
         tray.set(notification.id, { notification, at: new Date(at) });
         if (notification.trigger.type === 'date') pending.delete(notification.id);
@@ -102,6 +111,7 @@ export function createNotifier(clock: Clock): NotifierStandIn {
       stillPending();
       return [...tray.values()];
     },
+    lastTapped: () => lastTapped,
     async dismiss(id) {
       stillPending();
       tray.delete(id);
@@ -124,6 +134,8 @@ export function createNotifier(clock: Clock): NotifierStandIn {
       return [...delivered].sort((a, b) => a.at.getTime() - b.at.getTime());
     },
     respond(notification, button = 'default') {
+      lastTapped = tray.get(notification.id) ?? null;
+      if (button === 'default') tray.delete(notification.id);
       if (listener) listener({ notification, button });
       else launchResponse = { notification, button };
     },

@@ -89,6 +89,52 @@ describe('a daily reminder that iOS has moved to the new zone', () => {
   });
 });
 
+describe.each([
+  ['iOS', true],
+  ['Android', false],
+])('on %s, a daily reminder that has left the tray is not repeated', (_, repeatsFollowZone) => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await scheduled(DAILY, { now: '2026-09-13T18:00+01:00' });
+    phone.notifier.repeatsFollowZone = repeatsFollowZone;
+  });
+
+  const firedToday = () => firedBy(phone, TONIGHT).filter((line) => line.startsWith('2026-09-16'));
+
+  test('in New York, if the app was opened after it in London', async () => {
+    await openIn(phone, LONDON, '2026-09-16T12:31+01:00');
+    await emptyTray(phone);
+
+    await openIn(phone, NEW_YORK, '2026-09-16T11:00-04:00');
+
+    expect(firedToday()).toHaveLength(1);
+  });
+
+  test.each([
+    [PARIS, '2026-09-14T20:00Z', '2026-09-16T12:31+02:00'],
+    [NEW_YORK, '2026-09-16T14:00Z', '2026-09-16T11:00-04:00'],
+  ])('if a tap on it opens the app in %s', async (zone, landedAt, tappedAt) => {
+    land(phone, zone, landedAt);
+    phone.clock.setTime(tappedAt);
+    const [{ notification }] = await phone.notifier.tray();
+
+    phone.notifier.respond(notification);
+    await syncNotifications(phone, 'renew');
+
+    expect(firedToday()).toHaveLength(1);
+  });
+});
+
+test('a daily reminder that Android rang at London’s hour in New York is not repeated once the app is opened', async () => {
+  const phone = await scheduled(DAILY);
+  land(phone, NEW_YORK, '2026-09-16T06:00-04:00');
+
+  await openIn(phone, NEW_YORK, '2026-09-16T11:00-04:00');
+
+  expect(firedBy(phone, TONIGHT)).toEqual(['2026-09-16 07:30 Call']);
+});
+
 test.each(['none', 'daily'] as const)(
   'a reminder in the skipped spring hour outlasts opening the app at 02:10 (repeat: %s)',
   async (repeat) => {

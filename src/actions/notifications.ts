@@ -116,7 +116,8 @@ async function reconcilePending(
   ]);
   const pending = allPending.filter(isCovered);
   const others = allPending.filter((notification) => !isCovered(notification));
-  const phone = { pending, tray, repeatsFollowZone: notifier.repeatsFollowZone };
+  const delivered = tray.concat(notifier.lastTapped() ?? []);
+  const phone = { pending, delivered, repeatsFollowZone: notifier.repeatsFollowZone };
   // One reading, or a firing could fall between the overdue and the planned.
   const clock = stoppedClock(services.clock);
   const times = readMetadata(db, 'firingTimes') ?? {};

@@ -60,7 +60,10 @@ test('on Android a notification goes to the Reminders channel', async () => {
 test('a date is scheduled at least 2 s ahead', async () => {
   const now = Date.now();
 
-  const { trigger } = await requestFor({ ...NOTIFICATION, trigger: { type: 'date', at: now + 100 } });
+  const { trigger } = await requestFor({
+    ...NOTIFICATION,
+    trigger: { type: 'date', at: now + 100 },
+  });
 
   expect(trigger.date).toBeGreaterThanOrEqual(now + 2000);
 });
@@ -122,7 +125,7 @@ describe('in Expo Go, which rejects a new channel', () => {
 
 describe('the response that launched the app', () => {
   beforeEach(async () => {
-    const notification = { request: await requestFor(NOTIFICATION) };
+    const notification = { request: await requestFor(NOTIFICATION), date: 5000 };
     native.getLastNotificationResponse.mockReturnValue({
       notification,
       actionIdentifier: 'office',
@@ -135,6 +138,13 @@ describe('the response that launched the app', () => {
     phoneNotifier.onResponse(listener);
 
     expect(listener).toHaveBeenCalledWith({ notification: NOTIFICATION, button: 'office' });
+  });
+
+  test('still counts as the last one tapped once the library has forgotten it', () => {
+    phoneNotifier.onResponse(jest.fn());
+    native.getLastNotificationResponse.mockReturnValue(null);
+
+    expect(phoneNotifier.lastTapped()).toEqual({ notification: NOTIFICATION, at: new Date(5000) });
   });
 
   test('is forgotten once delivered', () => {

@@ -24,6 +24,8 @@ export type Notifier = {
   pending: () => Promise<AppNotification[]>;
   /** The delivered ones that the phone still shows. */
   tray: () => Promise<DeliveredNotification[]>;
+  /** The one last tapped since launch. The tap took it out of the tray. */
+  lastTapped: () => DeliveredNotification | null;
   /** Replaces a pending one with the same id, and returns that id. */
   schedule: (notification: AppNotification) => Promise<string>;
   cancel: (id: string) => Promise<void>;
@@ -53,6 +55,10 @@ function notificationIn({ content }: Notifications.NotificationRequest): AppNoti
   return JSON.parse(String(content.data?.alert)) as AppNotification;
 }
 
+function deliveredIn({ request, date }: Notifications.Notification): DeliveredNotification {
+  return { notification: notificationIn(request), at: new Date(date) };
+}
+
 /** Returns the channel's id. Expo Go rejects a new channel, and has a default one instead. */
 async function ensureChannel(): Promise<string | undefined> {
   if (Platform.OS !== 'android' || isRunningInExpoGo()) return undefined;
@@ -73,6 +79,8 @@ async function ensureCheckInButtons(): Promise<void> {
   await Notifications.setNotificationCategoryAsync(CHECK_IN, buttons);
 }
 
+let handledResponse: Notifications.NotificationResponse | null = null;
+
 export const phoneNotifier: Notifier = {
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   async requestPermission() {
@@ -89,9 +97,11 @@ export const phoneNotifier: Notifier = {
   async tray() {
     const shown = await Notifications.getPresentedNotificationsAsync();
     // Android also lists the summary that it adds to a group of notifications.
-    return shown
-      .filter(({ request }) => request.content.data?.alert)
-      .map(({ request, date }) => ({ notification: notificationIn(request), at: new Date(date) }));
+    return shown.filter(({ request }) => request.content.data?.alert).map(deliveredIn);
+  },
+  lastTapped() {
+    const response = Notifications.getLastNotificationResponse() ?? handledResponse;
+    return response && deliveredIn(response.notification);
   },
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(notificationIn),
@@ -120,6 +130,7 @@ export const phoneNotifier: Notifier = {
   onResponse(listener) {
     function deliver(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
+      handledResponse = response;
       Notifications.clearLastNotificationResponse();
       listener({
         notification: notificationIn(response.notification.request),

@@ -30,17 +30,18 @@ export function recentlyFired(times: FiringTimes, now: Date): FiringTimes {
 
 export type PhoneNotifications = {
   pending: AppNotification[];
-  tray: DeliveredNotification[];
+  /** All that the phone still knows of what it has delivered. */
+  delivered: DeliveredNotification[];
   repeatsFollowZone: boolean;
 };
 
 /**
- * For the repeating notifications that were set in another zone: the firings that have come though their
- * time is ahead here, and the notifications owed for those whose time was skipped. Nothing says when the
- * zone changed, so a firing that may not have come is taken as still due.
+ * For the repeating notifications: the firings that are known to have come, and the notifications
+ * owed for those whose time a change of zone skipped. Nothing says when the zone changed, so a
+ * firing that may not have come is taken as still due.
  */
 export function repeatsAfterTravel(
-  { pending, tray, repeatsFollowZone }: PhoneNotifications,
+  { pending, delivered, repeatsFollowZone }: PhoneNotifications,
   sources: NotificationSources,
   clock: Clock,
 ): { fired: FiringTimes; owed: AppNotification[] } {
@@ -50,9 +51,10 @@ export function repeatsAfterTravel(
   const owed: AppNotification[] = [];
 
   for (const { id, owner, trigger, zone = zoneHere, setAt = 0 } of pending) {
-    if (trigger.type === 'date' || zone === zoneHere) continue;
+    if (trigger.type === 'date') continue;
     const period = trigger.type === 'daily' ? millisecondsInDay : millisecondsInWeek;
-    const keptZoneUntil = repeatsFollowZone ? setAt : setAt + period;
+    const earliestMove = repeatsFollowZone ? setAt : setAt + period;
+    const keptZoneUntil = zone === zoneHere ? now : Math.min(now, earliestMove);
 
     for (const at of repeatsAround(trigger, readClock(clock).today, ZONE_GAP_DAYS)) {
       const firing = firingAt(sources, owner, at);
@@ -60,14 +62,13 @@ export function repeatsAfterTravel(
       const there = instantOf(at, zone);
       const here = instantOf(at, zoneHere);
       const hasCome =
-        there <= Math.min(now, keptZoneUntil) ||
-        tray.some(
+        there <= keptZoneUntil ||
+        delivered.some(
           (shown) => shown.notification.id === id && shown.at.getTime() >= Math.min(there, here),
         );
 
-      if (hasCome && here > now) fired[datedId(owner, at)] = there;
-      if (!hasCome && here <= now && there > now)
-        owed.push(datedNotification(firing, now + AT_ONCE_MS));
+      if (hasCome) fired[datedId(owner, at)] = Math.min(there, here);
+      else if (here <= now && there > now) owed.push(datedNotification(firing, now + AT_ONCE_MS));
     }
   }
   return { fired, owed };
