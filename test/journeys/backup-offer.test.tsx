@@ -17,10 +17,10 @@ function openWithLoggedDays(count: number) {
 }
 
 describe('Settings', () => {
-  test('says when the last backup was made', async () => {
+  test('says when the last backup was started', async () => {
     await exportData(await openApp());
 
-    expect(text('Last backup: today 09:41')).toBeOnTheScreen();
+    expect(text('Last backup started today 09:41')).toBeOnTheScreen();
   });
 
   test('doesn’t count a failed export as a backup', async () => {
@@ -31,7 +31,7 @@ describe('Settings', () => {
     await tapAndFinish('Settings', /^Export data/, 'Export');
     await tap('Back');
 
-    expect(text('No backup yet')).toBeOnTheScreen();
+    expect(text('No backup recorded')).toBeOnTheScreen();
   });
 });
 

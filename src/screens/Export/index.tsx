@@ -62,8 +62,8 @@ export default function ExportScreen(): ReactElement {
   return (
     <Screen title="Export data" query={query} footer={footer}>
       <Text tone="muted">
-        One JSON file holds your records and settings. Keep it somewhere safe: this phone has the
-        only other copy.
+        One JSON file holds your records and settings. Save it somewhere safe and check that it is
+        there: this phone has the only other copy.
       </Text>
       <Card title="In the file">
         {counts

@@ -9,7 +9,8 @@ export function ExportRow(): ReactElement {
   const navigation = useNavigation();
   const timestampText = useTimestampText();
   const { data: madeAt, readFailed } = useLastBackupAt();
-  const lastBackup = madeAt ? `Last backup: ${timestampText(madeAt)}` : 'No backup yet';
+  // A cancelled share sheet looks like a saved file, and version 1 noted no backups.
+  const lastBackup = madeAt ? `Last backup started ${timestampText(madeAt)}` : 'No backup recorded';
 
   return (
     <LinkRow
