@@ -7,7 +7,7 @@ import {
   startProcess,
   usedPhone,
 } from './phone';
-import { control, tap, text } from '../helpers/user';
+import { control, openTool, tap, text } from '../helpers/user';
 
 test('the splash is held while the app loads', () => {
   const phone = newPhone();
@@ -58,4 +58,17 @@ test.each([
   await tap('Settings', 'Daily check-in');
 
   expect(phone.notifications.scheduledTitles()).toContain('Where did you work?');
+});
+
+test('closed screens and trips to the background leave no listener behind', async () => {
+  const phone = await usedPhone();
+  await launchApp();
+  const atLaunch = phone.system.listenerCount();
+
+  await openTool('Secrets');
+  await leaveApp();
+  await returnToApp();
+  await tap('Back', 'Settings', /^Export data/, 'Back');
+
+  expect(phone.system.listenerCount()).toBe(atLaunch);
 });

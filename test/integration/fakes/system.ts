@@ -32,6 +32,7 @@ export function fakeSystem() {
         return { remove: () => appEvents.off(event, listener) };
       });
     },
+    listenerCount: () => appEvents.listenerCount('change'),
     forgetListeners: () => appEvents.removeAllListeners(),
     modules: {
       '@react-native-async-storage/async-storage': {
