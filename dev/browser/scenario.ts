@@ -1,5 +1,6 @@
 import { OFFICE, SAMPLE, VISITED } from '../sample';
 import { OLD_HOLIDAYS } from '../sample/holidays';
+import { PART_TIMER } from '../sample/partTimer';
 import { store } from '../sample/store';
 import { focusAt } from '../sample/tools';
 import { createPhone, type Phone } from '../standIns';
@@ -25,6 +26,7 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
     store(phone, { ...SAMPLE, focusSessions: [running, ...(SAMPLE.focusSessions ?? [])] });
     phone.notifier.permission = 'denied';
   }
+  if (data === 'part-time') store(phone, PART_TIMER);
   if (data === 'empty') store(phone, {});
   if (data === 'old-holidays') store(phone, OLD_HOLIDAYS);
   if (data === 'arrived' || data === 'revoked') {

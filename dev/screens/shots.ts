@@ -3,6 +3,7 @@ import { holdAndDrag, scrollTo, tap, type, type Step } from '../pageActions';
 export type Shot = { name: string; query?: string; steps?: Step[] };
 
 const EMPTY = 'data=empty';
+const PART_TIME = 'data=part-time';
 const NEGLECTED = 'data=neglected';
 const RING = /^September: /;
 
@@ -50,6 +51,55 @@ export const SHOTS: Shot[] = [
   { name: 'settings-weekend', steps: NEW_WEEKEND },
   { name: 'settings-weekend-next-month', steps: WEEKEND_FROM_NEXT_MONTH },
   { name: 'weekend-next-month', steps: [...WEEKEND_FROM_NEXT_MONTH, tap(/^Weekend days/)] },
+  { name: 'details-today', query: PART_TIME },
+  { name: 'details-calendar', query: PART_TIME, steps: [tap('Calendar')] },
+  {
+    name: 'details-unlogged',
+    query: PART_TIME,
+    steps: [tap('Calendar'), tap(/^Monday 14 September/)],
+  },
+  {
+    name: 'details-logged',
+    query: PART_TIME,
+    steps: [tap('Calendar'), tap(/^Monday 14 September/), tap('Office')],
+  },
+  {
+    name: 'details-half',
+    query: PART_TIME,
+    steps: [tap('Calendar'), tap(/^Tuesday 15 September/), tap('Half day'), tap('Sick')],
+  },
+  {
+    name: 'details-day-off',
+    query: PART_TIME,
+    steps: [tap('Calendar'), tap(/^Friday 18 September/)],
+  },
+  {
+    name: 'details-over-limit',
+    query: PART_TIME,
+    steps: [
+      tap('Calendar'),
+      tap('Next month'),
+      tap('Select Mondays'),
+      tap('Select Tuesdays'),
+      tap('Select Wednesdays'),
+      tap('Select Thursdays'),
+      tap('Plan WFH'),
+    ],
+  },
+  { name: 'details-settings', query: PART_TIME, steps: [tap('Settings')] },
+  { name: 'details-days-off-empty', query: EMPTY, steps: [tap('Settings'), tap(/^Days off/)] },
+  {
+    name: 'details-days-off',
+    query: PART_TIME,
+    steps: [
+      tap('Settings'),
+      tap(/^Days off/),
+      tap('One day every other week'),
+      scrollTo('Saved patterns'),
+    ],
+  },
+  { name: 'details-home-empty', query: EMPTY, steps: [tap('Settings'), tap(/^Home hours/)] },
+  { name: 'details-home', query: PART_TIME, steps: [tap('Settings'), tap(/^Home hours/)] },
   { name: 'settings-privacy', steps: [tap('Settings'), tap('Privacy')] },
   { name: 'insights', steps: [tap('Insights')] },
   { name: 'insights-foot', steps: [tap('Insights'), scrollTo('Work patterns')] },

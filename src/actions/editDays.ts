@@ -1,7 +1,9 @@
+import isEqual from 'fast-deep-equal';
+
 import { commit } from './commit';
 import { extendHolidayListForLog } from './holidays';
 import type { Services } from './services';
-import type { CalendarDay } from '../core/attendance/calendar';
+import { shareOf, type CalendarDay } from '../core/attendance/calendar';
 import {
   assertAllowed,
   whyNotPlan,
@@ -9,46 +11,83 @@ import {
   whyNotWorked,
   type SkipReason,
 } from '../core/attendance/dayRules';
-import type { Status } from '../core/attendance/types';
+import {
+  hasStatus,
+  stampedHours,
+  withFittingDetails,
+  withStatuses,
+  type EntryDetails,
+} from '../core/attendance/details';
+import { passesLimit, type HomeDayUse } from '../core/attendance/homeDayLimit';
+import type { DayEntry, Status } from '../core/attendance/types';
+import type { Settings } from '../core/settings/settings';
 import { readClock, type Moment } from '../core/time/clock';
-import type { Day } from '../core/time/days';
+import { yearOf, type Day } from '../core/time/days';
 import type { Database } from '../db/database';
 import { deleteDays, restoreDays } from '../db/dayRows';
 import { readDates } from '../db/days';
-import { insertEntries, updateEntries } from '../db/entries';
+import { insertEntries, updateEntries, type EntryFields } from '../db/entries';
+import { readHomeDayUse } from '../db/homeDays';
 import { markOverruled } from '../db/overruledDays';
 import { upsertPlans } from '../db/plans';
+import { readSettings } from '../db/settings';
 
-export type Edit = { changed: Day[]; skipped: SkipReason[]; undo: () => void };
+export type Edit = {
+  changed: Day[];
+  skipped: SkipReason[];
+  /** Set if the edit added a home day to a year that is now over the user's limit. */
+  overLimit: HomeDayUse | undefined;
+  undo: () => void;
+};
 
 type Steps = {
   whyNot?: (day: CalendarDay, today: Day) => SkipReason | null;
   isNeeded: (day: CalendarDay) => boolean;
-  apply: (tx: Database, days: CalendarDay[], now: Moment) => void;
+  /** The status that the edit logs or plans, if any. */
+  status?: Status | null;
+  apply: (tx: Database, days: CalendarDay[], now: Moment, settings: Settings) => void;
 };
-
-const NO_VISIT = { officeName: null, arrivedAt: null, leftAt: null };
-const NO_DETAILS = { kind: null, otherHalf: null, homeHours: null };
 
 const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 
+function findOverLimit(
+  db: Database,
+  homeDays: CalendarDay[],
+  limit: number | null,
+  today: Day,
+): HomeDayUse | undefined {
+  if (limit === null) return undefined;
+  const added = homeDays.filter((day) => shareOf(day, 'wfh') === 0);
+  const years = [...new Set(toDates(added).map(yearOf))];
+  return years.map((year) => readHomeDayUse(db, year, limit, today)).find(passesLimit);
+}
+
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
-function editDays(services: Services, dates: Day[], { whyNot, isNeeded, apply }: Steps): Edit {
+function editDays(services: Services, dates: Day[], steps: Steps): Edit {
+  const { whyNot, isNeeded, status, apply } = steps;
   const { db, clock } = services;
   const now = readClock(clock);
-  const days = readDates(db, dates, now.today);
+  const settings = readSettings(db);
+  const days = readDates(db, dates, now.today, settings);
   const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
   if (skipped.length === days.length) assertAllowed(skipped);
 
   const allowed = days.filter((day) => !whyNot?.(day, now.today));
   const before = allowed.filter(isNeeded);
+  let overLimit: Edit['overLimit'];
   commit(services, 'attendance', (tx) => {
-    apply(tx, before, now);
+    apply(tx, before, now, settings);
     // Confirming a detected day changes nothing in it, but Auto mode must not withdraw it now.
     markOverruled(tx, toDates(allowed.filter(({ entry }) => entry?.source === 'auto')));
+    if (status === 'wfh') overLimit = findOverLimit(tx, before, settings.homeDayLimit, now.today);
   });
   const undo = (): void => commit(services, 'attendance', (tx) => restoreDays(tx, before));
-  return { changed: toDates(before), skipped, undo };
+  return { changed: toDates(before), skipped, overLimit, undo };
+}
+
+function manualEntry(status: Status, { usualHomeHours }: Settings): EntryFields {
+  const homeHours = stampedHours({ status, otherHalf: null }, usualHomeHours);
+  return { status, source: 'manual', homeHours };
 }
 
 /** Logs by hand. Each day keeps its note unless one is given. */
@@ -58,22 +97,31 @@ export function logDays(
   status: Status,
   note?: string | null,
 ): Edit {
-  const fields = { status, source: 'manual', note } as const;
+  // A drag across a holiday or a day off doesn't mean that it was worked, nor across a half day
+  // that it was whole. On its own, such a day takes the status.
+  const isAlone = dates.length === 1;
+  const differs = (entry: DayEntry): boolean =>
+    entry.status !== status || (isAlone && entry.otherHalf !== null);
+
+  function corrected(entry: DayEntry, { usualHomeHours }: Settings): DayEntry {
+    const otherHalf = hasStatus(entry, status) ? null : entry.otherHalf;
+    return withStatuses(entry, { status, otherHalf }, usualHomeHours);
+  }
+
   extendHolidayListForLog(services, dates);
   return editDays(services, dates, {
-    // A drag across a holiday or a day off doesn't mean that it was worked. Alone, it can be logged.
-    whyNot: (day, today) =>
-      (dates.length > 1 ? whyNotWorked(day) : null) ?? whyNotSetStatus(day, today),
+    whyNot: (day, today) => (isAlone ? null : whyNotWorked(day)) ?? whyNotSetStatus(day, today),
     isNeeded: ({ entry }) =>
-      entry?.status !== status || (note !== undefined && note !== entry.note),
-    apply(tx, days, now) {
+      !entry || differs(entry) || (note !== undefined && note !== entry.note),
+    status,
+    apply(tx, days, now, settings) {
+      for (const entry of days.flatMap((day) => day.entry ?? [])) {
+        // The same status again keeps its source: a detected day is better evidence.
+        const fields = differs(entry) ? corrected(entry, settings) : {};
+        updateEntries(tx, [entry.date], { ...fields, note }, now);
+      }
       const unlogged = days.filter(({ entry }) => !entry);
-      const corrected = days.filter(({ entry }) => entry && entry.status !== status);
-      // The same status again keeps its source: a detected day is better evidence.
-      const confirmed = days.filter(({ entry }) => entry?.status === status);
-      updateEntries(tx, toDates(corrected), { ...fields, ...NO_VISIT, ...NO_DETAILS }, now);
-      updateEntries(tx, toDates(confirmed), { note }, now);
-      insertEntries(tx, unlogged, fields, now);
+      insertEntries(tx, unlogged, { ...manualEntry(status, settings), note }, now);
     },
   });
 }
@@ -82,14 +130,33 @@ export function logDays(
 export function answerCheckIn(services: Services, date: Day, status: Status): Edit {
   return editDays(services, [date], {
     isNeeded: () => true,
-    apply: (tx, days, now) => insertEntries(tx, days, { status, source: 'manual' }, now),
+    status,
+    apply: (tx, days, now, settings) => insertEntries(tx, days, manualEntry(status, settings), now),
   });
 }
 
-export function setDayNote(services: Services, date: Day, note: string | null): Edit {
+/** Gives a logged day a second status, or with null makes it whole again. */
+export function setOtherHalf(services: Services, date: Day, otherHalf: Status | null): Edit {
   return editDays(services, [date], {
-    isNeeded: ({ entry }) => entry !== undefined,
-    apply: (tx, days, now) => updateEntries(tx, toDates(days), { note }, now),
+    isNeeded: ({ entry }) => entry !== undefined && entry.otherHalf !== otherHalf,
+    status: otherHalf,
+    apply(tx, [day], now, { usualHomeHours }) {
+      if (!day?.entry) return;
+      updateEntries(tx, [date], withStatuses(day.entry, { otherHalf }, usualHomeHours), now);
+    },
+  });
+}
+
+/** The entry keeps its source, and the day on which it was recorded. */
+export function setEntryDetails(services: Services, date: Day, details: EntryDetails): Edit {
+  const edited = (entry: DayEntry): DayEntry => withFittingDetails({ ...entry, ...details });
+  return editDays(services, [date], {
+    isNeeded: ({ entry }) => entry !== undefined && !isEqual(edited(entry), entry),
+    apply(tx, [day], now) {
+      if (!day?.entry) return;
+      const { note, kind, homeHours } = edited(day.entry);
+      updateEntries(tx, [date], { note, kind, homeHours }, now);
+    },
   });
 }
 
@@ -100,6 +167,7 @@ export function planDays(services: Services, dates: Day[], plannedStatus: Status
     whyNot: (day, today) =>
       keepsLeave && day.kind === 'bookedLeave' ? 'on leave' : whyNotPlan(day, today),
     isNeeded: ({ plan }) => plan?.plannedStatus !== plannedStatus,
+    status: plannedStatus,
     apply: (tx, days, now) => upsertPlans(tx, days, plannedStatus, now),
   });
 }

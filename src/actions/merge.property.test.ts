@@ -4,7 +4,7 @@ import type {} from './attendance';
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
-import { clearDays, logDays, planDays, setDayNote } from './editDays';
+import { clearDays, logDays, planDays, setEntryDetails, setOtherHalf } from './editDays';
 import { chooseHolidayList, removeHolidayList } from './holidays';
 import { readReport } from './report';
 import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
@@ -34,6 +34,7 @@ import { upsertSecrets } from '../db/secrets';
 import { updateSettings } from '../db/settings';
 import type {} from '../db/targets';
 import { changeWeekend } from '../db/weekends';
+import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 
 // Few keys, so that edits often meet on one record. 31 August is a holiday in England alone.
 const pastDay = fc.constantFrom('2026-03-02', '2026-07-03', '2026-08-31', '2026-09-16');
@@ -75,7 +76,17 @@ const EDITS = {
   ],
   leave: [(phone, date) => logDeparture(phone, nowOn(phone, date)), pastDay],
   passBy: [(phone, date) => withdrawArrival(phone, nowOn(phone, date)), pastDay],
-  dayNote: [setDayNote, pastDay, fc.option(words, { freq: 2 })],
+  dayNote: [
+    (phone, date, note) => setEntryDetails(phone, date, { note }),
+    pastDay,
+    fc.option(words, { freq: 2 }),
+  ],
+  details: [
+    setEntryDetails,
+    pastDay,
+    fc.constantFrom({ kind: 'sick' }, { kind: 'travel' }, { kind: null }, { homeHours: 7.6 }),
+  ],
+  otherHalf: [setOtherHalf, pastDay, fc.option(status)],
   plan: [
     (phone, date, to) => planDays(phone, [date], to),
     comingDay,

@@ -1,22 +1,29 @@
 import { between } from 'drizzle-orm/sql';
 
+
 import type { Database } from './database';
 import { readDaysOffPatterns } from './daysOff';
 import { entries, holidays, pastWeekends, plans } from './schema';
 import { readSettings } from './settings';
 import { calendarDays, type CalendarDay } from '../core/attendance/calendar';
 import { UserError } from '../core/input/errors';
+import type { Settings } from '../core/settings/settings';
 import { monthOf, type Day } from '../core/time/days';
 import { rangeAround, type DayRange } from '../core/time/ranges';
 
 /** Every query is a range on a primary key, so its cost ignores the rest of the history. */
-export function readDays(db: Database, range: DayRange, today: Day): CalendarDay[] {
+export function readDays(
+  db: Database,
+  range: DayRange,
+  today: Day,
+  settings: Settings = readSettings(db),
+): CalendarDay[] {
   const { first, last } = range;
   const months = between(pastWeekends.month, monthOf(first), monthOf(last));
   return calendarDays(
     {
       range,
-      weekendDays: readSettings(db).weekendDays,
+      weekendDays: settings.weekendDays,
       pastWeekends: db.select().from(pastWeekends).where(months).all(),
       entries: db
         .select()
@@ -39,11 +46,18 @@ export function readDays(db: Database, range: DayRange, today: Day): CalendarDay
   );
 }
 
-/** The given dates, in calendar order. */
-export function readDates(db: Database, dates: Day[], today: Day): CalendarDay[] {
+/** The given dates, in calendar order. A caller that has read the settings can hand them in. */
+export function readDates(
+  db: Database,
+  dates: Day[],
+  today: Day,
+  settings?: Settings,
+): CalendarDay[] {
   if (dates.length === 0) return [];
   const wanted = new Set(dates);
-  const days = readDays(db, rangeAround(dates), today).filter(({ date }) => wanted.has(date));
+  const days = readDays(db, rangeAround(dates), today, settings).filter(({ date }) =>
+    wanted.has(date),
+  );
   if (days.length !== wanted.size) throw new UserError('That is not a date.');
   return days;
 }

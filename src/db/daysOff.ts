@@ -1,9 +1,15 @@
-import { between, lte, max, sql } from 'drizzle-orm';
+import { and, between, eq, lte, max, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { daysOff } from './schema';
+import { daysOff, holidays } from './schema';
+import { readSettings } from './settings';
+import { whyNotDaysOff } from '../core/attendance/daysOff';
 import type { DaysOffPattern } from '../core/attendance/types';
+import { UserError } from '../core/input/errors';
+import type { Day } from '../core/time/days';
 import type { DayRange } from '../core/time/ranges';
+import { KIND_NAMES } from '../core/wording/days';
+
 
 /** The patterns that hold on any day of the range, in order. */
 export function readDaysOffPatterns(db: Database, { first, last }: DayRange): DaysOffPattern[] {
@@ -17,4 +23,35 @@ export function readDaysOffPatterns(db: Database, { first, last }: DayRange): Da
     .where(between(daysOff.from, sql`coalesce((${inForce}), ${first})`, last))
     .orderBy(daysOff.from)
     .all();
+}
+
+export function listDaysOffPatterns(db: Database): DaysOffPattern[] {
+  return db.select().from(daysOff).orderBy(daysOff.from).all();
+}
+
+/** Replaces any pattern that begins on the same day. Refuses one that leaves no working day. */
+export function upsertDaysOffPattern(db: Database, pattern: DaysOffPattern): void {
+  const reason = whyNotDaysOff(pattern, readSettings(db).weekendDays);
+  if (reason) throw new UserError(reason);
+  db.insert(daysOff)
+    .values(pattern)
+    .onConflictDoUpdate({ target: daysOff.from, set: pattern })
+    .run();
+}
+
+export function deleteDaysOffPattern(db: Database, from: Day): void {
+  db.delete(daysOff).where(eq(daysOff.from, from)).run();
+}
+
+/** A single day off is a row among the holidays. A real holiday on that date is left alone. */
+export function setSingleDayOff(db: Database, date: Day, isOff: boolean): void {
+  if (isOff)
+    db.insert(holidays)
+      .values({ date, name: KIND_NAMES.dayOff, dayOff: true })
+      .onConflictDoNothing()
+      .run();
+  else
+    db.delete(holidays)
+      .where(and(eq(holidays.date, date), eq(holidays.dayOff, true)))
+      .run();
 }

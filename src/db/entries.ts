@@ -8,7 +8,7 @@ import type { DayEntry } from '../core/attendance/types';
 import type { Moment } from '../core/time/clock';
 import { monthOf, type Day, type Month } from '../core/time/days';
 
-type EntryFields = Pick<DayEntry, 'status' | 'source'> &
+export type EntryFields = Pick<DayEntry, 'status' | 'source'> &
   Partial<Omit<DayEntry, 'date' | 'createdAt' | 'updatedAt' | 'recordedOn'>>;
 
 export function firstEntryDate(db: Database): Day | null {

@@ -28,6 +28,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Targets" getComponent={() => require('../screens/Targets').default} />
           <Stack.Screen name="Weekend" getComponent={() => require('../screens/Weekend').default} />
+          <Stack.Screen name="DaysOff" getComponent={() => require('../screens/DaysOff').default} />
+          <Stack.Screen
+            name="HomeWorking"
+            getComponent={() => require('../screens/HomeWorking').default}
+          />
           <Stack.Screen name="Report" getComponent={() => require('../screens/Report').default} />
           <Stack.Screen name="Office" getComponent={() => require('../screens/Office').default} />
           <Stack.Screen

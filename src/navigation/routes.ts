@@ -19,6 +19,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Targets: { thisPeriodOnly: boolean } | undefined;
   Weekend: undefined;
+  DaysOff: undefined;
+  HomeWorking: undefined;
   Report: Period;
   Office: undefined;
   AutoSetup: undefined;

@@ -6,26 +6,30 @@ import {
   clearDays,
   logDays,
   planDays,
-  setDayNote,
+  setEntryDetails,
+  setOtherHalf,
   type Edit,
 } from '../actions/editDays';
 import type { Services } from '../actions/services';
 import { readDatesToPlan } from '../actions/targets';
-import type { Status } from '../core/attendance/types';
+import type { EntryDetails } from '../core/attendance/details';
+import type { DayEntry, Status } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
 import { tripVerdict } from '../core/targets/advice';
 import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
-import { KIND_NAMES, skippedText } from '../core/wording/days';
+import { ENTRY_KIND_NAMES, KIND_NAMES, skippedText, statusesText } from '../core/wording/days';
+import { homeHoursText, overLimitText } from '../core/wording/homeDays';
 
 /** Each edit returns whether it was saved. */
 type DayActions = {
   logToday: (status: Status) => boolean;
   log: (dates: Day[], status: Status, note?: string | null) => boolean;
   answerCheckIn: (date: Day, status: Status) => boolean;
-  saveNote: (date: Day, note: string | null) => boolean;
+  saveOtherHalf: (entry: DayEntry, otherHalf: Status | null) => boolean;
+  saveDetails: (date: Day, details: EntryDetails) => boolean;
   plan: (dates: Day[], plannedStatus: Status) => boolean;
   planForTarget: () => boolean;
   clear: (dates: Day[]) => boolean;
@@ -44,17 +48,27 @@ function tripText({ db, clock, readLocale }: Services): string {
   return verdict ? `. ${verdict}` : '';
 }
 
+function detailsOutcome({ note, kind, homeHours }: EntryDetails): string {
+  const outcomes = [
+    kind !== undefined && (kind ? `marked as ${ENTRY_KIND_NAMES[kind]}` : 'is no longer marked'),
+    homeHours !== undefined && `has ${homeHours ? homeHoursText(homeHours) : 'no home hours now'}`,
+    note !== undefined && (note ? 'has a new note' : 'has no note now'),
+  ];
+  return outcomes.filter(Boolean).join(' and ');
+}
+
 export function useDayActions(): DayActions {
   const { clock } = useServices();
   const save = useSave();
 
   function edit(outcome: string, action: (services: Services) => Edit, isTrip = false): boolean {
     return save((services) => {
-      const { changed, skipped, undo } = action(services);
+      const { changed, skipped, overLimit, undo } = action(services);
       services.haptics.tick().catch(services.logError);
       if (changed.length > 0)
         return {
           message: `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}${isTrip ? tripText(services) : ''}`,
+          warning: overLimit && overLimitText(overLimit),
           undo,
         };
       // With nothing skipped either, it was a double tap, and the first tap's Undo stays.
@@ -70,10 +84,12 @@ export function useDayActions(): DayActions {
     logToday: (status) => log([readClock(clock).today], status),
     answerCheckIn: (date, status) =>
       edit(`logged as ${KIND_NAMES[status]}`, (services) => answerCheckIn(services, date, status)),
-    saveNote: (date, note) =>
-      edit(note ? 'has a new note' : 'has no note now', (services) =>
-        setDayNote(services, date, note),
+    saveOtherHalf: ({ date, status }, otherHalf) =>
+      edit(`logged as ${statusesText({ status, otherHalf })}`, (services) =>
+        setOtherHalf(services, date, otherHalf),
       ),
+    saveDetails: (date, details) =>
+      edit(detailsOutcome(details), (services) => setEntryDetails(services, date, details)),
     plan: (dates, plannedStatus) =>
       edit(
         PLAN_OUTCOMES[plannedStatus],

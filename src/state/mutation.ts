@@ -6,7 +6,7 @@ import type { Services } from '../actions/services';
 
 export const NOT_SAVED = 'Couldn’t save. Nothing was changed.';
 
-type Success = { message: string; undo?: () => void };
+type Success = { message: string; warning?: string; undo?: () => void };
 
 /** Runs a write, and returns whether it was saved. Its message or its failure gets a snackbar. */
 export function useSave(): (write: (services: Services) => Success | void) => boolean {
@@ -16,8 +16,13 @@ export function useSave(): (write: (services: Services) => Success | void) => bo
 
   return function save(write) {
     try {
-      const { message, undo } = write(services) ?? {};
-      if (message) show({ message, tone: 'done', undo: undo && (() => save(undo)) });
+      const { message, warning, undo } = write(services) ?? {};
+      if (message)
+        show({
+          message: warning ? `${message}. ${warning}` : message,
+          tone: warning ? 'warning' : 'done',
+          undo: undo && (() => save(undo)),
+        });
       return true;
     } catch (error) {
       showError(error, NOT_SAVED);

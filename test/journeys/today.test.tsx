@@ -116,7 +116,7 @@ test('when leave puts a days target out of reach, Today offers to change this mo
 test('a day in the week strip can be logged', async () => {
   await openApp();
 
-  await tap(/^Monday 14 September/, 'WFH');
+  await tap(/^Monday 14 September/, 'WFH', 'Done');
 
   expect(control('Monday 14 September, WFH')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dayLook, selectedLook, todayLook } from './dayLooks';
+import { cellLook, selectedLook } from './dayLooks';
 import type { CalendarDay } from '../../core/attendance/calendar';
 import { dayOfMonth } from '../../core/time/days';
 import { dayTitle } from '../../core/wording/dates';
@@ -31,10 +31,9 @@ export const DayCell = memo(function DayCell({
 }: Props): ReactElement {
   const palette = usePalette();
   const locale = useLocale();
-  const resting = isToday
-    ? todayLook(day.kind, day.entry?.status, palette)
-    : dayLook(day.kind, palette);
-  const look = isSelected ? selectedLook(palette) : resting;
+  const look = isSelected ? selectedLook(palette) : cellLook(day, isToday, palette);
+  const { otherHalf } = look;
+  const iconSize = otherHalf ? 13 : 15;
   const hasNote = hasLinkedNote || Boolean(day.entry?.note);
   const spoken = [
     dayTitle(day.date, locale),
@@ -55,11 +54,17 @@ export const DayCell = memo(function DayCell({
       style={styles.slot}
     >
       <View style={[styles.cell, look.box]}>
-        <Text tone={look.tone} strong={day.kind !== 'weekend'} tight>
+        {otherHalf && <View style={[styles.otherHalf, otherHalf.box]} />}
+        <Text
+          tone={otherHalf && !isToday ? 'text' : look.tone}
+          strong={day.kind !== 'weekend'}
+          tight
+        >
           {dayOfMonth(day.date)}
         </Text>
-        <View style={styles.icon}>
-          {look.icon && <Icon name={look.icon} size={15} tone={look.tone} />}
+        <View style={styles.icons}>
+          {look.icon && <Icon name={look.icon} size={iconSize} tone={look.tone} />}
+          {otherHalf?.icon && <Icon name={otherHalf.icon} size={iconSize} tone={otherHalf.tone} />}
         </View>
         {hasNote && (
           <View style={[styles.noteDot, { backgroundColor: inkOf(palette, look.tone) }]} />
@@ -78,6 +83,21 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
-  icon: { height: 16 },
+  otherHalf: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: '50%',
+    borderTopRightRadius: RADIUS.field,
+    borderBottomRightRadius: RADIUS.field,
+  },
+  icons: {
+    height: 16,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
   noteDot: { position: 'absolute', top: 5, right: 5, width: 4, height: 4, borderRadius: 2 },
 });

@@ -1,21 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { DayOffButton } from './DayOffButton';
+import { DetailChips } from './DetailChips';
 import { HolidayButton } from './HolidayButton';
+import { HolidayForm } from './HolidayForm';
+import { HoursField } from './HoursField';
 import { LinkedNotes } from './LinkedNotes';
 import { OfficeVisit } from './OfficeVisit';
 import { StatusButtons } from './StatusButtons';
+import { useDayFields } from './useDayFields';
 import { useHolidayName } from './useHolidayName';
 import type { CalendarDay } from '../../core/attendance/calendar';
-import { isPlanOffered, parseDayNote, whyNotSetStatus } from '../../core/attendance/dayRules';
-import type { Status } from '../../core/attendance/types';
+import { isPlanOffered, whyNotSetStatus } from '../../core/attendance/dayRules';
 import type { Day } from '../../core/time/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
 import { useDayActions } from '../../state/days';
 import { useLocale } from '../../state/stores';
+import { GUTTER } from '../../theme/tokens';
 import { Button } from '../UI/buttons/Button';
 import { Field } from '../UI/forms/Field';
+import { IconText } from '../UI/IconText';
 import { Sheet } from '../UI/overlays/Sheet';
 
 type Props = { day: CalendarDay; today: Day; onClose: () => void };
@@ -24,17 +31,14 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
   const edits = useDayActions();
-  const storedNote = day.entry?.note ?? null;
-  const [noteText, setNoteText] = useState(storedNote ?? '');
-  const [isNoteStranded, setNoteStranded] = useState(false);
+  const fields = useDayFields(day);
   const holidayName = useHolidayName();
+  const [isNamingHoliday, setNamingHoliday] = useState(false);
 
   const status = dayStatusText(day, day.date === today);
-  const note = parseDayNote(noteText);
   const canLog = whyNotSetStatus(day, today) === null;
   const canPlan = isPlanOffered(day, today);
   const clearPlanLabel = day.plan?.plannedStatus === 'leave' ? 'Clear leave' : 'Clear plan';
-  const needsStatus = isNoteStranded && !day.entry;
 
   function closeIf(saved: boolean): boolean {
     const canClose = saved && holidayName.requestClose();
@@ -42,33 +46,19 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
     return canClose;
   }
 
-  function handleLog(picked: Status): void {
-    closeIf(note.ok && edits.log([day.date], picked, note.value));
-  }
-
   // Closing keeps what was typed. If it can't be kept, the sheet stays and offers to discard it.
-  function keepNote(): boolean {
-    const isKept =
-      note.ok &&
-      (note.value === storedNote ||
-        (day.entry !== undefined && edits.saveNote(day.date, note.value)));
-    setNoteStranded(!isKept);
-    return isKept;
-  }
-
-  const handleClose = (): boolean => closeIf(keepNote());
-
-  function discardNote(revertTo: string | null): void {
-    setNoteText(revertTo ?? '');
-    setNoteStranded(false);
-    closeIf(true);
-  }
+  const handleClose = (): boolean => closeIf(fields.save());
 
   // A deleted entry takes its note with it. Clearing a plan leaves a typed note to be dealt with.
   function handleClear(): void {
     if (!edits.clear([day.date])) return;
-    if (day.entry) discardNote(null);
-    else handleClose();
+    if (day.entry) fields.reset();
+    closeIf(day.entry !== undefined || fields.save());
+  }
+
+  function handleHolidayDone(): void {
+    setNamingHoliday(false);
+    if (fields.save()) onClose();
   }
 
   function handleOpenNote(id: string): void {
@@ -82,22 +72,30 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
       onClose={handleClose}
     >
       {day.entry && <OfficeVisit entry={day.entry} />}
-      {canLog && (
-        <>
-          <StatusButtons current={day.entry?.status} onPick={handleLog} tinted />
-          <Field
-            label="Note"
-            placeholder="Optional"
-            value={noteText}
-            onChangeText={setNoteText}
-            returnKeyType="done"
-            onSubmitEditing={day.entry && handleClose}
-            error={note.error ?? (needsStatus ? 'Pick a status to keep this note.' : null)}
-          />
-        </>
+      {canLog && <StatusButtons entry={day.entry} onPick={fields.log} tinted />}
+      {day.entry && <DetailChips entry={day.entry} />}
+      {fields.hours && (
+        <HoursField label="Home hours" onSubmitEditing={handleClose} {...fields.hours} />
       )}
-      {isNoteStranded && (
-        <Button label="Discard note" look="dashed" onPress={() => discardNote(storedNote)} />
+      {canLog && (
+        <Field
+          label="Note"
+          placeholder="Optional"
+          returnKeyType="done"
+          onSubmitEditing={day.entry && handleClose}
+          {...fields.note}
+        />
+      )}
+      {fields.unsaved && (
+        <Button
+          label={`Discard ${fields.unsaved}`}
+          look="dashed"
+          onPress={() => closeIf(fields.discardUnsaved())}
+        />
+      )}
+      {day.entry && <Button label="Done" onPress={handleClose} />}
+      {day.kind === 'dayOff' && !canLog && (
+        <IconText icon="moon" text="If you work this day after all, log it when it comes." />
       )}
       {canPlan && day.kind !== 'planned' && (
         <Button
@@ -125,17 +123,39 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
         />
       )}
       <LinkedNotes date={day.date} onOpen={handleOpenNote} />
-      <HolidayButton day={day} name={holidayName} onDone={() => keepNote() && onClose()} />
-      {(day.entry ?? day.plan) && (
-        <Button
-          label={day.entry ? 'Delete entry' : clearPlanLabel}
-          small
-          icon="trash-outline"
-          look="plain"
-          hue="danger"
-          onPress={handleClear}
+      {isNamingHoliday && (
+        <HolidayForm
+          date={day.date}
+          name={holidayName}
+          onSaved={handleHolidayDone}
+          onDiscarded={handleHolidayDone}
         />
       )}
+      <View style={styles.actions}>
+        <DayOffButton day={day} onDone={handleClose} />
+        {!isNamingHoliday && (
+          <HolidayButton day={day} onMark={() => setNamingHoliday(true)} onRemoved={handleClose} />
+        )}
+        {(day.entry ?? day.plan) && (
+          <Button
+            label={day.entry ? 'Delete entry' : clearPlanLabel}
+            small
+            icon="trash-outline"
+            look="plain"
+            hue="danger"
+            onPress={handleClear}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -GUTTER,
+  },
+});

@@ -1,36 +1,27 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { HolidayForm } from './HolidayForm';
-import type { HolidayName } from './useHolidayName';
 import type { CalendarDay } from '../../core/attendance/calendar';
 import { useHolidayActions } from '../../state/holidays';
 import { Button } from '../UI/buttons/Button';
 
-type Props = { day: CalendarDay; name: HolidayName; onDone: () => void };
+type Props = { day: CalendarDay; onMark: () => void; onRemoved: () => void };
 
-export function HolidayButton({ day: { date, holiday }, name, onDone }: Props): ReactElement {
+export function HolidayButton({
+  day: { holiday, dayOff },
+  onMark,
+  onRemoved,
+}: Props): ReactElement | null {
   const { unmarkHoliday } = useHolidayActions();
-  const [isNaming, setNaming] = useState(false);
+  // A date holds one mark at most.
+  if (dayOff === 'single') return null;
 
-  if (holiday)
-    return (
-      <Button
-        label="Not a holiday"
-        icon="flag-outline"
-        look="plain"
-        small
-        onPress={() => unmarkHoliday(holiday) && onDone()}
-      />
-    );
-  if (isNaming)
-    return <HolidayForm date={date} name={name} onSaved={onDone} onDiscarded={onDone} />;
   return (
     <Button
-      label="Mark as holiday"
+      label={holiday ? 'Not a holiday' : 'Mark as holiday'}
       icon="flag-outline"
       look="plain"
       small
-      onPress={() => setNaming(true)}
+      onPress={holiday ? () => unmarkHoliday(holiday) && onRemoved() : onMark}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STATUS_LOOKS } from './dayLooks';
-import { STATUSES, type Status } from '../../core/attendance/types';
+import { statusIcon, STATUS_LOOKS } from './dayLooks';
+import { hasStatus } from '../../core/attendance/details';
+import { STATUSES, type DayEntry, type Status } from '../../core/attendance/types';
 import { KIND_NAMES } from '../../core/wording/days';
 import type { Hue, Tone } from '../../theme/palette';
 import { RADIUS } from '../../theme/tokens';
@@ -12,14 +13,14 @@ import { Icon } from '../UI/Icon';
 import { Text } from '../UI/Text';
 
 type Props = {
-  current: Status | undefined;
+  entry: DayEntry | undefined;
   onPick: (status: Status) => void;
   /** For a sheet, where a surface-coloured button would vanish. */
   tinted?: boolean;
   disabled?: boolean;
 };
 
-export function StatusButtons({ current, onPick, tinted, disabled }: Props): ReactElement {
+export function StatusButtons({ entry, onPick, tinted, disabled }: Props): ReactElement {
   const palette = usePalette();
 
   function lookOf(hue: Hue, selected: boolean): { backgroundColor: string; tone: Tone } {
@@ -31,13 +32,14 @@ export function StatusButtons({ current, onPick, tinted, disabled }: Props): Rea
   return (
     <View style={[styles.row, disabled && styles.faded]}>
       {STATUSES.map((status) => {
-        const { icon, hue } = STATUS_LOOKS[status];
-        const selected = status === current;
-        const { backgroundColor, tone } = lookOf(hue, selected);
+        const selected = entry !== undefined && hasStatus(entry, status);
+        const isHalf = selected && entry.otherHalf !== null;
+        const { backgroundColor, tone } = lookOf(STATUS_LOOKS[status].hue, selected);
         return (
           <Touchable
             key={status}
-            aria-label={KIND_NAMES[status]}
+            aria-label={isHalf ? `${KIND_NAMES[status]}, half day` : KIND_NAMES[status]}
+            accessibilityHint={isHalf ? 'Makes it the whole day' : undefined}
             aria-selected={selected}
             disabled={disabled}
             onPress={() => onPick(status)}
@@ -47,13 +49,13 @@ export function StatusButtons({ current, onPick, tinted, disabled }: Props): Rea
               !tinted && !disabled && { boxShadow: palette.shadow },
             ]}
           >
-            <Icon name={icon} size={30} tone={tone} />
+            <Icon name={statusIcon(status, entry)} size={30} tone={tone} />
             <Text variant="row" tone={tone} strong tight>
-              {KIND_NAMES[status]}
+              {isHalf ? `½ ${KIND_NAMES[status]}` : KIND_NAMES[status]}
             </Text>
             {selected && (
               <View style={styles.tick}>
-                <Icon name="checkmark-circle" tone={tone} />
+                <Icon name={isHalf ? 'contrast' : 'checkmark-circle'} tone={tone} />
               </View>
             )}
           </Touchable>

@@ -7,13 +7,21 @@ import { useLocale } from '../../state/stores';
 import { Group } from '../UI/layout/Group';
 import { CheckRow } from '../UI/layout/Row';
 
-type Props = { chosen: Weekday[]; onChange: (chosen: Weekday[]) => void };
+type Props = {
+  chosen: Weekday[];
+  /** Left out of the list, unless they are chosen. */
+  hidden?: Weekday[];
+  onChange: (chosen: Weekday[]) => void;
+};
 
-export function WeekdayChecklist({ chosen, onChange }: Props): ReactElement {
+export function WeekdayChecklist({ chosen, hidden = [], onChange }: Props): ReactElement {
   const { firstWeekday } = useLocale();
+  const shown = weekOrder(firstWeekday).filter(
+    (weekday) => chosen.includes(weekday) || !hidden.includes(weekday),
+  );
   return (
     <Group>
-      {weekOrder(firstWeekday).map((weekday) => (
+      {shown.map((weekday) => (
         <CheckRow
           key={weekday}
           role="checkbox"

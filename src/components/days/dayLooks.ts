@@ -1,7 +1,8 @@
 import type { ViewStyle } from 'react-native';
 
-import type { DayKind } from '../../core/attendance/calendar';
-import type { Status } from '../../core/attendance/types';
+import type { CalendarDay, DayKind } from '../../core/attendance/calendar';
+import { entryKindFor } from '../../core/attendance/details';
+import type { DayEntry, EntryKind, Status } from '../../core/attendance/types';
 import type { Hue, Palette, Tone } from '../../theme/palette';
 import { dashed, solid } from '../../theme/tokens';
 import type { IconName } from '../UI/Icon';
@@ -11,6 +12,19 @@ export const STATUS_LOOKS: Record<Status, { icon: IconName; hue: Hue }> = {
   wfh: { icon: 'home', hue: 'teal' },
   leave: { icon: 'airplane', hue: 'accent' },
 };
+
+export const ENTRY_KIND_ICONS: Record<EntryKind, IconName> = {
+  otherSite: 'location',
+  travel: 'train',
+  sick: 'medkit',
+  other: 'ellipsis-horizontal-circle',
+};
+
+/** The status's icon, or that of the kind that the entry gives it. */
+export function statusIcon(status: Status, entry: DayEntry | undefined): IconName {
+  const kind = entry && entryKindFor(entry, status);
+  return kind ? ENTRY_KIND_ICONS[kind] : STATUS_LOOKS[status].icon;
+}
 
 type DayLook = { box: ViewStyle; tone: Tone; icon?: IconName };
 
@@ -42,22 +56,37 @@ export function dayLook(kind: DayKind, palette: Palette): DayLook {
   }
 }
 
+/** A half day's cell has a second look, for its right side. */
+type CellLook = DayLook & { otherHalf?: DayLook };
+
 /** Today is filled once it is logged, and outlined until then. */
-export function todayLook(kind: DayKind, status: Status | undefined, palette: Palette): DayLook {
-  const look = dayLook(kind, palette);
-  if (status) {
+export function cellLook(
+  { kind, entry }: CalendarDay,
+  isToday: boolean,
+  palette: Palette,
+): CellLook {
+  if (!entry) {
+    const look = dayLook(kind, palette);
+    return isToday
+      ? { ...look, box: { ...look.box, ...solid(palette.text), borderWidth: 2 } }
+      : look;
+  }
+
+  function lookOf(status: Status): DayLook {
+    const icon = statusIcon(status, entry);
+    if (!isToday) return { ...dayLook(status, palette), icon };
     return {
-      ...look,
       box: { backgroundColor: palette[STATUS_LOOKS[status].hue].ink },
       tone: 'onFill',
+      icon,
     };
   }
   return {
-    ...look,
-    box: { ...look.box, ...solid(palette.text), borderWidth: 2 },
+    ...lookOf(entry.status),
+    otherHalf: entry.otherHalf ? lookOf(entry.otherHalf) : undefined,
   };
 }
 
-export function selectedLook(palette: Palette): DayLook {
+export function selectedLook(palette: Palette): CellLook {
   return { box: { backgroundColor: palette.text }, tone: 'onFill', icon: 'checkmark-circle' };
 }

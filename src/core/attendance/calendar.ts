@@ -1,5 +1,5 @@
 import { isOffUnder } from './daysOff';
-import { hasStatus } from './details';
+import { entryShare } from './details';
 import type { DayEntry, DaysOffPattern, Plan, Status } from './types';
 import type { Holiday } from '../holidays/types';
 import { monthOf, type Day, type Month, type Weekday } from '../time/days';
@@ -59,7 +59,7 @@ export function isAvailable({ kind }: CalendarDay): boolean {
 
 /** How much of the day counts as the status: 1, 0.5 or 0. */
 export function shareOf({ kind, entry }: CalendarDay, status: Status): number {
-  if (entry?.otherHalf) return hasStatus(entry, status) ? 0.5 : 0;
+  if (entry) return entryShare(entry, status);
   return kind === status ? 1 : 0;
 }
 

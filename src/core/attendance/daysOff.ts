@@ -1,5 +1,10 @@
+import { whyNotWeekend } from './dayRules';
 import type { DaysOffPattern } from './types';
-import { daysBetween, weekdayOf, type Day, type Weekday } from '../time/days';
+import { daysBetween, shiftDay, weekdayOf, type Day, type Weekday } from '../time/days';
+
+export function areFortnightsApart(a: Day, b: Day): boolean {
+  return daysBetween(a, b) % 14 === 0;
+}
 
 /** Makes a test of whether a date is off. The patterns must be in order. */
 export function isOffUnder(patterns: DaysOffPattern[]): (date: Day, weekday: Weekday) => boolean {
@@ -15,6 +20,26 @@ export function isOffUnder(patterns: DaysOffPattern[]): (date: Day, weekday: Wee
     const { weekdays, everyOtherWeek, alternateWeekday } = pattern;
     if (weekdays.includes(weekday)) return true;
     if (everyOtherWeek === null || weekday !== alternateWeekday) return false;
-    return daysBetween(everyOtherWeek, date) % 14 === 0;
+    return areFortnightsApart(everyOtherWeek, date);
   };
+}
+
+/** What holds on that date, as a pattern that begins there. The patterns must be in order. */
+export function patternOn(patterns: DaysOffPattern[], from: Day): DaysOffPattern {
+  const inForce = patterns.findLast((pattern) => pattern.from <= from);
+  return { weekdays: [], everyOtherWeek: null, ...inForce, from };
+}
+
+export function hasDaysOff({ weekdays, everyOtherWeek }: DaysOffPattern): boolean {
+  return weekdays.length > 0 || everyOtherWeek !== null;
+}
+
+export function whyNotDaysOff({ weekdays }: DaysOffPattern, weekendDays: Weekday[]): string | null {
+  return whyNotWeekend([...weekendDays, ...weekdays]);
+}
+
+/** The weekday's first two dates from a day on. Every other week starts with one of them. */
+export function firstTwoDates(weekday: Weekday, from: Day): [Day, Day] {
+  const first = shiftDay(from, (weekday - weekdayOf(from) + 7) % 7);
+  return [first, shiftDay(first, 7)];
 }

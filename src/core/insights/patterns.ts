@@ -1,5 +1,6 @@
 import type { TrendPoint } from './insights';
 import type { CalendarDay } from '../attendance/calendar';
+import { countDays } from '../attendance/counts';
 import type { Weekday } from '../time/days';
 import { weekOrder } from '../time/weeks';
 import { listText, percentText } from '../wording/amounts';
@@ -10,15 +11,10 @@ type WeekdayHabit = { weekday: Weekday; office: number; worked: number };
 
 /** For each weekday that was worked at all, how often it was an office day. */
 export function weekdayHabits(days: CalendarDay[], firstWeekday: Weekday): WeekdayHabit[] {
-  const worked = days.filter(({ kind }) => kind === 'office' || kind === 'wfh');
   return weekOrder(firstWeekday)
     .map((weekday) => {
-      const onWeekday = worked.filter((day) => day.weekday === weekday);
-      return {
-        weekday,
-        office: onWeekday.filter(({ kind }) => kind === 'office').length,
-        worked: onWeekday.length,
-      };
+      const { office, daysWorked } = countDays(days.filter((day) => day.weekday === weekday));
+      return { weekday, office, worked: daysWorked };
     })
     .filter((habit) => habit.worked > 0);
 }

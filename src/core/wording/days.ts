@@ -1,6 +1,7 @@
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { SkipReason } from '../attendance/dayRules';
-import type { EntryKind } from '../attendance/types';
+import { entryKindFor, type Statuses } from '../attendance/details';
+import type { DayEntry, EntryKind, Status } from '../attendance/types';
 
 export const KIND_NAMES: Record<DayKind, string> = {
   office: 'Office',
@@ -28,9 +29,27 @@ export function holidayName({ holiday }: CalendarDay): string | null {
   return holiday && holiday.name !== KIND_NAMES.holiday ? holiday.name : null;
 }
 
+/** "Office", or "half Office, half Leave". */
+export function statusesText(
+  { status, otherHalf }: Statuses,
+  nameOf: (status: Status) => string = (each) => KIND_NAMES[each],
+): string {
+  return otherHalf ? `half ${nameOf(status)}, half ${nameOf(otherHalf)}` : nameOf(status);
+}
+
+/** "Office (Travel)", or "Half Office, half Leave (Sick)". */
+export function entryText(entry: DayEntry): string {
+  const text = statusesText(entry, (status) => {
+    const kind = entryKindFor(entry, status);
+    return kind ? `${KIND_NAMES[status]} (${ENTRY_KIND_NAMES[kind]})` : KIND_NAMES[status];
+  });
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** What a day holds, in words: "Office", "Holiday, Good Friday". */
 export function dayStatusText(day: CalendarDay, isToday: boolean): string {
-  const status = KIND_NAMES[isToday && day.kind === 'open' ? 'unlogged' : day.kind];
+  const kind = isToday && day.kind === 'open' ? 'unlogged' : day.kind;
+  const status = day.entry ? entryText(day.entry) : KIND_NAMES[kind];
   return [status, holidayName(day)].filter(Boolean).join(', ');
 }
 

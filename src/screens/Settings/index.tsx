@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DaysOffRow } from './components/DaysOffRow';
 import { EraseRow } from './components/EraseRow';
 import { ExportRow } from './components/ExportRow';
+import { HomeWorkingRow } from './components/HomeWorkingRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
@@ -39,12 +41,14 @@ export default function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Office')}
         />
         <WeekendRow />
+        <DaysOffRow />
         <LinkRow
           icon="flag"
           label="Public holidays"
           value={holidays ? `${holidays} this year` : 'None'}
           onPress={() => navigation.navigate('Holidays')}
         />
+        <HomeWorkingRow settings={settings} />
       </Group>
       <Group caption="Targets">
         <TargetRow />

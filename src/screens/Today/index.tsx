@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+
 import { AutoNoticeBanner } from './components/AutoNoticeBanner';
 import { BackupOffer } from './components/BackupOffer';
 import { BadgeCard } from './components/BadgeCard';
 import { CatchUp } from './components/CatchUp';
+import { HomeDaysLine } from './components/HomeDaysLine';
 import { LogButtons } from './components/LogButtons';
 import { StatusBanner } from './components/StatusBanner';
 import { WeekCard } from './components/WeekCard';
@@ -30,6 +32,7 @@ export default function TodayScreen(): ReactElement {
       {missedDay && <CatchUp date={missedDay} onDismiss={dismissCatchUp} />}
       <BackupOffer />
       <BadgeCard standing={standing} />
+      <HomeDaysLine />
       <WeekCard week={week} today={today.date} />
     </Screen>
   );

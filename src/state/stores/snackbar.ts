@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Services } from '../../actions/services';
 import { UserError } from '../../core/input/errors';
 
-const SHOWN_FOR_MS = 5000;
+const SHOWN_FOR_MS = { done: 5000, warning: 10_000, problem: 5000 };
 
-export type Notice = { message: string; tone: 'done' | 'problem'; undo?: () => void };
+export type Notice = { message: string; tone: 'done' | 'warning' | 'problem'; undo?: () => void };
 
 /** Shows a `UserError`'s own message. Any other error is logged, and shown as the fallback. */
 export type ShowError = (error: unknown, fallback: string) => void;
@@ -29,7 +29,7 @@ export function createSnackbarStore({ logError }: Services): StoreApi<SnackbarSt
       // A problem changed nothing, so the last change can still be undone.
       const kept = notice.tone === 'problem' ? get().notices.filter(({ undo }) => undo) : [];
       set({ notices: [notice, ...kept] });
-      setTimeout(() => get().dismiss(notice), SHOWN_FOR_MS);
+      setTimeout(() => get().dismiss(notice), SHOWN_FOR_MS[notice.tone]);
     },
     showError(error, fallback) {
       if (!(error instanceof UserError)) logError(error);

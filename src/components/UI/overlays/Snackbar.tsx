@@ -10,6 +10,8 @@ import { Link } from '../buttons/Link';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+const ICONS = { done: 'checkmark-circle', warning: 'warning', problem: 'alert-circle' } as const;
+
 function Bar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }): ReactElement {
   const styles = useStyles();
   useAnnouncement(notice.message);
@@ -20,8 +22,8 @@ function Bar({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }): 
   }
 
   return (
-    <View style={styles.bar}>
-      <Icon name={notice.tone === 'done' ? 'checkmark-circle' : 'alert-circle'} tone="onFill" />
+    <View style={[styles.bar, notice.tone === 'warning' && styles.warning]}>
+      <Icon name={ICONS[notice.tone]} tone="onFill" />
       <Text tone="onFill" role="alert" style={styles.message}>
         {notice.message}
       </Text>
@@ -58,6 +60,7 @@ const useStyles = themedStyles((palette) =>
       borderRadius: RADIUS.button,
       backgroundColor: palette.text,
     },
+    warning: { backgroundColor: palette.warning.ink },
     message: { flex: 1, paddingVertical: 8 },
   }),
 );

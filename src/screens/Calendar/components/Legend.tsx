@@ -16,15 +16,16 @@ const KINDS: DayKind[] = [
   'plannedWfh',
   'bookedLeave',
   'holiday',
+  'dayOff',
   'unlogged',
 ];
 
-export const Legend = memo(function Legend(): ReactElement {
+export const Legend = memo(function Legend({ hasDaysOff }: { hasDaysOff: boolean }): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   return (
     <View aria-hidden style={styles.legend}>
-      {KINDS.map((kind) => {
+      {KINDS.filter((kind) => hasDaysOff || kind !== 'dayOff').map((kind) => {
         const { box, icon, tone } = dayLook(kind, palette);
         return (
           <View key={kind} style={styles.item}>

@@ -67,7 +67,7 @@ export function MonthCard({
           </Fragment>
         ))}
       </Swipeable>
-      <Legend />
+      <Legend hasDaysOff={days.some(({ kind }) => kind === 'dayOff')} />
       {sheet.day && <DaySheet day={sheet.day} today={today} onClose={sheet.close} />}
     </Card>
   );

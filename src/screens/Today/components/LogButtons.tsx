@@ -12,7 +12,7 @@ export function LogButtons({ today }: { today: CalendarDay }): ReactElement {
   return (
     <>
       {isWeekend && <IconText icon="moon" text={WEEKEND_MESSAGE} centered />}
-      <StatusButtons current={today.entry?.status} onPick={logToday} disabled={isWeekend} />
+      <StatusButtons entry={today.entry} onPick={logToday} disabled={isWeekend} />
     </>
   );
 }

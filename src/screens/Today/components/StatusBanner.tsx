@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { STATUS_LOOKS } from '../../../components/days/dayLooks';
+import { statusIcon, STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/feedback/Banner';
 import type { CalendarDay, DayKind } from '../../../core/attendance/calendar';
+import type { EntryKind } from '../../../core/attendance/types';
 import { isLeftToUser } from '../../../core/auto/detection';
-import { holidayName } from '../../../core/wording/days';
+import { entryText, holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
 import { useLastDetection } from '../../../state/autoMode';
 import { useDayActions } from '../../../state/days';
@@ -24,6 +25,20 @@ const BANNERS: Record<DayKind, BannerProps> = {
   holiday: { icon: 'flag', hue: 'slate', title: 'Holiday today' },
 };
 
+const ENTRY_KIND_TITLES: Record<EntryKind, string> = {
+  otherSite: 'At another site today',
+  travel: 'Travelling for work today',
+  sick: 'Off sick today',
+  other: 'On other leave today',
+};
+
+function bannerFor({ kind, entry }: CalendarDay): BannerProps {
+  if (!entry) return BANNERS[kind];
+  const banner = { ...BANNERS[kind], icon: statusIcon(entry.status, entry) };
+  if (entry.otherHalf) return { ...banner, icon: 'contrast', title: `${entryText(entry)} today` };
+  return entry.kind ? { ...banner, title: ENTRY_KIND_TITLES[entry.kind] } : banner;
+}
+
 export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | null {
   const locale = useLocale();
   const auto = useLastDetection().data;
@@ -37,7 +52,7 @@ export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | 
   const cameInOnLeave =
     today.kind === 'bookedLeave' && auto && isLeftToUser(auto.lastDetection, today.date);
   const logOffice = { label: 'Log Office instead', onPress: () => logToday('office') };
-  const { title, ...look } = BANNERS[today.kind];
+  const { title, ...look } = bannerFor(today);
   return (
     <Banner
       {...look}
