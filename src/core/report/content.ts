@@ -1,9 +1,7 @@
-
 // What a report says. The preview and the PDF both show these, so they can't disagree.
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { DayCounts } from '../attendance/counts';
 import { leaveShortfall } from '../targets/advice';
-import type { TargetResult } from '../targets/judge';
 import type { Summary } from '../targets/summary';
 import type { Target } from '../targets/types';
 import { monthOf, type Day } from '../time/days';
@@ -21,8 +19,6 @@ export type Report = {
   today: Day;
 };
 
-const VERDICTS = { met: 'Met', inProgress: 'In progress', notMet: 'Not met' };
-
 const SOURCE_WORDS = { manual: 'Manual', auto: 'Auto', import: 'Imported' };
 
 const KIND_WORDS: Record<DayKind, string> = {
@@ -38,11 +34,6 @@ const KIND_WORDS: Record<DayKind, string> = {
   dayOff: 'Day off',
   holiday: 'Holiday',
 };
-
-export function verdictText(result: TargetResult | null): string {
-  if (!result) return 'No target';
-  return result.verdict ? VERDICTS[result.verdict] : '–';
-}
 
 export function statusText(day: CalendarDay): string {
   const otherHalf = day.entry?.otherHalf;

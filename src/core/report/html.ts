@@ -5,7 +5,6 @@ import {
   recordsBeginText,
   shownPercent,
   targetLines,
-  verdictText,
   workedShareText,
   type Report,
 } from './content';
@@ -19,7 +18,7 @@ import type { Locale } from '../time/locale';
 import { percentText } from '../wording/amounts';
 import { fullDate, monthName, timeText } from '../wording/dates';
 import { periodTitle } from '../wording/periods';
-import { targetText } from '../wording/targets';
+import { targetText, verdictText } from '../wording/targets';
 
 type Options = {
   name: string | null;

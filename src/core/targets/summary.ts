@@ -2,6 +2,7 @@ import { withVerdict, type JudgedPeriod, type TargetResult } from './judge';
 import { isMonthly } from './types';
 import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
+import { officeShare, type OfficeShare } from '../attendance/share';
 import type { Day } from '../time/days';
 import { isInRange, sliceDays, type DayRange } from '../time/ranges';
 
@@ -18,6 +19,7 @@ export type Summary = {
   range: DayRange;
   days: CalendarDay[];
   counts: DayCounts;
+  share: OfficeShare;
   /** The target's periods that end in the range, and today's if the range holds today. */
   periods: JudgedPeriod[];
   /** Monthly targets added up. Null if there are none, or if another kind holds beside them. */
@@ -42,7 +44,7 @@ export function addUpMonths(
 }
 
 export function summarize(attendance: Attendance, range: DayRange): Summary {
-  const { today } = attendance;
+  const { today, firstEntry } = attendance;
   const days = sliceDays(attendance.days, range);
   const periods = attendance.periods.filter(
     ({ interval }) =>
@@ -50,5 +52,12 @@ export function summarize(attendance: Attendance, range: DayRange): Summary {
   );
   const addsUp = periods.every(({ target }) => isMonthly(target));
   const total = addsUp ? addUpMonths(periods, range, today) : null;
-  return { range, days, counts: countDays(days), periods, total };
+  return {
+    range,
+    days,
+    counts: countDays(days),
+    share: officeShare(days, firstEntry, today),
+    periods,
+    total,
+  };
 }

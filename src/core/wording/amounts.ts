@@ -1,4 +1,7 @@
+import { dayAndMonth } from './dates';
+import type { OfficeShare } from '../attendance/share';
 import type { Summary } from '../targets/summary';
+import type { Locale } from '../time/locale';
 
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : plural}`;
@@ -6,6 +9,12 @@ export function countOf(count: number, noun: string, plural = `${noun}s`): strin
 
 export function percentText(percent: number | null): string {
   return percent === null ? '–' : `${percent.toFixed(1)}%`;
+}
+
+/** What marks a partial share: "so far" or "since 17 Nov". Null for a whole period's. */
+export function shareQualifier({ isPartial, since }: OfficeShare, locale: Locale): string | null {
+  if (since) return `since ${dayAndMonth(since, locale, 'abbreviated')}`;
+  return isPartial ? 'so far' : null;
 }
 
 /** "6 of 10 office days", or "6 office days" with no target. */

@@ -1,5 +1,6 @@
 import { countOf } from './amounts';
 import { dayAndMonth, dayRangeText, fullRangeText, monthName, monthTitle } from './dates';
+import type { JudgedPeriod, TargetResult } from '../targets/judge';
 import type { TargetPeriod } from '../targets/periods';
 import type { Target, TargetAmount, TargetRule, TargetSchedule } from '../targets/types';
 import { monthOf, yearOf, type Day } from '../time/days';
@@ -76,4 +77,22 @@ export function shortfallText({ target, range: { last } }: TargetPeriod, locale:
       ? monthName(last)
       : `the ${noun} to ${dayAndMonth(last, locale, 'abbreviated')}`;
   return `These plans fall short in ${when}`;
+}
+
+const VERDICTS = { met: 'Met', inProgress: 'In progress', notMet: 'Not met' };
+
+export function verdictText(result: TargetResult | null): string {
+  if (!result) return 'No target';
+  return result.verdict ? VERDICTS[result.verdict] : 'Not judged';
+}
+
+/** "11 of 12" and "weeks met", over the periods that are met or missed. Null if there are none. */
+export function periodsMetText(periods: JudgedPeriod[]): { count: string; words: string } | null {
+  const decided = periods.filter(({ verdict }) => verdict === 'met' || verdict === 'notMet');
+  const [noun, ...others] = new Set(decided.map(({ target }) => intervalNoun(target)));
+  if (!noun) return null;
+  return {
+    count: `${decided.filter(({ verdict }) => verdict === 'met').length} of ${decided.length}`,
+    words: `${others.length > 0 ? 'period' : noun}${decided.length > 1 ? 's' : ''} met`,
+  };
 }

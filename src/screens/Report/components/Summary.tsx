@@ -12,12 +12,12 @@ import {
   hasEntries,
   recordsBeginText,
   targetLines,
-  verdictText,
   workedShareText,
   type Report,
 } from '../../../core/report/content';
 import { countOf, officeDaysText, percentText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
+import { verdictText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
 export function Summary({ report }: { report: Report }): ReactElement {
