@@ -6,14 +6,21 @@ import { reportHtml } from '../core/report/html';
 import { paperFor } from '../core/report/paper';
 import { summarize } from '../core/targets/summary';
 import { readClock } from '../core/time/clock';
-import { eachMonth } from '../core/time/days';
-import { lastMonthOf, periodKey, periodRange, type Period } from '../core/time/periods';
+import { eachMonth, monthOf } from '../core/time/days';
+import {
+  lastMonthOf,
+  periodAround,
+  periodKey,
+  periodRange,
+  type Period,
+} from '../core/time/periods';
 import { monthRange } from '../core/time/ranges';
 import { firstEntryDate } from '../db/entries';
 import { readSettings } from '../db/settings';
 
-export function readReport({ db, clock }: Services, period: Period): Report {
+export function readReport({ db, clock }: Services, chosen?: Period): Report {
   const { today } = readClock(clock);
+  const period = chosen ?? periodAround(monthOf(today), 'month');
   const range = periodRange(period);
   const attendance = readAttendance(db, range, today);
   return {

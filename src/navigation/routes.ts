@@ -21,7 +21,8 @@ export type StackRoutes = {
   Weekend: undefined;
   DaysOff: undefined;
   HomeWorking: undefined;
-  Report: Period;
+  /** With no period, it opens on the running one. */
+  Report: Period | undefined;
   Office: undefined;
   AutoSetup: undefined;
   Notes: undefined;

@@ -80,8 +80,9 @@ export function nearTimeText(
   return `${nearDayText(day, today, locale)} ${timeText(time, locale)}`;
 }
 
-/** "14 to 20 Sep", "28 Sep to 4 Oct" or "Sep 14 to 20" */
+/** "14 to 20 Sep", "28 Sep to 4 Oct", "Sep 14 to 20" or, for one day, "14 Sep" */
 export function dayRangeText({ first, last }: DayRange, locale: Locale): string {
+  if (first === last) return dayAndMonth(first, locale, 'abbreviated');
   const [from, to] = [first, last].map((day) => dayAndMonth(day, locale, 'abbreviated'));
   if (monthOf(first) !== monthOf(last)) return `${from} to ${to}`;
   return locale.dayFirst ? `${dayOfMonth(first)} to ${to}` : `${from} to ${dayOfMonth(last)}`;
