@@ -137,10 +137,10 @@ async function reconcilePending(
   const wanted = isAllowed ? all.slice(0, MAX_PENDING - others.length) : [];
 
   const held = await replacePending(services, pending, wanted, mode);
-  const unscheduled = essential
-    .filter((notification) => !held.includes(notification))
-    .map(({ owner }) => owner);
-  const scheduled = essential.filter(({ owner }) => !unscheduled.includes(owner));
+  const unscheduled = new Set(
+    essential.filter((notification) => !held.includes(notification)).map(({ owner }) => owner),
+  );
+  const scheduled = essential.filter(({ owner }) => !unscheduled.has(owner));
 
   storeFiringTimes(services, times, { ...fired, ...firingTimesOf([...others, ...held]) });
   storeIds(
@@ -149,7 +149,7 @@ async function reconcilePending(
     (owner) => scheduled.find((notification) => notification.owner === owner)?.id ?? null,
   );
   await dismissAnsweredCheckIns(services, tray);
-  return { isAllowed, unscheduled };
+  return { isAllowed, unscheduled: [...unscheduled] };
 }
 
 /** Makes the phone's pending notifications match the records. */
