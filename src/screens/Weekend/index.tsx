@@ -51,12 +51,12 @@ export default function WeekendScreen(): ReactElement {
         Weekend days can’t be logged or planned, and don’t count as working days. Days you have
         already logged are kept.
       </Text>
-      {startsNextMonth && !hasChanges && (
+      {startsNextMonth && (
         <Banner
           icon="calendar-clear"
           hue="secondary"
-          title="These days apply from next month."
-          detail="Save again to start sooner."
+          title="Your last change starts next month."
+          detail="Save again to start it sooner."
         />
       )}
       <WeekdayChecklist chosen={chosen} onChange={setEdited} />
