@@ -1,9 +1,8 @@
 import { fileMonths, type FileMonths } from './fileMonths';
 import type { Backup, UserData } from './format';
 import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
-import { mergedDaysOff } from './mergeDaysOff';
+import { mergedDaysOff, mergedTargets } from './mergeCarried';
 import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
-import { mergedTargets } from './mergeTargets';
 import { mergedWeekends } from './mergeWeekends';
 import { byKey, union } from './rows';
 import type { DayEntry, Plan } from '../attendance/types';
