@@ -34,10 +34,15 @@ export function readReport({ db, clock }: Services, chosen?: Period): Report {
   };
 }
 
-export function buildReportHtml(services: Services, period: Period, withNotes: boolean): string {
+export function buildReportHtml(
+  services: Services,
+  period: Period,
+  withNotes: boolean,
+  name: string | null = readSettings(services.db).reportName,
+): string {
   const locale = services.readLocale();
   return reportHtml(readReport(services, period), {
-    name: readSettings(services.db).reportName,
+    name,
     withNotes,
     madeAt: readClock(services.clock).time,
     locale,
@@ -49,9 +54,10 @@ export async function shareReport(
   services: Services,
   period: Period,
   withNotes: boolean,
+  name: string | null,
 ): Promise<void> {
   const { printer, readLocale } = services;
-  const html = buildReportHtml(services, period, withNotes);
+  const html = buildReportHtml(services, period, withNotes, name);
   const print = (): Promise<string> => printer.print(html, paperFor(readLocale().region));
   await shareFile(services, `lanyard-${periodKey(period)}.pdf`, print, 'pdf');
 }

@@ -7,16 +7,16 @@ export const useReport = createQueryHook(['attendance', 'settings'], readReport)
 
 type ShareReport = {
   isBusy: boolean;
-  share: (period: Period, withNotes: boolean) => Promise<boolean>;
+  share: (period: Period, withNotes: boolean, name: string | null) => Promise<boolean>;
 };
 
 export function useShareReport(): ShareReport {
   const { isBusy, run } = useBusyTask();
   return {
     isBusy,
-    share: (period, withNotes) =>
+    share: (period, withNotes, name) =>
       run('Couldn’t export the PDF. Your records are unchanged.', (services) =>
-        shareReport(services, period, withNotes),
+        shareReport(services, period, withNotes, name),
       ),
   };
 }

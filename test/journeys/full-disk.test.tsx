@@ -32,3 +32,13 @@ test('a PDF is exported', async () => {
 
   expect(phone.files.shared).toMatchObject([{ kind: 'pdf' }]);
 });
+
+test('a PDF is exported with a name that can’t be stored', async () => {
+  const print = jest.spyOn(phone.printer, 'print');
+  await tap('Insights', 'Export PDF');
+  await type('Name on the report', 'Zoë Müller');
+
+  await tapAndFinish('Export');
+
+  expect(print.mock.lastCall[0]).toContain('Zoë Müller');
+});

@@ -26,10 +26,11 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
   const [withNotes, setWithNotes] = useState(false);
 
   const name = parseOptionalText(nameText, 'name');
-  // An unchanged name is not written, so that a full disk doesn't stop the export.
-  const saveName = (): boolean =>
-    name.ok &&
-    (name.value === settings.data?.reportName || saveSettings({ reportName: name.value }));
+
+  function saveName(): void {
+    if (name.ok && name.value !== settings.data?.reportName)
+      saveSettings({ reportName: name.value });
+  }
 
   useEffect(() => navigation.addListener('beforeRemove', saveName));
   if (!report) return <Screen title="Report" query={query} />;
@@ -37,7 +38,9 @@ export default function ReportScreen({ navigation, route }: StackProps<'Report'>
   const { period, today } = report;
 
   function handleExportPdf(): void {
-    if (saveName()) void share(period, withNotes);
+    saveName();
+    // The name goes as typed, so that a full disk doesn't stop the export.
+    if (name.ok) void share(period, withNotes, name.value);
   }
 
   return (
