@@ -6,6 +6,7 @@ import type { Services } from './services';
 import { shareOf, type CalendarDay } from '../core/attendance/calendar';
 import {
   assertAllowed,
+  whyNotLog,
   whyNotPlan,
   whyNotSetStatus,
   whyNotWorked,
@@ -19,7 +20,7 @@ import {
   type EntryDetails,
 } from '../core/attendance/details';
 import { passesLimit, type HomeDayUse } from '../core/attendance/homeDayLimit';
-import type { DayEntry, Status } from '../core/attendance/types';
+import { STATUSES, type DayEntry, type DayStatus, type Status } from '../core/attendance/types';
 import type { Settings } from '../core/settings/settings';
 import { readClock, type Moment } from '../core/time/clock';
 import { yearOf, type Day } from '../core/time/days';
@@ -43,8 +44,8 @@ export type Edit = {
 type Steps = {
   whyNot?: (day: CalendarDay, today: Day) => SkipReason | null;
   isNeeded: (day: CalendarDay) => boolean;
-  /** The status that the edit logs or plans, if any. */
-  status?: Status | null;
+  /** The status that the edit logs or plans on the day, if any. */
+  statusOf?: (day: CalendarDay) => Status | null;
   apply: (tx: Database, days: CalendarDay[], now: Moment, settings: Settings) => void;
 };
 
@@ -64,7 +65,7 @@ function findOverLimit(
 
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */
 function editDays(services: Services, dates: Day[], steps: Steps): Edit {
-  const { whyNot, isNeeded, status, apply } = steps;
+  const { whyNot, isNeeded, statusOf, apply } = steps;
   const { db, clock } = services;
   const now = readClock(clock);
   const settings = readSettings(db);
@@ -79,7 +80,8 @@ function editDays(services: Services, dates: Day[], steps: Steps): Edit {
     apply(tx, before, now, settings);
     // Confirming a detected day changes nothing in it, but Auto mode must not withdraw it now.
     markOverruled(tx, toDates(allowed.filter(({ entry }) => entry?.source === 'auto')));
-    if (status === 'wfh') overLimit = findOverLimit(tx, before, settings.homeDayLimit, now.today);
+    const homeDays = before.filter((day) => statusOf?.(day) === 'wfh');
+    overLimit = findOverLimit(tx, homeDays, settings.homeDayLimit, now.today);
   });
   const undo = (): void => commit(services, 'attendance', (tx) => restoreDays(tx, before));
   return { changed: toDates(before), skipped, overLimit, undo };
@@ -90,13 +92,7 @@ function manualEntry(status: Status, { usualHomeHours }: Settings): EntryFields 
   return { status, source: 'manual', homeHours };
 }
 
-/** Logs by hand. Each day keeps its note unless one is given. */
-export function logDays(
-  services: Services,
-  dates: Day[],
-  status: Status,
-  note?: string | null,
-): Edit {
+function loggingSteps(dates: Day[], status: Status, note?: string | null): Required<Steps> {
   // A drag across a holiday or a day off doesn't mean that it was worked, nor across a half day
   // that it was whole. On its own, such a day takes the status.
   const isAlone = dates.length === 1;
@@ -108,12 +104,11 @@ export function logDays(
     return withStatuses(entry, { status, otherHalf }, usualHomeHours);
   }
 
-  extendHolidayListForLog(services, dates);
-  return editDays(services, dates, {
+  return {
     whyNot: (day, today) => (isAlone ? null : whyNotWorked(day)) ?? whyNotSetStatus(day, today),
     isNeeded: ({ entry }) =>
       !entry || differs(entry) || (note !== undefined && note !== entry.note),
-    status,
+    statusOf: () => status,
     apply(tx, days, now, settings) {
       for (const entry of days.flatMap((day) => day.entry ?? [])) {
         // The same status again keeps its source: a detected day is better evidence.
@@ -123,6 +118,59 @@ export function logDays(
       const unlogged = days.filter(({ entry }) => !entry);
       insertEntries(tx, unlogged, { ...manualEntry(status, settings), note }, now);
     },
+  };
+}
+
+/** Logs by hand. Each day keeps its note unless one is given. */
+export function logDays(
+  services: Services,
+  dates: Day[],
+  status: Status,
+  note?: string | null,
+): Edit {
+  extendHolidayListForLog(services, dates);
+  return editDays(services, dates, loggingSteps(dates, status, note));
+}
+
+/** Logs each day with a status of its own. It never replaces an entry. */
+export function fillDays(services: Services, statuses: DayStatus[]): Edit {
+  const byDate = new Map(statuses.map(({ date, status }) => [date, status]));
+  const dates = [...byDate.keys()];
+  const statusOf = ({ date }: CalendarDay): Status | null => byDate.get(date) ?? null;
+
+  extendHolidayListForLog(services, dates);
+  return editDays(services, dates, {
+    whyNot: (day, today) => whyNotWorked(day) ?? whyNotLog(day, today),
+    isNeeded: () => true,
+    statusOf,
+    apply(tx, days, now, settings) {
+      for (const status of STATUSES) {
+        const own = days.filter((day) => statusOf(day) === status);
+        insertEntries(tx, own, manualEntry(status, settings), now);
+      }
+    },
+  });
+}
+
+/** For leave that has begun: logs the days up to today, and books those to come. */
+export function takeLeave(services: Services, dates: Day[], entries: 'keep' | 'replace'): Edit {
+  const { today } = readClock(services.clock);
+  const logging = loggingSteps(dates, 'leave');
+  const isComing = ({ date, entry }: CalendarDay): boolean => date > today && !entry;
+
+  extendHolidayListForLog(services, dates);
+  return editDays(services, dates, {
+    whyNot(day) {
+      if (isComing(day)) return whyNotPlan(day, today);
+      const isKept = entries === 'keep' && day.entry && day.kind !== 'leave';
+      return isKept ? 'already logged' : logging.whyNot(day, today);
+    },
+    isNeeded: ({ kind }) => kind !== 'leave' && kind !== 'bookedLeave',
+    apply(tx, days, now, settings) {
+      const begun = days.filter((day) => !isComing(day));
+      logging.apply(tx, begun, now, settings);
+      upsertPlans(tx, days.filter(isComing), 'leave', now);
+    },
   });
 }
 
@@ -130,7 +178,7 @@ export function logDays(
 export function answerCheckIn(services: Services, date: Day, status: Status): Edit {
   return editDays(services, [date], {
     isNeeded: () => true,
-    status,
+    statusOf: () => status,
     apply: (tx, days, now, settings) => insertEntries(tx, days, manualEntry(status, settings), now),
   });
 }
@@ -139,7 +187,7 @@ export function answerCheckIn(services: Services, date: Day, status: Status): Ed
 export function setOtherHalf(services: Services, date: Day, otherHalf: Status | null): Edit {
   return editDays(services, [date], {
     isNeeded: ({ entry }) => entry !== undefined && entry.otherHalf !== otherHalf,
-    status: otherHalf,
+    statusOf: () => otherHalf,
     apply(tx, [day], now, { usualHomeHours }) {
       if (!day?.entry) return;
       updateEntries(tx, [date], withStatuses(day.entry, { otherHalf }, usualHomeHours), now);
@@ -167,13 +215,14 @@ export function planDays(services: Services, dates: Day[], plannedStatus: Status
     whyNot: (day, today) =>
       keepsLeave && day.kind === 'bookedLeave' ? 'on leave' : whyNotPlan(day, today),
     isNeeded: ({ plan }) => plan?.plannedStatus !== plannedStatus,
-    status: plannedStatus,
+    statusOf: () => plannedStatus,
     apply: (tx, days, now) => upsertPlans(tx, days, plannedStatus, now),
   });
 }
 
 export function clearDays(services: Services, dates: Day[]): Edit {
   return editDays(services, dates, {
+    whyNot: ({ isRepeated }) => (isRepeated ? 'repeats every week' : null),
     isNeeded: ({ entry, plan }) => entry !== undefined || plan !== undefined,
     apply: (tx, days) => deleteDays(tx, toDates(days)),
   });

@@ -4,7 +4,7 @@ import type { WeekendScope } from '../core/attendance/weekends';
 import type { Settings } from '../core/settings/settings';
 import { currentMonth } from '../core/time/clock';
 import { shiftMonth, type Weekday } from '../core/time/days';
-import { updateSettings } from '../db/settings';
+import { readChangedSettings, readSettings, updateSettings } from '../db/settings';
 import { changeWeekend } from '../db/weekends';
 
 export function saveSettings(services: Services, change: Partial<Settings>): void {
@@ -17,4 +17,12 @@ export function saveWeekend(services: Services, weekendDays: Weekday[], scope: W
     scope
   ];
   commit(services, 'settings', (tx) => changeWeekend(tx, weekendDays, from));
+}
+
+/** The first choice also turns on "Repeat every week". Later ones leave that as it is. */
+export function saveUsualDays(services: Services, usualDays: Weekday[]): void {
+  const { db } = services;
+  const isFirstChoice =
+    readSettings(db).usualDays.length === 0 && !readChangedSettings(db).has('usualDays');
+  saveSettings(services, isFirstChoice ? { usualDays, repeatUsualDays: true } : { usualDays });
 }

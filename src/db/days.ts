@@ -1,6 +1,5 @@
 import { between } from 'drizzle-orm/sql';
 
-
 import type { Database } from './database';
 import { readDaysOffPatterns } from './daysOff';
 import { entries, holidays, pastWeekends, plans } from './schema';
@@ -41,6 +40,7 @@ export function readDays(
         .where(between(holidays.date, first, last))
         .all(),
       daysOff: readDaysOffPatterns(db, range),
+      repeatedWeekdays: settings.repeatUsualDays ? settings.usualDays : [],
     },
     today,
   );

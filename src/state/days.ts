@@ -4,29 +4,39 @@ import { readStanding } from '../actions/attendance';
 import {
   answerCheckIn,
   clearDays,
+  fillDays,
   logDays,
   planDays,
   setEntryDetails,
   setOtherHalf,
+  takeLeave,
   type Edit,
 } from '../actions/editDays';
 import type { Services } from '../actions/services';
 import { readDatesToPlan } from '../actions/targets';
 import type { EntryDetails } from '../core/attendance/details';
-import type { DayEntry, Status } from '../core/attendance/types';
+import type { DayEntry, DayStatus, Status } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
 import { tripVerdict } from '../core/targets/advice';
 import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
-import { ENTRY_KIND_NAMES, KIND_NAMES, skippedText, statusesText } from '../core/wording/days';
+import {
+  ENTRY_KIND_NAMES,
+  KIND_NAMES,
+  skippedText,
+  statusesText,
+  tallyText,
+} from '../core/wording/days';
 import { homeHoursText, overLimitText } from '../core/wording/homeDays';
 
 /** Each edit returns whether it was saved. */
 type DayActions = {
   logToday: (status: Status) => boolean;
   log: (dates: Day[], status: Status, note?: string | null) => boolean;
+  fill: (statuses: DayStatus[]) => boolean;
+  takeLeave: (dates: Day[], entries: 'keep' | 'replace') => boolean;
   answerCheckIn: (date: Day, status: Status) => boolean;
   saveOtherHalf: (entry: DayEntry, otherHalf: Status | null) => boolean;
   saveDetails: (date: Day, details: EntryDetails) => boolean;
@@ -82,6 +92,10 @@ export function useDayActions(): DayActions {
   return {
     log,
     logToday: (status) => log([readClock(clock).today], status),
+    fill: (statuses) =>
+      edit(`logged as ${tallyText(statuses)}`, (services) => fillDays(services, statuses)),
+    takeLeave: (dates, entries) =>
+      edit('set as leave', (services) => takeLeave(services, dates, entries), true),
     answerCheckIn: (date, status) =>
       edit(`logged as ${KIND_NAMES[status]}`, (services) => answerCheckIn(services, date, status)),
     saveOtherHalf: ({ date, status }, otherHalf) =>

@@ -23,6 +23,13 @@ export function rowsOf(phone: Phone, name: keyof typeof tables) {
     .all();
 }
 
+/** The entries in order, as "09-16 office". */
+export function loggedDays(phone: Phone) {
+  return rowsOf(phone, 'entries')
+    .map(({ date, status }) => `${date.slice(5)} ${status}`)
+    .sort();
+}
+
 /** Lets the app log errors without failing the test, and returns the log. */
 export function expectLoggedErrors() {
   return jest.mocked(console.error).mockImplementation(() => {});

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-
 import { entryOn, planOn } from '../../dev/sample/attendance';
 import { targetFrom } from '../../dev/sample/targets';
 import { calendarDays } from '../../src/core/attendance/calendar';
@@ -18,6 +17,7 @@ const NO_RECORDS = {
   plans: [],
   holidays: [],
   daysOff: [],
+  repeatedWeekdays: [],
 };
 const sortedDates = (rows = []) => rows.map(({ date }) => date).sort();
 

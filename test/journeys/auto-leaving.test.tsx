@@ -90,6 +90,15 @@ describe('passing by', () => {
     expect([entriesOf(phone), rowsOf(phone, 'plans')]).toEqual([[], [plan]]);
   });
 
+  test('leaves a repeated usual day planned, with nothing stored', async () => {
+    const settings = { mode: 'auto', usualDays: [3], repeatUsualDays: true };
+
+    const phone = await leaveAt(await arriveAtTen({ settings }), '10:03');
+
+    expect(text('Office planned · not logged yet')).toBeOnTheScreen();
+    expect(rowsOf(phone, 'plans')).toEqual([]);
+  });
+
   test('is named on the banner', async () => {
     await leaveAt(await arriveAtTen(), '10:03');
 

@@ -1,8 +1,9 @@
 // Each journey starts on Today, and lists every tap that it takes.
-import { openApp, wait } from '../helpers/app';
+import { targetFrom } from '../../dev/sample/targets';
+import { awayUntil, openApp, wait } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { entryOn } from '../helpers/records';
-import { holdAndDrag, tap, text } from '../helpers/user';
+import { control, controls, holdAndDrag, tap, text } from '../helpers/user';
 
 test('logging today takes 1 tap', async () => {
   await openApp();
@@ -30,20 +31,13 @@ test('filling five missed days of mixed status takes 5 taps', async () => {
   ]);
 });
 
-test('planning Tuesday to Thursday for the rest of the month takes 5 taps', async () => {
-  await openApp();
+test('once usual days are chosen, planning each new month takes 0 taps', async () => {
+  const phone = await openApp({ targets: [targetFrom('2026-09-01', 'days', 12)] });
+  await tap('Calendar', 'Set your usual office days', 'Tuesday', 'Wednesday', 'Thursday', 'Back');
 
-  await tap('Calendar', 'Select Tuesdays', 'Select Wednesdays', 'Select Thursdays', 'Plan office');
+  await awayUntil(phone, '2026-10-01T09:00+01:00');
 
-  expect(text('7 days planned')).toBeOnTheScreen();
-});
-
-test('with usual days set, that takes 2 taps', async () => {
-  await openApp({ settings: { usualDays: [2, 3, 4] } });
-
-  await tap('Calendar', 'Plan 7 usual days');
-
-  expect(text('7 days planned')).toBeOnTheScreen();
+  expect(control(/^October: 0 of 12 office days, 13 planned/)).toBeOnTheScreen();
 });
 
 test('booking two weeks of leave takes 3 taps, one of them a drag', async () => {
@@ -54,6 +48,17 @@ test('booking two weeks of leave takes 3 taps, one of them a drag', async () => 
   await tap('Book leave');
 
   expect(text('10 days booked as leave. Skipped 4: weekend')).toBeOnTheScreen();
+});
+
+test('two weeks of leave that have already begun take the same 3 taps', async () => {
+  await openApp();
+
+  await tap('Calendar');
+  await holdAndDrag(/^Monday 14 September/, /^Friday 25 September/);
+  await tap('Book leave');
+
+  expect(controls(/September,( today,)? Leave$/)).toHaveLength(3);
+  expect(controls(/September, Booked leave$/)).toHaveLength(7);
 });
 
 test('this month’s PDF reaches the share sheet in 3 taps', async () => {

@@ -1,6 +1,6 @@
 import { targetFrom } from '../../dev/sample/targets';
 import { openApp } from '../helpers/app';
-import { breakStatements, rowsOf } from '../helpers/phone';
+import { breakStatements, loggedDays, rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
 import { control, holdAndDrag, tap, text } from '../helpers/user';
 
@@ -76,13 +76,14 @@ test('booked leave lowers a percent target at once', async () => {
   expect(text('0 of 13 office days')).toBeOnTheScreen();
 });
 
-test('usual days plan the month round holidays and leave', async () => {
+test('usual days that don’t repeat plan the month round holidays and leave', async () => {
   const phone = await openCalendar({
     holidays: [{ date: '2026-09-22', name: 'Closed' }],
     plans: [planOn('2026-09-24', 'leave')],
+    settings: { usualDays: [2, 4] },
   });
 
-  await tap('Set your usual office days', 'Tuesday', 'Thursday', 'Back', 'Plan 2 usual days');
+  await tap('Plan 2 usual days');
 
   const office = rowsOf(phone, 'plans').filter(({ plannedStatus }) => plannedStatus === 'office');
   expect(office).toMatchObject([{ date: '2026-09-17' }, { date: '2026-09-29' }]);
@@ -93,7 +94,7 @@ test('planning by weekday goes round booked leave', async () => {
 
   await tap('Select Tuesdays', 'Plan office');
 
-  expect(text('Tue 29 Sep planned. Skipped 1: on leave')).toBeOnTheScreen();
+  expect(text('Tue 29 Sep planned. Skipped 4: in the past, on leave')).toBeOnTheScreen();
   expect(control('Tuesday 22 September, Booked leave')).toBeOnTheScreen();
 });
 
@@ -114,4 +115,60 @@ test('booked leave that has passed shows as Leave, and can be cleared', async ()
   await tap('Monday 14 September, Leave', 'Clear leave');
 
   expect(control('Monday 14 September, Not logged')).toBeOnTheScreen();
+});
+
+test('in the running month, a heading includes its unlogged past days', async () => {
+  const phone = await openCalendar({ entries: [entryOn('2026-09-08', 'wfh')] });
+
+  await tap('Select Tuesdays', 'Log the selection as Office');
+
+  expect(loggedDays(phone)).toEqual(['09-01 office', '09-08 wfh', '09-15 office']);
+});
+
+describe('leave that has already begun', () => {
+  async function selectThisWeek(stored = {}) {
+    const phone = await openCalendar(stored);
+    await holdAndDrag(/^Monday 14 September/, /^Friday 18 September/);
+    return phone;
+  }
+
+  test.each(['Book leave', 'Log the selection as Leave'])(
+    '%s logs it up to today, and books the rest',
+    async (button) => {
+      const phone = await selectThisWeek();
+
+      await tap(button);
+
+      expect(loggedDays(phone)).toEqual(['09-14 leave', '09-15 leave', '09-16 leave']);
+      expect(plannedDates(phone)).toEqual(['2026-09-17', '2026-09-18']);
+    },
+  );
+
+  test('booking it keeps a day that was worked', async () => {
+    const phone = await selectThisWeek({ entries: [entryOn('2026-09-14', 'office')] });
+
+    await tap('Book leave');
+
+    expect(loggedDays(phone)).toContain('09-14 office');
+    expect(text('4 days set as leave. Skipped 1: already logged')).toBeOnTheScreen();
+  });
+
+  test('one Undo restores both the entries and the plans', async () => {
+    const entries = [entryOn('2026-09-14', 'office')];
+    const plans = [planOn('2026-09-16'), planOn('2026-09-17', 'wfh')];
+    const phone = await selectThisWeek({ entries, plans });
+
+    await tap('Log the selection as Leave', 'Undo');
+
+    expect([rowsOf(phone, 'entries'), rowsOf(phone, 'plans')]).toEqual([entries, plans]);
+  });
+
+  test('if the booking fails, nothing is logged', async () => {
+    const phone = await selectThisWeek();
+    breakStatements(phone, /^insert into "plans"/);
+
+    await tap('Book leave');
+
+    expect(loggedDays(phone)).toEqual([]);
+  });
 });

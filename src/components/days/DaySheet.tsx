@@ -136,7 +136,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
         {!isNamingHoliday && (
           <HolidayButton day={day} onMark={() => setNamingHoliday(true)} onRemoved={handleClose} />
         )}
-        {(day.entry ?? day.plan) && (
+        {(day.entry ?? day.plan) && !day.isRepeated && (
           <Button
             label={day.entry ? 'Delete entry' : clearPlanLabel}
             small

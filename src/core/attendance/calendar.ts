@@ -27,6 +27,8 @@ export type CalendarDay = {
   holiday: Holiday | undefined;
   /** What makes the date a day off, even if it was then logged. */
   dayOff: 'single' | 'pattern' | undefined;
+  /** It is planned because usual days repeat every week, which needs no stored plan. */
+  isRepeated: boolean;
 };
 
 /** The stored rows that decide what each date of a range is. */
@@ -39,6 +41,8 @@ export type DayRecords = {
   holidays: Holiday[];
   /** In order. */
   daysOff: DaysOffPattern[];
+  /** The usual office days, if they repeat every week. */
+  repeatedWeekdays: Weekday[];
 };
 
 function byDate<Row extends { date: Day }>(rows: Row[]): Map<Day, Row> {
@@ -53,7 +57,7 @@ function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKin
 }
 
 /** A day that could still be spent in the office. */
-export function isAvailable({ kind }: CalendarDay): boolean {
+export function isAvailable({ kind }: Pick<CalendarDay, 'kind'>): boolean {
   return kind === 'open' || kind === 'planned';
 }
 
@@ -89,6 +93,9 @@ export function calendarDays(records: DayRecords, today: Day): CalendarDay[] {
     else if (holiday) kind = 'holiday';
     else kind = kindOfWorkingDay(date, plan, today);
 
-    return { date, weekday, kind, entry, plan, holiday, dayOff };
+    const isRepeated = isAvailable({ kind }) && records.repeatedWeekdays.includes(weekday);
+    if (isRepeated) kind = 'planned';
+
+    return { date, weekday, kind, entry, plan, holiday, dayOff, isRepeated };
   });
 }

@@ -12,6 +12,7 @@ const REFUSALS = {
   holiday: 'A holiday can’t be planned, and is logged only on its own.',
   'day off': 'A day off can’t be planned, and is logged only on its own.',
   'on leave': 'Those days are booked as leave.',
+  'repeats every week': 'A usual day repeats every week. Plan WFH to skip it.',
   'in the future': 'A future day can only be planned.',
   'in the past': 'A past day can’t be planned.',
 };

@@ -14,11 +14,10 @@ export function withRun(selection: Day[], a: Day, b: Day): Day[] {
   return [...new Set([...selection, ...run])];
 }
 
-/** That weekday's days still to come in the month. In a month that is over, its unlogged ones. */
+/** That weekday's days that are not logged: those that were missed, and those still to come. */
 export function datesUnderHeading(days: CalendarDay[], weekday: Weekday, today: Day): Day[] {
-  const isOver = days.every(({ date }) => date < today);
   const remains = ({ kind, date, entry }: CalendarDay): boolean =>
-    isOver ? kind === 'unlogged' : date >= today && !entry;
+    date < today ? kind === 'unlogged' : !entry;
   return days.filter((day) => day.weekday === weekday && remains(day)).map(({ date }) => date);
 }
 

@@ -29,6 +29,9 @@ export type DayEntry = {
   leftAt: Time | null;
 };
 
+/** What a date is to be logged as. */
+export type DayStatus = Pick<DayEntry, 'date' | 'status'>;
+
 /** A plan for `leave` is booked leave. */
 export type Plan = { date: Day; plannedStatus: Status; createdAt: string };
 

@@ -1,7 +1,13 @@
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { SkipReason } from '../attendance/dayRules';
 import { entryKindFor, type Statuses } from '../attendance/details';
-import type { DayEntry, EntryKind, Status } from '../attendance/types';
+import {
+  STATUSES,
+  type DayEntry,
+  type DayStatus,
+  type EntryKind,
+  type Status,
+} from '../attendance/types';
 
 export const KIND_NAMES: Record<DayKind, string> = {
   office: 'Office',
@@ -50,7 +56,18 @@ export function entryText(entry: DayEntry): string {
 export function dayStatusText(day: CalendarDay, isToday: boolean): string {
   const kind = isToday && day.kind === 'open' ? 'unlogged' : day.kind;
   const status = day.entry ? entryText(day.entry) : KIND_NAMES[kind];
-  return [status, holidayName(day)].filter(Boolean).join(', ');
+  return [status, day.isRepeated && 'repeats every week', holidayName(day)]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** "3 Office, 2 WFH", or "Office" for a single day. */
+export function tallyText(days: DayStatus[]): string {
+  return STATUSES.flatMap((status) => {
+    const count = days.filter((day) => day.status === status).length;
+    if (count === 0) return [];
+    return days.length === 1 ? KIND_NAMES[status] : `${count} ${KIND_NAMES[status]}`;
+  }).join(', ');
 }
 
 /** ". Skipped 3: weekend, holiday", to follow what was done. */

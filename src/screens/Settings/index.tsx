@@ -8,21 +8,19 @@ import { HomeWorkingRow } from './components/HomeWorkingRow';
 import { ModeRow } from './components/ModeRow';
 import { TargetRow } from './components/TargetRow';
 import { ThemeRow } from './components/ThemeRow';
+import { UsualDaysRow } from './components/UsualDaysRow';
 import { WeekendRow } from './components/WeekendRow';
 import { CheckInRows } from '../../components/CheckInRows';
 import { Banner } from '../../components/UI/feedback/Banner';
 import { Group } from '../../components/UI/layout/Group';
 import { LinkRow } from '../../components/UI/layout/Row';
 import { Screen } from '../../components/UI/layout/Screen';
-import { weekdayList } from '../../core/wording/dates';
 import { useAutoMode } from '../../state/autoMode';
 import { useHolidays } from '../../state/holidays';
 import { useSaveSettings, useSettings } from '../../state/settings';
-import { useLocale } from '../../state/stores';
 
 export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const locale = useLocale();
   const office = useAutoMode().data?.office;
   const holidays = useHolidays(null).data?.holidays.length;
   const saveSettings = useSaveSettings();
@@ -52,12 +50,7 @@ export default function SettingsScreen(): ReactElement {
       </Group>
       <Group caption="Targets">
         <TargetRow />
-        <LinkRow
-          icon="repeat"
-          label="Usual office days"
-          value={weekdayList(settings.usualDays, locale)}
-          onPress={() => navigation.navigate('UsualDays')}
-        />
+        <UsualDaysRow />
       </Group>
       <CheckInRows caption="Reminder" settings={settings} />
       <Group caption="Appearance">

@@ -5,16 +5,29 @@ import { StatusChips } from '../../../components/days/StatusChips';
 import { Button } from '../../../components/UI/buttons/Button';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
+import type { Status } from '../../../core/attendance/types';
 import type { Day } from '../../../core/time/days';
 import { useDayActions } from '../../../state/days';
 
 type Props = { dates: Day[]; today: Day; onDone: () => void };
 
 export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
-  const { log, plan, clear } = useDayActions();
+  const { log, plan, takeLeave, clear } = useDayActions();
+  const hasBegun = dates.some((date) => date <= today);
+  const hasComingDays = dates.some((date) => date > today);
 
   function finishIf(saved: boolean): void {
     if (saved) onDone();
+  }
+
+  // Either way of choosing leave covers the whole selection. Only logging replaces an entry.
+  function handleBookLeave(): void {
+    finishIf(hasBegun ? takeLeave(dates, 'keep') : plan(dates, 'leave'));
+  }
+
+  function handleLog(status: Status): void {
+    const runsOn = status === 'leave' && hasComingDays;
+    finishIf(runsOn ? takeLeave(dates, 'replace') : log(dates, status));
   }
 
   if (dates.length === 0) {
@@ -28,7 +41,7 @@ export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
   }
   return (
     <Card style={styles.bar}>
-      {dates.some((date) => date > today) && (
+      {hasComingDays && (
         <View style={styles.row}>
           <Button
             label="Plan office"
@@ -49,15 +62,13 @@ export function SelectionBar({ dates, today, onDone }: Props): ReactElement {
             look="dashed"
             hue="accent"
             small
-            onPress={() => finishIf(plan(dates, 'leave'))}
+            onPress={handleBookLeave}
             style={styles.plan}
           />
         </View>
       )}
       <View style={styles.row}>
-        {dates.some((date) => date <= today) && (
-          <StatusChips subject="the selection" onPick={(status) => finishIf(log(dates, status))} />
-        )}
+        {hasBegun && <StatusChips subject="the selection" onPick={handleLog} />}
         <Button
           label="Clear"
           look="plain"

@@ -2,36 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/UI/buttons/Button';
-import type { CalendarDay } from '../../../core/attendance/calendar';
+import { isAvailable, type CalendarDay } from '../../../core/attendance/calendar';
 import { usualDatesToPlan } from '../../../core/attendance/selection';
 import { countOf } from '../../../core/wording/amounts';
+import { weekdayList } from '../../../core/wording/dates';
 import { useDayActions } from '../../../state/days';
-import { useSettings } from '../../../state/settings';
+import { useLocale } from '../../../state/stores';
+import { useUsualDays } from '../../../state/usualDays';
 
 export function UsualDaysButton({ days }: { days: CalendarDay[] }): ReactElement | null {
   const navigation = useNavigation();
+  const locale = useLocale();
   const { plan } = useDayActions();
-  const usualDays = useSettings().data?.usualDays ?? [];
-  const dates = usualDatesToPlan(days, usualDays);
+  const { data: usualDays } = useUsualDays();
+  if (!usualDays || !days.some(isAvailable)) return null;
 
-  if (usualDays.length === 0 && days.some(({ kind }) => kind === 'open')) {
+  const { chosen, repeats } = usualDays;
+  const look = { icon: 'repeat', look: 'dashed', small: true } as const;
+  const handleEdit = (): void => navigation.navigate('UsualDays');
+  if (chosen.length === 0)
+    return <Button {...look} label="Set your usual office days" onPress={handleEdit} />;
+  if (repeats)
     return (
       <Button
-        label="Set your usual office days"
-        icon="repeat"
-        look="dashed"
-        small
-        onPress={() => navigation.navigate('UsualDays')}
+        {...look}
+        label={`Office every ${weekdayList(chosen, locale)}`}
+        onPress={handleEdit}
       />
     );
-  }
+
+  const dates = usualDatesToPlan(days, chosen);
   if (dates.length === 0) return null;
   return (
     <Button
+      {...look}
       label={`Plan ${countOf(dates.length, 'usual day')}`}
-      icon="repeat"
-      look="dashed"
-      small
       onPress={() => plan(dates, 'office')}
     />
   );
