@@ -1,13 +1,11 @@
 import * as fc from 'fast-check';
 
-import type {} from './attendance';
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
 import { clearDays, logDays, planDays, setEntryDetails, setOtherHalf } from './editDays';
 import { chooseHolidayList, removeHolidayList } from './holidays';
 import { readReport } from './report';
-import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 import { changeTarget } from './targets';
 import { OFFICE } from '../../dev/sample';
 import { QUARTERLY, WEEKLY } from '../../dev/sample/targets';
@@ -32,7 +30,6 @@ import { deleteReminder, upsertReminder } from '../db/reminders';
 import { upsertSalary } from '../db/salary';
 import { upsertSecrets } from '../db/secrets';
 import { updateSettings } from '../db/settings';
-import type {} from '../db/targets';
 import { changeWeekend } from '../db/weekends';
 import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 

@@ -3,7 +3,7 @@ import { focusAt } from '../../dev/sample/tools';
 import { launch } from '../helpers/app';
 import { exportData, tapAndFinish } from '../helpers/backup';
 import { breakStatements, phoneWith } from '../helpers/phone';
-import { text } from '../helpers/user';
+import { tap, text, type } from '../helpers/user';
 
 let phone;
 
