@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
 const BACKUP = 'test/fixtures/version-1.json';
+const DATES = 'test/fixtures/dates.csv';
 
 function inspect(...words: string[]) {
   const command = ['--import', 'tsx', 'dev/inspect.ts', ...words, '--today', '2026-09-16'];
@@ -44,5 +45,27 @@ test('a refused file gives the app’s message on standard error, and exit code 
     status: 1,
     stdout: '',
     stderr: 'File not recognized: it is another app’s file.\n',
+  });
+});
+
+test('csv prints a row for each listed day', () => {
+  expect(inspect('csv', BACKUP, '2026-09').stdout).toContain('\r\n2026-09-01,Tuesday,Office,');
+});
+
+test('ics prints an event for each coming office day', () => {
+  expect(inspect('ics', BACKUP, '2026-09').stdout.match(/BEGIN:VEVENT/g)).toHaveLength(2);
+});
+
+test('days prints what a table stores, with the options as its answers', () => {
+  expect(inspect('days', DATES, '--order', 'mdy', '--as', 'office').stdout).toBe(
+    '2026-03-04 office\n2026-10-05 office\n',
+  );
+});
+
+test('a question left unanswered goes to standard error, with exit code 1', () => {
+  expect(inspect('days', DATES)).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: 'Which date is “03/04/2026”? 3 April 2026 (dmy), 4 March 2026 (mdy)\n',
   });
 });

@@ -1,17 +1,19 @@
-
-// Answers "what would the app show for this backup?" with the app's own code.
+// Answers "what would the app show for this file?" with the app's own code.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { is } from 'valibot';
 
+import { inspectDays } from './inspectDays';
 import { createPhone, type Phone } from './standIns';
 import { readStanding } from '../src/actions/attendance';
-import { buildBackup, importBackup, readBackup } from '../src/actions/backup';
+import { buildBackup, importBackup } from '../src/actions/backup';
+import { readBytes } from '../src/actions/pickedFile';
 import { buildReportHtml, readReport } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
 import { buildPlanIcs } from '../src/actions/sharePlan';
 import { day } from '../src/core/backup/fields';
+import { parseBackup } from '../src/core/backup/parse';
 import { csvText, DEFAULT_CSV_CHOICES } from '../src/core/files/write/csv';
 import { UserError } from '../src/core/input/errors';
 import { listedDays } from '../src/core/report/content';
@@ -21,25 +23,24 @@ import { prepareDatabase } from '../src/db/database';
 
 const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- standing|export FILE [--today YYYY-MM-DD]
+       npm run -s inspect -- days FILE [--order dmy|mdy] [--as office|leave|holiday] [--today YYYY-MM-DD]
 PERIOD is written 2026-09, 2026-Q3 or 2026.`;
 
-async function phoneHolding(file: string, today: string | undefined): Promise<Phone> {
+async function emptyPhone(today: string | undefined): Promise<Phone> {
   const phone = await createPhone(
     today
       ? { now: `${today}T12:00Z`, zone: 'UTC' }
       : { now: new Date().toISOString(), zone: Intl.DateTimeFormat().resolvedOptions().timeZone },
   );
+  prepareDatabase(phone.db);
+  return phone;
+}
+
+async function bytesOf(phone: Phone, file: string): Promise<Uint8Array> {
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
   const location = path.resolve(process.env.INIT_CWD ?? '', file);
   const { size } = await stat(location);
-  const backup = await readBackup(phone, {
-    size,
-    read: () => readFile(location),
-    discard: async () => {},
-  });
-  prepareDatabase(phone.db);
-  await importBackup(phone, { ...backup, secrets: [] }, 'replace');
-  return phone;
+  return readBytes(phone, { size, read: () => readFile(location), discard: async () => {} });
 }
 
 function figuresText(phone: Phone, period: Period): string {
@@ -78,13 +79,17 @@ function standingText({ db, clock }: Phone): string {
 async function inspect(): Promise<string> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { today: { type: 'string' } },
+    options: { today: { type: 'string' }, order: { type: 'string' }, as: { type: 'string' } },
   });
   const [command, file, key = ''] = positionals;
   const period = parsePeriodKey(key);
   if (!file || (values.today !== undefined && !is(day, values.today))) throw new UserError(USAGE);
 
-  const phone = await phoneHolding(file, values.today);
+  const phone = await emptyPhone(values.today);
+  const bytes = await bytesOf(phone, file);
+  if (command === 'days') return inspectDays(phone, bytes, values);
+
+  await importBackup(phone, { ...parseBackup(bytes), secrets: [] }, 'replace');
   if (command === 'export') return buildBackup(phone, false);
   if (command === 'standing') return standingText(phone);
   if (command === 'figures' && period) return figuresText(phone, period);

@@ -1,4 +1,5 @@
 import { OFFICE, SAMPLE, VISITED } from '../sample';
+import { SAMPLE_FILES } from '../sample/files';
 import { OLD_HOLIDAYS } from '../sample/holidays';
 import { PART_TIMER } from '../sample/partTimer';
 import { store } from '../sample/store';
@@ -45,9 +46,10 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
 export async function phoneFor(query: URLSearchParams): Promise<Phone> {
   const phone = await storedPhone(query);
   const { pick } = phone.files;
-  // The picker gives back whatever was shared last.
+  // The picker gives back the sample file that was asked for, or whatever was shared last.
   phone.files.pick = () => {
-    phone.files.toPick = phone.files.shared.at(-1)?.content ?? '';
+    phone.files.toPick =
+      SAMPLE_FILES[query.get('pick') ?? ''] ?? phone.files.shared.at(-1)?.content ?? '';
     return pick();
   };
   return phone;

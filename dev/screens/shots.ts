@@ -19,6 +19,7 @@ const findCountry = (query: string): Step[] => [
 ];
 const LONG =
   'Regional headquarters, north wing, fourth floor, beside the Donaudampfschifffahrtsgesellschaft';
+const IMPORT = [tap('Settings'), tap('Import data')];
 const SET_PIN = [type('New PIN', '1234'), type('Repeat the PIN', '1234'), tap('Save PIN')];
 const addSecret = (label: string): Step[] => [
   tap('Add a secret'),
@@ -251,6 +252,41 @@ export const SHOTS: Shot[] = [
     name: 'data-import-refused',
     steps: [tap('Settings'), tap('Import data'), tap('Choose a file')],
   },
+  { name: 'import-start', steps: IMPORT },
+  { name: 'import-paste', steps: [...IMPORT, tap('Paste rows')] },
+  {
+    name: 'import-paste-error',
+    steps: [
+      ...IMPORT,
+      tap('Paste rows'),
+      type('Rows', 'Date\tStatus\n16 Mar\tOffice'),
+      tap('Preview'),
+    ],
+  },
+  {
+    name: 'import-questions',
+    query: 'pick=unclear',
+    steps: [...IMPORT, tap('Choose a file'), tap('3 August 2026')],
+  },
+  { name: 'import-preview', query: 'pick=year', steps: [...IMPORT, tap('Choose a file')] },
+  {
+    name: 'import-calendar',
+    query: 'pick=calendar',
+    steps: [...IMPORT, tap('Choose a file'), tap('Public holidays')],
+  },
+  {
+    name: 'import-onboarding',
+    query: 'data=fresh&pick=year',
+    steps: [
+      tap(/^Import a/),
+      tap('Choose a file'),
+      tap(/^Import \d/),
+      tap('60% a month'),
+      scrollTo('Office target'),
+    ],
+  },
+  { name: 'share-plan-button', steps: [tap('Calendar'), scrollTo('Share plan')] },
+  { name: 'share-plan', steps: [tap('Calendar'), tap('Share plan')] },
   { name: 'data-erase', steps: [tap('Settings'), tap('Erase all data')] },
   {
     name: 'calendar-selection',

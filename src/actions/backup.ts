@@ -1,13 +1,8 @@
 import { recordBackup } from './backupStatus';
 import { enqueue } from './queue';
-import { readGate } from './secrets/pin';
-import { openSecret, storeSecrets } from './secrets/vault';
-import type { Services } from './services';
-import { shareFile } from './sharing';
 import { backupText, MAX_BYTES, type Backup } from '../core/backup/format';
 import type { PhoneData } from '../core/backup/history';
 import { merged, secretsToAdd } from '../core/backup/merge';
-import { notRecognized, parseBackup, assertImportSize } from '../core/backup/parse';
 import { mergePreviews, type MergePreviews } from '../core/backup/preview';
 import { UserError } from '../core/input/errors';
 import { currentMonth, readClock } from '../core/time/clock';
@@ -18,7 +13,10 @@ import { listDeletions } from '../db/deletions';
 import { firstEntryDate } from '../db/entries';
 import { deleteAllSecrets, listSecrets, upsertSecrets, type Secret } from '../db/secrets';
 import { readChangedSettings } from '../db/settings';
-import type { PickedFile } from '../device/files';
+import { readGate } from './secrets/pin';
+import { openSecret, storeSecrets } from './secrets/vault';
+import type { Services } from './services';
+import { shareFile } from './sharing';
 
 export type ImportMode = 'merge' | 'mergeWithDeleted' | 'replace';
 
@@ -36,19 +34,6 @@ export async function shareBackup(services: Services, withSecrets: boolean): Pro
   if (size > MAX_BYTES)
     throw new UserError('That file is over 50 MB, which is too large to import again.');
   recordBackup(services, services.clock.now().toISOString());
-}
-
-export async function readBackup({ logError }: Services, file: PickedFile): Promise<Backup> {
-  try {
-    assertImportSize(file.size);
-    const bytes = await file.read().catch((error: unknown) => {
-      logError(error);
-      throw notRecognized('it could not be read');
-    });
-    return parseBackup(bytes);
-  } finally {
-    await file.discard().catch(logError);
-  }
 }
 
 function readPhoneData(db: Database): PhoneData {

@@ -1,9 +1,9 @@
 import { count } from 'drizzle-orm/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
 
+import { replaceRows } from './bulkRows';
 import type { Database } from './database';
 import { readOffice } from './office';
-import { replaceRows } from './replaceRows';
 import * as tables from './schema';
 import { readSettings, updateSettings } from './settings';
 import { readTargets } from './targets';

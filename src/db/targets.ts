@@ -1,11 +1,10 @@
 import { gte, lte, max, sql, type SQL } from 'drizzle-orm';
 
+import { replaceRows } from './bulkRows';
 import type { Database } from './database';
-import { replaceRows } from './replaceRows';
 import { targets } from './schema';
 import type { StoredTarget } from '../core/targets/types';
 import type { Day } from '../core/time/days';
-
 
 function selectTargets(db: Database, where?: SQL): StoredTarget[] {
   const rows = db.select().from(targets).where(where).orderBy(targets.from).all();

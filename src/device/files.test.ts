@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { phoneFiles } from './files';
 
@@ -89,4 +89,24 @@ test('a shared file carries its type for both platforms', async () => {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
   });
+});
+
+test.each([
+  ['csv', 'text/csv'],
+  ['ics', 'text/calendar'],
+])('a %s file is shared as %s', async (kind, mimeType) => {
+  await phoneFiles.share('file:///plan', kind);
+
+  expect(shareAsync).toHaveBeenLastCalledWith(
+    'file:///plan',
+    expect.objectContaining({ mimeType }),
+  );
+});
+
+test('text is shared as a message, not as a file', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  await phoneFiles.shareText('In the office in May: Tue 4');
+
+  expect(share).toHaveBeenCalledWith({ message: 'In the office in May: Tue 4' });
 });

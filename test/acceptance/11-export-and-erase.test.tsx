@@ -9,7 +9,7 @@ test('export, erase and import with replace brings back every entry and note', a
   const file = await exportData(phone);
   await eraseAllData();
 
-  await tap('Restore from a backup');
+  await tap('Import a spreadsheet or backup');
   await chooseFile(phone, file);
   await tapAndFinish('Replace', 'Replace');
 

@@ -13,7 +13,7 @@ export async function exportData(phone) {
   return phone.files.shared.at(-1).content;
 }
 
-export async function chooseFile(phone, text: string | null) {
+export async function chooseFile(phone, text: string | Uint8Array | null) {
   phone.files.toPick = text;
   await tapAndFinish('Choose a file');
 }

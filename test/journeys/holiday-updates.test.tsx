@@ -48,7 +48,7 @@ describe('a list chosen in version 1', () => {
     const file = await buildBackup(phone, false);
     await kill(phone);
     phone = await install({ now: '2027-01-09T09:00Z' });
-    await tap('Restore from a backup');
+    await tap('Import a spreadsheet or backup');
     await chooseFile(phone, file);
     await tapAndFinish('Merge');
 

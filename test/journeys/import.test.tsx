@@ -62,7 +62,7 @@ test('a file over 50 MB is refused before it is read', async () => {
 test('cancelling the picker is no error', async () => {
   await choose(null);
 
-  expect(text('Choose a Lanyard backup')).toBeOnTheScreen();
+  expect(text('A Lanyard backup')).toBeOnTheScreen();
 });
 
 test('the picker’s copy does not stay in the cache', async () => {

@@ -1,0 +1,45 @@
+import { dictionary } from './words';
+
+export type Role =
+  | 'date'
+  | 'from'
+  | 'to'
+  | 'status'
+  // It holds the status, or else says what sort of leave or office day it was.
+  | 'type'
+  // It holds the status, or else names a building.
+  | 'place'
+  | 'morning'
+  | 'afternoon'
+  | 'otherHalf'
+  | 'homeHours'
+  // How much leave was taken, in days or hours.
+  | 'amount'
+  | 'allDay'
+  | 'note'
+  | 'name'
+  // Its cells may read "In" or "Office", and are no status.
+  | 'door';
+
+const knownRole = dictionary<Role>([
+  ['date', 'date, dates, day, when, time, timestamp, date time, date/time, work date'],
+  ['from', 'from, from date, date from, start, start date, starts, begin, first day, leave start'],
+  ['to', 'to, to date, date to, end, end date, ends, until, through, last day, leave end'],
+  ['status', 'status, work status, attendance, where'],
+  ['type', 'type, kind, category, day type, leave type, absence type, time off type'],
+  ['place', 'location, work location, place, workplace, site'],
+  ['morning', 'AM, morning'],
+  ['afternoon', 'PM, afternoon'],
+  ['otherHalf', 'other half'],
+  ['homeHours', 'home hours, WFH hours, hours at home'],
+  ['amount', 'days, total days, number of days, days taken, hours, duration, amount, half day'],
+  ['allDay', 'all day event'],
+  ['note', 'note, notes, comment, comments, remark, remarks, memo, description, details, reason'],
+  ['name', 'name, title, holiday, holiday name, public holiday, bank holiday, occasion'],
+  ['door', 'door, gate, reader, direction'],
+]);
+
+/** What a column's heading says that it holds. A remark in brackets doesn't count. */
+export function roleOf(heading: string): Role | undefined {
+  return knownRole(heading.replace(/[(?].*/, ''));
+}

@@ -1,0 +1,116 @@
+// A column for each status, marked by x, 1, TRUE or hours.
+import { joinHalves, type RowResult } from './halves';
+import { cellOf, countCells, isMostly, type Column, type Table } from './layout';
+import type { Row } from './rows';
+import { askMeaning, dictionary, isStatusWord, knownMeaning, wordKey } from './words';
+import { MAX_HOME_HOURS, sumHours } from '../../attendance/homeHours';
+import type { Ask } from '../questions';
+
+const UNITS = /\b(hours?|hrs?|h|days?)\b|[()?]/gi;
+
+const isTick = dictionary([
+  [true, 'x, ×, y, yes, true, ✓, ✔, ✔️, ✅, ☑, ☑️'],
+  [false, '-, n, no, false, n/a, ☐'],
+]);
+
+/** 7.5, 7,5, 7.5h or 7:30. Null for anything else, and for more than a day has. */
+export function readHours(cell: string): number | null {
+  if (cell === '') return null;
+  const clock = /^(\d\d?):([0-5]\d)(:00)?$/.exec(cell);
+  const hours = clock
+    ? sumHours([Number(clock[1]), Number(clock[2]) / 60])
+    : Number(cell.replace(',', '.').replace(/(\d) ?(h|hrs?|hours?)$/i, '$1'));
+  return hours >= 0 && hours <= MAX_HOME_HOURS ? hours : null;
+}
+
+/** Null if the cell is neither a mark nor the lack of one. */
+export function readMark(cell: string): boolean | null {
+  if (cell === '') return false;
+  const hours = readHours(cell);
+  return hours === null ? (isTick(cell) ?? null) : hours > 0;
+}
+
+/** "Home hours" stands for "Home". */
+function statusWord({ heading, index }: Column): string {
+  if (heading === '') return `Column ${index + 1}`;
+  return knownMeaning(heading) ? heading : heading.replace(UNITS, '').trim() || heading;
+}
+
+/** A running total, such as "Office days". */
+function countsDays(column: Column): boolean {
+  return /\bdays\b/i.test(column.heading) && countCells(column, (cell) => Number(cell) > 1) > 0;
+}
+
+function isNamedForStatus(column: Column): boolean {
+  if (countsDays(column)) return false;
+  const word = wordKey(statusWord(column));
+  // On a timesheet, "In" holds the time at which work began, wherever that was.
+  if (word === 'in' && countCells(column, (cell) => cell.includes(':')) > 0) return false;
+  return word === 'holiday' || isStatusWord(word);
+}
+
+export function markedRows(rows: Row[], columns: Column[]): Row[] {
+  return rows.filter((row) => columns.some((column) => readMark(cellOf(row, column))));
+}
+
+/** The columns whose headings name a status, unless they hold other things than marks. */
+export function namedMarkColumns(columns: Column[]): Column[] {
+  const named = columns.filter(isNamedForStatus);
+  const holdsMarks = (column: Column): boolean =>
+    isMostly(column, (cell) => readMark(cell) !== null);
+  return named.some(holdsMarks) ? named : [];
+}
+
+/**
+ * Adds columns such as "Training", which are marked in place of the named ones. A column such as
+ * "Week" or "Total" is marked beside them, and stays out.
+ */
+export function allMarkColumns(rows: Row[], columns: Column[], named: Column[]): Column[] {
+  const withStatus = new Set(markedRows(rows, named));
+  return columns.filter((column) => {
+    if (named.includes(column)) return true;
+    if (column.role || countsDays(column)) return false;
+    if (countCells(column, (cell) => readMark(cell) === null) > 0) return false;
+    const marked = markedRows(rows, [column]);
+    const beside = marked.filter((row) => withStatus.has(row)).length;
+    return marked.length > beside && marked.length < rows.length && beside * 2 <= withStatus.size;
+  });
+}
+
+/** A 1 or a 0.5 is a day or half of one, unless the heading says hours. */
+function hoursIn(row: Row, column: Column): number | null {
+  const hours = readHours(cellOf(row, column));
+  return hours !== null && (hours > 1 || /\b(hours?|hrs?|h)\b/i.test(column.heading))
+    ? hours
+    : null;
+}
+
+export function readByMarks(
+  { header }: Table,
+  columns: Column[],
+  ask: Ask,
+): (row: Row) => RowResult {
+  const used = columns
+    .filter((column) => countCells(column, (cell) => readMark(cell) !== false) > 0)
+    .map((column) => {
+      const word = statusWord(column);
+      return { column, meaning: knownMeaning(word) ?? askMeaning(word, ask) };
+    });
+
+  return (row) => {
+    // A decimal comma in a comma-separated file moves each later mark into the wrong column.
+    if (row.cells.slice(header?.cells.length).some(Boolean)) return { cause: 'extraCells' };
+
+    const filled = used.filter(({ column }) => readMark(cellOf(row, column)) !== false);
+    const marks = [];
+    for (const { column, meaning } of filled) {
+      if (typeof meaning === 'string') continue;
+      const cell = cellOf(row, column);
+      if (readMark(cell) === null) return { cause: 'notAMark', text: cell };
+      marks.push({ ...meaning, homeHours: meaning.status === 'wfh' ? hoursIn(row, column) : null });
+    }
+    if (marks.length === 0 && filled[0])
+      return { cause: 'skippedWord', text: filled[0].column.heading };
+    return joinHalves(marks);
+  };
+}
