@@ -7,7 +7,7 @@ import { monthRange, type DayRange } from '../core/time/ranges';
 import { readDays } from '../db/days';
 import { readMetadata, writeMetadata } from '../db/metadata';
 
-/** Random, and made on first use. No backup holds it, so no other phone has the same. */
+/** Random, and made on first use. An exported backup leaves it out, so each phone makes its own. */
 function calendarId({ db, crypto }: Services): string {
   const stored = readMetadata(db, 'calendarId');
   if (stored) return stored;
