@@ -1,6 +1,6 @@
 import type { Calendar } from './occurrences';
 import { compareWallTimes } from '../../time/clock';
-import type { Day } from '../../time/days';
+import { daysBetween, type Day } from '../../time/days';
 import { STATUS_OPTIONS, type Ask } from '../questions';
 import type { FileRows } from '../types';
 
@@ -24,17 +24,17 @@ export function readCalendar(
   return { rows, skipped };
 }
 
-export type EventTitle = { title: string; first: Day; count: number };
+export type EventTitle = { title: string; first: Day; dayCount: number };
 
 /** Each title once, in the order of its first day. */
 export function listTitles({ occurrences }: Calendar): EventTitle[] {
   const titles = new Map<string, EventTitle>();
   for (const { title, range } of occurrences) {
-    const { first = range.first, count = 0 } = titles.get(title) ?? {};
+    const { first = range.first, dayCount = 0 } = titles.get(title) ?? {};
     titles.set(title, {
       title,
       first: first < range.first ? first : range.first,
-      count: count + 1,
+      dayCount: dayCount + daysBetween(range.first, range.last) + 1,
     });
   }
   return [...titles.values()].sort((a, b) => compareWallTimes(a.first, b.first));

@@ -1,5 +1,6 @@
 import { csvText, DEFAULT_CSV_CHOICES } from './csv';
-import { entryOn, planOn, summaryOf } from '../../../../test/helpers/records';
+import { entryOn, planOn } from '../../../../test/helpers/records';
+import { summaryOf } from '../../../../test/helpers/targets';
 
 const DAY = '2026-09-14';
 

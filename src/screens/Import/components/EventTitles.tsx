@@ -35,13 +35,13 @@ export function EventTitles({ calendar, unticked, onChange }: Props): ReactEleme
           onPress={handleToggleAll}
         />
       )}
-      {shown.map(({ title, first, count }) => (
+      {shown.map(({ title, first, dayCount }) => (
         <CheckRow
           key={title}
           role="checkbox"
           label={shorten(title, LINE_LIMIT) || 'No title'}
           hint={
-            fullDate(first, locale, 'abbreviated') + (count > 1 ? ` and ${count - 1} more` : '')
+            (dayCount > 1 ? `${dayCount} days, from ` : '') + fullDate(first, locale, 'abbreviated')
           }
           checked={!unticked.includes(title)}
           onPress={() => handleToggle(title)}
