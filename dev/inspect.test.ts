@@ -69,3 +69,16 @@ test('a question left unanswered goes to standard error, with exit code 1', () =
     stderr: 'Which date is “03/04/2026”? 3 April 2026 (dmy), 4 March 2026 (mdy)\n',
   });
 });
+
+test('standing prints today’s period', () => {
+  expect(JSON.parse(inspect('standing', BACKUP).stdout)).toEqual({
+    first: '2026-09-01',
+    last: '2026-09-30',
+    required: 10,
+    done: 6,
+    planned: 2,
+    met: false,
+    firstShortfall: null,
+    backBy: null,
+  });
+});

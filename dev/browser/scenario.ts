@@ -3,6 +3,7 @@ import { SAMPLE_FILES } from '../sample/files';
 import { OLD_HOLIDAYS } from '../sample/holidays';
 import { PART_TIMER } from '../sample/partTimer';
 import { store } from '../sample/store';
+import { SAMPLE_TARGETS } from '../sample/targets';
 import { focusAt } from '../sample/tools';
 import { createPhone, type Phone } from '../standIns';
 
@@ -16,6 +17,7 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
   if (data === 'sample')
     store(phone, {
       ...SAMPLE,
+      targets: SAMPLE_TARGETS[query.get('target') ?? ''] ?? SAMPLE.targets,
       metadata: [{ key: 'lastBackupAt', value: '2026-08-28T16:30:00.000Z' }],
     });
   if (data === 'neglected') {

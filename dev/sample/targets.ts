@@ -24,6 +24,13 @@ export function targetFrom(
   };
 }
 
+/** Targets to lay over the sample records. */
+export const SAMPLE_TARGETS: Record<string, StoredTarget[]> = {
+  weekly: [targetFrom('2026-01-05', 'days', 3, { ...WEEKLY, timeOffCounts: true })],
+  quarterly: [targetFrom('2026-02-01', 'days', 39, QUARTERLY)],
+  rolling: [targetFrom('2026-01-05', 'days', 2, BEST_8_OF_12)],
+};
+
 export function noTargetFrom(from: Day): StoredTarget {
   return { from, type: 'none', oneOff: false };
 }

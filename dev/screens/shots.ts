@@ -8,6 +8,12 @@ const NEGLECTED = 'data=neglected';
 const RING = /^September: /;
 
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
+const countedOver = (choice: string): Step[] => [
+  tap(RING),
+  tap(/^Counted over, /),
+  tap(choice),
+  tap('Days'),
+];
 const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
 const ENGLAND = [tap(/^Country’s list/), tap(/^Region/), tap('England')];
 const OLD_HOLIDAYS = 'data=old-holidays&now=2027-01-08T09:00Z';
@@ -32,11 +38,6 @@ const WEEKEND_FROM_NEXT_MONTH = [...NEW_WEEKEND, tap('From next month')];
 
 export const SHOTS: Shot[] = [
   { name: 'onboarding', query: 'data=fresh' },
-  {
-    name: 'onboarding-error',
-    query: 'data=fresh',
-    steps: [tap('Other'), type('Office days', '25'), tap('Get started')],
-  },
   { name: 'today' },
   { name: 'today-empty', query: EMPTY },
   { name: 'today-undo', steps: [tap('WFH')] },
@@ -47,6 +48,32 @@ export const SHOTS: Shot[] = [
   { name: 'calendar-future-day', steps: [tap('Calendar'), tap(/^Wednesday 23 September/)] },
   { name: 'targets', steps: [tap(RING)] },
   { name: 'targets-error', query: EMPTY, steps: [tap(RING), type('Office days', '25')] },
+  { name: 'targets-counted-over', steps: [tap(RING), tap(/^Counted over, /)] },
+  { name: 'targets-week', steps: [...countedOver('Week'), tap('3')] },
+  { name: 'targets-quarter', steps: [...countedOver('Quarter'), tap('39')] },
+  { name: 'targets-rolling', query: 'target=rolling', steps: [tap(/^Best 8 of 12: /)] },
+  {
+    name: 'targets-rolling-foot',
+    steps: [
+      ...countedOver('Rolling'),
+      tap('3'),
+      tap('Count only the best'),
+      scrollTo('Count only the best'),
+    ],
+  },
+  { name: 'today-rolling', query: 'target=rolling' },
+  { name: 'calendar-weekly', query: 'target=weekly', steps: [tap('Calendar')] },
+  {
+    name: 'calendar-quarterly',
+    query: 'target=quarterly',
+    steps: [tap('Calendar'), scrollTo('Plan it for me')],
+  },
+  { name: 'insights-weekly', query: 'target=weekly', steps: [tap('Insights'), tap('Year')] },
+  {
+    name: 'insights-rolling',
+    query: 'target=rolling',
+    steps: [tap('Insights'), scrollTo('Office days per week')],
+  },
   { name: 'settings', steps: [tap('Settings')] },
   { name: 'settings-theme', steps: [tap('Settings'), tap(/^Theme/)] },
   { name: 'settings-weekend', steps: NEW_WEEKEND },

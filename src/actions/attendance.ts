@@ -26,9 +26,14 @@ function readAndJudge(
   return { today, firstEntry, days, periods: judgePeriods(periods, days, today) };
 }
 
-/** The range's days, any beyond it that its periods need, and those periods judged. */
-export function readAttendance(db: Database, range: DayRange, today: Day): Attendance {
-  return readAndJudge(db, readTargetsFrom(db, range.first), { judged: range, shown: range }, today);
+/** The range's periods judged, with their days. `shown` may ask for more days than the range. */
+export function readAttendance(
+  db: Database,
+  range: DayRange,
+  today: Day,
+  shown = range,
+): Attendance {
+  return readAndJudge(db, readTargetsFrom(db, range.first), { judged: range, shown }, today);
 }
 
 /** Today's period and what lies ahead. Its days include the range that is shown. */

@@ -16,7 +16,9 @@ export const useInsights = createQueryHook(
     const insights =
       firstEntry === null
         ? null
-        : insightsFor(period, firstEntry, today, (range) => readAttendance(db, range, today));
+        : insightsFor(period, firstEntry, today, (range, shown) =>
+            readAttendance(db, range, today, shown),
+          );
     return { today, period, insights };
   },
 );

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useCardWidth } from '../../hooks/useCardWidth';
+import { TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../UI/Text';
 
@@ -19,37 +21,69 @@ export const BARE_PLOT = {
   disableScroll: true,
 };
 
-type Tick = { label: string; value: string; isCurrent: boolean };
+const DIGIT_WIDTH = 7;
+const LABEL_GAP = 4;
 
-type Props = { summary: string; ticks: Tick[]; children: ReactNode };
+type Tick = {
+  label: string;
+  value: string;
+  isCurrent: boolean;
+  /** Names the run of ticks that starts here, such as a month of weeks. */
+  group?: string;
+};
 
-/** A plot over its values and labels. A screen reader gets the summary instead. */
-export function ChartFrame({ summary, ticks, children }: Props): ReactElement {
+/** Each tick's share of the card, or more where the values would touch. The chart then scrolls. */
+export function useSlotWidth(ticks: Tick[], reserved = 0): number {
+  const scale = Math.min(useWindowDimensions().fontScale, TIGHT_TEXT_SCALE);
+  const longest = Math.max(2, ...ticks.map(({ value }) => value.length));
+  return Math.max(
+    (useCardWidth() - reserved) / ticks.length,
+    longest * DIGIT_WIDTH * scale + LABEL_GAP,
+  );
+}
+
+type Props = { summary: string; ticks: Tick[]; slot: number; children: ReactNode };
+
+/** A plot over its values and labels, opened at its latest end. A screen reader gets the summary instead. */
+export function ChartFrame({ summary, ticks, slot, children }: Props): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   return (
-    <View accessible role="img" aria-label={summary}>
-      <View aria-hidden style={styles.plot}>
-        {children}
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      alwaysBounceHorizontal={false}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+    >
+      <View accessible role="img" aria-label={summary} style={{ width: slot * ticks.length }}>
+        <View aria-hidden style={styles.plot}>
+          {children}
+        </View>
+        <View aria-hidden style={styles.ticks}>
+          {ticks.map(({ label, value, isCurrent, group }, index) => (
+            <View key={index} style={[styles.tick, { width: slot }]}>
+              <Text variant="caption" strong tight numberOfLines={1}>
+                {value}
+              </Text>
+              <Text
+                variant="caption"
+                tone={isCurrent ? 'primary' : 'muted'}
+                strong={isCurrent}
+                tight
+                numberOfLines={1}
+              >
+                {label}
+              </Text>
+              {group && (
+                <Text variant="caption" tone="muted" centered tight style={styles.group}>
+                  {group}
+                </Text>
+              )}
+            </View>
+          ))}
+        </View>
       </View>
-      <View aria-hidden style={styles.ticks}>
-        {ticks.map(({ label, value, isCurrent }, index) => (
-          <View key={index} style={styles.tick}>
-            <Text variant="caption" strong tight numberOfLines={1} adjustsFontSizeToFit>
-              {value}
-            </Text>
-            <Text
-              variant="caption"
-              tone={isCurrent ? 'primary' : 'muted'}
-              strong={isCurrent}
-              tight
-              numberOfLines={1}
-            >
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -62,6 +96,7 @@ const useStyles = themedStyles((palette) =>
       pointerEvents: 'none',
     },
     ticks: { flexDirection: 'row', marginTop: 6 },
-    tick: { flex: 1, alignItems: 'center' },
+    tick: { alignItems: 'center' },
+    group: { width: 40, maxWidth: 40 },
   }),
 );

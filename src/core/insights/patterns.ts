@@ -2,8 +2,9 @@ import type { TrendPoint } from './insights';
 import type { CalendarDay } from '../attendance/calendar';
 import { countDays } from '../attendance/counts';
 import type { Weekday } from '../time/days';
+import type { Locale } from '../time/locale';
 import { weekOrder } from '../time/weeks';
-import { listText, percentText } from '../wording/amounts';
+import { listText, percentText, shareQualifier } from '../wording/amounts';
 import { weekdayName } from '../wording/dates';
 import { periodTitle } from '../wording/periods';
 
@@ -26,15 +27,20 @@ export function habitsText(habits: WeekdayHabit[]): string {
   return `Usually in the office on ${listText(usual.map(({ weekday }) => `${weekdayName(weekday)}s`))}.`;
 }
 
-/** Compares shares of days worked, which is fair to a period that is still running. */
-export function changeText(trend: TrendPoint[]): string {
-  const now = trend.at(-1)?.summary.counts.workedPct ?? null;
-  if (now === null) return 'No days worked in this period.';
+/** The chosen period's percentage beside that of the period before. */
+export function changeText(trend: TrendPoint[], locale: Locale): string {
+  const [latest, earlier] = [trend.at(-1), trend.at(-2)];
+  const now = latest?.share.percent ?? null;
+  if (!latest || now === null) return 'No days worked in this period.';
 
-  const share = `${percentText(now)} of days worked were in the office`;
-  const earlier = trend.at(-2);
-  const before = earlier?.summary.counts.workedPct ?? null;
-  if (!earlier || before === null) return `${share}. The period before has none to compare.`;
+  const share = [
+    `In the office on ${percentText(now)} of days`,
+    shareQualifier(latest.share, locale),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const before = earlier?.share.percent ?? null;
+  if (!earlier || before === null) return `${share}.`;
   if (now === before) return `${share}, the same as in ${periodTitle(earlier.period)}.`;
   return `${share}, ${now > before ? 'up' : 'down'} from ${percentText(before)} in ${periodTitle(earlier.period)}.`;
 }

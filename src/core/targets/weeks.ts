@@ -7,6 +7,8 @@ import { sliceDays, type DayRange } from '../time/ranges';
 
 export type TargetWeek = {
   range: DayRange;
+  office: number;
+  /** With time off, where the target counts that. */
   done: number;
   planned: number;
   /** The week's part of the target. In a longer period, other weeks can make up for it. */
@@ -35,6 +37,6 @@ export function weeksOf({ days }: Attendance, period: JudgedPeriod, range: DayRa
     const share =
       target.type === 'days' ? daysAWeek : shareOfDays(target.value, counts.countedDays);
     const goal = target.length === 1 ? required : Math.round(share * 10) / 10;
-    return { range: interval, done, planned, goal };
+    return { range: interval, office: counts.office, done, planned, goal };
   });
 }

@@ -5,7 +5,9 @@ import { MonthBars } from './components/MonthBars';
 import { Patterns } from './components/Patterns';
 import { StatTiles } from './components/StatTiles';
 import { StatusPie } from './components/StatusPie';
+import { TargetPeriods } from './components/TargetPeriods';
 import { Trend } from './components/Trend';
+import { WeekBars } from './components/WeekBars';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { Button } from '../../components/UI/buttons/Button';
 import { EmptyState } from '../../components/UI/feedback/EmptyState';
@@ -57,17 +59,25 @@ export default function InsightsScreen(): ReactElement {
     );
   }
 
-  const { summary, bars, trend } = insights;
+  const { summary, periods, months, weeks, trend } = insights;
   return (
     <Screen title="Insights" query={query} headerAction={exportButton}>
       <PeriodPicker period={period} today={today} onChange={handlePeriodChange} />
-      {bars.length === 0 ? (
+      {months.length === 0 ? (
         <EmptyState icon="hourglass-outline" message="Your records begin after this period." />
       ) : (
         <>
-          <StatTiles summary={summary} type={period.type} />
+          <StatTiles insights={insights} type={period.type} />
+          {!summary.total && periods.length > 0 && (
+            <TargetPeriods
+              key={summary.range.first + period.type}
+              periods={periods}
+              today={today}
+            />
+          )}
+          {weeks.length > 0 && <WeekBars weeks={weeks} today={today} />}
           <StatusPie counts={summary.counts} />
-          <MonthBars months={bars} today={today} />
+          <MonthBars months={months} today={today} />
           <Trend points={trend} />
           <Patterns insights={insights} />
         </>

@@ -16,8 +16,9 @@ export function WeekChart({
 }): ReactElement {
   const spoken = week.map(({ date, count }) => `${weekdayName(weekdayOf(date))} ${count}`);
   return (
-    <Card title="Last 7 days" aside={limit === null ? undefined : '— Limit'}>
+    <Card title="Last 7 days">
       <ColumnChart
+        lineName="Limit"
         summary={`Cups a day: ${spoken.join(', ')}`}
         columns={week.map(({ date, count }) => ({
           label: weekdayName(weekdayOf(date), 'abbreviated'),

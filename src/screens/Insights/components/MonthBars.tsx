@@ -22,8 +22,8 @@ export function MonthBars({ months, today }: { months: Summary[]; today: Day }):
   }));
 
   return (
-    <Card title={TITLE} aside={months.some(({ total }) => total) ? '— Target' : undefined}>
-      <ColumnChart columns={columns} summary={`${TITLE}: ${spoken.join(', ')}`} />
+    <Card title={TITLE}>
+      <ColumnChart columns={columns} lineName="Target" summary={`${TITLE}: ${spoken.join(', ')}`} />
     </Card>
   );
 }

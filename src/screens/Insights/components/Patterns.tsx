@@ -11,7 +11,8 @@ import { weekdayName } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';
 
 export function Patterns({ insights }: { insights: Insights }): ReactElement {
-  const habits = weekdayHabits(insights.summary.days, useLocale().firstWeekday);
+  const locale = useLocale();
+  const habits = weekdayHabits(insights.summary.days, locale.firstWeekday);
   return (
     <Card title="Work patterns">
       <Text>{habitsText(habits)}</Text>
@@ -36,7 +37,7 @@ export function Patterns({ insights }: { insights: Insights }): ReactElement {
         </View>
       )}
       <Divider />
-      <Text>{changeText(insights.trend)}</Text>
+      <Text>{changeText(insights.trend, locale)}</Text>
     </Card>
   );
 }

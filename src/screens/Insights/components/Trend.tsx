@@ -1,45 +1,37 @@
 import type { ReactElement } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { BARE_PLOT, ChartFrame } from '../../../components/charts/ChartFrame';
+import { useSlotWidth, BARE_PLOT, ChartFrame } from '../../../components/charts/ChartFrame';
 import { Card } from '../../../components/UI/layout/Card';
-import { Text } from '../../../components/UI/Text';
 import type { TrendPoint } from '../../../core/insights/insights';
-import { monthOf } from '../../../core/time/days';
-import { percentText } from '../../../core/wording/amounts';
-import { monthName } from '../../../core/wording/dates';
+import { shareQualifier, percentText } from '../../../core/wording/amounts';
 import { periodTick, periodTitle } from '../../../core/wording/periods';
-import { useCardWidth } from '../../../hooks/useCardWidth';
+import { useLocale } from '../../../state/stores';
 import { usePalette } from '../../../theme/useTheme';
 
 const TITLE = 'Office percentage';
 
-function lateStartText([first]: TrendPoint[]): string | null {
-  const from = first?.summary.range.first;
-  if (!first || !from || monthOf(from) === first.period.first) return null;
-  return `Here, ${periodTitle(first.period)} counts from ${monthName(from)}, when your records begin.`;
-}
-
 export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
   const { graphic } = usePalette().primary;
-  const width = useCardWidth();
-  const slot = width / points.length;
-  const running = points.find(({ isRunning }) => isRunning);
-  const lateStart = lateStartText(points);
-
-  const percents = points.map(({ summary }) => summary.counts.officePct);
+  const locale = useLocale();
+  const percents = points.map(({ share }) => share.percent);
   const top = Math.max(10, ...percents.map((value) => value ?? 0));
   // Zero sits a little above the plot's edge, which would cut its dot in half.
   const lift = top / 20;
-  const spoken = points.map(
-    ({ period, summary, isRunning }) =>
-      `${periodTitle(period)} ${percentText(summary.counts.officePct)}${isRunning ? ' so far' : ''}`,
+  const spoken = points.map(({ period, share }) =>
+    [periodTitle(period), percentText(share.percent), shareQualifier(share, locale)]
+      .filter(Boolean)
+      .join(' '),
   );
-  const ticks = points.map(({ period, summary, isRunning }) => ({
+  const partial = points
+    .filter(({ share }) => share.isPartial)
+    .map(({ period, share }) => `${periodTick(period)} ${shareQualifier(share, locale)}`);
+  const ticks = points.map(({ period, share, isRunning }) => ({
     label: periodTick(period),
-    value: percentText(summary.counts.officePct),
+    value: percentText(share.percent),
     isCurrent: isRunning,
   }));
+  const slot = useSlotWidth(ticks);
   // A period spent wholly on leave has no percentage, so the line breaks there.
   const segments = points.slice(1).map(({ isRunning }, index) => ({
     startIndex: index,
@@ -49,13 +41,13 @@ export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
   }));
 
   return (
-    <Card title={TITLE} aside={running && `${periodTick(running.period)} in progress`}>
-      <ChartFrame summary={`${TITLE}: ${spoken.join(', ')}`} ticks={ticks}>
+    <Card title={TITLE} aside={partial.join(', ') || undefined}>
+      <ChartFrame summary={`${TITLE}: ${spoken.join(', ')}`} ticks={ticks} slot={slot}>
         <LineChart
           {...BARE_PLOT}
           data={percents.map((value) => ({ value: value ?? 0, hideDataPoint: value === null }))}
           lineSegments={segments}
-          width={width}
+          width={slot * points.length}
           maxValue={top + lift}
           spacing={slot}
           initialSpacing={slot / 2}
@@ -66,11 +58,6 @@ export function Trend({ points }: { points: TrendPoint[] }): ReactElement {
           dataPointsRadius={4.5}
         />
       </ChartFrame>
-      {lateStart && (
-        <Text variant="caption" tone="muted">
-          {lateStart}
-        </Text>
-      )}
     </Card>
   );
 }
