@@ -25,7 +25,15 @@ test('39 days a quarter from February is met by 40 from August to October', asyn
   const entries = [...threeAWeek('2026-08-01', '2026-10-29'), entryOn('2026-10-30', 'office')];
   await openApp({ entries }, { now: '2026-10-30T17:00Z' });
 
-  await tap(/^October: /, COUNTED_OVER, 'Quarter', 'Feb, May, Aug, Nov', '39', 'Save target');
+  await tap(
+    /^October: /,
+    COUNTED_OVER,
+    'Quarter',
+    /^Starts in/,
+    'Feb, May, Aug, Nov',
+    '39',
+    'Save target',
+  );
 
   expect(control(/^Aug to Oct: 40 of 39 office days/)).toBeOnTheScreen();
   expect(text('Target met')).toBeOnTheScreen();

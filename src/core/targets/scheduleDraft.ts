@@ -58,6 +58,7 @@ export function withCountedOver(
   countedOver: CountedOver,
   today: Day,
 ): ScheduleDraft {
+  if (countedOver === draft.countedOver) return draft;
   const { unit, length } = CHOICES[countedOver];
   // The month in which an earlier target began says nothing about when a quarter starts.
   const startsOn = { ...draft.startsOn, month: `${yearOf(today)}-01-01` };

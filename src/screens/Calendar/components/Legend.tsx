@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { dayLook } from '../../../components/days/dayLooks';
 import { Icon } from '../../../components/UI/Icon';
 import { Text } from '../../../components/UI/Text';
-import type { DayKind } from '../../../core/attendance/calendar';
+import type { CalendarDay, DayKind } from '../../../core/attendance/calendar';
 import { KIND_NAMES } from '../../../core/wording/days';
 import { themedStyles, usePalette } from '../../../theme/useTheme';
 
@@ -20,12 +20,18 @@ const KINDS: DayKind[] = [
   'unlogged',
 ];
 
-export const Legend = memo(function Legend({ hasDaysOff }: { hasDaysOff: boolean }): ReactElement {
+// Many people never use these, so they are explained only in a month that has them.
+const RARE_KINDS: DayKind[] = ['plannedWfh', 'dayOff'];
+
+export function Legend({ days }: { days: CalendarDay[] }): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const kinds = KINDS.filter(
+    (kind) => !RARE_KINDS.includes(kind) || days.some((day) => day.kind === kind),
+  );
   return (
     <View aria-hidden style={styles.legend}>
-      {KINDS.filter((kind) => hasDaysOff || kind !== 'dayOff').map((kind) => {
+      {kinds.map((kind) => {
         const { box, icon, tone } = dayLook(kind, palette);
         return (
           <View key={kind} style={styles.item}>
@@ -40,7 +46,7 @@ export const Legend = memo(function Legend({ hasDaysOff }: { hasDaysOff: boolean
       })}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({

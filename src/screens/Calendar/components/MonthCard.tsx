@@ -67,7 +67,7 @@ export function MonthCard({
           </Fragment>
         ))}
       </Swipeable>
-      <Legend hasDaysOff={days.some(({ kind }) => kind === 'dayOff')} />
+      <Legend days={days} />
       {sheet.day && <DaySheet day={sheet.day} today={today} onClose={sheet.close} />}
     </Card>
   );

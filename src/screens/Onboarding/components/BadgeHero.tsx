@@ -30,7 +30,7 @@ export function BadgeHero({ onSkip }: { onSkip: () => void }): ReactElement {
           Lanyard
         </Text>
         <Text tone="muted" centered>
-          Know where your month stands
+          Know where you stand
         </Text>
         <View style={styles.statuses}>
           {STATUSES.map((status) => (

@@ -1,8 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { CheckRow, LinkRow } from '../../../components/UI/layout/Row';
-import { Sheet } from '../../../components/UI/overlays/Sheet';
+import { SelectRow } from '../../../components/UI/forms/SelectRow';
 import type { Settings } from '../../../core/settings/settings';
 
 const THEMES = [
@@ -11,41 +9,17 @@ const THEMES = [
   { value: 'dark', label: 'Dark', icon: 'moon' },
 ] as const;
 
-type Props = { theme: Settings['theme']; onChange: (theme: Settings['theme']) => boolean };
+type Props = { theme: Settings['theme']; onChange: (theme: Settings['theme']) => void };
 
 export function ThemeRow({ theme, onChange }: Props): ReactElement {
-  const [isOpen, setOpen] = useState(false);
-
-  function choose(value: Settings['theme']): void {
-    if (onChange(value)) setOpen(false);
-  }
-
   return (
-    <>
-      <LinkRow
-        icon="contrast"
-        hue="secondary"
-        label="Theme"
-        value={THEMES.find(({ value }) => value === theme)?.label}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title="Theme" onClose={() => setOpen(false)}>
-          <View role="radiogroup">
-            {THEMES.map(({ value, label, icon }) => (
-              <CheckRow
-                key={value}
-                role="radio"
-                icon={icon}
-                hue="secondary"
-                label={label}
-                checked={value === theme}
-                onPress={() => choose(value)}
-              />
-            ))}
-          </View>
-        </Sheet>
-      )}
-    </>
+    <SelectRow
+      icon="contrast"
+      hue="secondary"
+      label="Theme"
+      options={THEMES}
+      value={theme}
+      onChange={onChange}
+    />
   );
 }

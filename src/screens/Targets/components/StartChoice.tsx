@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { PickerRow } from '../../../components/UI/forms/PickerRow';
-import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
-import { Text } from '../../../components/UI/Text';
+import { SelectRow } from '../../../components/UI/forms/SelectRow';
 import { isSameSchedule } from '../../../core/targets/changes';
 import { startingMonths } from '../../../core/targets/scheduleDraft';
 import type { TargetSchedule } from '../../../core/targets/types';
@@ -26,7 +24,7 @@ export function StartChoice({ schedule, today, onChange }: Props): ReactElement 
   const options =
     unit === 'week'
       ? weekOrder(firstWeekday).map((weekday) => ({
-          label: weekdayName(weekday, 'abbreviated'),
+          label: weekdayName(weekday),
           value: weekStart(today, weekday),
         }))
       : startingMonths(length, today).map((months) => ({
@@ -38,19 +36,12 @@ export function StartChoice({ schedule, today, onChange }: Props): ReactElement 
   );
 
   return (
-    <View style={styles.choice}>
-      <Text strong aria-hidden>
-        {label}
-      </Text>
-      <RadioGroup
-        label={label}
-        look="chips"
-        options={options}
-        value={chosen?.value ?? null}
-        onChange={onChange}
-      />
-    </View>
+    <SelectRow
+      icon="play-outline"
+      label={label}
+      options={options}
+      value={chosen?.value}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({ choice: { gap: 2, padding: 12, paddingBottom: 6 } });

@@ -2,10 +2,11 @@ import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 
 import { AmountCard } from './AmountCard';
-import { CarryOn } from './CarryOn';
 import { DaysOptions } from './DaysOptions';
 import { HolidayHint } from './HolidayHint';
+import { LaterPeriodsSwitch } from './LaterPeriodsSwitch';
 import { MeaningCard } from './MeaningCard';
+import { NewScheduleNote } from './NewScheduleNote';
 import { ReplaceDialog } from './ReplaceDialog';
 import { ScheduleGroup } from './ScheduleGroup';
 import { Button } from '../../../components/UI/buttons/Button';
@@ -106,6 +107,7 @@ export function TargetForm({
         onStep={(direction) => onShowDay(direction > 0 ? data.next : data.previous)}
       />
       <ScheduleGroup draft={scheduleDraft} today={today} onChange={onChoose} />
+      {isNewSchedule && <NewScheduleNote shown={data} today={today} />}
       <RadioGroup
         label="Target type"
         options={TYPES}
@@ -123,7 +125,9 @@ export function TargetForm({
       )}
       <MeaningCard data={data} target={amount && { ...schedule, ...amount }} />
       {data.hintsAtHolidays && <HolidayHint />}
-      <CarryOn shown={data} today={today} carries={carries} onChange={setCarryChoice} />
+      {!isNewSchedule && (
+        <LaterPeriodsSwitch shown={data} carries={carries} onChange={setCarryChoice} />
+      )}
       {untargetedSince && (
         <Button
           label={`Start from your first entry, ${fullDate(untargetedSince, locale, 'abbreviated')}`}
