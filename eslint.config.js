@@ -116,8 +116,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Screens and the file parsers load on first use, through require.
-    files: ['src/navigation/*.tsx', 'src/core/files/libraries.ts'],
+    // Screens, lazy components and the file parsers load on first use, through require.
+    files: ['src/**/*.tsx', 'src/core/files/libraries.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

@@ -28,7 +28,7 @@ async function readLaunchFlags({ flags, clock, logError }: Services): Promise<La
 
 /** Opens the records and works out where the app starts. */
 export async function launch(services: Services): Promise<Launch> {
-  const { db, flags, files, logError } = services;
+  const { db } = services;
   prepareDatabase(db);
 
   // A session that is open now was cut short when the app was killed.
@@ -37,11 +37,15 @@ export async function launch(services: Services): Promise<Launch> {
 
   const hasRecords = hasSettings(db) || firstEntryDate(db) !== null;
   const { onboarded, lastTab } = await readLaunchFlags(services);
-  writeFlag(flags, 'schemaVersion', SCHEMA_VERSION).catch(logError);
+  return { onboarded: onboarded || hasRecords, lastTab };
+}
 
+/** Removes what an earlier run or install left behind. The first screen needs none of this. */
+export function cleanUpAfterLaunch(services: Services): void {
+  const { flags, files, logError } = services;
+  writeFlag(flags, 'schemaVersion', SCHEMA_VERSION).catch(logError);
   files.clearCache().catch(logError);
   initVault(services)
     .then(() => deleteUnusedValues(services))
     .catch(logError);
-  return { onboarded: onboarded || hasRecords, lastTab };
 }

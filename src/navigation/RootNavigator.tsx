@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -11,7 +11,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator(): ReactElement {
   const phase = useSessionStore((state) => state.phase);
+  const cleanUp = useSessionStore((state) => state.cleanUp);
   useClockTicks();
+  useEffect(cleanUp, [cleanUp]);
 
   return (
     <Stack.Navigator

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
 
 import { Touchable } from '../components/UI/buttons/Touchable';
 import { Icon, type IconName } from '../components/UI/Icon';
@@ -17,11 +18,25 @@ export type TabIcons = { on: IconName; off: IconName };
 
 type Props = { label: string; icons: TabIcons; selected: boolean; onPress: () => void };
 
-export function TabPill({ label, icons, selected, onPress }: Props): ReactElement {
+function TabLabel({ label, selected }: Pick<Props, 'label' | 'selected'>): ReactElement {
   const styles = useStyles();
   const unfolding = useAnimatedStyle(() => ({
     maxWidth: withTiming(selected ? WIDEST_LABEL : 0, UNFOLD),
   }));
+
+  return (
+    <Animated.View aria-hidden style={[styles.fold, unfolding]}>
+      <Text tone="primary" strong tight numberOfLines={1} ellipsizeMode="clip" style={styles.label}>
+        {label}
+      </Text>
+    </Animated.View>
+  );
+}
+
+export function TabPill({ label, icons, selected, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  // A folded label can't be seen, so the first frame does without it.
+  const isAfterFirstFrame = useIsAfterFirstFrame();
 
   return (
     <Touchable
@@ -36,18 +51,7 @@ export function TabPill({ label, icons, selected, onPress }: Props): ReactElemen
         size={23}
         tone={selected ? 'primary' : 'muted'}
       />
-      <Animated.View aria-hidden style={[styles.fold, unfolding]}>
-        <Text
-          tone="primary"
-          strong
-          tight
-          numberOfLines={1}
-          ellipsizeMode="clip"
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </Animated.View>
+      {(selected || isAfterFirstFrame) && <TabLabel label={label} selected={selected} />}
     </Touchable>
   );
 }

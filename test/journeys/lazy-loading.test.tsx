@@ -7,6 +7,7 @@ function mockTooEarly() {
 
 jest.mock('react-native-gifted-charts', () => mockTooEarly());
 jest.mock('../../src/core/report/html', () => mockTooEarly());
+jest.mock('../../src/components/days/DaySheet', () => mockTooEarly());
 jest.mock('valibot', () => mockTooEarly());
 jest.mock('../../src/assets/data/holidays.json', () => mockTooEarly());
 jest.mock('papaparse', () => mockTooEarly());

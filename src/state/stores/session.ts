@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { launch } from '../../actions/launch';
+import { cleanUpAfterLaunch, launch } from '../../actions/launch';
 import type { Services } from '../../actions/services';
 import { UserError } from '../../core/input/errors';
 import type { AppNotification } from '../../core/notifications/types';
@@ -22,7 +22,10 @@ export type SessionState = {
   destinations: Destination[];
   /** The day of a check-in that was tapped, for Today to ask about. */
   checkInDay: Day | null;
+  isCleanedUp: boolean;
   start: () => Promise<void>;
+  /** Runs once in a process, however often the tree is mounted. */
+  cleanUp: () => void;
   leaveOnboarding: (destinations: Destination[]) => void;
   returnToOnboarding: () => void;
   setDestinations: (destinations: Destination[]) => void;
@@ -37,6 +40,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     lastTab: null,
     destinations: [],
     checkInDay: null,
+    isCleanedUp: false,
     async start() {
       // After a remount, the records are open already.
       if (get().phase !== 'starting') return;
@@ -47,6 +51,11 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         services.logError(error);
         set({ failure: error instanceof UserError ? error.message : UNREADABLE });
       }
+    },
+    cleanUp() {
+      if (get().isCleanedUp) return;
+      set({ isCleanedUp: true });
+      cleanUpAfterLaunch(services);
     },
     leaveOnboarding: (destinations) => set({ phase: 'ready', destinations }),
     returnToOnboarding: () => set({ phase: 'onboarding', lastTab: null, checkInDay: null }),

@@ -1,19 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StackScreenBody } from './StackScreenBody';
+import { TabScreenBody } from './TabScreenBody';
 
+import type { Query } from '../../../state/query';
+import { GUTTER } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { ReadError } from '../feedback/ReadError';
-import { FormScrollView } from '../forms/FormScrollView';
 import { Snackbar } from '../overlays/Snackbar';
 import { Text } from '../Text';
 import { useHardwareBack } from './useHardwareBack';
-import type { Query } from '../../../state/query';
-import { GUTTER, tabBarHeight } from '../../../theme/tokens';
-import { themedStyles } from '../../../theme/useTheme';
 
 type Props = {
   /** Without one there is no header, and the content starts under the status bar. */
@@ -23,7 +23,7 @@ type Props = {
   query?: Query;
   /** Pinned above the tab bar or the keyboard. */
   footer?: ReactNode;
-  /** For content that scrolls by itself: a list, a map, an editor. */
+  /** For a pushed screen whose content scrolls by itself: a list, a map, an editor. */
   fixed?: boolean;
   /** Replaces going back, for the header's arrow and Android's Back button. */
   onBack?: () => void;
@@ -45,14 +45,9 @@ export function Screen({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const [measuredFooter, setMeasuredFooter] = useState(0);
   useHardwareBack(isFocused ? onBack : undefined);
 
-  const clearance = isTab ? tabBarHeight(insets.bottom) + 4 : insets.bottom + 8;
-  const bodyClearance = footer ? 0 : clearance;
-  const footerHeight = footer ? measuredFooter : 0;
-  // The keyboard covers the home bar, so the room kept for that is given back.
-  const stickyOffset = { opened: insets.bottom };
+  const snackbar = isFocused && <Snackbar />;
 
   return (
     <View style={styles.screen}>
@@ -74,39 +69,15 @@ export function Screen({
           <ReadError onRetry={query.reload} />
         </View>
       )}
-      {fixed ? (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={footerHeight - insets.bottom}
-          style={styles.fill}
-        >
-          <View style={[styles.fill, { paddingBottom: bodyClearance }]}>{children}</View>
-        </KeyboardAvoidingView>
+      {isTab ? (
+        <TabScreenBody snackbar={snackbar} footer={footer}>
+          {children}
+        </TabScreenBody>
       ) : (
-        <View style={styles.fill}>
-          <FormScrollView
-            footerHeight={footerHeight}
-            contentStyle={[styles.content, { paddingBottom: bodyClearance + 8 }]}
-          >
-            {children}
-          </FormScrollView>
-        </View>
+        <StackScreenBody fixed={fixed} snackbar={snackbar} footer={footer}>
+          {children}
+        </StackScreenBody>
       )}
-      <KeyboardStickyView
-        offset={stickyOffset}
-        style={[styles.snackbar, { bottom: footerHeight + bodyClearance }]}
-      >
-        {isFocused && <Snackbar />}
-      </KeyboardStickyView>
-      {footer ? (
-        <KeyboardStickyView
-          offset={stickyOffset}
-          onLayout={({ nativeEvent }) => setMeasuredFooter(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: clearance }]}
-        >
-          {footer}
-        </KeyboardStickyView>
-      ) : null}
     </View>
   );
 }
@@ -124,13 +95,5 @@ const useStyles = themedStyles((palette) =>
     },
     back: { marginLeft: -12 },
     readError: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-    content: { gap: 12, paddingHorizontal: GUTTER },
-    snackbar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-    footer: {
-      gap: 8,
-      paddingHorizontal: GUTTER,
-      paddingTop: 4,
-      backgroundColor: palette.background,
-    },
   }),
 );

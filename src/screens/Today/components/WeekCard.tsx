@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { lazyComponent } from '../../../components/lazyComponent';
 
-import { DaySheet } from '../../../components/days/DaySheet';
+import type { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
 import { Card } from '../../../components/UI/layout/Card';
@@ -11,6 +12,10 @@ import { rangeAround } from '../../../core/time/ranges';
 import { useOpenDay } from '../../../hooks/useOpenDay';
 import { useDatesWithNotes } from '../../../state/linkedNotes';
 
+const LazyDaySheet = lazyComponent<ComponentProps<typeof DaySheet>>(
+  () => require('../../../components/days/DaySheet').DaySheet,
+);
+
 export function WeekCard({ week, today }: { week: CalendarDay[]; today: Day }): ReactElement {
   const { data: datesWithNotes } = useDatesWithNotes(rangeAround(week.map(({ date }) => date)));
   const sheet = useOpenDay(week, datesWithNotes);
@@ -18,7 +23,7 @@ export function WeekCard({ week, today }: { week: CalendarDay[]; today: Day }): 
     <Card style={styles.card}>
       <WeekdayHeadings />
       <WeekRow days={week} today={today} datesWithNotes={datesWithNotes} onPress={sheet.open} />
-      {sheet.day && <DaySheet day={sheet.day} today={today} onClose={sheet.close} />}
+      {sheet.day && <LazyDaySheet day={sheet.day} today={today} onClose={sheet.close} />}
     </Card>
   );
 }
