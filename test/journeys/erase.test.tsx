@@ -21,18 +21,19 @@ test('Cancel erases nothing', async () => {
   expect(databaseHolds(phone, 'Planning day')).toBe(true);
 });
 
-test('nothing is left anywhere on the phone', async () => {
+test.each([
+  ['the database', () => Object.keys(tables).flatMap((name) => rowsOf(phone, name))],
+  ['the flags', () => [...phone.flags.stored]],
+  ['the secure store', () => [...phone.secureStore.stored]],
+  ['the cache', () => [...phone.files.cache]],
+  ['the pending notifications', () => phone.notifier.pending()],
+  ['the geofence', () => [phone.geofence.region].filter(Boolean)],
+])('nothing is left in %s', async (_place, contents) => {
+  expect(await contents()).not.toEqual([]);
+
   await eraseAllData();
 
-  const left = [
-    ...Object.keys(tables).flatMap((name) => rowsOf(phone, name)),
-    ...phone.flags.stored,
-    ...phone.secureStore.stored,
-    ...phone.files.cache,
-    ...(await phone.notifier.pending()),
-    phone.geofence.region,
-  ];
-  expect(left.filter(Boolean)).toEqual([]);
+  expect(await contents()).toEqual([]);
 });
 
 test('a copied secret leaves the clipboard at once', async () => {
@@ -51,6 +52,8 @@ test('what was copied after the secret’s 30 s stays on the clipboard', async (
 });
 
 test('a note’s text is gone from the database’s bytes', async () => {
+  expect(databaseHolds(phone, 'Planning day')).toBe(true);
+
   await eraseAllData();
 
   expect(databaseHolds(phone, 'Planning day')).toBe(false);

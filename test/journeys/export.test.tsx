@@ -27,18 +27,32 @@ test('the file goes to the share sheet under today’s date', async () => {
   ]);
 });
 
-test('a default export holds no secret, and nothing that belongs to this phone', async () => {
+test('a default export holds no secret', async () => {
   await tap('Back');
 
-  const file = await exportData(phone);
+  expect(await exportData(phone)).not.toMatch(new RegExp(`${DOOR_CODE}|secrets`));
+});
 
-  expect(file).not.toMatch(new RegExp(`${DOOR_CODE}|secrets|secureKey|notificationId|salt|hash`));
+test('an export holds nothing that belongs to this phone', async () => {
+  await askForSecrets();
+  await enterPin();
+
+  await tapAndFinish('Include secrets');
+
+  expect(phone.files.shared[0].content).not.toMatch(/secureKey|notificationId|salt|hash/);
+});
+
+test('the PIN leads to a warning that the secrets will be readable', async () => {
+  await askForSecrets();
+
+  await enterPin();
+
+  expect(text(/^They will be readable/)).toBeOnTheScreen();
 });
 
 test('secrets are included after the PIN and a confirmation', async () => {
   await askForSecrets();
   await enterPin();
-  expect(text(/^They will be readable/)).toBeOnTheScreen();
 
   await tapAndFinish('Include secrets');
 
@@ -56,16 +70,21 @@ test('the export’s PIN prompt shares the lockout', async () => {
   expect(control('Unlock')).toBeDisabled();
 });
 
-test('no work starts until a frame has shown the button as busy', async () => {
-  await tap('Back', 'Settings', /^Export data/);
-  jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
-  phone.sqlite.statements = [];
+describe('in the frame after a tap on Export', () => {
+  beforeEach(async () => {
+    await tap('Back', 'Settings', /^Export data/);
+    jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+    phone.sqlite.statements = [];
+    await tap('Export');
+  });
 
-  await tap('Export');
+  test('the button shows as busy', () => {
+    expect(control('Export')).toBeBusy();
+  });
 
-  expect(control('Export')).toBeBusy();
-
-  expect(phone.sqlite.statements).toEqual([]);
+  test('no work has started', () => {
+    expect(phone.sqlite.statements).toEqual([]);
+  });
 });
 
 test('an entered PIN doesn’t outlast a trip to the background', async () => {
