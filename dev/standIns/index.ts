@@ -73,7 +73,7 @@ export async function createPhone({
     secureStore: createSecureStore(),
     crypto: webCrypto,
     clipboard: createClipboard(clock, os),
-    screenGuard: { raise: async () => {}, lower: async () => {} },
+    screenGuard: { enable: async () => {}, disable: async () => {} },
     haptics: { tick: async () => {} },
     systemUi: { hideSplash: () => {}, matchTheme: async () => {}, openSettings: async () => {} },
     logError: (error) => console.error(error),

@@ -43,7 +43,7 @@ export function setAutoNotice(services: Services, notice: AutoNotice | null): vo
   commit(services, 'detection', (tx) => writeMetadata(tx, 'autoNotice', notice));
 }
 
-// The switch comes first, because iOS reports every permission as denied while location is off.
+// Checks first that location is on: while it is off, iOS reports every permission as denied.
 async function readAccess(
   locator: Locator,
   access: () => Promise<LocationAccess>,
@@ -73,7 +73,7 @@ async function reconcileGeofence(services: Services): Promise<void> {
   const access = await readAccess(locator, locator.access);
   const office = watchedOffice(db);
   if (!office) {
-    // After a fallback, the banner follows what the user has since changed on the phone.
+    // The app fell back to Manual earlier, so keep that banner in step with the permission.
     if (hasAccessNotice(db)) setAutoNotice(services, access);
     return geofence.stop();
   }

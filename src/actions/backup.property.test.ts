@@ -2,14 +2,14 @@ import * as fc from 'fast-check';
 
 import { buildBackup, importBackup } from './backup';
 import { eraseAll } from './erase';
-import { readGate, setPin } from './secrets/pin';
+import { readPinStatus, setPin } from './secrets/pin';
 import { anyBackup } from '../../test/helpers/anyBackup';
 import { bytesOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
 import { parseBackup } from '../core/backup/parse';
 
 async function importBehindPin(phone, backup) {
-  await readGate(phone);
+  await readPinStatus(phone);
   await setPin(phone, '1234');
   await importBackup(phone, backup, 'replace');
   return phone;

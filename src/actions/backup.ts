@@ -13,7 +13,7 @@ import { listDeletions } from '../db/deletions';
 import { firstEntryDate } from '../db/entries';
 import { deleteAllSecrets, listSecrets, upsertSecrets, type Secret } from '../db/secrets';
 import { readChangedSettings } from '../db/settings';
-import { readGate } from './secrets/pin';
+import { readPinStatus } from './secrets/pin';
 import { openSecret, storeSecrets } from './secrets/vault';
 import type { Services } from './services';
 import { shareFile } from './sharing';
@@ -72,7 +72,7 @@ async function writeBackup(services: Services, backup: Backup, mode: ImportMode)
   }
 
   if (secrets.length === 0) return storeRows([]);
-  if ((await readGate(services)).state !== 'locked')
+  if ((await readPinStatus(services)).state !== 'locked')
     throw new UserError('Set a PIN for the secrets first.');
   await storeSecrets(services, secrets, storeRows);
 }

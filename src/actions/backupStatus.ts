@@ -14,7 +14,7 @@ export function recordBackup(services: Services, madeAt: string): void {
   services.changes.announce('backup');
 }
 
-/** A date in the future was stored under a wrong clock, and silences nothing. */
+/** A stored date in the future came from a wrong clock, and is ignored. */
 export function shouldOfferBackup({ db, clock }: Services): boolean {
   const { today, timestamp } = readClock(clock);
   const answeredOn = readMetadata(db, 'backupOfferAnsweredOn');

@@ -7,7 +7,7 @@ import { withTimeout } from './timeout';
 import type { OfficeLocation } from '../core/auto/coordinates';
 import { isCrossing, type FenceEvent, type FenceState } from '../core/auto/crossing';
 import {
-  isLeftToUser,
+  isUnloggedVisit,
   proximityOf,
   type Detection,
   type Position,
@@ -40,14 +40,14 @@ async function readPosition(
 function saveDetection({ db, changes }: Services, result: Detection['result'], at: Moment): void {
   // A visit that the user may want to log stays on the banner, even once they are home.
   const sawNothing = result === 'outside' || result === 'unconfirmed';
-  if (sawNothing && isLeftToUser(readMetadata(db, 'lastDetection'), at.today)) return;
+  if (sawNothing && isUnloggedVisit(readMetadata(db, 'lastDetection'), at.today)) return;
 
   writeMetadata(db, 'lastDetection', { day: at.today, time: at.time, result });
   changes.announce('detection');
 }
 
 /**
- * Catches an arrival that the fence missed. With no event to go on, only a sure position logs.
+ * Catches an arrival that the fence missed. Only an accurate position inside it logs the day.
  * Null in Manual mode.
  */
 export async function checkPresence(services: Services): Promise<Proximity | null> {
@@ -82,7 +82,8 @@ async function processEvent(
   const at = readClock(clock);
   const pendingPosition = readPosition(services, BACKGROUND_WAIT_MS);
 
-  // Android can deliver an Enter and its Exit together. They wait side by side, and apply in order.
+  // Android can deliver an Enter and its Exit together. Both wait for a position at once,
+  // and the queue applies them in order.
   await enqueue(locator, async () => {
     const position = await pendingPosition;
     const office = watchedOffice(db);

@@ -4,7 +4,7 @@ import { answerCheckIn } from './editDays';
 import { eraseAll } from './erase';
 import { syncNotifications } from './notifications';
 import { copySecret } from './secrets/clipboard';
-import { readGate, setPin } from './secrets/pin';
+import { readPinStatus, setPin } from './secrets/pin';
 import { SAMPLE } from '../../dev/sample';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { parseBackup } from '../core/backup/parse';
@@ -38,7 +38,7 @@ async function eraseDuring(work) {
 test('an import that is still running leaves no records', async () => {
   const backup = parseBackup(new TextEncoder().encode(await buildBackup(phone, false)));
   const secrets = [{ id: 'door', label: 'Door', value: '4821' }];
-  await readGate(phone);
+  await readPinStatus(phone);
   await setPin(phone, '1234');
   slowDown(phone.secureStore, 'set');
 

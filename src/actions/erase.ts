@@ -14,7 +14,7 @@ async function eraseEachPart(services: Services): Promise<void> {
     geofence.stop(),
     files.clearCache(),
   ]);
-  // The flags and the database go last, and take with them whatever was saved during the wait.
+  // The flags and the database are erased last, so that nothing saved during the wait is left.
   try {
     await clearFlags(flags);
   } finally {

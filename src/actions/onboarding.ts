@@ -21,7 +21,7 @@ export function completeOnboarding(
   const { flags, clock, readLocale, logError } = services;
   const target = rule && startingNow(rule, readClock(clock).today, readLocale().firstWeekday);
   commit(services, 'settings', (tx) => {
-    // Auto needs an office and permission, so the app starts in Manual and leads there.
+    // Auto needs an office and permission, so the app starts in Manual and opens the set-up.
     updateSettings(tx, { mode: 'manual' });
     if (mode === 'auto') writeMetadata(tx, 'autoNotice', 'setupUnfinished');
     if (!target) return;

@@ -1,11 +1,11 @@
 const lastWork = new WeakMap<object, Promise<unknown>>();
 
 /**
- * Runs work on one part of the phone in order, so that a slow run can't undo a later one. Work that
- * stores the user's data after a wait takes the database's turn, so that it can't outlast an erase.
+ * Runs the work after all earlier work queued for the same service, so that a slow run can't undo
+ * a later one. Work that writes records after an await queues on `db`, so that an erase waits for it.
  */
-export function enqueue<Result>(part: object, work: () => Promise<Result>): Promise<Result> {
-  const result = (lastWork.get(part) ?? Promise.resolve()).then(work, work);
-  lastWork.set(part, result);
+export function enqueue<Result>(service: object, work: () => Promise<Result>): Promise<Result> {
+  const result = (lastWork.get(service) ?? Promise.resolve()).then(work, work);
+  lastWork.set(service, result);
   return result;
 }

@@ -5,7 +5,7 @@ import type { FileKind, Files } from '../device/files';
 // Not removed as the sheet closes, since the receiving app may read its file later.
 const KEPT_MS = 10 * 60_000;
 
-// Memory is enough, because each launch empties the cache.
+// The time needn't be stored, because each launch empties the cache.
 const lastWrittenAt = new WeakMap<Files, number>();
 
 /** Returns the file's size in bytes. */

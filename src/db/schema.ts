@@ -88,6 +88,7 @@ export const offices = sqliteTable('offices', {
 /** Days whose automatic entry the user touched. Auto mode neither logs nor withdraws them. */
 export const overruledDays = sqliteTable('overruledDays', { date: text().primaryKey() });
 
+// The table keeps the name that version 1 gave it.
 export const metadata = sqliteTable('memos', {
   key: text().primaryKey(),
   value: text({ mode: 'json' }).notNull(),

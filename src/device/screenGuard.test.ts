@@ -9,7 +9,7 @@ jest.mock('expo-screen-capture', () => ({
 }));
 
 test('capture is blocked on both platforms, and the switcher is blurred on iOS only', async () => {
-  await phoneScreenGuard.raise();
+  await phoneScreenGuard.enable();
 
   expect(preventScreenCaptureAsync).toHaveBeenCalled();
   expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);

@@ -7,17 +7,17 @@ import {
 import { Platform } from 'react-native';
 
 /** Keeps the whole window out of screenshots and the app switcher. */
-export type ScreenGuard = { raise: () => Promise<void>; lower: () => Promise<void> };
+export type ScreenGuard = { enable: () => Promise<void>; disable: () => Promise<void> };
 
 const FULL_BLUR = 1;
 
 // On Android the first call hides the switcher's picture too, and the second would throw.
 export const phoneScreenGuard: ScreenGuard = {
-  async raise() {
+  async enable() {
     await preventScreenCaptureAsync();
     if (Platform.OS === 'ios') await enableAppSwitcherProtectionAsync(FULL_BLUR);
   },
-  async lower() {
+  async disable() {
     await allowScreenCaptureAsync();
     if (Platform.OS === 'ios') await disableAppSwitcherProtectionAsync();
   },

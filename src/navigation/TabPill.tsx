@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
+
 
 import { Touchable } from '../components/UI/buttons/Touchable';
 import { Icon, type IconName } from '../components/UI/Icon';
 import { Text } from '../components/UI/Text';
+import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
 import { dashed, DURATION_MS, TOUCH_TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 

@@ -70,7 +70,7 @@ test('a failed database write leaves no value without its label', async () => {
 });
 
 test('nothing is shown if the screen can’t be hidden from screenshots', async () => {
-  jest.spyOn(phone.screenGuard, 'raise').mockRejectedValue(new Error('No window'));
+  jest.spyOn(phone.screenGuard, 'enable').mockRejectedValue(new Error('No window'));
   expectLoggedErrors();
 
   await reopenSecrets();
@@ -80,11 +80,11 @@ test('nothing is shown if the screen can’t be hidden from screenshots', async 
 });
 
 test('screenshots work again after leaving', async () => {
-  const lower = jest.spyOn(phone.screenGuard, 'lower');
+  const disable = jest.spyOn(phone.screenGuard, 'disable');
 
   await tap('Back');
 
-  expect(lower).toHaveBeenCalled();
+  expect(disable).toHaveBeenCalled();
 });
 
 describe('a copied value is cleared', () => {

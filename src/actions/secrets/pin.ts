@@ -12,7 +12,7 @@ import { initVault, PIN_KEY, TRIES_KEY } from './vault';
 type StoredPin = { salt: string; hash: string };
 
 /** `orphaned` is labels with no PIN: a phone restored from another's backup. */
-export type Gate = { state: 'unset' | 'locked' | 'orphaned'; tries: PinAttempts };
+export type PinStatus = { state: 'unset' | 'locked' | 'orphaned'; tries: PinAttempts };
 
 async function readJson<Value>({ secureStore }: Services, key: string): Promise<Value | null> {
   const stored = await secureStore.get(key);
@@ -27,7 +27,7 @@ async function readTries(services: Services): Promise<PinAttempts> {
 }
 
 /** Rejects if the secure store can't be read, which never means "no PIN yet". */
-export async function readGate(services: Services): Promise<Gate> {
+export async function readPinStatus(services: Services): Promise<PinStatus> {
   await initVault(services);
   if (await readJson<StoredPin>(services, PIN_KEY))
     return { state: 'locked', tries: await readTries(services) };

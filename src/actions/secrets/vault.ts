@@ -62,7 +62,7 @@ export async function storeSecrets(
     }
     storeRows(rows);
   } finally {
-    // The outcome stands either way, and the next sweep takes what this one leaves.
+    // A failure here must not fail the save. The next launch deletes any value that is left.
     await deleteUnusedValues(services).catch(logError);
   }
 }
@@ -90,7 +90,7 @@ export function removeSecret(services: Services, id: string): Promise<void> {
     // An export in the cache may hold its value.
     await services.files.clearCache();
     commit(services, 'secrets', (tx) => deleteSecret(tx, id));
-    // If this fails, the sweep at the next launch takes the value.
+    // If this fails, the next launch deletes the value.
     await deleteUnusedValues(services).catch(services.logError);
   });
 }

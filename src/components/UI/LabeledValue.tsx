@@ -7,7 +7,7 @@ import type { Hue } from '../../theme/palette';
 type Props = {
   label: string;
   value: string | number;
-  /** Makes it the line that the others lead to. */
+  /** Emphasises the row, as for a total. */
   hue?: Hue;
 };
 

@@ -15,12 +15,12 @@ const RESET = {
 
 /** Asks for the PIN, or for a new one if there is none. Every way to the secrets goes through it. */
 export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null {
-  const gate = usePinStore((state) => state.gate);
-  const readGate = usePinStore((state) => state.readGate);
+  const pinStatus = usePinStore((state) => state.pinStatus);
+  const readPinStatus = usePinStore((state) => state.readPinStatus);
   const reset = usePinStore((state) => state.reset);
-  useLayoutEffect(() => void readGate(), [readGate]);
+  useLayoutEffect(() => void readPinStatus(), [readPinStatus]);
 
-  // It opens through state, so that a check that ends after the gate has gone opens nothing.
+  // `onOpen` is called from an effect, so a PIN check that ends after unmounting unlocks nothing.
   const [isOpen, setOpen] = useState(false);
   const reportOpen = useEffectEvent(onOpen);
   useEffect(() => {
@@ -28,19 +28,19 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
   }, [isOpen]);
   const handleOpen = (): void => setOpen(true);
 
-  if (gate === null) return null;
-  if (gate === 'unreadable') {
+  if (pinStatus === null) return null;
+  if (pinStatus === 'unreadable') {
     return (
       <EmptyState
         icon="warning-outline"
         hue="danger"
         message={NO_SECURE_STORE}
-        action={{ label: 'Retry', onPress: readGate }}
+        action={{ label: 'Retry', onPress: readPinStatus }}
       />
     );
   }
-  if (gate.state === 'unset') return <NewPinForm title="Set a PIN" onDone={handleOpen} />;
-  if (gate.state === 'orphaned') {
+  if (pinStatus.state === 'unset') return <NewPinForm title="Set a PIN" onDone={handleOpen} />;
+  if (pinStatus.state === 'orphaned') {
     return (
       <>
         <EmptyState
@@ -55,7 +55,7 @@ export function PinGate({ onOpen }: { onOpen: () => void }): ReactElement | null
   }
   return (
     <>
-      <UnlockForm tries={gate.tries} onOpen={handleOpen} />
+      <UnlockForm tries={pinStatus.tries} onOpen={handleOpen} />
       <ConfirmedButton label="Forgot PIN?" {...RESET} onConfirm={reset} />
     </>
   );

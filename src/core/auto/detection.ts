@@ -7,7 +7,7 @@ import type { Moment, Time } from '../time/clock';
 import type { Day } from '../time/days';
 
 const COARSEST_M = 100;
-// A fence works from coarser positions, so it can fire early, and it won't fire again.
+// A geofence can fire before the phone reaches the radius, and won't fire again once it does.
 const FENCE_SLACK_M = 200;
 const OLDEST_MS = 2 * 60_000;
 const PASSING_BY_MS = 10 * 60_000;
@@ -91,6 +91,6 @@ export function hasJustArrived(
 }
 
 /** Whether the user was seen at the office that day, and may want to log it by hand. */
-export function isLeftToUser(detection: Detection | null, day: Day): boolean {
+export function isUnloggedVisit(detection: Detection | null, day: Day): boolean {
   return detection?.day === day && ['bookedLeave', 'notSaved'].includes(detection.result);
 }

@@ -1,4 +1,4 @@
-/** A rule said no. Unlike any other error's, its message is written for the user. */
+/** A refusal by one of the app's rules. Its message is written for the user, and shown as it is. */
 export class UserError extends Error {
   override name = 'UserError';
 }

@@ -1,4 +1,4 @@
-/** What a user typed: its clean value, or the fix in words. */
+/** The result of parsing typed text: its value, or a message that says how to fix it. */
 export type Parsed<Value> =
   { ok: true; value: Value; error?: never } | { ok: false; value?: never; error: string };
 

@@ -46,8 +46,12 @@ export function wallTimeOf({ id, owner }: AppNotification): WallTime {
 }
 
 /** The trigger's firings, from that many days before the day to that many after it. */
-export function repeatsAround(trigger: RepeatingTrigger, day: Day, reach: number): WallTime[] {
-  return consecutiveDays(shiftDay(day, -reach), 2 * reach + 1)
+export function repeatsAround(
+  trigger: RepeatingTrigger,
+  day: Day,
+  daysEachWay: number,
+): WallTime[] {
+  return consecutiveDays(shiftDay(day, -daysEachWay), 2 * daysEachWay + 1)
     .filter((each) => trigger.type === 'daily' || weekdayOf(each) === trigger.weekday)
     .map((each) => wallTime(each, trigger.time));
 }

@@ -1,6 +1,6 @@
 import type { Weekday } from './days';
 
-/** The phone's regional habits. Lanyard's words, month names included, are English. */
+/** The phone's regional settings. Lanyard's words, month names included, are English. */
 export type Locale = {
   firstWeekday: Weekday;
   /** "16 September" rather than "September 16". */

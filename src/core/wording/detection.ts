@@ -20,7 +20,7 @@ function sightingText({ result }: Detection): string {
   }
 }
 
-/** What a check did to today, or null if the day no longer bears that out. */
+/** What a check did to today, or null if the day has changed since. */
 function outcomeText(
   { day, result }: Detection,
   { date, kind, entry }: CalendarDay,

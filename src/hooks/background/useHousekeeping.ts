@@ -1,4 +1,3 @@
-// Attendance waits until the app is left, so that a log tap writes to the disk only once.
 import { useCallback, useEffect } from 'react';
 
 import { tryBookkeeping } from '../../actions/bookkeeping';
@@ -11,6 +10,7 @@ import { useServices } from '../../state/services';
 import { useOnChange } from '../useOnChange';
 import { useOnForeground } from '../useOnForeground';
 
+// A day's deleted note is dropped only as the app is left, so that a log tap writes to disk once.
 const TOPICS_WITH_TEXT: Topic[] = ['notes', 'reminders', 'secrets', 'settings', 'autoMode'];
 
 /** Adds each new year's holidays, and removes old exports and deleted text from the disk. */

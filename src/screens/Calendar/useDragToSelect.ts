@@ -21,7 +21,7 @@ export function useDragToSelect(
   const [size, setSize] = useState({ width: 1, height: 1 });
   const drag = useRef<Drag | null>(null);
 
-  function reach({ x, y }: { x: number; y: number }): void {
+  function handleMove({ x, y }: { x: number; y: number }): void {
     const to = dayAt(weeks, x / size.width, y / size.height)?.date;
     if (to === undefined || to === drag.current?.to) return;
 
@@ -31,7 +31,7 @@ export function useDragToSelect(
     onSelect(withRun(earlier, from, to));
   }
 
-  function release(): void {
+  function handleEnd(): void {
     drag.current = null;
   }
 
@@ -39,9 +39,9 @@ export function useDragToSelect(
     testID: 'day-drag',
     disableReanimated: true,
     activateAfterLongPress: HOLD_MS,
-    onActivate: reach,
-    onUpdate: reach,
-    onFinalize: release,
+    onActivate: handleMove,
+    onUpdate: handleMove,
+    onFinalize: handleEnd,
   });
   return { gesture, measure: ({ nativeEvent }) => setSize(nativeEvent.layout) };
 }

@@ -9,7 +9,7 @@ import { Screen } from '../../components/UI/layout/Screen';
 import { Text } from '../../components/UI/Text';
 import { durationText, isOpen } from '../../core/tools/focus';
 import { usePagination } from '../../hooks/usePagination';
-import { useTimestampText } from '../../hooks/useWhenText';
+import { useTimestampText } from '../../hooks/useTimestampText';
 import { useFocusActions, useFocusSessions } from '../../state/focus';
 
 export default function FocusScreen(): ReactElement {

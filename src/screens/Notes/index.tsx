@@ -7,7 +7,7 @@ import { Field } from '../../components/UI/forms/Field';
 import { PagedList } from '../../components/UI/layout/PagedList';
 import { Screen } from '../../components/UI/layout/Screen';
 import { usePagination } from '../../hooks/usePagination';
-import { useTimestampText } from '../../hooks/useWhenText';
+import { useTimestampText } from '../../hooks/useTimestampText';
 import type { StackProps } from '../../navigation/routes';
 import { useNotes } from '../../state/notes';
 import { useServices } from '../../state/services';

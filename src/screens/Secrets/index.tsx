@@ -16,12 +16,12 @@ import { usePinStore } from '../../state/stores';
 export default function SecretsScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isActive = useIsScreenActive();
-  const gate = usePinStore((state) => state.gate);
+  const pinStatus = usePinStore((state) => state.pinStatus);
   const [isUnlocked, setUnlocked] = useState(false);
   const [form, setForm] = useState<VaultForm | null>(null);
   const [isAsking, setAsking] = useState(false);
   const hasChanges = form?.type === 'secret' && !shallow(form.draft, form.opened);
-  const hasNoPin = gate !== 'unreadable' && gate?.state === 'unset';
+  const hasNoPin = pinStatus !== 'unreadable' && pinStatus?.state === 'unset';
 
   if (isUnlocked && !isActive) setUnlocked(false);
   // Whoever resets the PIN must not find a secret waiting behind their new one.

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { ShowError } from './snackbar';
 import { enqueue } from '../../actions/queue';
-import { readGate, setPin, tryPin, type Gate } from '../../actions/secrets/pin';
+import { readPinStatus, setPin, tryPin, type PinStatus } from '../../actions/secrets/pin';
 import { eraseVault } from '../../actions/secrets/vault';
 import type { Services } from '../../actions/services';
 
@@ -10,9 +10,9 @@ export const NO_SECURE_STORE = 'Couldn’t reach the phone’s secure store.';
 
 export type PinState = {
   /** Null until it has been read. */
-  gate: Gate | 'unreadable' | null;
+  pinStatus: PinStatus | 'unreadable' | null;
   isBusy: boolean;
-  readGate: () => Promise<void>;
+  readPinStatus: () => Promise<void>;
   setPin: (pin: string) => Promise<boolean>;
   tryPin: (pin: string) => Promise<boolean>;
   /** Erases every secret, and the PIN with them. */
@@ -23,14 +23,14 @@ export function createPinStore(services: Services, showError: ShowError): StoreA
   return createStore((set, get) => {
     async function refresh(): Promise<void> {
       try {
-        set({ gate: await readGate(services) });
+        set({ pinStatus: await readPinStatus(services) });
       } catch (error) {
         services.logError(error);
-        set({ gate: 'unreadable' });
+        set({ pinStatus: 'unreadable' });
       }
     }
 
-    /** One at a time, or two tries sent together would count as one. False means no or failed. */
+    /** Runs one at a time, or two tries sent together would count as one. False if refused or failed. */
     async function change(work: () => Promise<boolean | void>): Promise<boolean> {
       if (get().isBusy) return false;
       set({ isBusy: true });
@@ -46,10 +46,10 @@ export function createPinStore(services: Services, showError: ShowError): StoreA
     }
 
     return {
-      gate: null,
+      pinStatus: null,
       isBusy: false,
-      readGate() {
-        set({ gate: null });
+      readPinStatus() {
+        set({ pinStatus: null });
         return refresh();
       },
       setPin: (pin) => change(() => setPin(services, pin)),

@@ -26,7 +26,7 @@ export function createSnackbarStore({ logError }: Services): StoreApi<SnackbarSt
     notices: [],
     hosts: [],
     show(notice) {
-      // A problem changed nothing, so the last change can still be undone.
+      // A failed action saved nothing, so the earlier change's Undo stays on screen.
       const kept = notice.tone === 'problem' ? get().notices.filter(({ undo }) => undo) : [];
       set({ notices: [notice, ...kept] });
       setTimeout(() => get().dismiss(notice), SHOWN_FOR_MS[notice.tone]);

@@ -13,7 +13,7 @@ type Look = 'filled' | 'dashed' | 'plain';
 type Props = {
   label: string;
   onPress: () => void;
-  /** One filled button a view. */
+  /** A screen or a sheet should have only one filled button. */
   look?: Look;
   hue?: Hue;
   icon?: IconName;

@@ -6,7 +6,7 @@ import { TOUCH_TARGET } from '../../../theme/tokens';
 
 type Props = Omit<PressableProps, 'style'> & { style?: ViewProps['style'] };
 
-/** The base of every control: a role, a thumb-high target, a pressed look and the tap guard. */
+/** The base of every control: a role, a 44-point target, a pressed look and the tap guard. */
 export function Touchable({ style, onPress, ...rest }: Props): ReactElement {
   const handlePress = useTapGuard(onPress, rest['aria-label']);
   return (

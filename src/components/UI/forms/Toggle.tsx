@@ -7,7 +7,7 @@ import { Touchable } from '../buttons/Touchable';
 
 type Props = { label: string; value: boolean; onChange: (value: boolean) => void };
 
-/** The platform's switch, which is too low for a thumb, inside a full-size target. */
+/** The platform's switch is under 44 points high, so it sits inside a larger tap target. */
 export function Toggle({ label, value, onChange }: Props): ReactElement {
   const palette = usePalette();
   return (

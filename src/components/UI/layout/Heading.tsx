@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
 
-/** The title of a card or a section, with a quiet remark at its side. */
+/** The title of a card or a section, with optional muted text beside it. */
 export function Heading({ title, aside }: { title: string; aside?: ReactNode }): ReactElement {
   return (
     <View style={styles.heading}>

@@ -10,7 +10,7 @@ import { Text } from '../Text';
 
 type Content = { label: string; value?: string; hint?: string; icon?: IconName; hue?: Hue };
 
-/** One line of a Group. Its children stand at the end. */
+/** One line of a Group. Its children are drawn on the right. */
 export function Row({
   label,
   value,

@@ -3,9 +3,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { StackScreenBody } from './StackScreenBody';
 import { TabScreenBody } from './TabScreenBody';
-
 import type { Query } from '../../../state/query';
 import { GUTTER } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';

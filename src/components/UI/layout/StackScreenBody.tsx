@@ -17,7 +17,7 @@ export function StackScreenBody({ fixed, snackbar, footer, children }: Props): R
   const clearance = insets.bottom + 8;
   const bodyClearance = footer ? 0 : clearance;
   const footerHeight = footer ? measuredFooter : 0;
-  // The keyboard covers the home bar, so the room kept for that is given back.
+  // The keyboard covers the home bar, so the bottom inset is dropped while it is open.
   const stickyOffset = { opened: insets.bottom };
 
   return (

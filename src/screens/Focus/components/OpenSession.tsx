@@ -10,7 +10,7 @@ import { FOCUS_OWNER, NOT_SCHEDULED } from '../../../core/notifications/types';
 import { countdownClock, endsAt, remainingMs, shareDone } from '../../../core/tools/focus';
 import type { FocusSession } from '../../../core/tools/types';
 import { useNow } from '../../../hooks/useNow';
-import { useTimestampText } from '../../../hooks/useWhenText';
+import { useTimestampText } from '../../../hooks/useTimestampText';
 import { useFocusActions } from '../../../state/focus';
 import { useNotificationStore } from '../../../state/stores';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Backup } from '../../../core/backup/format';
-import { useTimestampText } from '../../../hooks/useWhenText';
+import { useTimestampText } from '../../../hooks/useTimestampText';
 import type { PhoneCount } from '../../../state/backup';
 
 export function Comparison({

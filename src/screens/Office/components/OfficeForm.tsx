@@ -43,7 +43,7 @@ export function OfficeForm({
     setTriedToSave(true);
     if (!typed || !name.ok || !auto.saveOffice(typed)) return;
 
-    // A new pin is placed for Auto mode's sake. A new name or radius asks for nothing.
+    // Only a new pin leads on to Auto mode's set-up. A new name or radius doesn't.
     const isNewPin = typed.lat !== office?.lat || typed.lon !== office.lon;
     const leadsToAuto = !isOn && (isNewPin || notice === 'setupUnfinished');
     if (leadsToAuto && auto.startSetup()) navigation.navigate('AutoSetup');

@@ -6,30 +6,30 @@ import { useServices } from '../../../state/services';
 /** Shows its children only while the window is hidden from screenshots and the app switcher. */
 export function ScreenCaptureGuard({ children }: { children: ReactNode }): ReactNode {
   const { screenGuard, logError } = useServices();
-  const [shield, setShield] = useState<'rising' | 'up' | 'failed'>('rising');
+  const [status, setStatus] = useState<'pending' | 'enabled' | 'failed'>('pending');
 
-  const raise = useCallback(() => {
-    screenGuard.raise().then(
-      () => setShield('up'),
+  const enable = useCallback(() => {
+    screenGuard.enable().then(
+      () => setStatus('enabled'),
       (error: unknown) => {
         logError(error);
-        setShield('failed');
+        setStatus('failed');
       },
     );
   }, [screenGuard, logError]);
 
   useEffect(() => {
-    raise();
-    return () => void screenGuard.lower().catch(logError);
-  }, [raise, screenGuard, logError]);
+    enable();
+    return () => void screenGuard.disable().catch(logError);
+  }, [enable, screenGuard, logError]);
 
-  if (shield !== 'failed') return shield === 'up' && children;
+  if (status !== 'failed') return status === 'enabled' && children;
   return (
     <EmptyState
       icon="eye-off-outline"
       hue="danger"
       message="Couldn’t hide this screen from screenshots."
-      action={{ label: 'Retry', onPress: raise }}
+      action={{ label: 'Retry', onPress: enable }}
     />
   );
 }

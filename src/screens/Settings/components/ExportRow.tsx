@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { LinkRow } from '../../../components/UI/layout/Row';
-import { useTimestampText } from '../../../hooks/useWhenText';
+import { useTimestampText } from '../../../hooks/useTimestampText';
 import { useLastBackupAt } from '../../../state/backupStatus';
 
 export function ExportRow(): ReactElement {

@@ -47,7 +47,7 @@ export function AutoNoticeBanner(): ReactElement | null {
     );
   }
 
-  // The phone's settings have nothing to offer in these two cases, so they lead to the app's own.
+  // The phone's settings can't fix these two, so the button opens the app's Settings tab.
   const needsTheApp = data.notice === 'unsupported' || data.notice === 'unasked';
   const openAppSettings = (): void => navigation.navigate('Tabs', { screen: 'Settings' });
   return (

@@ -4,7 +4,7 @@ import { statusIcon, STATUS_LOOKS } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/feedback/Banner';
 import type { CalendarDay, DayKind } from '../../../core/attendance/calendar';
 import type { EntryKind } from '../../../core/attendance/types';
-import { isLeftToUser } from '../../../core/auto/detection';
+import { isUnloggedVisit } from '../../../core/auto/detection';
 import { entryText, holidayName } from '../../../core/wording/days';
 import { detectionText } from '../../../core/wording/detection';
 import { useLastDetection } from '../../../state/autoMode';
@@ -50,7 +50,7 @@ export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | 
   if (today.kind === 'weekend' && !detail && !today.holiday) return null;
 
   const cameInOnLeave =
-    today.kind === 'bookedLeave' && auto && isLeftToUser(auto.lastDetection, today.date);
+    today.kind === 'bookedLeave' && auto && isUnloggedVisit(auto.lastDetection, today.date);
   const logOffice = { label: 'Log Office instead', onPress: () => logToday('office') };
   const { title, ...look } = bannerFor(today);
   return (

@@ -1,10 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { lazyComponent } from '../../../components/lazyComponent';
+
 
 import type { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
+import { lazyComponent } from '../../../components/lazyComponent';
 import { Card } from '../../../components/UI/layout/Card';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import type { Day } from '../../../core/time/days';

@@ -3,7 +3,7 @@ import { nearTimeText } from '../core/wording/dates';
 import { useServices } from '../state/services';
 import { useLocale } from '../state/stores';
 
-/** Words a stored timestamp on the phone's present wall clock: "yesterday 14:10". */
+/** Formats a stored timestamp in the phone's current zone: "yesterday 14:10". */
 export function useTimestampText(): (timestamp: string) => string {
   const { clock } = useServices();
   const locale = useLocale();
