@@ -3,7 +3,7 @@ import * as tables from '../../src/db/schema';
 import { openApp, relaunch, wait } from '../helpers/app';
 import { eraseAllData, exportData } from '../helpers/backup';
 import { breakStatements, databaseHolds, rowsOf } from '../helpers/phone';
-import { keepDoorCode } from '../helpers/secrets';
+import { DOOR_CODE, keepDoorCode } from '../helpers/secrets';
 import { control, tap, text } from '../helpers/user';
 
 let phone;
@@ -37,6 +37,8 @@ test.each([
 });
 
 test('a copied secret leaves the clipboard at once', async () => {
+  expect(phone.clipboard.text).toBe(DOOR_CODE);
+
   await eraseAllData();
 
   expect(phone.clipboard.text).toBe('');
