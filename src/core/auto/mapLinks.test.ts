@@ -27,3 +27,7 @@ test.each([
 test.each(['St. Louis', 'Biel/Bienne', '53.481, -2.237'])('“%s” is no link', (text) => {
   expect(findLink(text)).toBeNull();
 });
+
+test('the middle of a route’s view is not taken for a place', () => {
+  expect(parseMapLink('https://www.google.com/maps/dir/Home/Work/@51.4,-0.2,12z')).toBeNull();
+});

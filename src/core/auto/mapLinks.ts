@@ -10,7 +10,8 @@ const PATTERNS = [
   `[?&](?:coordinate|q|query|destination|daddr)=(?:loc:)?${PAIR}`,
   `/maps/(?:place|search)/${PAIR}`,
   `[?&](?:ll|center)=${PAIR}`,
-  `/@${PAIR}`,
+  // A route's view is centred halfway along it, which is nowhere near the office.
+  `^(?!.*/maps/dir/).*/@${PAIR}`,
 ].map((pattern) => new RegExp(pattern));
 
 /** A map app may share a place's name along with its link. */
