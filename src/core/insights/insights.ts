@@ -1,6 +1,6 @@
 import { officeShare, type OfficeShare } from '../attendance/share';
 import type { JudgedPeriod } from '../targets/judge';
-import { summarize, type Attendance } from '../targets/summary';
+import { summarize, type Attendance, type Summary } from '../targets/summary';
 import { targetWeeks, weeksOf, type TargetWeek } from '../targets/weeks';
 import { eachMonth, monthOf, shiftMonth, type Day } from '../time/days';
 import { lastMonthOf, periodRange, shiftPeriod, type Period } from '../time/periods';
