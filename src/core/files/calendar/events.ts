@@ -11,7 +11,11 @@ export type CalendarEvent = {
   start: string;
   end: string | undefined;
   durationSeconds: number;
+  /** Of two versions of one event, the later has the higher number. */
+  sequence: number;
   isCancelled: boolean;
+  /** It moves all later occurrences, or leaves some out by a rule. */
+  altersSeries: boolean;
   rules: ICAL.Recur[];
   extraStarts: string[];
   exceptions: string[];
@@ -45,6 +49,10 @@ function describe(event: ICAL.Component, line: number): CalendarEvent {
     start: first('dtstart') ?? '',
     end: first('dtend'),
     durationSeconds: duration ? Duration.fromString(duration).toSeconds() : 0,
+    sequence: Number(first('sequence')) || 0,
+    altersSeries:
+      event.hasProperty('exrule') ||
+      Boolean(event.getFirstProperty('recurrence-id')?.getParameter('range')),
     isCancelled: first('status')?.toUpperCase() === 'CANCELLED',
     rules: event
       .getAllProperties('rrule')
@@ -74,6 +82,14 @@ function hasTooManyParameters(property: string): boolean {
   return (property.match(/[^\\];[^;=]*=/g)?.length ?? 0) > MAX_PARAMETERS;
 }
 
+function withoutOldVersions(events: CalendarEvent[]): CalendarEvent[] {
+  const idOf = ({ uid, replaces, line }: CalendarEvent): string => `${uid || line} ${replaces}`;
+  const latest = new Map<string, number>();
+  for (const event of events)
+    latest.set(idOf(event), Math.max(event.sequence, latest.get(idOf(event)) ?? event.sequence));
+  return events.filter((event) => event.sequence === latest.get(idOf(event)));
+}
+
 export function parseEvents(text: string): CalendarEvent[] {
   const { Component, design, parse } = loadIcal();
   // Holiday feeds write dates with no VALUE=DATE.
@@ -91,9 +107,10 @@ export function parseEvents(text: string): CalendarEvent[] {
   try {
     const parsed = parse(content);
     const calendars: unknown[][] = typeof parsed[0] === 'string' ? [parsed] : parsed;
-    return calendars
+    const events = calendars
       .flatMap((calendar) => new Component(calendar).getAllSubcomponents('vevent'))
       .map((event, index) => describe(event, eventLines[index] ?? 1));
+    return withoutOldVersions(events);
   } catch {
     throw damaged;
   }

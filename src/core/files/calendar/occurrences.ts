@@ -13,7 +13,7 @@ import type { SkipCause, Skipped } from '../types';
 const MAX_MONTHS_SEARCHED = 20_000;
 const LAST_DAY = '2999-12-31';
 
-export type Occurrence = { line: number; title: string; range: DayRange; isRun: boolean };
+type Occurrence = { line: number; title: string; range: DayRange; isRun: boolean };
 export type Calendar = { occurrences: Occurrence[]; skipped: Skipped[] };
 
 type WholeDays = { first: Day; length: number };
@@ -63,6 +63,8 @@ export function listOccurrences(events: CalendarEvent[], today: Day, zone: strin
     events.flatMap(({ uid, replaces }) => (replaces ? `${dayOf(replaces)} ${uid}` : [])),
   );
 
+  const altered = new Set(events.filter((event) => event.altersSeries).map(({ uid }) => uid));
+
   let monthsSearched = 0;
   function countMonth(): void {
     monthsSearched += 1;
@@ -87,7 +89,7 @@ export function listOccurrences(events: CalendarEvent[], today: Day, zone: strin
   let dayCount = 0;
   for (const event of events) {
     const { line, title } = event;
-    const days = wholeDays(event, zone);
+    const days = altered.has(event.uid) ? 'unknownRepeat' : wholeDays(event, zone);
     if (typeof days === 'string') {
       calendar.skipped.push({
         line,

@@ -45,6 +45,12 @@ test.each([
   expect(skippedIn(calendarOf('DTSTART:20260105', event), AS_LEAVE)).toEqual([`5 ${cause}`]);
 });
 
+test('only the latest version of an event counts', () => {
+  expect(datesOf('UID:a SEQUENCE:1 DTSTART:20261006', 'UID:a DTSTART:20261005')).toEqual([
+    '2026-10-06',
+  ]);
+});
+
 test('an unticked title is left out', () => {
   const text = calendarOf('SUMMARY:Closed DTSTART:20261005', 'SUMMARY:Quiz DTSTART:20261006');
 
@@ -93,6 +99,12 @@ describe('repeats', () => {
     const cancelled = 'UID:a RECURRENCE-ID:20261012 DTSTART:20261012 STATUS:CANCELLED';
 
     expect(datesOf(WEEKLY, cancelled)).toEqual(['2026-10-05', '2026-10-19']);
+  });
+
+  test('a series whose later occurrences were all moved is skipped', () => {
+    const moved = 'UID:a RECURRENCE-ID;RANGE=THISANDFUTURE:20261012 DTSTART:20261013';
+
+    expect(skippedIn(calendarOf(WEEKLY, moved))).toEqual(['2 unknownRepeat', '7 unknownRepeat']);
   });
 
   test('everyday rules give the same days as ical.js’s iterator', () => {

@@ -4,7 +4,7 @@ import { cellOf, columnWith, type Column, type Table } from './layout';
 import { readHours, readMark } from './marks';
 import type { Row } from './rows';
 import { holdsApprovals } from './shapes';
-import { dictionary, isApproval } from './words';
+import { dictionary, isApproval, isStatusWord, wordKey } from './words';
 import { ENTRY_KINDS } from '../../attendance/types';
 import { ENTRY_KIND_NAMES } from '../../wording/days';
 import { unescapeFormula } from '../formulas';
@@ -42,9 +42,11 @@ export function detailsReader(table: Table): (row: Row, content: DayContent) => 
   function holidayName(row: Row): string | undefined {
     // A name that stands on every row is the employee's.
     const named = names && names.tally.size * 2 > names.filled ? names : undefined;
-    return [type, named, notes]
+    return [named, type, notes]
       .map((column) => unescapeFormula(cellOf(row, column)))
-      .find((cell) => readMark(cell) === null && !/^(bank |public )?holiday$/i.test(cell));
+      .find(
+        (cell) => readMark(cell) === null && !isStatusWord(cell) && wordKey(cell) !== 'holiday',
+      );
   }
 
   return (row, content) => {

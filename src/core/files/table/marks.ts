@@ -85,6 +85,10 @@ function hoursIn(row: Row, column: Column): number | null {
     : null;
 }
 
+function isHalfDay(row: Row, column: Column): boolean {
+  return readHours(cellOf(row, column)) === 0.5 && hoursIn(row, column) === null;
+}
+
 export function readByMarks(
   { header }: Table,
   columns: Column[],
@@ -97,9 +101,11 @@ export function readByMarks(
       return { column, meaning: knownMeaning(word) ?? askMeaning(word, ask) };
     });
 
+  const width = header && columns.every(({ heading }) => heading) ? header.cells.length : Infinity;
+
   return (row) => {
     // A decimal comma in a comma-separated file moves each later mark into the wrong column.
-    if (row.cells.slice(header?.cells.length).some(Boolean)) return { cause: 'extraCells' };
+    if (row.cells.slice(width).some(Boolean)) return { cause: 'extraCells' };
 
     const filled = used.filter(({ column }) => readMark(cellOf(row, column)) !== false);
     const marks = [];
@@ -109,8 +115,10 @@ export function readByMarks(
       if (readMark(cell) === null) return { cause: 'notAMark', text: cell };
       marks.push({ ...meaning, homeHours: meaning.status === 'wfh' ? hoursIn(row, column) : null });
     }
-    if (marks.length === 0 && filled[0])
-      return { cause: 'skippedWord', text: filled[0].column.heading };
+
+    const first = filled[0]?.column;
+    if (first && marks.length === 0) return { cause: 'skippedWord', text: first.heading };
+    if (first && filled.length === 1 && isHalfDay(row, first)) return { cause: 'partDay' };
     return joinHalves(marks);
   };
 }

@@ -167,6 +167,7 @@ describe('a column for each status', () => {
     ['x,x,x', 'tooManyMarks'],
     ['#REF!,x,', 'notAMark'],
     ['0,0,7,5', 'extraCells'],
+    ['0,0,0.5', 'partDay'],
     ['0,0,0', 'noStatus'],
   ])('the row %j is skipped as %s', (cells, cause) => {
     expect(skippedIn(`Date,Office,Home,Leave\n2026-03-16,x,,\n2026-03-17,${cells}`)).toEqual([
@@ -182,6 +183,12 @@ describe('a column for each status', () => {
 
   test('marks with no header are asked about', () => {
     expect(questionsOn('2026-03-16,1\n2026-03-17,0')).toEqual(['What does “Column 2” mean?']);
+  });
+
+  test('only their marked days then count', () => {
+    expect(daysIn('2026-03-16,1\n2026-03-17,0', { 'word:column2': 'office' })).toEqual([
+      '2026-03-16 office',
+    ]);
   });
 
   test('a running total is no mark', () => {
