@@ -44,6 +44,13 @@ test('a federal day can be ticked in Ontario, and then comes each year', async (
   expect(datesOf(phone, 'holidays')).toEqual(expect.arrayContaining(['2027-11-11', '2030-11-11']));
 });
 
+test('an optional substitute day is told apart from its public holiday', async () => {
+  await openListOf('Ontario', 'Canada');
+
+  expect(control('Canada Day')).toBeChecked();
+  expect(control('Canada Day (observed)')).not.toBeChecked();
+});
+
 test('an estimated date says so, in the list and once it is saved', async () => {
   await openListOf('UAE', 'United Arab Emirates');
   expect(control('Eid al-Fitr')).toHaveTextContent(/Tue 9 Mar 2027 \(estimated\)/);

@@ -18,6 +18,11 @@ export function datesByYear(days: NamedDay[], locale: Locale): string[] {
   });
 }
 
+/** A substitute day has a row of its own where it is optional and its holiday is public. */
+export function tickLabel({ name, days }: Tick): string {
+  return days.every((day) => day.name.includes('(observed')) ? `${name} (observed)` : name;
+}
+
 export function tickHint({ days, removed }: Tick, locale: Locale): string | undefined {
   if (removed.length === 0) return datesByYear(days, locale)[0];
   return `Removed: ${removed.map((date) => fullDate(date, locale)).join(', ')}`;

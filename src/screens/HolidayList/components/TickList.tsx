@@ -4,7 +4,7 @@ import { IconText } from '../../../components/UI/IconText';
 import { Group } from '../../../components/UI/layout/Group';
 import { CheckRow } from '../../../components/UI/layout/Row';
 import type { Tick } from '../../../core/holidays/lists';
-import { tickHint } from '../../../core/wording/holidays';
+import { tickLabel, tickHint } from '../../../core/wording/holidays';
 import { useLocale } from '../../../state/stores';
 
 type Props = { ticks: Tick[]; onToggle: (tick: Tick) => void };
@@ -36,7 +36,7 @@ export function TickList({ ticks, onToggle }: Props): ReactElement {
             <CheckRow
               key={tick.name}
               role="checkbox"
-              label={tick.name}
+              label={tickLabel(tick)}
               hint={tickHint(tick, locale)}
               checked={tick.isTicked}
               onPress={() => onToggle(tick)}
