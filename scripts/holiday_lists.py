@@ -5,7 +5,9 @@ import re
 import unicodedata
 from datetime import date
 from importlib.metadata import distribution
+from itertools import pairwise
 from pathlib import Path
+from string import ascii_lowercase, digits
 from textwrap import shorten
 
 import holidays
@@ -13,9 +15,9 @@ from holidays.registry import COUNTRIES
 
 EPOCH = date(2020, 1, 1)  # The same as in src/core/holidays/data.ts.
 LINE_LIMIT = 120  # The longest name that a backup takes.
-LAST_YEAR = 2040
-# After these years the package's Hindu calendar ends, and it leaves those days out silently.
-LAST_FULL_YEAR = {"BT": 2035, "FJ": 2035, "GY": 2035, "IN": 2035, "MU": 2035, "NP": 2032, "SR": 2035}
+# The package's Hindu calendar ends here, and part of Nepal's sooner. Later years lack those days.
+LAST_YEAR = 2035
+LAST_FULL_YEAR = {"NP": 2032}
 
 # Swedish law treats its three "de facto" eves as public holidays.
 PUBLIC_CATEGORIES = {"public", "de_facto"}
@@ -54,12 +56,22 @@ def days_in(country, region, years, categories):
     }
 
 
+def base36(number):
+    rest, digit = divmod(number, 36)
+    return (base36(rest) if rest else "") + (digits + ascii_lowercase)[digit]
+
+
+def series_index(dates):
+    """Where the dates are in `series`, which holds equal lists once."""
+    gaps = " ".join(base36((day - before).days) for before, day in pairwise([EPOCH, *dates]))
+    return series.setdefault(gaps, len(series))
+
+
 def by_name(days):
-    """Each name with the index of its dates in `series`, where equal lists are stored once."""
-    numbers = {}
+    dates = {}
     for day, name in sorted(days):
-        numbers.setdefault(name, []).append((day - EPOCH).days)
-    return {name: series.setdefault(tuple(own), len(series)) for name, own in numbers.items()}
+        dates.setdefault(name, []).append(day)
+    return {name: series_index(own) for name, own in dates.items()}
 
 
 def lists_of(country, region, years):
@@ -90,6 +102,10 @@ def differences(own, national):
     return {name: own.get(name) for name in own | national if own.get(name) != national.get(name)}
 
 
+def without_empty(fields):
+    return {key: value for key, value in fields.items() if value}
+
+
 def country_of(code, class_name):
     source = getattr(holidays, class_name)()
     last_year = min(source.end_year, LAST_FULL_YEAR.get(code, LAST_YEAR))
@@ -100,23 +116,20 @@ def country_of(code, class_name):
     for region, aliases in source.get_subdivision_aliases().items():
         own = lists_of(code, region, years)
         names = [alias for alias in aliases if not alias.isupper()] or [region]
-        regions[region_code(region)] = {
-            **names_of(f"{code}-{region}", names),
-            **{kind: differences(own[kind], national[kind]) for kind in national},
-        }
-    regions_differ = any(region["public"] or region["optional"] for region in regions.values())
+        changes = {kind: differences(own[kind], national[kind]) for kind in national}
+        regions[region_code(region)] = without_empty(names_of(f"{code}-{region}", names) | changes)
+    regions_differ = any(kind in region for region in regions.values() for kind in national)
 
     name = re.match(r"(.*) holidays", source.__doc__)[1]
     return {
-        **names_of(code, [name, *NAMES["countryAliases"].get(code, [])]),
+        **without_empty(names_of(code, [name, *NAMES["countryAliases"].get(code, [])]) | national),
         "years": years,
-        **national,
         "regions": regions if regions_differ else {},
     }
 
 
 countries = {code: country_of(code, class_name) for class_name, code, *_ in COUNTRIES.values()}
-with_holidays = {code: country for code, country in countries.items() if country["public"]}
+with_holidays = {code: country for code, country in countries.items() if "public" in country}
 data = {"countries": with_holidays, "series": list(series)}
 
 folder = Path("src/assets/data")

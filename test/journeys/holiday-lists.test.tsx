@@ -63,7 +63,7 @@ test('an estimated date says so, in the list and once it is saved', async () => 
 test('a year that the source does not cover says so', async () => {
   await openListOf('Sri Lanka', 'Sri Lanka');
 
-  await tap('Save holidays');
+  await tap('Save holidays', 'Next year');
 
   expect(text(/^This list covers 2020 to 2026/)).toBeOnTheScreen();
 });

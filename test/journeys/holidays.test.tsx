@@ -10,7 +10,7 @@ const storedDates = (phone) => rowsOf(phone, 'holidays').map(({ date }) => date)
 
 test('60% in England in April 2026, with a week of leave, requires 9 days everywhere', async () => {
   const phone = await install({ now: '2026-04-01T09:00+01:00' });
-  await tap('60%', 'Get started', 'Office');
+  await tap('60% a month', 'Get started', 'Office');
   await openEngland();
   await tap('Save holidays', 'Back', 'Calendar');
   await holdAndDrag(/^Monday 20 April/, /^Friday 24 April/);

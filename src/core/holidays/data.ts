@@ -9,16 +9,21 @@ export const EPOCH: Day = '2020-01-01';
 type SeriesByName = Record<string, number | null>;
 
 /** A region holds only its differences from its country. */
-type Region = { name: string; aliases: string[]; public: SeriesByName; optional: SeriesByName };
+type Region = { name: string; aliases?: string[]; public?: SeriesByName; optional?: SeriesByName };
 type Country = Region & { years: [first: number, last: number]; regions: Record<string, Region> };
 
 export type HolidayData = {
   countries: Record<string, Country>;
-  /** Lists of dates, as days since the epoch. */
-  series: number[][];
+  /** Lists of dates, as the gaps between them in base 36. Arrays take far more bytecode. */
+  series: string[];
 };
 
 export type ListedDay = NamedDay & { isPublic: boolean };
+
+function daysSinceEpoch(series: string | undefined): number[] {
+  let day = 0;
+  return series?.split(' ').map((gap) => (day += parseInt(gap, 36))) ?? [];
+}
 
 /** An area's public and optional days, in order. Two of them may share a date. */
 export function listedDays(data: HolidayData, area: Area, range: DayRange): ListedDay[] {
@@ -28,7 +33,7 @@ export function listedDays(data: HolidayData, area: Area, range: DayRange): List
 
   const daysOf = (kind: 'public' | 'optional'): ListedDay[] =>
     Object.entries({ ...country?.[kind], ...region?.[kind] }).flatMap(([name, index]) =>
-      (index === null ? [] : (data.series[index] ?? []))
+      (index === null ? [] : daysSinceEpoch(data.series[index]))
         .filter((day) => day >= first && day <= last)
         .map((day) => ({ date: shiftDay(EPOCH, day), name, isPublic: kind === 'public' })),
     );
