@@ -18,12 +18,16 @@ LINE_LIMIT = 120  # The longest name that a backup takes.
 # The package's Hindu calendar ends here, and part of Nepal's sooner. Later years lack those days.
 LAST_YEAR = 2035
 LAST_FULL_YEAR = {"NP": 2032}
+# The package computes these festivals for the years after its release, and doesn't say so. A
+# government may announce another day.
+LAST_ANNOUNCED_YEAR = 2026
+COMPUTED_FESTIVAL = re.compile(r"\b(Deepavali|Di[vw]ali|Holi|Thaipusam)\b")
 
 # Swedish law treats its three "de facto" eves as public holidays.
 PUBLIC_CATEGORIES = {"public", "de_facto"}
 NOT_OFFERED = {"armed_forces", "half_day", "school", "unofficial", "workday"}
 # Holi is a gazetted holiday, which the package files as optional.
-ALSO_PUBLIC = {("IN", "Holi")}
+ALSO_PUBLIC = {("IN", "Holi"), ("IN", "Holi (estimated)")}
 # Half days in other categories, and Sweden's 52 Sundays.
 NOT_A_DAY_OFF = re.compile(r"\((from \d+pm|afternoon)\)|^Sunday$", re.IGNORECASE)
 
@@ -34,6 +38,12 @@ series = {}
 def tidy_name(name):
     plain = re.sub(r" \((substituted from .*|the)\)", "", name).replace("'", "’")
     return shorten(plain, LINE_LIMIT, placeholder="…")
+
+
+def marked_if_estimated(day, name):
+    if day.year <= LAST_ANNOUNCED_YEAR or "estimated" in name or not COMPUTED_FESTIVAL.search(name):
+        return name
+    return f"{name} (estimated)".replace("(observed) (", "(observed, ")
 
 
 def days_in(country, region, years, categories):
@@ -49,7 +59,7 @@ def days_in(country, region, years, categories):
     for year in range(years[0], years[1] + 1):
         source.get(date(year, 1, 1))  # Looking up a date fills in its year.
     return {
-        (day, tidy_name(name))
+        (day, tidy_name(marked_if_estimated(day, name)))
         for day in source
         for name in source.get_list(day)
         if not NOT_A_DAY_OFF.search(name)

@@ -8,9 +8,9 @@ function listedOn(code, day) {
 }
 
 test.each([
-  ['IN', '2027-03-22', 'Holi'],
-  ['IN', '2027-10-29', 'Diwali'],
-  ['IN-KA', '2027-10-29', 'Diwali'],
+  ['IN', '2027-03-22', 'Holi (estimated)'],
+  ['IN', '2027-10-29', 'Diwali (estimated)'],
+  ['IN-KA', '2027-10-29', 'Diwali (estimated)'],
   ['IN', '2027-05-20', 'Buddha Purnima'],
   ['IN', '2027-08-25', 'Janmashtami'],
   ['IN', '2027-03-10', 'Id-ul-Fitr (estimated)'],
