@@ -1,6 +1,7 @@
 import { OFFICE, SAMPLE, VISITED } from '../sample';
 import { SAMPLE_FILES } from '../sample/files';
 import { OLD_HOLIDAYS } from '../sample/holidays';
+import { missedWeek } from '../sample/missedWeek';
 import { PART_TIMER } from '../sample/partTimer';
 import { store } from '../sample/store';
 import { SAMPLE_TARGETS } from '../sample/targets';
@@ -36,6 +37,10 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
     store(phone, { settings: { mode: 'auto' }, offices: [OFFICE] });
     phone.locator.fix = { ...OFFICE, accuracyM: 20 };
     phone.locator.permission = data === 'arrived' ? 'granted' : 'whileInUse';
+  }
+  if (data === 'missed' || data === 'missed-auto') {
+    store(phone, missedWeek(query.get('target'), data === 'missed-auto'));
+    phone.locator.fix = { ...OFFICE, accuracyM: 20 };
   }
   if (data === 'visited') {
     store(phone, VISITED);

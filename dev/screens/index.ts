@@ -9,6 +9,7 @@ import { SHOTS, type Shot } from './shots';
 const PHONES = [
   { name: 'light', colorScheme: 'light', width: 390, height: 844, top: 47, bottom: 34 },
   { name: 'dark', colorScheme: 'dark', width: 430, height: 932, top: 59, bottom: 34 },
+  { name: 'short', colorScheme: 'light', width: 375, height: 667, top: 20, bottom: 0 },
   { name: 'narrow', colorScheme: 'light', width: 320, height: 568, top: 20, bottom: 0 },
 ] as const;
 

@@ -5,6 +5,7 @@ export type Shot = { name: string; query?: string; steps?: Step[] };
 const EMPTY = 'data=empty';
 const PART_TIME = 'data=part-time';
 const NEGLECTED = 'data=neglected';
+const FIRST_LAUNCH = [tap('50% a month'), tap('Get started')];
 const RING = /^September: /;
 
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
@@ -42,6 +43,22 @@ export const SHOTS: Shot[] = [
   { name: 'today-empty', query: EMPTY },
   { name: 'today-undo', steps: [tap('WFH')] },
   { name: 'today-weekend', query: 'now=2026-08-29T09:00Z' },
+  { name: 'today-missed', query: 'data=missed' },
+  { name: 'today-as-usual', query: 'data=missed', steps: [tap(/^As usual/)] },
+  { name: 'today-auto-monthly', query: 'data=missed-auto' },
+  { name: 'today-auto-weekly', query: 'data=missed-auto&target=weekly' },
+  { name: 'today-auto-rolling', query: 'data=missed-auto&target=rolling' },
+  { name: 'today-auto-weekend', query: 'data=missed-auto&target=rolling&now=2026-09-19T09:00Z' },
+  { name: 'today-first', query: 'data=fresh', steps: FIRST_LAUNCH },
+  { name: 'fill-empty', query: 'data=fresh', steps: [...FIRST_LAUNCH, tap('Fill in')] },
+  {
+    name: 'fill',
+    query: 'data=fresh',
+    steps: [...FIRST_LAUNCH, ...['Fill in', 'Tuesday', 'Thursday', /^Friday 4 /].map(tap)],
+  },
+  { name: 'usual-calendar', query: 'data=missed', steps: [tap('Calendar')] },
+  { name: 'usual-day', query: 'data=missed', steps: [tap('Calendar'), tap(/^Thursday 17 /)] },
+  { name: 'usual-repeat', query: 'data=missed', steps: [tap('Calendar'), tap(/^Office every/)] },
   { name: 'calendar', steps: [tap('Calendar')] },
   { name: 'calendar-empty', query: EMPTY, steps: [tap('Calendar'), tap('Previous month')] },
   { name: 'calendar-past-day', steps: [tap('Calendar'), tap(/^Monday 7 September/)] },

@@ -1,3 +1,4 @@
+import type { Settings } from '../core/settings/settings';
 import { judgePeriods } from '../core/targets/judge';
 import { periodsIn, targetOn } from '../core/targets/periods';
 import { rangeAhead, standingOf, type Standing } from '../core/targets/standing';
@@ -19,10 +20,16 @@ function readAndJudge(
   targets: StoredTarget[],
   { judged, shown }: Ranges,
   today: Day,
+  settings?: Settings,
 ): Attendance {
   const firstEntry = firstEntryDate(db);
   const periods = periodsIn(targets, judged, firstEntry ?? today);
-  const days = readDays(db, joinRanges([shown, ...periods.map(({ range }) => range)]), today);
+  const days = readDays(
+    db,
+    joinRanges([shown, ...periods.map(({ range }) => range)]),
+    today,
+    settings,
+  );
   return { today, firstEntry, days, periods: judgePeriods(periods, days, today) };
 }
 
@@ -41,10 +48,11 @@ export function readStanding(
   db: Database,
   today: Day,
   shown = monthRange(monthOf(today)),
+  settings?: Settings,
 ): Standing & Attendance {
   const targets = readTargetsFrom(db, today);
   const lastPlan = lastPlanDate(db);
   const judged = rangeAhead(targetOn(targets, today), today, lastPlan);
-  const attendance = readAndJudge(db, targets, { judged, shown }, today);
+  const attendance = readAndJudge(db, targets, { judged, shown }, today, settings);
   return { ...attendance, ...standingOf(attendance, lastPlan) };
 }

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { commit } from './commit';
 import { extendHolidayListForLog } from './holidays';
 import type { Services } from './services';
-import { shareOf, type CalendarDay } from '../core/attendance/calendar';
+import { shareOf, toDates, type CalendarDay } from '../core/attendance/calendar';
 import {
   assertAllowed,
   whyNotLog,
@@ -48,8 +48,6 @@ type Steps = {
   statusOf?: (day: CalendarDay) => Status | null;
   apply: (tx: Database, days: CalendarDay[], now: Moment, settings: Settings) => void;
 };
-
-const toDates = (days: CalendarDay[]): Day[] => days.map(({ date }) => date);
 
 function findOverLimit(
   db: Database,

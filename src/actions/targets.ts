@@ -1,5 +1,4 @@
 import { readAttendance } from './attendance';
-import { tryBookkeeping } from './bookkeeping';
 import { commit } from './commit';
 import type { Services } from './services';
 import { autoPlanRange, datesToPlan } from '../core/targets/autoPlan';
@@ -7,7 +6,6 @@ import { applyTargetChange, type TargetChange } from '../core/targets/changes';
 import type { StoredTarget } from '../core/targets/types';
 import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
-import { writeMetadata } from '../db/metadata';
 import { readSettings } from '../db/settings';
 import { readTargets, replaceTargets } from '../db/targets';
 
@@ -24,10 +22,4 @@ export function changeTarget(services: Services, change: TargetChange): () => vo
 export function readDatesToPlan({ db, clock }: Services): Day[] {
   const { today } = readClock(clock);
   return datesToPlan(readAttendance(db, autoPlanRange(today), today), readSettings(db).usualDays);
-}
-
-export function markHolidayHintSeen(services: Services): void {
-  tryBookkeeping(services, () =>
-    commit(services, 'hints', (tx) => writeMetadata(tx, 'holidayHintSeen', true)),
-  );
 }

@@ -71,6 +71,10 @@ export function RootNavigator(): ReactElement {
             name="UsualDays"
             getComponent={() => require('../screens/UsualDays').default}
           />
+          <Stack.Screen
+            name="FillDays"
+            getComponent={() => require('../screens/FillDays').default}
+          />
           <Stack.Screen name="Privacy" getComponent={() => require('../screens/Privacy').default} />
         </>
       )}

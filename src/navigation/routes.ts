@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Month } from '../core/time/days';
 import type { Period } from '../core/time/periods';
+import type { DayRange } from '../core/time/ranges';
 import type { Reminder } from '../core/tools/types';
 
 export type TabRoutes = {
@@ -38,6 +39,7 @@ export type StackRoutes = {
   Holidays: undefined;
   HolidayList: undefined;
   UsualDays: undefined;
+  FillDays: DayRange;
   Privacy: undefined;
 };
 

@@ -1,10 +1,7 @@
-import { useEffect } from 'react';
-
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
-import { useServices } from './services';
 import { readStanding } from '../actions/attendance';
-import { changeTarget, markHolidayHintSeen } from '../actions/targets';
+import { changeTarget } from '../actions/targets';
 import type { CalendarDay } from '../core/attendance/calendar';
 import type { TargetChange } from '../core/targets/changes';
 import { periodOn } from '../core/targets/periods';
@@ -14,8 +11,6 @@ import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import { readDays } from '../db/days';
 import { firstEntryDate } from '../db/entries';
-import { readMetadata } from '../db/metadata';
-import { readSettings } from '../db/settings';
 import { readTargets } from '../db/targets';
 
 export type TargetsData = ShownPeriod & {
@@ -25,11 +20,10 @@ export type TargetsData = ShownPeriod & {
   days: CalendarDay[];
   /** The first logged day, if it lies before the period and no target has held since. */
   untargetedSince: Day | null;
-  hintsAtHolidays: boolean;
 };
 
 export const useTargets = createQueryHook(
-  ['attendance', 'settings', 'hints'],
+  ['attendance', 'settings'],
   ({ db, clock }, day: Day | null, chosen: TargetSchedule | null): TargetsData => {
     const { today } = readClock(clock);
     const targets = readTargets(db);
@@ -43,7 +37,6 @@ export const useTargets = createQueryHook(
       firstEntry,
       days: readDays(db, range, today),
       untargetedSince: isFirst && firstEntry && firstEntry <= shown.previous ? firstEntry : null,
-      hintsAtHolidays: !readSettings(db).holidayList && !readMetadata(db, 'holidayHintSeen'),
     };
   },
 );
@@ -51,12 +44,6 @@ export const useTargets = createQueryHook(
 export const useStanding = createQueryHook(['attendance', 'settings'], ({ db, clock }) =>
   readStanding(db, readClock(clock).today),
 );
-
-/** The hint about holidays shows on one visit only. */
-export function useMarkHolidayHintSeen(): void {
-  const services = useServices();
-  useEffect(() => () => markHolidayHintSeen(services), [services]);
-}
 
 export function useSaveTarget(): (change: TargetChange) => boolean {
   const save = useSave();

@@ -7,13 +7,24 @@ import { chooseFile, exportData, tapAndFinish } from '../helpers/backup';
 import { fileWith } from '../helpers/backupFile';
 import { expectLoggedErrors } from '../helpers/phone';
 import { entryOn, weekdaysOf } from '../helpers/records';
-import { control, tap, text } from '../helpers/user';
+import { control, controls, tap, text } from '../helpers/user';
 
 const OFFER = 'Recent days have no backup.';
 
+/** The offer comes last, so this first dismisses the prompts before it. */
+async function offer() {
+  const earlier = /^(Stop asking|Dismiss: (?!Recent days))/;
+  while (controls(earlier).length > 0) await tap(earlier);
+  return text(OFFER);
+}
+
 function openWithLoggedDays(count: number) {
   const dates = weekdaysOf('2026-08').slice(0, count);
-  return openApp({ entries: dates.map((date) => entryOn(date, 'office')) });
+  return openApp({
+    entries: dates.map((date) => entryOn(date, 'office')),
+    settings: { catchUpDismissedAt: '2026-09-15' },
+    metadata: [{ key: 'holidayHintSeen', value: true }],
+  });
 }
 
 describe('Settings', () => {
@@ -38,7 +49,7 @@ describe('Settings', () => {
 test('19 logged days bring no offer', async () => {
   await openWithLoggedDays(19);
 
-  expect(text(OFFER)).toBeNull();
+  expect(await offer()).toBeNull();
 });
 
 test('20 logged days bring an offer, which leads to the export', async () => {
@@ -54,7 +65,7 @@ test('a backup ends the offer', async () => {
 
   await tap('Today');
 
-  expect(text(OFFER)).toBeNull();
+  expect(await offer()).toBeNull();
 });
 
 test('past days that were filled in after the backup count', async () => {
@@ -65,7 +76,7 @@ test('past days that were filled in after the backup count', async () => {
   await act(() => logDays(phone, weekdaysOf('2026-07'), 'wfh'));
   await relaunch(phone);
 
-  expect(text(OFFER)).toBeOnTheScreen();
+  expect(await offer()).toBeOnTheScreen();
 });
 
 test('a merge of many old days doesn’t hide those logged since the backup', async () => {
@@ -80,7 +91,7 @@ test('a merge of many old days doesn’t hide those logged since the backup', as
   await tapAndFinish('Merge');
   await tap('Today');
 
-  expect(text(OFFER)).toBeOnTheScreen();
+  expect(await offer()).toBeOnTheScreen();
 });
 
 describe('a dismissed offer', () => {
@@ -93,19 +104,19 @@ describe('a dismissed offer', () => {
   test('stays away for a month', async () => {
     await dismissAndReturnOn('2026-10-16');
 
-    expect(text(OFFER)).toBeNull();
+    expect(await offer()).toBeNull();
   });
 
   test('returns after that', async () => {
     await dismissAndReturnOn('2026-10-17');
 
-    expect(text(OFFER)).toBeOnTheScreen();
+    expect(await offer()).toBeOnTheScreen();
   });
 
   test('returns if the clock was ahead at the time', async () => {
     await dismissAndReturnOn('2026-09-01');
 
-    expect(text(OFFER)).toBeOnTheScreen();
+    expect(await offer()).toBeOnTheScreen();
   });
 });
 

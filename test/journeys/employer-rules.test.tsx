@@ -18,7 +18,8 @@ test('3 days a week is not met by 3 days earlier in the month', async () => {
   await tap(/^September: /, COUNTED_OVER, 'Week', '3', 'Save target');
 
   expect(control(/^This week: 1 of 3 office days/)).toBeOnTheScreen();
-  expect(text('2 more office days needed · You can stay home 1 more day')).toBeOnTheScreen();
+  expect(text('2 more office days needed')).toBeOnTheScreen();
+  expect(text('You can stay home 1 more day')).toBeOnTheScreen();
 });
 
 test('39 days a quarter from February is met by 40 from August to October', async () => {
@@ -76,7 +77,8 @@ describe('3 a week over the best 8 of 12', () => {
     await tap(/^January: /, COUNTED_OVER, 'Rolling', '3', 'Count only the best', 'Save target');
 
     expect(control(/^Best 8 of 12: 24 of 24 office days/)).toBeOnTheScreen();
-    expect(text('Target met · Be back by Wed 3 Feb at the latest')).toBeOnTheScreen();
+    expect(text('Target met')).toBeOnTheScreen();
+    expect(text('Be back by Wed 3 Feb at the latest')).toBeOnTheScreen();
   });
 
   describe('with WFH planned up to 1 February', () => {
@@ -111,7 +113,8 @@ describe('3 a week over the best 8 of 12', () => {
   test('Today names the first week that the plans would fail', async () => {
     await openApp({ ...REGULAR, plans: plansFor('2027-01-04', '2027-02-05', 'wfh') }, ON_4_JANUARY);
 
-    expect(text('Target met · These plans fall short in the week to 7 Feb')).toBeOnTheScreen();
+    expect(text('Target met')).toBeOnTheScreen();
+    expect(text('These plans fall short in the week to 7 Feb')).toBeOnTheScreen();
   });
 });
 

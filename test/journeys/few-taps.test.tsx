@@ -1,7 +1,7 @@
 // Each journey starts on Today, and lists every tap that it takes.
 import { targetFrom } from '../../dev/sample/targets';
 import { awayUntil, openApp, wait } from '../helpers/app';
-import { rowsOf } from '../helpers/phone';
+import { loggedDays, rowsOf } from '../helpers/phone';
 import { entryOn } from '../helpers/records';
 import { control, controls, holdAndDrag, tap, text } from '../helpers/user';
 
@@ -11,6 +11,24 @@ test('logging today takes 1 tap', async () => {
   await tap('Office');
 
   expect(text('Office today')).toBeOnTheScreen();
+});
+
+test('filling a missed week that went as usual takes 1 tap', async () => {
+  const phone = await openApp({
+    settings: { usualDays: [2, 3, 4] },
+    entries: [entryOn('2026-09-08', 'office')],
+  });
+
+  await tap('As usual, 9 to 15 Sep: 3 Office, 2 WFH');
+
+  expect(loggedDays(phone)).toEqual([
+    '09-08 office',
+    '09-09 office',
+    '09-10 office',
+    '09-11 wfh',
+    '09-14 wfh',
+    '09-15 office',
+  ]);
 });
 
 test('filling five missed days of mixed status takes 5 taps', async () => {
@@ -61,10 +79,10 @@ test('two weeks of leave that have already begun take the same 3 taps', async ()
   expect(controls(/September, Booked leave$/)).toHaveLength(7);
 });
 
-test('this month’s PDF reaches the share sheet in 3 taps', async () => {
+test('the running period’s PDF reaches the share sheet in 2 taps', async () => {
   const phone = await openApp({ entries: [entryOn('2026-09-15', 'office')] });
 
-  await tap('Insights', 'Export PDF', 'Export');
+  await tap('PDF', 'Export');
 
   expect(phone.files.shared).toMatchObject([{ name: 'lanyard-2026-09.pdf' }]);
 });

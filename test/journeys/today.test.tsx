@@ -2,7 +2,7 @@ import { SAMPLE } from '../../dev/sample';
 import { targetFrom } from '../../dev/sample/targets';
 import { openApp, relaunch, wait } from '../helpers/app';
 import { expectLoggedErrors, rowsOf } from '../helpers/phone';
-import { entriesOn, entryOn, planOn } from '../helpers/records';
+import { entriesOn, entryOn, planOn, weekdaysOf } from '../helpers/records';
 import { control, controls, tap, text } from '../helpers/user';
 
 const TODAY = '2026-09-16';
@@ -89,7 +89,8 @@ test('a phone that can’t vibrate still logs the day', async () => {
 test('the figures are turned into advice', async () => {
   await openApp(SAMPLE);
 
-  expect(text('4 more office days needed · You can stay home 6 more days')).toBeOnTheScreen();
+  expect(text('4 more office days needed')).toBeOnTheScreen();
+  expect(text('You can stay home 6 more days')).toBeOnTheScreen();
 });
 
 test('the advice leads to this month in the Calendar, wherever that was left', async () => {
@@ -134,4 +135,34 @@ test('tapping Office on a detected office day leaves it automatic', async () => 
   await tap('Office');
 
   expect(rowsOf(phone, 'entries')).toEqual([detected]);
+});
+
+test('prompts come one at a time, the most useful first', async () => {
+  await openApp({
+    entries: weekdaysOf('2026-08').map((date) => entryOn(date, 'wfh')),
+    metadata: [{ key: 'autoNotice', value: 'setupUnfinished' }],
+  });
+
+  const shown = [];
+  while (controls(/^(Dismiss|Stop asking)/).length > 0) {
+    shown.push(control(/^(Dismiss|Stop asking)/).props.accessibilityLabel);
+    await tap(shown.at(-1));
+  }
+
+  expect(shown).toEqual([
+    'Dismiss: Auto mode isn’t set up yet.',
+    'Stop asking about missed days',
+    'Dismiss: Add your country’s public holidays?',
+    'Dismiss: Recent days have no backup.',
+  ]);
+});
+
+test('the advice doesn’t repeat the catch-up line', async () => {
+  await openApp({
+    targets: [targetFrom('2026-09-01', 'days', 15)],
+    entries: [entryOn('2026-09-01', 'office')],
+  });
+
+  expect(text(/earlier days are not logged/)).toBeNull();
+  expect(text('Up to 14 more office days needed')).toBeOnTheScreen();
 });

@@ -17,10 +17,12 @@ type Props = {
   onPick: (status: Status) => void;
   /** For a sheet, where a surface-coloured button would vanish. */
   tinted?: boolean;
+  /** For a short screen. */
+  compact?: boolean;
   disabled?: boolean;
 };
 
-export function StatusButtons({ entry, onPick, tinted, disabled }: Props): ReactElement {
+export function StatusButtons({ entry, onPick, tinted, compact, disabled }: Props): ReactElement {
   const palette = usePalette();
 
   function lookOf(hue: Hue, selected: boolean): { backgroundColor: string; tone: Tone } {
@@ -45,11 +47,12 @@ export function StatusButtons({ entry, onPick, tinted, disabled }: Props): React
             onPress={() => onPick(status)}
             style={[
               styles.button,
+              compact && styles.compact,
               { backgroundColor },
               !tinted && !disabled && { boxShadow: palette.shadow },
             ]}
           >
-            <Icon name={statusIcon(status, entry)} size={30} tone={tone} />
+            <Icon name={statusIcon(status, entry)} size={compact ? 24 : 30} tone={tone} />
             <Text variant="row" tone={tone} strong tight>
               {isHalf ? `½ ${KIND_NAMES[status]}` : KIND_NAMES[status]}
             </Text>
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   faded: { opacity: 0.65 },
   button: { flex: 1, minHeight: 92, alignItems: 'center', gap: 4, borderRadius: RADIUS.card },
+  compact: { minHeight: 60, gap: 0, borderRadius: RADIUS.button },
   tick: { position: 'absolute', top: 6, right: 6 },
 });

@@ -43,5 +43,5 @@ export function StatusChips({ subject, onPick }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: 4 },
   target: { flexGrow: 1 },
-  chip: { paddingHorizontal: 8, paddingVertical: 7, borderRadius: 17 },
+  chip: { paddingHorizontal: 6, paddingVertical: 7, borderRadius: 17 },
 });

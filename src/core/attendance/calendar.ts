@@ -56,6 +56,10 @@ function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKin
   return plan ? PLAN_KINDS[plan.plannedStatus] : 'open';
 }
 
+export function toDates(days: CalendarDay[]): Day[] {
+  return days.map(({ date }) => date);
+}
+
 /** A day that could still be spent in the office. */
 export function isAvailable({ kind }: Pick<CalendarDay, 'kind'>): boolean {
   return kind === 'open' || kind === 'planned';

@@ -1,6 +1,6 @@
 import type { CalendarDay } from './calendar';
-import type { DayStatus } from './types';
-import type { Weekday } from '../time/days';
+import type { DayStatus, Status } from './types';
+import type { Day, Weekday } from '../time/days';
 
 /** The weekdays that are neither weekend nor off on at least one of the days. */
 export function workingWeekdays(days: CalendarDay[]): Weekday[] {
@@ -29,4 +29,23 @@ export function usualStatuses(days: CalendarDay[], usualDays: Weekday[]): DaySta
     date,
     status: plan?.plannedStatus ?? (usualDays.includes(weekday) ? 'office' : 'wfh'),
   }));
+}
+
+/** The days that the user says went differently. Null leaves one unlogged. */
+export type Corrections = Partial<Record<Day, Status | null>>;
+
+/** What to log on the unlogged ones of the days: as usual, apart from the corrections. */
+export function statusesToFill(
+  days: CalendarDay[],
+  usualDays: Weekday[],
+  corrections: Corrections,
+): DayStatus[] {
+  const unlogged = days.filter(({ kind }) => kind === 'unlogged');
+  const usual = usualStatuses(unlogged, usualDays).map(({ date, status }) => [date, status]);
+  const chosen: Corrections = { ...Object.fromEntries(usual), ...corrections };
+
+  return unlogged.flatMap(({ date }) => {
+    const status = chosen[date];
+    return status ? { date, status } : [];
+  });
 }

@@ -3,12 +3,16 @@ import type { Standing } from './standing';
 import type { DayCounts } from '../attendance/counts';
 import { shiftDay, type Day } from '../time/days';
 import type { Locale } from '../time/locale';
+import type { DayRange } from '../time/ranges';
 import { countOf } from '../wording/amounts';
 import { dayAndMonth, dayTitle } from '../wording/dates';
+import { earlierDaysText } from '../wording/days';
 import { intervalNoun, shortfallText } from '../wording/targets';
 
 export type NextStep = { label: string } & (
-  { leadsTo: 'calendar'; day: Day } | { leadsTo: 'targets'; thisPeriodOnly: boolean }
+  | { leadsTo: 'calendar'; day: Day }
+  | { leadsTo: 'fill'; range: DayRange }
+  | { leadsTo: 'targets'; thisPeriodOnly: boolean }
 );
 
 export type Advice = {
@@ -72,18 +76,18 @@ function plansAdvice(
 
 /** For a running period that the available days are not enough for. */
 function shortfallAdvice(
-  { today, counts, lastUnlogged }: Standing,
+  { today, range, counts }: Standing,
   period: JudgedPeriod,
   locale: Locale,
 ): Advice {
   if (wouldBeMet(period, (each) => each.counts.daysLeft))
     return plansAdvice(today, period, period, locale);
 
-  if (lastUnlogged && wouldBeMet(period, (each) => each.counts.daysLeft + each.counts.unlogged)) {
+  if (wouldBeMet(period, (each) => each.counts.daysLeft + each.counts.unlogged)) {
     return {
-      headline: `${countOf(counts.unlogged, 'earlier day is', 'earlier days are')} not logged`,
+      headline: earlierDaysText(counts.unlogged),
       detail: neededText(period),
-      nextStep: { label: 'Fill in the earlier days', leadsTo: 'calendar', day: lastUnlogged },
+      nextStep: { label: 'Fill in the earlier days', leadsTo: 'fill', range },
     };
   }
   return {
@@ -119,6 +123,15 @@ export function adviceFor(standing: Standing, locale: Locale): Advice {
     headline: neededText(period),
     detail: timeAtHomeText(standing, period, locale),
     nextStep: planningStep(period, today),
+  };
+}
+
+/** For while a prompt asks about unlogged days, since the answer may change what is needed. */
+export function provisionalAdvice(period: JudgedPeriod): Advice {
+  return {
+    headline: `Up to ${neededText(period)}`,
+    detail: 'Earlier ones count once you log them',
+    nextStep: null,
   };
 }
 

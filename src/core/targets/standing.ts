@@ -15,10 +15,9 @@ const MAX_DAYS_AHEAD = 2 * 366;
 export type Standing = {
   today: Day;
   period: JudgedPeriod | null;
-  /** Of the running period or, with no target, of this month. */
+  /** The days of the running period or, with no target, of this month. */
+  range: DayRange;
   counts: DayCounts;
-  /** The latest of those days that is not logged. */
-  lastUnlogged: Day | null;
   /** The first period, up to the last plan, that fails even if every available day is an office day. */
   firstShortfall: JudgedPeriod | null;
   /** Under a rolling target, the first available day that can't be spent at home. */
@@ -59,7 +58,7 @@ function findBackBy(periods: JudgedPeriod[], available: Day[]): Day | null {
 export function standingOf({ today, days, periods }: Attendance, lastPlan: Day | null): Standing {
   const coming = periods.filter(({ interval }) => interval.last >= today);
   const period = coming.find(({ interval }) => isInRange(today, interval)) ?? null;
-  const ownDays = sliceDays(days, period?.range ?? monthRange(monthOf(today)));
+  const range = period?.range ?? monthRange(monthOf(today));
 
   const checkedUntil = lastPlan !== null && lastPlan > today ? lastPlan : today;
   const firstShortfall =
@@ -78,8 +77,8 @@ export function standingOf({ today, days, periods }: Attendance, lastPlan: Day |
   return {
     today,
     period,
-    counts: countDays(ownDays),
-    lastUnlogged: ownDays.findLast(({ kind }) => kind === 'unlogged')?.date ?? null,
+    range,
+    counts: countDays(sliceDays(days, range)),
     firstShortfall,
     backBy,
   };

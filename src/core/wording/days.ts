@@ -1,3 +1,4 @@
+import { countOf } from './amounts';
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import type { SkipReason } from '../attendance/dayRules';
 import { entryKindFor, type Statuses } from '../attendance/details';
@@ -59,6 +60,10 @@ export function dayStatusText(day: CalendarDay, isToday: boolean): string {
   return [status, day.isRepeated && 'repeats every week', holidayName(day)]
     .filter(Boolean)
     .join(', ');
+}
+
+export function earlierDaysText(count: number): string {
+  return `${countOf(count, 'earlier day is', 'earlier days are')} not logged`;
 }
 
 /** "3 Office, 2 WFH", or "Office" for a single day. */

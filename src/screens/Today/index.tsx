@@ -1,39 +1,45 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-
-import { AutoNoticeBanner } from './components/AutoNoticeBanner';
-import { BackupOffer } from './components/BackupOffer';
 import { BadgeCard } from './components/BadgeCard';
-import { CatchUp } from './components/CatchUp';
 import { HomeDaysLine } from './components/HomeDaysLine';
 import { LogButtons } from './components/LogButtons';
 import { StatusBanner } from './components/StatusBanner';
+import { TodayPrompt } from './components/TodayPrompt';
 import { WeekCard } from './components/WeekCard';
+import { useIsShortScreen } from './useIsShortScreen';
 import { Screen } from '../../components/UI/layout/Screen';
+import { adviceUnder } from '../../core/today/prompts';
 import { dayTitle } from '../../core/wording/dates';
 import { useLocale, useSessionStore } from '../../state/stores';
-import { useDismissCatchUp, useToday } from '../../state/today';
+import { usePrompt, useToday } from '../../state/today';
 
 export default function TodayScreen(): ReactElement {
   const locale = useLocale();
+  const isShort = useIsShortScreen();
   const query = useToday(useSessionStore((state) => state.checkInDay));
-  const dismissCatchUp = useDismissCatchUp();
+  const prompt = usePrompt(query.data);
   if (!query.data) return <Screen title="Today" query={query} />;
 
-  const { today, week, standing, missedDay } = query.data;
+  const { today, week, standing } = query.data;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
       query={query}
       footer={<LogButtons today={today} />}
     >
-      <AutoNoticeBanner />
-      <StatusBanner today={today} />
-      {missedDay && <CatchUp date={missedDay} onDismiss={dismissCatchUp} />}
-      <BackupOffer />
-      <BadgeCard standing={standing} />
-      <HomeDaysLine />
-      <WeekCard week={week} today={today.date} />
+      <View style={[styles.cards, isShort && styles.close]}>
+        <StatusBanner today={today} />
+        {prompt && <TodayPrompt prompt={prompt} data={query.data} />}
+        <BadgeCard standing={standing} advice={adviceUnder(prompt, standing, locale)} />
+        <HomeDaysLine />
+        <WeekCard week={week} today={today.date} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { flexGrow: 1, gap: 12 },
+  close: { gap: 8 },
+});

@@ -16,19 +16,33 @@ export type BannerProps = {
   detail?: string;
   action?: Action;
   onDismiss?: () => void;
+  /** For a short screen. */
+  compact?: boolean;
 };
 
-export function Banner({ icon, hue, title, detail, action, onDismiss }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  hue,
+  title,
+  detail,
+  action,
+  onDismiss,
+  compact,
+}: BannerProps): ReactElement {
   const { tint, graphic } = usePalette()[hue];
   const edge = `${graphic}4d`;
   return (
     <View style={[styles.banner, { backgroundColor: tint, borderColor: edge }]}>
       <Icon name={icon} size={18} tone={hue} />
-      <View accessible style={styles.words}>
+      <View accessible style={[styles.words, compact && styles.compact]}>
         <Text tone={hue} strong>
           {title}
         </Text>
-        {detail !== undefined && <Text tone={hue}>{detail}</Text>}
+        {detail !== undefined && (
+          <Text variant={compact ? 'caption' : 'body'} tone={hue}>
+            {detail}
+          </Text>
+        )}
       </View>
       <View style={styles.actions}>
         {action && <Link {...action} tone={hue} />}
@@ -54,5 +68,6 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
   dismiss: { marginRight: -10 },
-  words: { flex: 1, minWidth: '55%', paddingVertical: 9 },
+  words: { flex: 1, minWidth: '45%', paddingVertical: 9 },
+  compact: { paddingVertical: 5 },
 });

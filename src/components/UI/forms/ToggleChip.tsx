@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Hue } from '../../../theme/palette';
-import { dashed, solid } from '../../../theme/tokens';
+import { TOUCH_TARGET, dashed, solid } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../Icon';
@@ -10,14 +10,23 @@ import { Text } from '../Text';
 
 type Props = {
   label: string;
-  icon: IconName;
+  /** For a label that is an abbreviation. */
+  spokenLabel?: string;
+  icon?: IconName;
   hue: Hue;
   checked: boolean;
   onChange: (checked: boolean) => void;
 };
 
 /** A pill that is on or off. It looks like a RadioGroup's chip, but can be tapped off again. */
-export function ToggleChip({ label, icon, hue, checked, onChange }: Props): ReactElement {
+export function ToggleChip({
+  label,
+  spokenLabel = label,
+  icon,
+  hue,
+  checked,
+  onChange,
+}: Props): ReactElement {
   const palette = usePalette();
   const look = checked
     ? { ...dashed(palette[hue].graphic), backgroundColor: palette[hue].tint }
@@ -26,13 +35,13 @@ export function ToggleChip({ label, icon, hue, checked, onChange }: Props): Reac
   return (
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       style={styles.target}
     >
       <View style={[styles.pill, look]}>
-        <Icon name={icon} size={15} tone={checked ? hue : 'muted'} />
+        {icon && <Icon name={icon} size={15} tone={checked ? hue : 'muted'} />}
         <Text tone={checked ? hue : 'text'} tight>
           {label}
         </Text>
@@ -42,7 +51,7 @@ export function ToggleChip({ label, icon, hue, checked, onChange }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1 },
+  target: { flexGrow: 1, minWidth: TOUCH_TARGET },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

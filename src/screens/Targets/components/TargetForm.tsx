@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { AmountCard } from './AmountCard';
 import { DaysOptions } from './DaysOptions';
-import { HolidayHint } from './HolidayHint';
 import { LaterPeriodsSwitch } from './LaterPeriodsSwitch';
 import { MeaningCard } from './MeaningCard';
 import { NewScheduleNote } from './NewScheduleNote';
@@ -124,7 +123,6 @@ export function TargetForm({
         <DaysOptions draft={draft} schedule={schedule} onChange={handleEdit} />
       )}
       <MeaningCard data={data} target={amount && { ...schedule, ...amount }} />
-      {data.hintsAtHolidays && <HolidayHint />}
       {!isNewSchedule && (
         <LaterPeriodsSwitch shown={data} carries={carries} onChange={setCarryChoice} />
       )}

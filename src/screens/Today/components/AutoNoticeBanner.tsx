@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/UI/feedback/Banner';
 import { useAutoMode, useAutoModeActions } from '../../../state/autoMode';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 const CAUSES = {
   unasked: 'Location is not set up on this phone.',
@@ -16,7 +17,7 @@ const CAUSES = {
 
 export function AutoNoticeBanner(): ReactElement | null {
   const navigation = useNavigation();
-
+  const isShort = useIsShortScreen();
   const { data } = useAutoMode();
   const { turnOn, dismissNotice, openPhoneSettings } = useAutoModeActions();
   if (!data?.notice) return null;
@@ -31,6 +32,7 @@ export function AutoNoticeBanner(): ReactElement | null {
         detail="Lanyard stays in Manual."
         action={{ label: 'Finish', onPress: () => navigation.navigate(nextStep) }}
         onDismiss={dismissNotice}
+        compact={isShort}
       />
     );
   }
@@ -43,6 +45,7 @@ export function AutoNoticeBanner(): ReactElement | null {
         title="Location is allowed again."
         action={{ label: 'Use Auto', onPress: turnOn }}
         onDismiss={dismissNotice}
+        compact={isShort}
       />
     );
   }
@@ -57,7 +60,8 @@ export function AutoNoticeBanner(): ReactElement | null {
       title={CAUSES[data.notice]}
       detail={data.isOn ? 'Auto mode can’t see you arrive.' : 'Lanyard switched to Manual.'}
       action={{ label: 'Settings', onPress: needsTheApp ? openAppSettings : openPhoneSettings }}
-      onDismiss={data.isOn ? undefined : dismissNotice}
+      onDismiss={dismissNotice}
+      compact={isShort}
     />
   );
 }

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/UI/feedback/Banner';
-import { useDismissBackupOffer, useShouldOfferBackup } from '../../../state/backupStatus';
+import { useDismissBackupOffer } from '../../../state/backupStatus';
 
-export function BackupOffer(): ReactElement | null {
+export function BackupOffer(): ReactElement {
   const navigation = useNavigation();
-  const { data: shouldOffer } = useShouldOfferBackup();
   const dismiss = useDismissBackupOffer();
-  if (!shouldOffer) return null;
 
   function handleBackUp(): void {
     dismiss();

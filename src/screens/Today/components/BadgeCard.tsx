@@ -2,30 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AdviceLines } from './AdviceLines';
+import { NextStepButton } from './NextStepButton';
+import { PeriodRing } from './PeriodRing';
+import { Button } from '../../../components/UI/buttons/Button';
 import { Touchable } from '../../../components/UI/buttons/Touchable';
-import { ProgressRing } from '../../../components/UI/feedback/ProgressRing';
 import { Icon } from '../../../components/UI/Icon';
 import { BadgeSlot } from '../../../components/UI/layout/BadgeSlot';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
-import { adviceFor } from '../../../core/targets/advice';
-import { ringShares } from '../../../core/targets/progress';
+import type { Advice } from '../../../core/targets/advice';
 import type { Standing } from '../../../core/targets/standing';
 import { officeDaysText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
 import { periodName, targetText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
-import { RADIUS, TYPE } from '../../../theme/tokens';
+import { RADIUS } from '../../../theme/tokens';
+import { useIsShortScreen } from '../useIsShortScreen';
 
-/** The running period at a glance, drawn as an office badge. */
-export function BadgeCard({ standing }: { standing: Standing }): ReactElement {
+type Props = { standing: Standing; advice: Advice };
+
+/** The running period at a glance, drawn as an office badge. A short screen lays it on its side. */
+export function BadgeCard({ standing, advice }: Props): ReactElement {
   const { today, period, counts } = standing;
   const locale = useLocale();
   const navigation = useNavigation();
-  const ringSize = useWindowDimensions().height < 900 ? 148 : 192;
+  const isShort = useIsShortScreen();
+  const { width, height } = useWindowDimensions();
+  const smallRing = width < 360 ? 88 : 116;
+  const fullRing = height < 900 ? 148 : 192;
+
   const name = period ? periodName(period, today, locale) : monthName(today);
-  const done = period?.done ?? counts.office;
   const planned = period?.planned ?? counts.plannedOffice;
   const targetLine = period ? `Target ${targetText(period.target)}` : 'No target';
   const spoken = `${name}: ${officeDaysText({ counts, total: period })}, ${planned} planned. ${targetLine}`;
@@ -34,55 +40,55 @@ export function BadgeCard({ standing }: { standing: Standing }): ReactElement {
     <Card style={styles.card}>
       <BadgeSlot />
       <Touchable
-        aria-label={spoken}
+        aria-label={`${spoken}. ${advice.headline}. ${advice.detail}`}
         accessibilityHint="Opens Targets"
         onPress={() => navigation.navigate('Targets')}
         style={styles.face}
       >
         <View style={styles.heading}>
-          <Text variant="cardTitle" tight style={styles.name}>
+          <Text variant="cardTitle" tight>
             {name}
           </Text>
-          <Text tone="muted" tight>
-            {targetLine}
-          </Text>
-          <Icon name="chevron-forward" size={14} tone="muted" />
-        </View>
-        <View style={styles.ring}>
-          <ProgressRing
-            {...ringShares(period, counts)}
-            size={ringSize}
-            hue={period?.verdict === 'met' ? 'success' : 'primary'}
-          >
-            <Text variant="hero" tight numberOfLines={1} adjustsFontSizeToFit>
-              {done}
-              {period && (
-                <Text
-                  variant="row"
-                  tone="muted"
-                  strong
-                  tight
-                  style={styles.required}
-                >{` of ${period.required}`}</Text>
-              )}
-            </Text>
+          <View style={styles.target}>
             <Text variant="caption" tone="muted" tight>
-              {(period?.required ?? done) === 1 ? 'office day' : 'office days'}
+              {targetLine}
             </Text>
-          </ProgressRing>
+            <Icon name="chevron-forward" size={12} tone="muted" />
+          </View>
+        </View>
+        <View style={[styles.body, isShort && styles.sideBySide]}>
+          <PeriodRing standing={standing} size={isShort ? smallRing : fullRing} />
+          <View style={isShort && styles.beside}>
+            <Text variant={width < 360 ? 'body' : 'row'} strong centered={!isShort}>
+              {advice.headline}
+            </Text>
+            <Text tone="muted" centered={!isShort}>
+              {advice.detail}
+            </Text>
+          </View>
         </View>
       </Touchable>
-      <AdviceLines advice={adviceFor(standing, locale)} today={today} />
+      <Button
+        label="PDF"
+        icon="share-outline"
+        look="plain"
+        small
+        onPress={() => navigation.navigate('Report')}
+        style={styles.share}
+      />
+      {advice.nextStep && <NextStepButton step={advice.nextStep} today={today} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 12, paddingTop: 20, borderRadius: RADIUS.sheet },
-  face: { flexGrow: 1, gap: 8 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
-  name: { flex: 1 },
-  // Android gives the whole line the height of its last part, which would clip the big number.
-  required: { lineHeight: TYPE.hero.lineHeight },
-  ring: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { flexGrow: 1, gap: 8, padding: 12, paddingTop: 16, borderRadius: RADIUS.sheet },
+  face: { flexGrow: 1 },
+  // The margin leaves room for the PDF button, which can't be inside another button.
+  heading: { marginLeft: 4, marginRight: 76 },
+  share: { position: 'absolute', top: 10, right: 2 },
+  target: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
+  sideBySide: { flexDirection: 'row', gap: 12, marginTop: 6 },
+  beside: { flex: 1 },
 });

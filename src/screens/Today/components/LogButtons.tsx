@@ -5,14 +5,16 @@ import { IconText } from '../../../components/UI/IconText';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { isBlocked, WEEKEND_MESSAGE } from '../../../core/attendance/dayRules';
 import { useDayActions } from '../../../state/days';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 export function LogButtons({ today }: { today: CalendarDay }): ReactElement {
   const { logToday } = useDayActions();
+  const isShort = useIsShortScreen();
   const isWeekend = isBlocked(today);
   return (
     <>
       {isWeekend && <IconText icon="moon" text={WEEKEND_MESSAGE} centered />}
-      <StatusButtons entry={today.entry} onPick={logToday} disabled={isWeekend} />
+      <StatusButtons entry={today.entry} onPick={logToday} disabled={isWeekend} compact={isShort} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { statusIcon, STATUS_LOOKS } from '../../../components/days/dayLooks';
+import { STATUS_LOOKS, statusIcon } from '../../../components/days/dayLooks';
 import { Banner, type BannerProps } from '../../../components/UI/feedback/Banner';
 import type { CalendarDay, DayKind } from '../../../core/attendance/calendar';
 import type { EntryKind } from '../../../core/attendance/types';
@@ -10,6 +10,7 @@ import { detectionText } from '../../../core/wording/detection';
 import { useLastDetection } from '../../../state/autoMode';
 import { useDayActions } from '../../../state/days';
 import { useLocale } from '../../../state/stores';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 const BANNERS: Record<DayKind, BannerProps> = {
   office: { ...STATUS_LOOKS.office, title: 'Office today' },
@@ -41,13 +42,15 @@ function bannerFor({ kind, entry }: CalendarDay): BannerProps {
 
 export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | null {
   const locale = useLocale();
+  const isShort = useIsShortScreen();
   const auto = useLastDetection().data;
   const { logToday } = useDayActions();
   const detail = auto
     ? detectionText(today, auto.lastDetection, auto.lastArrival, locale)
     : undefined;
   // The log buttons already say that it is the weekend.
-  if (today.kind === 'weekend' && !detail && !today.holiday) return null;
+  if (today.kind === 'weekend' && !today.holiday)
+    return detail ? <Banner icon="navigate" hue="slate" title={detail} compact={isShort} /> : null;
 
   const cameInOnLeave =
     today.kind === 'bookedLeave' && auto && isUnloggedVisit(auto.lastDetection, today.date);
@@ -58,6 +61,7 @@ export function StatusBanner({ today }: { today: CalendarDay }): ReactElement | 
       {...look}
       title={[title, holidayName(today)].filter(Boolean).join(' · ')}
       detail={detail}
+      compact={isShort}
       action={cameInOnLeave ? logOffice : undefined}
     />
   );

@@ -2,52 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-
 import { Touchable } from '../../../components/UI/buttons/Touchable';
 import { Icon } from '../../../components/UI/Icon';
 import { Text } from '../../../components/UI/Text';
-import type { NextStep, Advice } from '../../../core/targets/advice';
+import type { NextStep } from '../../../core/targets/advice';
 import { monthOf, type Day } from '../../../core/time/days';
 import { dashed, RADIUS } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 
-export function AdviceLines({ advice, today }: { advice: Advice; today: Day }): ReactElement {
+export function NextStepButton({ step, today }: { step: NextStep; today: Day }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { headline, detail, nextStep } = advice;
 
-  function handleNextStep(step: NextStep): void {
+  function handlePress(): void {
     if (step.leadsTo === 'calendar') {
       const month = monthOf(step.day) === monthOf(today) ? null : monthOf(step.day);
       navigation.navigate('Tabs', { screen: 'Calendar', params: { month } });
+    } else if (step.leadsTo === 'fill') {
+      navigation.navigate('FillDays', step.range);
     } else {
       navigation.navigate('Targets', { thisPeriodOnly: step.thisPeriodOnly });
     }
   }
 
   return (
-    <>
-      <Text tone="muted" centered>
-        <Text strong>{headline}</Text> · {detail}
+    <Touchable aria-label={step.label} onPress={handlePress} style={styles.step}>
+      <Icon
+        name={step.leadsTo === 'targets' ? 'disc-outline' : 'calendar-outline'}
+        size={18}
+        tone="primary"
+      />
+      <Text tone="primary" style={styles.label}>
+        {step.label}
       </Text>
-      {nextStep && (
-        <Touchable
-          aria-label={nextStep.label}
-          onPress={() => handleNextStep(nextStep)}
-          style={styles.step}
-        >
-          <Icon
-            name={nextStep.leadsTo === 'calendar' ? 'calendar-outline' : 'disc-outline'}
-            size={18}
-            tone="primary"
-          />
-          <Text tone="primary" style={styles.label}>
-            {nextStep.label}
-          </Text>
-          <Icon name="chevron-forward" size={16} tone="primary" />
-        </Touchable>
-      )}
-    </>
+      <Icon name="chevron-forward" size={16} tone="primary" />
+    </Touchable>
   );
 }
 
