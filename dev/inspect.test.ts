@@ -17,9 +17,27 @@ test('figures prints the period’s figures', () => {
     plannedOffice: 2,
     daysLeft: 10,
     officePct: 30,
+    soFarPct: 60,
+    homeDays: 3,
+    homeHours: 0,
     required: 10,
     met: false,
     nextPayday: '2026-09-25',
+  });
+});
+
+test('figures takes two dates', () => {
+  expect(JSON.parse(inspect('figures', BACKUP, '2026-07-01..2027-06-30').stdout)).toMatchObject({
+    office: 6,
+    soFarPct: 60,
+    homeDays: 3,
+  });
+});
+
+test('two dates in the wrong order are refused', () => {
+  expect(inspect('figures', BACKUP, '2027-06-30..2026-07-01')).toMatchObject({
+    status: 1,
+    stdout: '',
   });
 });
 

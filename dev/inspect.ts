@@ -6,25 +6,28 @@ import { is } from 'valibot';
 
 import { inspectDays } from './inspectDays';
 import { createPhone, type Phone } from './standIns';
-import { readStanding } from '../src/actions/attendance';
+import { readAttendance, readStanding } from '../src/actions/attendance';
 import { buildBackup, importBackup } from '../src/actions/backup';
 import { readBytes } from '../src/actions/pickedFile';
 import { buildReportHtml, readReport } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
 import { buildPlanIcs } from '../src/actions/sharePlan';
+import { soFarPct } from '../src/core/attendance/counts';
 import { day } from '../src/core/backup/fields';
 import { parseBackup } from '../src/core/backup/parse';
 import { csvText, DEFAULT_CSV_CHOICES } from '../src/core/files/write/csv';
 import { UserError } from '../src/core/input/errors';
 import { listedDays } from '../src/core/report/content';
+import { summarize } from '../src/core/targets/summary';
 import { readClock } from '../src/core/time/clock';
-import { periodRange, parsePeriodKey, type Period } from '../src/core/time/periods';
+import { parsePeriodKey, periodRange } from '../src/core/time/periods';
+import type { DayRange } from '../src/core/time/ranges';
 import { prepareDatabase } from '../src/db/database';
 
 const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- standing|export FILE [--today YYYY-MM-DD]
        npm run -s inspect -- days FILE [--order dmy|mdy] [--as office|leave|holiday] [--today YYYY-MM-DD]
-PERIOD is written 2026-09, 2026-Q3 or 2026.`;
+PERIOD is written 2026-09, 2026-Q3 or 2026. figures and ics also take 2026-07-01..2027-06-30.`;
 
 async function emptyPhone(today: string | undefined): Promise<Phone> {
   const phone = await createPhone(
@@ -43,8 +46,20 @@ async function bytesOf(phone: Phone, file: string): Promise<Uint8Array> {
   return readBytes(phone, { size, read: () => readFile(location), discard: async () => {} });
 }
 
-function figuresText(phone: Phone, period: Period): string {
-  const { summary, today } = readReport(phone, period);
+/** A month, a quarter, a year, or two dates in order. */
+function parseRange(key: string): DayRange | null {
+  const period = parsePeriodKey(key);
+  if (period) return periodRange(period);
+  const [first, last, ...rest] = key.split('..');
+  return is(day, first) && is(day, last) && first <= last && rest.length === 0
+    ? { first, last }
+    : null;
+}
+
+function figuresText(phone: Phone, range: DayRange): string {
+  const { today } = readClock(phone.clock);
+  const attendance = readAttendance(phone.db, range, today);
+  const summary = summarize(attendance, range);
   const { workingDays, office, wfh, leave, plannedOffice, daysLeft, officePct } = summary.counts;
   const { total } = summary;
   return JSON.stringify({
@@ -55,6 +70,9 @@ function figuresText(phone: Phone, period: Period): string {
     plannedOffice,
     daysLeft,
     officePct,
+    soFarPct: soFarPct(summary.days, attendance.firstEntry),
+    homeDays: summary.counts.homeDays,
+    homeHours: summary.counts.homeHours,
     required: total && total.required,
     met: total && total.verdict === 'met',
     nextPayday: readNextPayday(phone.db, today),
@@ -83,6 +101,7 @@ async function inspect(): Promise<string> {
   });
   const [command, file, key = ''] = positionals;
   const period = parsePeriodKey(key);
+  const range = parseRange(key);
   if (!file || (values.today !== undefined && !is(day, values.today))) throw new UserError(USAGE);
 
   const phone = await emptyPhone(values.today);
@@ -92,11 +111,11 @@ async function inspect(): Promise<string> {
   await importBackup(phone, { ...parseBackup(bytes), secrets: [] }, 'replace');
   if (command === 'export') return buildBackup(phone, false);
   if (command === 'standing') return standingText(phone);
-  if (command === 'figures' && period) return figuresText(phone, period);
+  if (command === 'figures' && range) return figuresText(phone, range);
   if (command === 'report' && period) return buildReportHtml(phone, period, false);
   if (command === 'csv' && period)
     return csvText(listedDays(readReport(phone, period)), DEFAULT_CSV_CHOICES, phone.readLocale());
-  if (command === 'ics' && period) return buildPlanIcs(phone, periodRange(period));
+  if (command === 'ics' && range) return buildPlanIcs(phone, range);
   throw new UserError(USAGE);
 }
 

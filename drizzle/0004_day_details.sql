@@ -16,3 +16,9 @@ ALTER TABLE `settings` ADD `homeDayLimit` integer;
 CREATE TRIGGER `daysOffDeleted` AFTER DELETE ON `daysOff` BEGIN
 	INSERT OR REPLACE INTO `deletions` VALUES ('daysOff', old.`from`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
 END;
+--> statement-breakpoint
+DROP TRIGGER `holidaysDeleted`;
+--> statement-breakpoint
+CREATE TRIGGER `holidaysDeleted` AFTER DELETE ON `holidays` BEGIN
+	INSERT OR REPLACE INTO `deletions` VALUES (iif(old.`dayOff`, 'singleDaysOff', 'holidays'), old.`date`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
+END;

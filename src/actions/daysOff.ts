@@ -1,8 +1,14 @@
 import { commit } from './commit';
+import { restoreListedHoliday } from './holidays';
 import type { Services } from './services';
 import type { DaysOffPattern } from '../core/attendance/types';
 import type { Day } from '../core/time/days';
-import { deleteDaysOffPattern, setSingleDayOff, upsertDaysOffPattern } from '../db/daysOff';
+import {
+  deleteDaysOffPattern,
+  deleteSingleDayOff,
+  insertSingleDayOff,
+  upsertDaysOffPattern,
+} from '../db/daysOff';
 
 export function saveDaysOffPattern(services: Services, pattern: DaysOffPattern): void {
   commit(services, 'settings', (tx) => upsertDaysOffPattern(tx, pattern));
@@ -17,6 +23,10 @@ export function removeDaysOffPattern(
 }
 
 export function markDayOff(services: Services, date: Day, isOff: boolean): { undo: () => void } {
-  commit(services, 'settings', (tx) => setSingleDayOff(tx, date, isOff));
-  return { undo: () => commit(services, 'settings', (tx) => setSingleDayOff(tx, date, !isOff)) };
+  commit(services, 'settings', (tx) => {
+    if (isOff) return insertSingleDayOff(tx, date);
+    deleteSingleDayOff(tx, date);
+    restoreListedHoliday(tx, date);
+  });
+  return { undo: () => void markDayOff(services, date, !isOff) };
 }

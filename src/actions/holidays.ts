@@ -14,6 +14,7 @@ import { isVersion1, upgradeList } from '../core/holidays/version1';
 import { readClock } from '../core/time/clock';
 import { dayIn, monthOf, shiftDay, shiftMonth, yearOf, type Day } from '../core/time/days';
 import type { ChangeScope } from '../core/time/periods';
+import { isInRange } from '../core/time/ranges';
 import type { Database } from '../db/database';
 import { firstEntryDate, hasEntriesBefore } from '../db/entries';
 import {
@@ -96,6 +97,14 @@ export function fillLaterHolidays(services: Services): void {
 export function holidayListStart(db: Database): Day | null {
   const first = readSettings(db).holidayList && firstListedHoliday(db);
   return first && dayIn(monthOf(first), 1);
+}
+
+/** Stores the chosen list's holiday on that date, if it has one that a day off was hiding. */
+export function restoreListedHoliday(tx: Database, date: Day): void {
+  const start = holidayListStart(tx);
+  const list = readHolidayList(tx);
+  if (!list || start === null || !isInRange(date, { first: start, last: list.filledTo })) return;
+  insertListedHolidays(tx, chosenDays(holidayData(), list, { first: date, last: date }));
 }
 
 /** What `extendHolidayList` would add. If that is nothing, there is nothing to offer. */

@@ -3,9 +3,11 @@ import * as fc from 'fast-check';
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
 import { buildBackup, importBackup, previewMerge } from './backup';
+import { markDayOff, removeDaysOffPattern, saveDaysOffPattern } from './daysOff';
 import { clearDays, logDays, planDays, setEntryDetails, setOtherHalf } from './editDays';
 import { chooseHolidayList, removeHolidayList } from './holidays';
 import { readReport } from './report';
+import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 import { changeTarget } from './targets';
 import { OFFICE } from '../../dev/sample';
 import { QUARTERLY, WEEKLY } from '../../dev/sample/targets';
@@ -31,7 +33,6 @@ import { upsertSalary } from '../db/salary';
 import { upsertSecrets } from '../db/secrets';
 import { updateSettings } from '../db/settings';
 import { changeWeekend } from '../db/weekends';
-import { eraseVault, removeSecret, storeSecrets } from './secrets/vault';
 
 // Few keys, so that edits often meet on one record. 31 August is a holiday in England alone.
 const pastDay = fc.constantFrom('2026-03-02', '2026-07-03', '2026-08-31', '2026-09-16');
@@ -56,8 +57,22 @@ const targetChange = fc.record({
   ),
   scope: fc.constantFrom('onePeriod', 'untilNext', 'replaceLater'),
 });
+const daysOffPattern = fc.record(
+  {
+    from: fc.constantFrom('2026-02-01', '2026-07-15', '2026-09-16', '2026-11-01'),
+    weekdays: fc.constantFrom([], [1], [5]),
+    everyOtherWeek: fc.constantFrom(null, '2026-09-16'),
+  },
+  { noNullPrototype: true },
+);
 const settingsChange = fc.record(
-  { theme: fc.constantFrom('system', 'dark'), checkIn: fc.boolean(), reportName: fc.option(words) },
+  {
+    theme: fc.constantFrom('system', 'dark'),
+    checkIn: fc.boolean(),
+    reportName: fc.option(words),
+    usualHomeHours: fc.constantFrom(null, 7.6),
+    homeDayLimit: fc.constantFrom(null, 1),
+  },
   { requiredKeys: [] },
 );
 
@@ -102,6 +117,9 @@ const EDITS = {
     words,
   ],
   removeHoliday: [({ db }, date) => setHoliday(db, date, null), day],
+  markDayOff: [markDayOff, day, fc.boolean()],
+  daysOff: [saveDaysOffPattern, daysOffPattern],
+  removeDaysOff: [removeDaysOffPattern, daysOffPattern],
   chooseList: [
     chooseList,
     fc.constantFrom('ENG', 'SCT'),

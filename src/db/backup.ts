@@ -1,4 +1,4 @@
-import { count } from 'drizzle-orm/sql';
+import { count, eq } from 'drizzle-orm/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import { replaceRows } from './bulkRows';
@@ -20,7 +20,8 @@ const { notificationId: reminderNotification, ...REMINDER } = getTableColumns(ta
 const { notificationId: salaryNotification, ...SALARY } = getTableColumns(tables.salaryReminders);
 
 export function countRows(db: Database, name: ListName): number {
-  return db.select({ total: count() }).from(tables[name]).get()?.total ?? 0;
+  const isCounted = name === 'holidays' ? eq(tables.holidays.dayOff, false) : undefined;
+  return db.select({ total: count() }).from(tables[name]).where(isCounted).get()?.total ?? 0;
 }
 
 export function readUserData(db: Database): UserData {

@@ -1,4 +1,4 @@
-import { and, between, eq, lte, max, sql } from 'drizzle-orm';
+import { and, between, eq, lte, max, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { daysOff, holidays } from './schema';
@@ -9,7 +9,6 @@ import { UserError } from '../core/input/errors';
 import type { Day } from '../core/time/days';
 import type { DayRange } from '../core/time/ranges';
 import { KIND_NAMES } from '../core/wording/days';
-
 
 /** The patterns that hold on any day of the range, in order. */
 export function readDaysOffPatterns(db: Database, { first, last }: DayRange): DaysOffPattern[] {
@@ -43,15 +42,17 @@ export function deleteDaysOffPattern(db: Database, from: Day): void {
   db.delete(daysOff).where(eq(daysOff.from, from)).run();
 }
 
-/** A single day off is a row among the holidays. A real holiday on that date is left alone. */
-export function setSingleDayOff(db: Database, date: Day, isOff: boolean): void {
-  if (isOff)
-    db.insert(holidays)
-      .values({ date, name: KIND_NAMES.dayOff, dayOff: true })
-      .onConflictDoNothing()
-      .run();
-  else
-    db.delete(holidays)
-      .where(and(eq(holidays.date, date), eq(holidays.dayOff, true)))
-      .run();
+/** A single day off is a row among the holidays. It takes the place of one from a list. */
+export function insertSingleDayOff(db: Database, date: Day): void {
+  const row = { date, name: KIND_NAMES.dayOff, fromList: false, dayOff: true };
+  db.insert(holidays)
+    .values(row)
+    .onConflictDoUpdate({ target: holidays.date, set: row, setWhere: eq(holidays.fromList, true) })
+    .run();
+}
+
+export function deleteSingleDayOff(db: Database, date: Day): void {
+  db.delete(holidays)
+    .where(and(eq(holidays.date, date), eq(holidays.dayOff, true)))
+    .run();
 }

@@ -49,6 +49,7 @@ export function setHoliday(db: Database, date: Day, holiday: Holiday | null): vo
 /** Marks a day by hand, unless it is a holiday already. */
 export function insertHoliday(db: Database, { date, name }: NamedDay): void {
   const existing = db.select().from(holidays).where(eq(holidays.date, date)).get();
+  if (existing?.dayOff) throw new UserError('That day is already marked as a day off.');
   if (existing) throw new UserError(`That day is already a holiday: ${existing.name}`);
   setHoliday(db, date, { date, name, fromList: false, dayOff: false });
 }

@@ -1,4 +1,4 @@
-import { and, between, count, eq, or } from 'drizzle-orm';
+import { and, between, count, eq, or } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { readDates } from './days';
@@ -6,7 +6,6 @@ import { entries, plans } from './schema';
 import type { HomeDayUse } from '../core/attendance/homeDayLimit';
 import type { Day } from '../core/time/days';
 import { monthRange, type DayRange } from '../core/time/ranges';
-
 
 /** SQLite does the counting, so that a tap never reads a whole year's entries. */
 function countHomeDays(db: Database, { first, last }: DayRange): number {

@@ -2,7 +2,10 @@ import { Platform } from 'react-native';
 
 import { store, type Stored } from '../../dev/sample/store';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
-import { wallClockAt } from '../../src/core/time/clock';
+import { countDays } from '../../src/core/attendance/counts';
+import { readClock, wallClockAt } from '../../src/core/time/clock';
+import { monthRange } from '../../src/core/time/ranges';
+import { readDays } from '../../src/db/days';
 import * as tables from '../../src/db/schema';
 
 /** A phone with nothing stored, of the platform that Jest is running as. */
@@ -55,4 +58,8 @@ export function firedBy(phone: Phone, instant: string) {
 
 export function databaseHolds(phone: Phone, words: string) {
   return Buffer.from(phone.sqlite.bytes()).includes(words);
+}
+
+export function countsOf({ db, clock }: Phone, month: string) {
+  return countDays(readDays(db, monthRange(month), readClock(clock).today));
 }

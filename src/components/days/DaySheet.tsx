@@ -17,6 +17,7 @@ import { isPlanOffered, whyNotSetStatus } from '../../core/attendance/dayRules';
 import type { Day } from '../../core/time/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
+import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import { useDayActions } from '../../state/days';
 import { useLocale } from '../../state/stores';
 import { GUTTER } from '../../theme/tokens';
@@ -48,6 +49,9 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
 
   // Closing keeps what was typed. If it can't be kept, the sheet stays and offers to discard it.
   const handleClose = (): boolean => closeIf(fields.save());
+
+  // Someone who logs a day and puts the phone away should not find its sheet in the way tomorrow.
+  useReturnOnNewDay(() => day.entry && handleClose());
 
   // A deleted entry takes its note with it. Clearing a plan leaves a typed note to be dealt with.
   function handleClear(): void {

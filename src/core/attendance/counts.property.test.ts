@@ -1,14 +1,28 @@
 import * as fc from 'fast-check';
 
+import { percentOf, soFarPct } from './counts';
 import { anyDayIn, anyMonth, anyRecordsIn } from '../../../test/helpers/records';
 import { summaryOf } from '../../../test/helpers/targets';
 import { shiftDay } from '../time/days';
 
-const COUNTS = ['workingDays', 'office', 'wfh', 'leave', 'unlogged', 'daysLeft', 'plannedOffice'];
+const COUNTS = [
+  'workingDays',
+  'office',
+  'wfh',
+  'leave',
+  'unlogged',
+  'daysLeft',
+  'plannedOffice',
+  'holidays',
+  'homeDays',
+  'otherSite',
+  'travel',
+];
 
 /** The definitions, one day at a time, sharing no code with the app. */
 function plainCount({ range, records, today }) {
-  const { weekendDays, pastWeekends, entries, plans, holidays } = records;
+  const { weekendDays, pastWeekends, entries, plans, holidays, daysOff } = records;
+  let hundredths = 0;
   const count = Object.fromEntries(COUNTS.map((name) => [name, 0]));
   for (
     const at = new Date(range.first);
@@ -19,18 +33,35 @@ function plainCount({ range, records, today }) {
     const on = (rows) => rows.find((row) => row.date === date);
     const weekend =
       pastWeekends.find(({ month }) => date.startsWith(month))?.weekendDays ?? weekendDays;
-    if (!on(entries) && (weekend.includes(at.getUTCDay()) || on(holidays))) continue;
+    const pattern = daysOff.filter(({ from }) => from <= date).at(-1);
+    const isOff =
+      on(holidays)?.dayOff ||
+      pattern?.weekdays.includes(at.getUTCDay()) ||
+      (at.getTime() - Date.parse(pattern?.everyOtherWeek)) % (14 * 86_400_000) === 0;
+    const entry = on(entries);
+    if (!entry && (weekend.includes(at.getUTCDay()) || isOff)) continue;
+    if (!entry && on(holidays)) {
+      count.holidays += 1;
+      continue;
+    }
 
     count.workingDays += 1;
-    if (on(entries)) count[on(entries).status] += 1;
-    else if (on(plans)?.plannedStatus === 'leave') count.leave += 1;
+    if (entry) {
+      const halves = [entry.status, entry.otherHalf ?? entry.status];
+      for (const half of halves) {
+        count[half] += 0.5;
+        if (half === 'office' && entry.kind in count) count[entry.kind] += 0.5;
+      }
+      if (halves.includes('wfh')) count.homeDays += 1;
+      hundredths += Math.round(entry.homeHours * 100);
+    } else if (on(plans)?.plannedStatus === 'leave') count.leave += 1;
     else if (date < today) count.unlogged += 1;
     else {
       count.daysLeft += 1;
       if (on(plans)?.plannedStatus === 'office') count.plannedOffice += 1;
     }
   }
-  return count;
+  return { ...count, homeHours: hundredths / 100 };
 }
 
 const anyCase = fc
@@ -57,3 +88,25 @@ test('a target never requires more than its period’s working days', () =>
     for (const { required, intervals } of periods)
       expect(required).toBeLessThanOrEqual(intervals[0].counts.workingDays);
   }));
+
+test('once a period with records throughout is over, the share so far is the office percentage', () =>
+  forAnyRange((_summary, { range, records }) => {
+    const { days, counts } = summaryOf(range, records, shiftDay(range.last, 1));
+
+    expect(soFarPct(days, range.first)).toBe(counts.officePct);
+  }));
+
+test('a percentage of half days is the one that whole numbers give', () =>
+  fc.assert(
+    fc.property(fc.nat(800), fc.integer({ min: 1, max: 800 }), (part, whole) => {
+      const tenths = (BigInt(part) * 2000n + BigInt(whole)) / (BigInt(whole) * 2n);
+
+      expect(percentOf(part / 2, whole / 2)).toBe(Number(tenths) / 10);
+    }),
+    {
+      examples: [
+        [23, 80],
+        [41, 80],
+      ],
+    },
+  ));

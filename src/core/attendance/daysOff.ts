@@ -24,10 +24,15 @@ export function isOffUnder(patterns: DaysOffPattern[]): (date: Day, weekday: Wee
   };
 }
 
+/** The pattern as it would begin on that date. With none, no day is off. */
+export function patternFrom(from: Day, pattern: DaysOffPattern | undefined): DaysOffPattern {
+  return { weekdays: [], everyOtherWeek: null, ...pattern, from };
+}
+
 /** What holds on that date, as a pattern that begins there. The patterns must be in order. */
 export function patternOn(patterns: DaysOffPattern[], from: Day): DaysOffPattern {
   const inForce = patterns.findLast((pattern) => pattern.from <= from);
-  return { weekdays: [], everyOtherWeek: null, ...inForce, from };
+  return patternFrom(from, inForce);
 }
 
 export function hasDaysOff({ weekdays, everyOtherWeek }: DaysOffPattern): boolean {

@@ -1,5 +1,5 @@
-// The weekend, holidays and targets decide a month's figures. So in a merge, a month takes each
-// of them whole from one side.
+// The weekend, days off, holidays and targets decide a month's figures. So in a merge, a month
+// takes each of them whole from one side.
 import type { UserData } from './format';
 import { monthOf, eachMonth, yearOf, type Month } from '../time/days';
 

@@ -1,7 +1,10 @@
 import type { Backup, UserData } from './format';
-import { byKey } from './rows';
+import { byKey, splitHolidays } from './rows';
 
-/** `part` is a key of the backup. The office and the payday are single, so their `key` is empty. */
+/** A key of the backup, or the single days off that it keeps among the holidays. */
+export type DeletedPart = keyof Backup | 'singleDaysOff';
+
+/** `part` is a DeletedPart. The office and the payday are single, so their `key` is empty. */
 export type Deletion = { part: string; key: string; deletedAt: string };
 
 /** What the phone holds, and what it remembers of the user's changes. */
@@ -13,7 +16,7 @@ export type PhoneData = UserData & {
 
 export function keysDeletedSince(
   deletions: Deletion[],
-  part: keyof Backup,
+  part: DeletedPart,
   since: string,
 ): Set<string> {
   const later = deletions.filter((row) => row.part === part && row.deletedAt >= since);
@@ -23,18 +26,19 @@ export function keysDeletedSince(
 /** Whether the phone has any such record, or ever had. */
 export function everHeld(
   phone: PhoneData,
-  part: 'pastWeekends' | 'holidays' | 'daysOff' | 'targets',
+  part: 'pastWeekends' | 'holidays' | 'singleDaysOff' | 'daysOff' | 'targets',
 ): boolean {
-  return phone[part].length > 0 || phone.deletions.some((row) => row.part === part);
+  const rows = { ...phone, ...splitHolidays(phone) }[part];
+  return rows.length > 0 || phone.deletions.some((row) => row.part === part);
 }
 
 /** The file, with each record deleted since it was made giving way to what took its place. */
 export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
-  const deletedIn = (part: keyof Backup): Set<string> =>
+  const deletedIn = (part: DeletedPart): Set<string> =>
     keysDeletedSince(phone.deletions, part, file.exportedAt);
 
   function remaining<Key extends string, Row extends Record<Key, string>>(
-    part: keyof Backup,
+    part: DeletedPart,
     key: Key,
     rowsOf: (side: UserData) => Row[],
   ): Row[] {
@@ -52,7 +56,10 @@ export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
     entries: remaining('entries', 'date', (side) => side.entries),
     plans: remaining('plans', 'date', (side) => side.plans),
     targets: remaining('targets', 'from', (side) => side.targets),
-    holidays: remaining('holidays', 'date', (side) => side.holidays),
+    holidays: [
+      ...remaining('holidays', 'date', (side) => splitHolidays(side).holidays),
+      ...remaining('singleDaysOff', 'date', (side) => splitHolidays(side).singleDaysOff),
+    ],
     daysOff: remaining('daysOff', 'from', (side) => side.daysOff),
     overruledDays: remaining('overruledDays', 'date', (side) => side.overruledDays),
     notes: remaining('notes', 'id', (side) => side.notes),

@@ -34,6 +34,8 @@ test.each([
   ['manual', 10, 'manual', 12, 'file'],
   ['manual', 12, 'manual', 10, 'phone'],
   ['auto', 10, 'auto', 10, 'phone'],
+  ['auto', 12, 'import', 10, 'file'],
+  ['manual', 10, 'import', 12, 'file'],
 ])(
   'the phone’s %s entry of %i:00 against the file’s %s one of %i:00: the %s wins',
   (own, ownHour, other, otherHour, winner) => {
@@ -189,5 +191,45 @@ describe('before the phone’s first entry', () => {
     const phone = { entries: loggedOn(DAY), holidays: [{ date: '2026-08-14', name: 'Closed' }] };
 
     expect(datesAfter(phone, ENGLAND)).toEqual(['2026-08-14', '2026-08-31']);
+  });
+});
+
+describe('days off', () => {
+  const off = (from, ...weekdays) => ({ from, weekdays, everyOtherWeek: null });
+  const single = (date) => ({ date, name: 'Day off', fromList: false, dayOff: true });
+  const FILE = { entries: loggedOn('2026-03-02'), daysOff: [off('2026-03-01', 5)] };
+
+  test('come whole from the file if the phone never had any', () => {
+    expect(merge({ entries: loggedOn(DAY) }, FILE).daysOff).toEqual(FILE.daysOff);
+  });
+
+  test('otherwise end where the phone’s entries begin', () => {
+    const phone = { entries: loggedOn('2026-07-06'), daysOff: [off('2026-08-10', 1)] };
+
+    expect(merge(phone, FILE).daysOff).toEqual([
+      off('2026-03-01', 5),
+      off('2026-07-01'),
+      off('2026-08-10', 1),
+    ]);
+  });
+
+  test('go round a past month that only the phone has logged', () => {
+    expect(merge({ entries: loggedOn('2026-07-06') }, FILE).daysOff).toEqual([
+      off('2026-03-01', 5),
+      off('2026-07-01'),
+      off('2026-08-01', 5),
+    ]);
+  });
+
+  test('a single one on the phone doesn’t keep the file’s holidays out', () => {
+    const { holidays } = merge({ holidays: [single(DAY)] }, { holidays: [listed('2026-12-25')] });
+
+    expect(holidays.map(({ date }) => date).sort()).toEqual([DAY, '2026-12-25']);
+  });
+
+  test('the phone’s holidays don’t keep the file’s single ones out', () => {
+    const { holidays } = merge({ holidays: [listed('2026-12-25')] }, { holidays: [single(DAY)] });
+
+    expect(holidays).toContainEqual(single(DAY));
   });
 });

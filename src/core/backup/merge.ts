@@ -1,8 +1,8 @@
 import { fileMonths, type FileMonths } from './fileMonths';
 import type { Backup, UserData } from './format';
-import { keysDeletedSince, withoutDeleted, type PhoneData } from './history';
+import { keysDeletedSince, withoutDeleted, type DeletedPart, type PhoneData } from './history';
 import { mergedDaysOff, mergedTargets } from './mergeCarried';
-import { mergedHolidays, withHolidaysRestored } from './mergeHolidays';
+import { mergedHolidays, singleDaysOffToTake, withHolidaysRestored } from './mergeHolidays';
 import { mergedWeekends } from './mergeWeekends';
 import { byKey, union } from './rows';
 import type { DayEntry, Plan } from '../attendance/types';
@@ -37,12 +37,13 @@ function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Se
 export function merged(phone: PhoneData, backup: Backup, options: MergeOptions): UserData {
   const file = options.restoresDeleted ? backup : withoutDeleted(backup, phone);
   const months = fileMonths(phone, file, options.thisMonth);
-  const restored = (part: keyof Backup): Set<string> =>
+  const restored = (part: DeletedPart): Set<string> =>
     keysDeletedSince(options.restoresDeleted ? phone.deletions : [], part, backup.exportedAt);
 
   const { weekendDays, pastWeekends } = mergedWeekends(phone, file, months);
   const marked = mergedHolidays(phone, file, months);
   const { holidays, holidayList } = withHolidaysRestored(marked, file, restored('holidays'));
+  const singleDaysOff = singleDaysOffToTake(phone, file, months, restored('singleDaysOff'));
   const settings = { ...file.settings, ...settingsChangedOn(phone), weekendDays, holidayList };
 
   const entries = union('date', phone.entries, file.entries, mergedEntry);
@@ -55,8 +56,8 @@ export function merged(phone: PhoneData, backup: Backup, options: MergeOptions):
     entries,
     plans: union('date', phone.plans, filePlans).filter(({ date }) => !logged.has(date)),
     targets: mergedTargets(phone, file, months),
-    holidays,
-    daysOff: mergedDaysOff(phone, file, months),
+    holidays: union('date', holidays, singleDaysOff),
+    daysOff: mergedDaysOff(phone, file, months, restored('daysOff')),
     pastWeekends,
     overruledDays: union('date', phone.overruledDays, file.overruledDays),
     officeLocation,

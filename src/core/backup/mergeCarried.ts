@@ -3,7 +3,8 @@ import isEqual from 'fast-deep-equal';
 import type { FileMonths } from './fileMonths';
 import type { UserData } from './format';
 import { everHeld, type PhoneData } from './history';
-import { byKey } from './rows';
+import { union, byKey } from './rows';
+import { patternFrom } from '../attendance/daysOff';
 import type { DaysOffPattern } from '../attendance/types';
 import { intervalAround } from '../targets/periods';
 import type { StoredTarget } from '../targets/types';
@@ -50,10 +51,6 @@ function targetFrom(day: Day, target: StoredTarget | undefined): StoredTarget {
   return { ...target, from: intervalAround(target, day).first };
 }
 
-function daysOffFrom(from: Day, pattern: DaysOffPattern | undefined): DaysOffPattern {
-  return { weekdays: [], everyOtherWeek: null, ...pattern, from };
-}
-
 export function mergedTargets(
   phone: PhoneData,
   file: UserData,
@@ -63,15 +60,18 @@ export function mergedTargets(
   return mergedRows({ phone: phone.targets, file: file.targets, isSetOnPhone }, months, targetFrom);
 }
 
+/** A pattern that is brought back counts as the phone's own again. */
 export function mergedDaysOff(
   phone: PhoneData,
   file: UserData,
   months: FileMonths,
+  restored: Set<Day>,
 ): DaysOffPattern[] {
-  const isSetOnPhone = everHeld(phone, 'daysOff');
-  return mergedRows(
-    { phone: phone.daysOff, file: file.daysOff, isSetOnPhone },
-    months,
-    daysOffFrom,
+  const own = union(
+    'from',
+    phone.daysOff,
+    file.daysOff.filter(({ from }) => restored.has(from)),
   );
+  const isSetOnPhone = everHeld(phone, 'daysOff');
+  return mergedRows({ phone: own, file: file.daysOff, isSetOnPhone }, months, patternFrom);
 }

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { FileMonths } from './fileMonths';
 import type { UserData } from './format';
 import { everHeld, type PhoneData } from './history';
-import { byKey, union } from './rows';
+import { splitHolidays, byKey, union } from './rows';
 import type { Holiday, StoredHolidayList } from '../holidays/types';
 import { currentArea, isVersion1 } from '../holidays/version1';
 import { monthOf, yearOf, type Day } from '../time/days';
@@ -28,7 +28,7 @@ export function mergedHolidays(phone: PhoneData, file: UserData, months: FileMon
   const isFromFile = isSet
     ? months.ifSet(phone.holidays.filter(isListed).map(({ date }) => monthOf(date)))
     : months.ifUnset;
-  const taken = file.holidays.filter(({ date }) => isFromFile(monthOf(date)));
+  const taken = splitHolidays(file).holidays.filter(({ date }) => isFromFile(monthOf(date)));
 
   // Where the file's list applies, the phone's gives way. Days marked by hand always stay.
   const isCovered = coveredByList(file.holidays);
@@ -82,4 +82,17 @@ export function withHolidaysRestored(
     holidays: [...current.holidays, ...missing.filter(({ fromList }) => list || !fromList)],
     holidayList: list ?? current.holidayList,
   };
+}
+
+/** The file's single days off that a merge adds, wherever the date is still free. */
+export function singleDaysOffToTake(
+  phone: PhoneData,
+  file: UserData,
+  months: FileMonths,
+  restored: Set<Day>,
+): Holiday[] {
+  const isFromFile = everHeld(phone, 'singleDaysOff') ? months.ifSet([]) : months.ifUnset;
+  return splitHolidays(file).singleDaysOff.filter(
+    ({ date }) => isFromFile(monthOf(date)) || restored.has(date),
+  );
 }

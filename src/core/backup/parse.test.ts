@@ -162,3 +162,14 @@ describe('a target', () => {
     expect(() => parseTarget(fields)).toThrow(`File not recognized: targets, record 1 ${cause}.`);
   });
 });
+
+test.each([
+  [{ otherHalf: 'office' }, 'has the same status for both halves'],
+  [{ kind: 'sick' }, 'has a kind that does not fit its status'],
+  [{ homeHours: 7.6 }, 'has home hours but no WFH'],
+  [{ otherHalf: 'wfh', homeHours: 25 }, 'is not a number from 0 to 24'],
+])('an office day with %j is refused', (details, cause) => {
+  const file = fileWith({ entries: [entryOn('2026-09-01', 'office', details)] });
+
+  expect(() => parseBackup(bytesOf(file))).toThrow(cause);
+});

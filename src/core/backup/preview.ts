@@ -3,13 +3,13 @@ import isEqual from 'fast-deep-equal';
 import type { Backup, UserData } from './format';
 import { keysDeletedSince, type PhoneData } from './history';
 import { merged, secretsToAdd } from './merge';
-import { byKey } from './rows';
+import { splitHolidays, byKey } from './rows';
 import type { Month } from '../time/days';
 
 type Contents = UserData & { secrets: { id: string }[] };
 
 /** The parts of a backup that a user can see. */
-export type Part = Exclude<keyof Contents, 'overruledDays'>;
+export type Part = Exclude<keyof Contents, 'overruledDays'> | 'singleDaysOff';
 export type PartCount = { part: Part; count: number };
 
 export type MergePreview = {
@@ -27,11 +27,13 @@ type Keyed = Record<Part, Map<string, unknown>>;
 function keyed(all: Contents): Keyed {
   const single = (record: object | null): Map<string, unknown> =>
     new Map(record ? [['', record]] : []);
+  const { holidays, singleDaysOff } = splitHolidays(all);
   return {
     entries: byKey('date', all.entries),
     plans: byKey('date', all.plans),
     targets: byKey('from', all.targets),
-    holidays: byKey('date', all.holidays),
+    holidays: byKey('date', holidays),
+    singleDaysOff: byKey('date', singleDaysOff),
     daysOff: byKey('from', all.daysOff),
     pastWeekends: byKey('month', all.pastWeekends),
     notes: byKey('id', all.notes),

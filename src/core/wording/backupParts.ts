@@ -5,6 +5,7 @@ export const PART_LABELS: Record<Part, string> = {
   plans: 'Plans',
   targets: 'Targets',
   holidays: 'Holidays',
+  singleDaysOff: 'Single days off',
   daysOff: 'Patterns of days off',
   pastWeekends: 'Months with an earlier weekend',
   notes: 'Notes',

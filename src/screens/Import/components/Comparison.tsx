@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Backup } from '../../../core/backup/format';
+import { splitHolidays } from '../../../core/backup/rows';
 import { useTimestampText } from '../../../hooks/useTimestampText';
 import type { PhoneCount } from '../../../state/backup';
 
@@ -15,6 +16,7 @@ export function Comparison({
   counts: PhoneCount[];
 }): ReactElement {
   const timestampText = useTimestampText();
+  const inFile = { ...backup, ...splitHolidays(backup) };
   return (
     <>
       <Card title={`Exported ${timestampText(backup.exportedAt)}`} style={styles.card}>
@@ -30,14 +32,14 @@ export function Comparison({
           <View
             key={name}
             accessible
-            aria-label={`${label}: ${backup[name].length} in the file, ${onPhone} on the phone`}
+            aria-label={`${label}: ${inFile[name].length} in the file, ${onPhone} on the phone`}
             style={styles.row}
           >
             <Text tight style={styles.label}>
               {label}
             </Text>
             <Text strong tight style={styles.count}>
-              {backup[name].length}
+              {inFile[name].length}
             </Text>
             <Text tight style={styles.count}>
               {onPhone}
