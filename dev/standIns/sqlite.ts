@@ -26,20 +26,28 @@ export async function createSqlite(file?: Uint8Array, clock?: Clock): Promise<Sq
 
   function prepare(source: string): Partial<Statement> {
     if (sqlite.failWhen?.(source)) throw new Error('disk I/O error');
-    sqlite.statements.push(source);
     const statement = kept.get(source) ?? engine.prepare(source);
     kept.set(source, statement);
 
+    // drizzle prepares some statements twice, so one is noted when it is given its parameters.
     return {
-      bind: (params) => statement.bind(params),
+      bind(params) {
+        sqlite.statements.push(source);
+        return statement.bind(params);
+      },
       step: () => statement.step(),
-      getAsObject: (params) => statement.getAsObject(params),
+      getAsObject(params) {
+        if (params) sqlite.statements.push(source);
+        return statement.getAsObject(params);
+      },
       get(params) {
+        if (params) sqlite.statements.push(source);
         const row = statement.get(params);
         if (row.length > 0) sqlite.rowsRead += 1;
         return row;
       },
       run(params) {
+        sqlite.statements.push(source);
         statement.bind(params);
         if (statement.step())
           throw new Error(`On a phone, run() would leave this unfinished: ${source}`);

@@ -1,7 +1,9 @@
 import { longHistory } from '../../dev/sample/longHistory';
+import { missedWeek } from '../../dev/sample/missedWeek';
 import { store } from '../../dev/sample/store';
 import { createPhone } from '../../dev/standIns';
-import { kill, launch } from '../helpers/app';
+import { kill, launch, openApp } from '../helpers/app';
+import { planOn } from '../helpers/records';
 import { swipeMonth, tap } from '../helpers/user';
 
 async function everydayUse(months: number) {
@@ -33,4 +35,14 @@ test('none of their searches walks a whole table', async () => {
 
   expect(searches).not.toEqual([]);
   expect(scans).toEqual([]);
+});
+
+test('logging a planned day under a prompt runs at most 20 statements', async () => {
+  const phone = await openApp({ ...missedWeek('rolling', false), plans: [planOn('2026-09-16')] });
+  phone.sqlite.statements = [];
+
+  await tap('WFH');
+
+  expect(phone.sqlite.statements).toContain('commit');
+  expect(phone.sqlite.statements.length).toBeLessThanOrEqual(20);
 });
