@@ -54,6 +54,13 @@ test('report prints the HTML', () => {
   );
 });
 
+test.each([
+  ['report', '<title>Attendance report, 7 to 11 Sep 2026'],
+  ['csv', 'Note\r\n2026-09-07,Monday'],
+])('%s takes two dates', (command, output) => {
+  expect(inspect(command, BACKUP, '2026-09-07..2026-09-11').stdout).toContain(output);
+});
+
 test('export prints the backup again', () => {
   expect(JSON.parse(inspect('export', BACKUP).stdout).entries).toHaveLength(11);
 });

@@ -1,4 +1,3 @@
-// Answers "what would the app show for this file?" with the app's own code.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -9,25 +8,25 @@ import { createPhone, type Phone } from './standIns';
 import { readAttendance, readStanding } from '../src/actions/attendance';
 import { buildBackup, importBackup } from '../src/actions/backup';
 import { readBytes } from '../src/actions/pickedFile';
-import { buildReportHtml, readReport } from '../src/actions/report';
+import { buildReportCsv, buildReportHtml } from '../src/actions/report';
 import { readNextPayday } from '../src/actions/salary';
 import { buildPlanIcs } from '../src/actions/sharePlan';
 import { soFarPct } from '../src/core/attendance/counts';
 import { day } from '../src/core/backup/fields';
 import { parseBackup } from '../src/core/backup/parse';
-import { csvText, DEFAULT_CSV_CHOICES } from '../src/core/files/write/csv';
 import { UserError } from '../src/core/input/errors';
-import { listedDays } from '../src/core/report/content';
+import { checkPeriod, reportRange, type ReportPeriod } from '../src/core/report/period';
 import { summarize } from '../src/core/targets/summary';
 import { readClock } from '../src/core/time/clock';
-import { parsePeriodKey, periodRange } from '../src/core/time/periods';
+import { parsePeriodKey } from '../src/core/time/periods';
 import type { DayRange } from '../src/core/time/ranges';
 import { prepareDatabase } from '../src/db/database';
 
+// Answers "what would the app show for this file?" with the app's own code.
 const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- standing|export FILE [--today YYYY-MM-DD]
        npm run -s inspect -- days FILE [--order dmy|mdy] [--as office|leave|holiday] [--today YYYY-MM-DD]
-PERIOD is written 2026-09, 2026-Q3 or 2026. figures and ics also take 2026-07-01..2027-06-30.`;
+PERIOD is written 2026-09, 2026-Q3, 2026 or 2026-07-01..2027-06-30.`;
 
 async function emptyPhone(today: string | undefined): Promise<Phone> {
   const phone = await createPhone(
@@ -47,13 +46,11 @@ async function bytesOf(phone: Phone, file: string): Promise<Uint8Array> {
 }
 
 /** A month, a quarter, a year, or two dates in order. */
-function parseRange(key: string): DayRange | null {
-  const period = parsePeriodKey(key);
-  if (period) return periodRange(period);
+function parsePeriod(key: string): ReportPeriod | null {
   const [first, last, ...rest] = key.split('..');
   return is(day, first) && is(day, last) && first <= last && rest.length === 0
-    ? { first, last }
-    : null;
+    ? { type: 'dates', first, last }
+    : parsePeriodKey(key);
 }
 
 function figuresText(phone: Phone, range: DayRange): string {
@@ -100,8 +97,7 @@ async function inspect(): Promise<string> {
     options: { today: { type: 'string' }, order: { type: 'string' }, as: { type: 'string' } },
   });
   const [command, file, key = ''] = positionals;
-  const period = parsePeriodKey(key);
-  const range = parseRange(key);
+  const period = parsePeriod(key);
   if (!file || (values.today !== undefined && !is(day, values.today))) throw new UserError(USAGE);
 
   const phone = await emptyPhone(values.today);
@@ -111,11 +107,14 @@ async function inspect(): Promise<string> {
   await importBackup(phone, { ...parseBackup(bytes), secrets: [] }, 'replace');
   if (command === 'export') return buildBackup(phone, false);
   if (command === 'standing') return standingText(phone);
-  if (command === 'figures' && range) return figuresText(phone, range);
-  if (command === 'report' && period) return buildReportHtml(phone, period, false);
-  if (command === 'csv' && period)
-    return csvText(listedDays(readReport(phone, period)), DEFAULT_CSV_CHOICES, phone.readLocale());
-  if (command === 'ics' && range) return buildPlanIcs(phone, range);
+  if (!period) throw new UserError(USAGE);
+  if (command === 'figures') return figuresText(phone, reportRange(period));
+  if (command === 'ics') return buildPlanIcs(phone, reportRange(period));
+
+  const { error } = checkPeriod(period);
+  if (error) throw new UserError(error);
+  if (command === 'report') return buildReportHtml(phone, period);
+  if (command === 'csv') return buildReportCsv(phone, period);
   throw new UserError(USAGE);
 }
 

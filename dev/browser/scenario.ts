@@ -1,4 +1,5 @@
 import { OFFICE, SAMPLE, VISITED } from '../sample';
+import { DETAILED } from '../sample/detailed';
 import { SAMPLE_FILES } from '../sample/files';
 import { OLD_HOLIDAYS } from '../sample/holidays';
 import { missedWeek } from '../sample/missedWeek';
@@ -31,6 +32,7 @@ async function storedPhone(query: URLSearchParams): Promise<Phone> {
     phone.notifier.permission = 'denied';
   }
   if (data === 'part-time') store(phone, PART_TIMER);
+  if (data === 'detailed') store(phone, DETAILED);
   if (data === 'empty') store(phone, {});
   if (data === 'old-holidays') store(phone, OLD_HOLIDAYS);
   if (data === 'arrived' || data === 'revoked') {

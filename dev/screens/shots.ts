@@ -6,6 +6,7 @@ const EMPTY = 'data=empty';
 const PART_TIME = 'data=part-time';
 const NEGLECTED = 'data=neglected';
 const FIRST_LAUNCH = [tap('50% a month'), tap('Get started')];
+const DETAILED = 'data=detailed';
 const RING = /^September: /;
 
 const tool = (name: string): Step[] => [tap('Tools'), tap(new RegExp(`^${name},`))];
@@ -15,6 +16,7 @@ const countedOver = (choice: string): Step[] => [
   tap(choice),
   tap('Days'),
 ];
+const REPORT = [tap('Insights'), tap('Export PDF')];
 const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
 const ENGLAND = [tap(/^Country’s list/), tap(/^Region/), tap('England')];
 const OLD_HOLIDAYS = 'data=old-holidays&now=2027-01-08T09:00Z';
@@ -160,9 +162,29 @@ export const SHOTS: Shot[] = [
     query: 'now=2026-12-16T09:00Z',
     steps: [tap('Insights'), tap('Year'), scrollTo('Office days per month')],
   },
-  { name: 'report', steps: [tap('Insights'), tap('Export PDF')] },
+  { name: 'report', steps: REPORT },
   { name: 'report-quarter', steps: [tap('Insights'), tap('Quarter'), tap('Export PDF')] },
-  { name: 'report-empty', query: EMPTY, steps: [tap('Insights'), tap('Export PDF')] },
+  { name: 'report-empty', query: EMPTY, steps: REPORT },
+  { name: 'report-target', query: DETAILED, steps: [...REPORT, tap('Target')] },
+  { name: 'report-plan', query: DETAILED, steps: [...REPORT, tap('Next month')] },
+  { name: 'report-dates', query: DETAILED, steps: [...REPORT, tap('Dates')] },
+  {
+    name: 'report-dates-error',
+    query: DETAILED,
+    steps: [...REPORT, tap('Dates'), tap(/^First day/), type('First day', '2020-01-01')],
+  },
+  { name: 'report-year-start', steps: [...REPORT, tap('Year'), tap(/^A year from/)] },
+  {
+    name: 'report-tax-year',
+    query: DETAILED,
+    steps: [...REPORT, tap('Dates'), tap(/^A year from/), tap('July to June')],
+  },
+  {
+    name: 'report-notes',
+    query: DETAILED,
+    steps: [...REPORT, tap('Previous month'), tap(/^Forgot badge/), scrollTo('Name on the report')],
+  },
+  { name: 'report-days', query: DETAILED, steps: [...REPORT, scrollTo('Day by day')] },
   { name: 'auto-arrived', query: 'data=arrived' },
   { name: 'auto-day', query: 'data=visited', steps: [tap(/^Tuesday 15 September/)] },
   { name: 'auto-on-leave', query: 'data=visited' },

@@ -60,6 +60,7 @@ export function createPrinter({ cache }: FilesStandIn, os: 'ios' | 'android'): P
   let printed = 0;
   return {
     needsCssPaper: os === 'android',
+    scale: os === 'ios' ? 16 / 15 : 1,
     async print(content, paper) {
       printed += 1;
       const uri = `Print/${printed}.pdf`;

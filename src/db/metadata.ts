@@ -22,6 +22,7 @@ type Metadata = {
   backupOfferAnsweredOn: Day;
   firingTimes: FiringTimes;
   holidayHintSeen: true;
+  reportNameAsked: true;
 };
 
 export function readMetadata<Key extends keyof Metadata>(

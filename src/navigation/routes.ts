@@ -22,7 +22,7 @@ export type StackRoutes = {
   Weekend: undefined;
   DaysOff: undefined;
   HomeWorking: undefined;
-  /** With no period, it opens on the running one. */
+  /** With no period, it opens on the target's running one, or on this month. */
   Report: Period | undefined;
   Office: undefined;
   AutoSetup: undefined;

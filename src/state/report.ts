@@ -1,22 +1,54 @@
 import { useBusyTask } from './mutation';
 import { createQueryHook } from './query';
-import { readReport, shareReport } from '../actions/report';
-import type { Period } from '../core/time/periods';
+import { readReport, shareReportCsv, shareReportPdf } from '../actions/report';
+import type { ReportPeriod, TargetHistory } from '../core/report/period';
+import type { ReportChoices } from '../core/report/types';
+import { readClock } from '../core/time/clock';
+import { firstEntryDate } from '../db/entries';
+import { readMetadata } from '../db/metadata';
+import { readSettings } from '../db/settings';
+import { readTargets } from '../db/targets';
 
-export const useReport = createQueryHook(['attendance', 'settings'], readReport);
+export type ReportSetup = TargetHistory & { name: string | null; asksForName: boolean };
+
+/** What the Report screen needs whichever period it shows. */
+export const useReportSetup = createQueryHook(
+  ['attendance', 'settings', 'hints'],
+  ({ db, clock }): ReportSetup => {
+    const name = readSettings(db).reportName;
+    return {
+      today: readClock(clock).today,
+      targets: readTargets(db),
+      firstEntry: firstEntryDate(db),
+      name,
+      asksForName: name === null && !readMetadata(db, 'reportNameAsked'),
+    };
+  },
+);
+
+/** There is no report while the chosen dates are refused. */
+export const useReport = createQueryHook(
+  ['attendance', 'settings'],
+  (services, period: ReportPeriod | undefined) => period && readReport(services, period),
+);
 
 type ShareReport = {
   isBusy: boolean;
-  share: (period: Period, withNotes: boolean, name: string | null) => Promise<boolean>;
+  sharePdf: (period: ReportPeriod, choices: ReportChoices, name: string | null) => Promise<boolean>;
+  shareCsv: (period: ReportPeriod, choices: ReportChoices) => Promise<boolean>;
 };
 
 export function useShareReport(): ShareReport {
   const { isBusy, run } = useBusyTask();
   return {
     isBusy,
-    share: (period, withNotes, name) =>
+    sharePdf: (period, choices, name) =>
       run('Couldn’t export the PDF. Your records are unchanged.', (services) =>
-        shareReport(services, period, withNotes, name),
+        shareReportPdf(services, period, choices, name),
+      ),
+    shareCsv: (period, choices) =>
+      run('Couldn’t export the spreadsheet. Your records are unchanged.', (services) =>
+        shareReportCsv(services, period, choices),
       ),
   };
 }

@@ -19,10 +19,10 @@ test('a quarter logged day by day from a fresh install ends in the right PDF', a
 
   expect(sharedReport(phone)).toContain(
     [
-      'July 23 14 9 0 0 60.9% 60% 14 Met',
-      'August 20 6 4 10 0 60.0% 60% 6 Met',
-      'September 22 14 8 0 0 63.6% 60% 14 Met',
-      'Total 65 34 21 10 0 61.8% 34 Met',
+      'Jul 2026 23 14 9 0 0 60.9% 60% 14 Met',
+      'Aug 2026 20 6 4 10 0 60.0% 60% 6 Met',
+      'Sep 2026 22 14 8 0 0 63.6% so far 60% 14 Met',
+      'Total 65 34 21 10 0 61.8% so far – 34 Met',
     ].join(' '),
   );
 });

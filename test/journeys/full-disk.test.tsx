@@ -36,7 +36,7 @@ test('a PDF is exported', async () => {
 test('a PDF is exported with a name that can’t be stored', async () => {
   const print = jest.spyOn(phone.printer, 'print');
   await tap('Insights', 'Export PDF');
-  await type('Name on the report', 'Zoë Müller');
+  await type('What name goes on the report?', 'Zoë Müller');
 
   await tapAndFinish('Export');
 

@@ -21,7 +21,7 @@ test('60% in England in April 2026, with a week of leave, requires 9 days everyw
   await tap('Insights');
   expect(labelled('1 of 9 In progress')).toBeOnTheScreen();
   await tap('Export PDF', 'Export');
-  expect(sharedReport(phone)).toContain('1 of 9 required office days');
+  expect(sharedReport(phone)).toContain('1 office day against 9 required');
 });
 
 test('the phone’s country is suggested, and nothing is stored until it is saved', async () => {
@@ -120,7 +120,7 @@ describe('on a holiday', () => {
     await tap('Office', 'Insights', 'Export PDF', 'Export');
 
     expect(sharedReport(phone)).toMatch(
-      /Working days 22 Office 1 .* Office · Founders’ Day Manual/,
+      /Working days 22 Office 1 .* Office · Founders’ Day Same day/,
     );
   });
 });

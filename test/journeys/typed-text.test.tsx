@@ -147,7 +147,7 @@ test('clearing an untitled note’s text doesn’t delete the note', async () =>
 test('a report’s name that is too long to save is not dropped unasked', async () => {
   await openApp();
   await tap('Office', 'Insights', 'Export PDF');
-  await type('Name on the report', 'x'.repeat(121));
+  await type('What name goes on the report?', 'x'.repeat(121));
 
   await tap('Back');
 

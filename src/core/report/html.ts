@@ -1,139 +1,140 @@
-import {
-  formulaLines,
-  hasEntries,
-  listedDays,
-  recordsBeginText,
-  shownPercent,
-  targetLines,
-  workedShareText,
-  type Report,
-} from './content';
+import { reportWeeks, toComeText } from './days';
 import { dayTables } from './dayTables';
+import { details, percentages, recordsBeginText, totals } from './figures';
+import { headline, headlineRemarks } from './headline';
 import { markup, type Markup } from './markup';
 import type { Paper } from './paper';
+import { reportTitle } from './period';
+import { recordedLegend } from './recorded';
+import { cutIntoParts, sections } from './sections';
 import { STYLES } from './styles';
-import type { Summary } from '../targets/summary';
+import { figureTables, type FigureTable } from './tables';
+import type { Report, ReportChoices } from './types';
+import type { CalendarDay } from '../attendance/calendar';
 import type { Time } from '../time/clock';
 import type { Locale } from '../time/locale';
-import { percentText } from '../wording/amounts';
-import { fullDate, monthName, timeText } from '../wording/dates';
-import { periodTitle } from '../wording/periods';
-import { targetText, verdictText } from '../wording/targets';
+import { fullDate, timeText } from '../wording/dates';
+
+// As many taller rows as fit on one Letter page, under the summary.
+const ROOMY_ROWS = 24;
 
 type Options = {
   name: string | null;
-  withNotes: boolean;
+  choices: ReportChoices;
   madeAt: Time;
   locale: Locale;
   /** Null where the printer sets the page itself. */
   cssPaper: Paper | null;
+  printerScale: number;
 };
 
-function header({ period, today }: Report, { name, madeAt, locale }: Options): Markup {
+function documentName({ isPlan }: Report): string {
+  return isPlan ? 'Attendance plan' : 'Attendance report';
+}
+
+function header(report: Report, { name, madeAt, locale }: Options): Markup {
   return markup`
     <header>
       <div>
-        <h1>Attendance report</h1>
-        <p class="subject"><b>${periodTitle(period)}</b>${name && ` · ${name}`}</p>
+        <h1>${documentName(report)}</h1>
+        <p class="subject">
+          <b>${reportTitle(report.period, locale)}</b>${name && markup` · <bdi>${name}</bdi>`}
+        </p>
       </div>
       <div class="maker">
-        <b>Lanyard</b>
-        <p class="quiet">Generated ${fullDate(today, locale)}, ${timeText(madeAt, locale)}</p>
+        <p>Self-recorded with <b>Lanyard</b></p>
+        <p class="quiet">Generated ${fullDate(report.today, locale)}, ${timeText(madeAt, locale)}</p>
       </div>
     </header>`;
 }
 
-function summaryTable(report: Report): Markup {
-  const { counts, total } = report.summary;
-  const totals = [
-    ['Working days', counts.workingDays],
-    ['Office', counts.office],
-    ['Work from home', counts.wfh],
-    ['Leave', counts.leave],
-    ['Not logged', counts.unlogged],
-    ['Still to come', counts.daysLeft],
-  ].map(
-    ([label, count]) =>
-      markup`<td><p class="quiet">${label}</p><p class="figure">${count}</p></td>`,
-  );
-
-  return markup`
-    <h2>Summary</h2>
-    <table class="summary">
-      <tr class="totals">${totals}</tr>
-      <tr>
-        <td colspan="3">
-          <p class="quiet">Office percentage, whole ${report.period.type}</p>
-          <p class="figure">${percentText(counts.officePct)}</p>
-          ${formulaLines(counts).map((line) => markup`<p>${line}</p>`)}
-          <p class="quiet">${workedShareText(counts)}</p>
-        </td>
-        <td colspan="3">
-          <p class="quiet">Target</p>
-          <p class="figure">${verdictText(total)}</p>
-          ${targetLines(report).map((line) => markup`<p>${line}</p>`)}
-        </td>
-      </tr>
-    </table>`;
+function remark(text: string | null | undefined): Markup | null {
+  return text ? markup`<p class="remark">${text}</p>` : null;
 }
 
-function monthCells(
-  name: string,
-  target: string,
-  percent: number | null,
-  { counts, total }: Summary,
-): Markup[] {
-  const { workingDays, office, wfh, leave, unlogged } = counts;
-  const figures = [workingDays, office, wfh, leave, unlogged, percentText(percent)];
-  const cells = [name, ...figures, target, total?.required ?? '–', verdictText(total)];
-  return cells.map((cell) => markup`<td>${cell}</td>`);
+function summaryBox(report: Report, { choices, locale }: Options): Markup {
+  const rows = {
+    percentages: percentages(report, locale).map(
+      ({ label, value, meaning, formula }) => markup`
+        <div>
+          <div><p class="quiet">${label}</p><p class="figure">${value}</p></div>
+          <p>${meaning}:<br>${formula}</p>
+        </div>`,
+    ),
+    totals: totals(report).map(
+      ({ label, value }) =>
+        markup`<div><p class="quiet">${label}</p><p class="figure">${value}</p></div>`,
+    ),
+    details: details(report, choices).map(
+      ({ label, value }) => markup`<div><p class="quiet">${label}</p><p>${value}</p></div>`,
+    ),
+  };
+  return markup`
+    <div class="summary">
+      ${Object.entries(rows).map(
+        ([name, cells]) => cells.length > 0 && markup`<div class="${name}">${cells}</div>`,
+      )}
+    </div>`;
 }
 
-function monthTable(report: Report): Markup {
-  const { summary, months } = report;
-  const rows = months.map((month) => {
-    const target = month.periods[0] ? targetText(month.periods[0].target) : '–';
-    const name = monthName(month.range.first);
-    return markup`<tr>${monthCells(name, target, shownPercent(month, report), month)}</tr>`;
-  });
-  return markup`
-    <section>
-      <h2>Month by month</h2>
-      <table class="list roomy months">
-        <thead><tr>
-          <th>Month</th><th>Working days</th><th>Office</th><th>WFH</th><th>Leave</th>
-          <th>Not logged</th><th>Office %</th><th>Target</th><th>Required</th><th>Result</th>
-        </tr></thead>
-        <tbody>${rows}<tr class="total">${monthCells('Total', '', summary.counts.officePct, summary)}</tr></tbody>
+function figureTableParts({ headings, rows, total, remarks }: FigureTable): Markup[] {
+  const cells = (row: (string | number)[]): Markup[] => row.map((cell) => markup`<td>${cell}</td>`);
+
+  return cutIntoParts(rows, () => 1).map((part, index, parts) => {
+    const isLast = index === parts.length - 1;
+    return markup`
+      <table class="list figures">
+        <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
+        <tbody>
+          ${part.map((row) => markup`<tr>${cells(row)}</tr>`)}
+          ${isLast && total && markup`<tr class="total">${cells(total)}</tr>`}
+        </tbody>
       </table>
-    </section>`;
+      ${isLast && remark(remarks)}`;
+  });
+}
+
+function footer(report: Report, days: CalendarDay[]): Markup {
+  const basis = report.isPlan
+    ? 'No entries: this period has not begun. A plan is not a record of attendance.'
+    : 'Self-recorded on the user’s own phone. Weekends, holidays and days off are working days only when logged.';
+  return markup`<footer><p>${recordedLegend(days)}</p><p>${basis}</p></footer>`;
 }
 
 export function reportHtml(report: Report, options: Options): string {
-  const paper = options.cssPaper;
+  const { name, choices, locale, cssPaper: paper } = options;
   const pageRule =
     paper && markup`@page { size: ${paper.width}pt ${paper.height}pt; margin: ${paper.margin}pt; }`;
-  const recordsBegin = recordsBeginText(report, options.locale);
+  const title = reportTitle(report.period, locale);
+  const subject = [title, name].filter(Boolean).join(' · ');
+  const tables = figureTables(report, locale);
+  const weeks = reportWeeks(report, locale);
+  const days = weeks.flatMap((week) => week.days);
+  const daySections = sections('Day by day', subject, dayTables(report, weeks, choices, locale));
+  const rowCount =
+    days.length + choices.noteDates.length + tables.flatMap(({ rows }) => rows).length;
 
   return markup`<!DOCTYPE html>
     <html lang="en">
       <head>
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-        <title>Attendance report, ${periodTitle(report.period)}</title>
-        <style>${pageRule}${STYLES}</style>
+        <title>${documentName(report)}, ${title}</title>
+        <style>${pageRule} html { font-size: ${10 / options.printerScale}pt; } ${STYLES}</style>
       </head>
-      <body>
+      <body class="${rowCount <= ROOMY_ROWS && 'roomy'}">
         ${header(report, options)}
-        ${summaryTable(report)}
-        ${!hasEntries(report) && markup`<p class="notice figure">No entries</p>`}
-        ${recordsBegin && markup`<p class="notice">${recordsBegin}</p>`}
-        ${report.period.type !== 'month' && monthTable(report)}
-        ${dayTables(listedDays(report), options)}
-        <footer>
-          <p>Auto: logged on arrival at the saved office. Manual: entered by hand. Booked: leave entered in advance.</p>
-          <p>Weekends and holidays are working days only when they were logged. Self-recorded with Lanyard.</p>
-        </footer>
+        ${headline(report, locale).map((sentence) => markup`<p class="headline">${sentence}</p>`)}
+        ${remark(headlineRemarks(report, locale))}
+        ${summaryBox(report, options)}
+        ${remark(recordsBeginText(report, locale))}
+        ${tables.map((table) => sections(table.title, subject, figureTableParts(table)))}
+        ${daySections.slice(0, -1)}
+        <div class="ending">
+          ${daySections.at(-1)}
+          ${remark(toComeText(report, locale))}
+          ${footer(report, days)}
+        </div>
       </body>
     </html>`.source;
 }

@@ -48,3 +48,9 @@ export function sliceDays<Dated extends { date: Day }>(days: Dated[], range: Day
     Math.max(0, daysBetween(start, range.last) + 1),
   );
 }
+
+/** The day itself if the range holds it, or else the range's nearer end. */
+export function nearestDayIn({ first, last }: DayRange, day: Day): Day {
+  if (day < first) return first;
+  return day > last ? last : day;
+}

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldError } from './FieldError';
@@ -10,23 +10,30 @@ import { Text } from '../Text';
 type Props = Omit<TextInputProps, 'style'> & {
   label: string;
   error?: string | null;
+  /** How often the form has been refused. Each refusal brings the error back into view. */
+  refusals?: number;
   unit?: string;
   button?: ReactElement;
 };
 
-export function Field({ label, error, unit, button, ...input }: Props): ReactElement {
+export function Field({ label, error, refusals, unit, button, ...input }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const inputRef = useRef<Input>(null);
   const scrollToInput = useScrollToInput();
 
-  // An error makes the field taller, so this runs once there is something to scroll to.
-  function handleLayout(): void {
+  function scrollToError(): void {
     if (error && inputRef.current) scrollToInput(inputRef.current);
   }
 
+  const handleRefusal = useEffectEvent(scrollToError);
+  useEffect(() => {
+    if (refusals) handleRefusal();
+  }, [refusals]);
+
+  // An error makes the field taller, so onLayout runs once there is something to scroll to.
   return (
-    <View onLayout={handleLayout} style={styles.field}>
+    <View onLayout={scrollToError} style={styles.field}>
       <Text strong aria-hidden>
         {label}
       </Text>

@@ -31,6 +31,8 @@ export function RadioGroup<Value>({
   const styles = useStyles();
   const shades = usePalette()[hue];
   const chosenLook = { ...dashed(shades.graphic), backgroundColor: shades.tint };
+  // Five equal segments are too narrow for their words on a small phone.
+  const hasEqualWidths = look === 'segmented' && options.length < 5;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles[look]}>
@@ -43,7 +45,7 @@ export function RadioGroup<Value>({
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, look === 'segmented' && styles.segment]}
+            style={[styles.option, hasEqualWidths && styles.segment]}
           >
             <View style={[styles.pill, look === 'chips' && styles.chip, chosen && chosenLook]}>
               <Text tone={chosen ? hue : 'text'} strong={chosen} centered tight>
@@ -61,6 +63,7 @@ const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     segmented: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       paddingHorizontal: 4,
       borderRadius: TOUCH_TARGET / 2,
       backgroundColor: palette.surface,

@@ -10,14 +10,20 @@ type Props = {
   /** What one step is, for the arrows' labels: "month". */
   unit: string;
   onStep: (direction: 1 | -1) => void;
+  atStart?: boolean;
   atEnd?: boolean;
 };
 
-export function Pager({ title, unit, onStep, atEnd }: Props): ReactElement {
+export function Pager({ title, unit, onStep, atStart, atEnd }: Props): ReactElement {
   useAnnouncedChange(title);
   return (
     <View style={styles.pager}>
-      <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="chevron-back"
+        label={`Previous ${unit}`}
+        disabled={atStart}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="cardTitle" role="heading" centered style={styles.title}>
         {title}
       </Text>

@@ -1,12 +1,13 @@
-import { csvText, DEFAULT_CSV_CHOICES } from './csv';
+import { csvText } from './csv';
 import { entryOn, planOn } from '../../../../test/helpers/records';
 import { summaryOf } from '../../../../test/helpers/targets';
+import { DEFAULT_CHOICES } from '../../report/types';
 
 const DAY = '2026-09-14';
 
 function csvOf(records, choices = {}, date = DAY) {
   const { days } = summaryOf({ first: date, last: date }, records, '2026-09-16');
-  return csvText(days, { ...DEFAULT_CSV_CHOICES, ...choices }, { dayFirst: true });
+  return csvText(days, { ...DEFAULT_CHOICES, ...choices }, { dayFirst: true });
 }
 
 const entry = (status, fields) => ({

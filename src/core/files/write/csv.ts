@@ -1,20 +1,12 @@
 import type { CalendarDay, DayKind } from '../../attendance/calendar';
 import { STATUS_OF_ENTRY_KIND } from '../../attendance/details';
 import { recordedText } from '../../report/recorded';
-import type { Day } from '../../time/days';
+import type { ReportChoices } from '../../report/types';
 import type { Locale } from '../../time/locale';
 import { weekdayName } from '../../wording/dates';
 import { ENTRY_KIND_NAMES, holidayName, KIND_NAMES } from '../../wording/days';
 import { FORMULA } from '../formulas';
 import { loadPapa } from '../libraries';
-
-export type CsvChoices = {
-  /** The days whose notes are included. */
-  noteDates: Day[];
-  showsLeaveKinds: boolean;
-};
-
-export const DEFAULT_CSV_CHOICES: CsvChoices = { noteDates: [], showsLeaveKinds: false };
 
 const HEADER = [
   'Date',
@@ -47,7 +39,7 @@ function kindText(day: CalendarDay, showsLeaveKinds: boolean): string | null {
 }
 
 /** A row for each of the days. The byte order mark and CRLF make Excel open it rightly. */
-export function csvText(days: CalendarDay[], choices: CsvChoices, locale: Locale): string {
+export function csvText(days: CalendarDay[], choices: ReportChoices, locale: Locale): string {
   const noteDates = new Set(choices.noteDates);
   const rows = days.map((day) => {
     const { date, weekday, kind, entry } = day;

@@ -1,60 +1,75 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { LongGroup } from './LongGroup';
 import { dayLook } from '../../../components/days/dayLooks';
-import { Button } from '../../../components/UI/buttons/Button';
-import { Group } from '../../../components/UI/layout/Group';
+import { IconText } from '../../../components/UI/IconText';
+import { Heading } from '../../../components/UI/layout/Heading';
 import { Row } from '../../../components/UI/layout/Row';
 import { Text } from '../../../components/UI/Text';
 import type { CalendarDay } from '../../../core/attendance/calendar';
-import { statusText } from '../../../core/report/content';
-import { dayTitle } from '../../../core/wording/dates';
+import {
+  chosenNote,
+  reportWeeks,
+  statusText,
+  subtotalText,
+  toComeText,
+} from '../../../core/report/days';
+import { recordedWithVisitText } from '../../../core/report/recorded';
+import type { Report, ReportChoices } from '../../../core/report/types';
+import { dayRangeText, dayTitle } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';
 import { usePalette } from '../../../theme/useTheme';
 
-// A month's worth at first, so that a year opens as fast as a month.
-const SHOWN_AT_FIRST = 31;
-
-export function DayList({
-  days,
-  withNotes,
-}: {
-  days: CalendarDay[];
-  withNotes: boolean;
-}): ReactElement | null {
+function DayRow({ day, choices }: { day: CalendarDay; choices: ReportChoices }): ReactElement {
   const locale = useLocale();
   const palette = usePalette();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  if (days.length === 0) return null;
+  const lines = [recordedWithVisitText(day, locale), chosenNote(day, choices)].filter(Boolean);
+  return (
+    <Row label={dayTitle(day.date, locale, 'abbreviated')} hint={lines.join('\n') || undefined}>
+      <Text
+        tone={dayLook(day.kind, palette).tone}
+        strong={day.entry !== undefined}
+        style={styles.status}
+      >
+        {statusText(day, choices)}
+      </Text>
+    </Row>
+  );
+}
 
+type Props = { report: Report; choices: ReportChoices };
+
+export function DayList({ report, choices }: Props): ReactElement {
+  const locale = useLocale();
+  const toCome = toComeText(report, locale);
   return (
     <>
-      <Group caption="Day by day">
-        {days.slice(0, shown).map((day) => (
-          <Row
-            key={day.date}
-            label={dayTitle(day.date, locale, 'abbreviated')}
-            hint={(withNotes && day.entry?.note) || undefined}
-          >
-            <Text
-              tone={dayLook(day.kind, palette).tone}
-              strong={day.entry !== undefined}
-              style={styles.status}
-            >
-              {statusText(day)}
-            </Text>
-          </Row>
-        ))}
-      </Group>
-      {days.length > shown && (
-        <Button
-          label={`Show all ${days.length} days`}
-          look="dashed"
-          onPress={() => setShown(days.length)}
-        />
-      )}
+      <LongGroup
+        caption="Day by day"
+        items={reportWeeks(report, locale)}
+        plural="weeks"
+        pageSize={6}
+        renderItem={(week) => (
+          <View key={week.range.first}>
+            <View style={styles.week}>
+              <Heading
+                title={dayRangeText(week.range, locale)}
+                aside={subtotalText(week, report.isPlan)}
+              />
+            </View>
+            {week.days.map((day) => (
+              <DayRow key={day.date} day={day} choices={choices} />
+            ))}
+          </View>
+        )}
+      />
+      {toCome && <IconText icon="hourglass-outline" text={toCome} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ status: { maxWidth: '55%', textAlign: 'right' } });
+const styles = StyleSheet.create({
+  week: { paddingHorizontal: 12, paddingTop: 12 },
+  status: { maxWidth: '50%', textAlign: 'right' },
+});

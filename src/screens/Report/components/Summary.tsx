@@ -2,67 +2,65 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { statusCounts } from '../../../components/days/statusCounts';
-import { Counts } from '../../../components/UI/Counts';
+import { Counts, type Count } from '../../../components/UI/Counts';
 import { IconText } from '../../../components/UI/IconText';
 import { LabeledValue } from '../../../components/UI/LabeledValue';
 import { Card } from '../../../components/UI/layout/Card';
 import { Divider } from '../../../components/UI/layout/Divider';
 import { Text } from '../../../components/UI/Text';
-import {
-  hasEntries,
-  recordsBeginText,
-  targetLines,
-  workedShareText,
-  type Report,
-} from '../../../core/report/content';
-import { countOf, officeDaysText, percentText } from '../../../core/wording/amounts';
-import { monthName } from '../../../core/wording/dates';
-import { verdictText } from '../../../core/wording/targets';
+import { details, percentages, planCounts, recordsBeginText } from '../../../core/report/figures';
+import { headline, headlineRemarks } from '../../../core/report/headline';
+import type { Report, ReportChoices } from '../../../core/report/types';
+import { countOf } from '../../../core/wording/amounts';
 import { useLocale } from '../../../state/stores';
 
-export function Summary({ report }: { report: Report }): ReactElement {
-  const { period, months } = report;
-  const { counts, total } = report.summary;
-  const recordsBegin = recordsBeginText(report, useLocale());
+function shownCounts({ summary: { counts }, isPlan }: Report): Count[] {
+  if (isPlan) {
+    const { office, wfh, open } = planCounts(counts);
+    return [
+      ...statusCounts({ office, wfh, leave: counts.leave }),
+      { label: 'Nothing planned', value: open, tone: 'muted' },
+    ];
+  }
+  return [
+    ...statusCounts(counts),
+    { label: 'Not logged', value: counts.unlogged, tone: 'warning' },
+    { label: 'To come', value: counts.daysLeft, tone: 'muted' },
+  ];
+}
+
+type Props = { report: Report; choices: ReportChoices };
+
+export function Summary({ report, choices }: Props): ReactElement {
+  const locale = useLocale();
+  const remarks = headlineRemarks(report, locale);
+  const recordsBegin = recordsBeginText(report, locale);
+  const figures = [...percentages(report, locale), ...details(report, choices)];
 
   return (
     <Card
-      title={hasEntries(report) ? 'Summary' : 'No entries'}
-      aside={countOf(counts.workingDays, 'working day')}
+      title={report.isPlan ? 'Plan' : 'Summary'}
+      aside={countOf(report.summary.counts.workingDays, 'working day')}
       style={styles.card}
     >
-      <Counts
-        counts={[
-          ...statusCounts(counts),
-          { label: 'Not logged', value: counts.unlogged, tone: 'warning' },
-          { label: 'To come', value: counts.daysLeft, tone: 'muted' },
-        ]}
-      />
+      <Text variant="row" strong>
+        {headline(report, locale).join('\n')}
+      </Text>
+      {remarks !== '' && <Text tone="muted">{remarks}</Text>}
       <Divider />
-      <LabeledValue
-        label={`Office, whole ${period.type}`}
-        value={percentText(counts.officePct)}
-        hue="primary"
-      />
-      <Text tone="muted">{workedShareText(counts)}</Text>
-      <Divider />
-      <LabeledValue
-        label="Target"
-        value={verdictText(total)}
-        hue={total?.verdict === 'met' ? 'success' : 'primary'}
-      />
-      <Text tone="muted">{targetLines(report).join(' ')}</Text>
-      {period.type !== 'month' &&
-        months.map((month) => (
-          <LabeledValue
-            key={month.range.first}
-            label={`${monthName(month.range.first, 'abbreviated')} · ${officeDaysText(month)}`}
-            value={verdictText(month.total)}
-          />
-        ))}
+      <Counts counts={shownCounts(report)} />
+      {figures.length > 0 && <Divider />}
+      {figures.map(({ label, value }, index) => (
+        <LabeledValue
+          key={label}
+          label={label}
+          value={value}
+          hue={index === 0 ? 'primary' : undefined}
+        />
+      ))}
       {recordsBegin && <IconText icon="information-circle-outline" text={recordsBegin} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 8, marginTop: -8 } });
+const styles = StyleSheet.create({ card: { gap: 8 } });

@@ -1,0 +1,45 @@
+import { reportRange, type ReportPeriod } from './period';
+import type { Report } from './types';
+import type { Settings } from '../settings/settings';
+import { summarize, type Attendance } from '../targets/summary';
+import { eachMonth, monthOf } from '../time/days';
+import { monthRange, type DayRange } from '../time/ranges';
+
+function monthsOf({ first, last }: DayRange): DayRange[] {
+  return eachMonth(monthOf(first), monthOf(last))
+    .map((month) => monthRange(month))
+    .map((month) => ({
+      first: month.first > first ? month.first : first,
+      last: month.last < last ? month.last : last,
+    }));
+}
+
+export function buildReport(
+  period: ReportPeriod,
+  attendance: Attendance,
+  { homeDayLimit }: Settings,
+): Report {
+  const { today, firstEntry } = attendance;
+  const range = reportRange(period);
+  // A rolling period holds the ends of the ones before it, which its own report is not about.
+  const periods = attendance.periods.filter(
+    (each) => period.type !== 'target' || each.range.last === range.last,
+  );
+  const summary = summarize({ ...attendance, periods }, range);
+  const { wfh, homeDays, homeHours } = summary.counts;
+  const hasEntries = summary.days.some((day) => day.entry);
+  const isPlan = range.first > today && !hasEntries;
+
+  return {
+    period,
+    today,
+    firstEntry,
+    summary,
+    months: monthsOf(range).map((month) => summarize({ ...attendance, periods }, month)),
+    overlapping: periods,
+    listedPeriods: summary.periods.filter(({ interval }) => isPlan || interval.first <= today),
+    hasEntries,
+    isPlan,
+    showsHomeDays: homeDayLimit !== null || homeHours > 0 || homeDays !== wfh,
+  };
+}
