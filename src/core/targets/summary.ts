@@ -4,7 +4,7 @@ import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
 import { officeShare, type OfficeShare } from '../attendance/share';
 import type { Day } from '../time/days';
-import { isInRange, sliceDays, type DayRange } from '../time/ranges';
+import { isInRange, joinRanges, sliceDays, type DayRange } from '../time/ranges';
 
 /** A run of days, and the target's periods that run in it. */
 export type Attendance = {
@@ -27,18 +27,14 @@ export type Summary = {
 };
 
 /** Other periods don't add up: they overlap each other, or reach out of the range. */
-export function addUpMonths(
-  periods: JudgedPeriod[],
-  range: DayRange,
-  today: Day,
-): TargetResult | null {
+function addUpMonths(periods: JudgedPeriod[], today: Day): TargetResult | null {
   const months = periods.filter(({ target, isCutShort }) => isMonthly(target) && !isCutShort);
   if (months.length === 0) return null;
   const sum = (name: 'required' | 'done' | 'planned'): number =>
     months.reduce((total, month) => total + month[name], 0);
   return withVerdict(
     { required: sum('required'), done: sum('done'), planned: sum('planned') },
-    range,
+    joinRanges(months.map(({ range }) => range)),
     today,
   );
 }
@@ -51,7 +47,7 @@ export function summarize(attendance: Attendance, range: DayRange): Summary {
       isInRange(interval.last, range) || (isInRange(today, range) && isInRange(today, interval)),
   );
   const addsUp = periods.every(({ target }) => isMonthly(target));
-  const total = addsUp ? addUpMonths(periods, range, today) : null;
+  const total = addsUp ? addUpMonths(periods, today) : null;
   return {
     range,
     days,
