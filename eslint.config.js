@@ -18,7 +18,7 @@ const noImportFromAbove = LAYERS.slice(1).map((folders, index) => ({
   from: inSrc(LAYERS.slice(0, index + 1).flat()),
 }));
 
-const wholePackages = ['date-fns', '@expo/vector-icons'].map((name) => ({
+const wholePackages = ['date-fns', 'drizzle-orm', '@expo/vector-icons'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import by subpath: the root pulls the whole package into the app.',

@@ -1,4 +1,4 @@
-import { eq, max } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { plans } from './schema';

@@ -1,4 +1,4 @@
-import { gte, lte, max, sql, type SQL } from 'drizzle-orm';
+import { gte, lte, max, sql, type SQL } from 'drizzle-orm/sql';
 
 import { replaceRows } from './bulkRows';
 import type { Database } from './database';
