@@ -1,4 +1,5 @@
 import type { CalendarDay } from './calendar';
+import type { DaysOffPattern } from './types';
 import { UserError } from '../input/errors';
 import { parseOptionalText, type Parsed } from '../input/parsed';
 import type { Day, Weekday } from '../time/days';
@@ -60,6 +61,10 @@ export function assertAllowed(obstacles: (SkipReason | null)[]): void {
 
 export function whyNotWeekend(weekendDays: Weekday[]): string | null {
   return new Set(weekendDays).size < 7 ? null : 'Keep at least one working day.';
+}
+
+export function whyNotDaysOff({ weekdays }: DaysOffPattern, weekendDays: Weekday[]): string | null {
+  return whyNotWeekend([...weekendDays, ...weekdays]);
 }
 
 export function parseDayNote(text: string): Parsed<string | null> {

@@ -1,4 +1,3 @@
-import { whyNotWeekend } from './dayRules';
 import type { DaysOffPattern } from './types';
 import { daysBetween, shiftDay, weekdayOf, type Day, type Weekday } from '../time/days';
 
@@ -37,10 +36,6 @@ export function patternOn(patterns: DaysOffPattern[], from: Day): DaysOffPattern
 
 export function hasDaysOff({ weekdays, everyOtherWeek }: DaysOffPattern): boolean {
   return weekdays.length > 0 || everyOtherWeek !== null;
-}
-
-export function whyNotDaysOff({ weekdays }: DaysOffPattern, weekendDays: Weekday[]): string | null {
-  return whyNotWeekend([...weekendDays, ...weekdays]);
 }
 
 /** The weekday's first two dates from a day on. Every other week starts with one of them. */
