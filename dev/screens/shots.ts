@@ -51,6 +51,7 @@ export const SHOTS: Shot[] = [
   { name: 'today-auto-weekly', query: 'data=missed-auto&target=weekly' },
   { name: 'today-auto-rolling', query: 'data=missed-auto&target=rolling' },
   { name: 'today-auto-weekend', query: 'data=missed-auto&target=rolling&now=2026-09-19T09:00Z' },
+  { name: 'today-pdf', query: 'data=missed&target=rolling', steps: [tap('PDF')] },
   { name: 'today-first', query: 'data=fresh', steps: FIRST_LAUNCH },
   { name: 'fill-empty', query: 'data=fresh', steps: [...FIRST_LAUNCH, tap('Fill in')] },
   {

@@ -1,5 +1,5 @@
 // Each journey starts on Today, and lists every tap that it takes.
-import { targetFrom } from '../../dev/sample/targets';
+import { targetFrom, WEEKLY } from '../../dev/sample/targets';
 import { awayUntil, openApp, wait } from '../helpers/app';
 import { loggedDays, rowsOf } from '../helpers/phone';
 import { entryOn } from '../helpers/records';
@@ -79,10 +79,17 @@ test('two weeks of leave that have already begun take the same 3 taps', async ()
   expect(controls(/September, Booked leave$/)).toHaveLength(7);
 });
 
-test('the running period’s PDF reaches the share sheet in 2 taps', async () => {
-  const phone = await openApp({ entries: [entryOn('2026-09-15', 'office')] });
+test.each([
+  ['month', targetFrom('2026-09-01', 'days', 12), 'lanyard-2026-09.pdf'],
+  [
+    'week',
+    targetFrom('2026-09-07', 'days', 3, WEEKLY),
+    expect.stringMatching(/09-14.*09-20\.pdf$/),
+  ],
+])('the running %s’s PDF reaches the share sheet in 2 taps', async (_, target, name) => {
+  const phone = await openApp({ targets: [target], entries: [entryOn('2026-09-15', 'office')] });
 
   await tap('PDF', 'Export');
 
-  expect(phone.files.shared).toMatchObject([{ name: 'lanyard-2026-09.pdf' }]);
+  expect(phone.files.shared).toMatchObject([{ name }]);
 });

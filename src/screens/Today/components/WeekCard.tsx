@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-
 import type { DaySheet } from '../../../components/days/DaySheet';
 import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
