@@ -7,7 +7,7 @@ test('8 office days meet a 40% target in a month of 22 working days with 2 on le
   await tap('Set a target', 'Percent', '40%', 'Save target', 'Calendar');
 
   for (const day of [1, 2, 3, 4, 7, 8, 9, 14])
-    await tap(new RegExp(`day ${day} September`), 'Office');
+    await tap(new RegExp(`day ${day} September`), 'Office', 'Done');
   await tap('Today');
 
   expect(control(/^September: 8 of 8 office days/)).toBeOnTheScreen();
