@@ -65,7 +65,7 @@ export function subtotalText({ days }: ReportWeek, isPlan: boolean): string {
     [wfh, 'WFH'],
     [counts.leave, 'leave'],
     [counts.unlogged, 'not logged'],
-    [counts.homeHours, counts.homeHours === 1 ? 'home\u00a0hour' : 'home\u00a0hours'],
+    [counts.homeHours, counts.homeHours === 1 ? 'home hour' : 'home hours'],
   ]);
   return [`${office} office`, others].filter(Boolean).join(', ');
 }

@@ -3,6 +3,7 @@ import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
 import { entryShare } from '../attendance/details';
 import type { EntryKind } from '../attendance/types';
+import type { Summary } from '../targets/summary';
 import type { Locale } from '../time/locale';
 import { countOf, percentText, shareQualifier } from '../wording/amounts';
 import { fullDate } from '../wording/dates';
@@ -11,14 +12,29 @@ export type Figure = { label: string; value: string | number };
 
 type Percentage = Figure & { meaning: string; formula: string };
 
+/** In more than a year, "since 17 Nov" could mean several days. */
+function qualifierOf({ share, days }: Summary, locale: Locale): string | null {
+  return share.since && days.length > 366
+    ? `since ${fullDate(share.since, locale, 'abbreviated')}`
+    : shareQualifier(share, locale);
+}
+
+/** "61.8%", "60.0% so far" or "55.6% since 17 Nov". */
+export function shareText(summary: Summary, locale: Locale): string {
+  const { percent } = summary.share;
+  return [percentText(percent), percent !== null && qualifierOf(summary, locale)]
+    .filter(Boolean)
+    .join(' ');
+}
+
 function partialPercentage({ summary, firstEntry }: Report, locale: Locale): Percentage | null {
   const { share, days } = summary;
   if (!share.isPartial || share.percent === null || firstEntry === null) return null;
   const { office, wfh, unlogged } = countDays(days.filter(({ date }) => date >= firstEntry));
   return {
-    label: `Office, ${shareQualifier(share, locale)}`,
+    label: `Office, ${qualifierOf(summary, locale)}`,
     value: percentText(share.percent),
-    meaning: 'Office days out of days worked or not logged',
+    meaning: 'Share of the days worked or not logged',
     formula: `${office} ÷ (${office + wfh} + ${unlogged}) × 100`,
   };
 }
@@ -33,7 +49,7 @@ function wholePercentage({ period, summary }: Report): Percentage {
   return {
     label: `Office, whole ${'last' in period ? 'period' : period.type}`,
     value: percentText(officePct),
-    meaning: 'Office days out of working days not on leave',
+    meaning: 'Share of the working days not on leave',
     formula: sum + toCome,
   };
 }
@@ -74,11 +90,11 @@ export function totals({ summary: { counts }, isPlan }: Report): Figure[] {
   return [{ label: 'Working days', value: counts.workingDays }, ...parts];
 }
 
-/** "2 office, 1 leave": the counts that are above zero. No line breaks after a count. */
+/** "2 office, 1 leave": the counts that are above zero. A line breaks only between them. */
 export function partsText(parts: [count: number, words: string][]): string {
   return parts
     .filter(([count]) => count > 0)
-    .map(([count, words]) => `${count}\u00a0${words}`)
+    .map(([count, words]) => `${count} ${words}`.replaceAll(' ', '\u00a0'))
     .join(', ');
 }
 

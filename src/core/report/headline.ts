@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { shareText } from './figures';
 import { rangeTitle } from './period';
 import { isMonthByMonth, periodCount } from './tables';
 import type { Report } from './types';
@@ -8,7 +9,7 @@ import { isOnTrack, type JudgedPeriod, type TargetResult } from '../targets/judg
 import { shiftDay } from '../time/days';
 import type { Locale } from '../time/locale';
 import type { DayRange } from '../time/ranges';
-import { countOf, listText, percentText, shareQualifier } from '../wording/amounts';
+import { countOf, listText } from '../wording/amounts';
 import { intervalNoun, periodsMetText, ruleText, verdictText } from '../wording/targets';
 
 function rulesText(periods: JudgedPeriod[]): string {
@@ -74,10 +75,9 @@ function targetSentence(report: Report, locale: Locale): string {
   return `${ruleText(first.target)}${dates}: ${oneResultText(first, isPlan)}.`;
 }
 
-function shareSentence({ summary: { share } }: Report, locale: Locale): string {
-  if (share.percent === null) return 'No days worked.';
-  const figure = [percentText(share.percent), shareQualifier(share, locale)];
-  return `Office attendance: ${figure.filter(Boolean).join(' ')}.`;
+function shareSentence({ summary }: Report, locale: Locale): string {
+  if (summary.share.percent === null) return 'No days worked.';
+  return `Office attendance: ${shareText(summary, locale)}.`;
 }
 
 /** What a manager reads first: the rule, the result and the office's share. */

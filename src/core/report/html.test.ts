@@ -1,13 +1,13 @@
 import { SAMPLE } from '../../../dev/sample';
 import { targetFrom, WEEKLY } from '../../../dev/sample/targets';
-import { htmlOf, reportOf } from '../../../test/helpers/printedReport';
+import { dates, htmlOf, reportOf } from '../../../test/helpers/printedReport';
 import { entryOn, planOn, weekdaysOf } from '../../../test/helpers/records';
 import { wordsOf } from '../../../test/helpers/report';
 
 test.each([
   'Self-recorded with Lanyard Generated 16 September 2026, 09:41',
-  'Office, so far 60.0% Office days out of days worked or not logged: 6 ÷ (9 + 1) × 100',
-  'Office, whole month 30.0% Office days out of working days not on leave: 6 ÷ (22 − 2) × 100',
+  'Office, so far 60.0% Share of the days worked or not logged: 6 ÷ (9 + 1) × 100',
+  'Office, whole month 30.0% Share of the working days not on leave: 6 ÷ (22 − 2) × 100',
   'Working days 22 Office 6 Work from home 3 Leave 2 Not logged 1 Still to come 10',
   '7 to 13 Sep 2 office, 1 WFH, 2 leave 7 Sep 2026 Monday',
 ])('September’s report says “%s”', async (words) => {
@@ -69,6 +69,12 @@ describe('a period that starts before the first entry', () => {
   test('leads with the share since then', async () => {
     expect(await reportOf({ entries }, '2026-08')).toContain(
       'Office attendance: 33.3% since 27 Aug.',
+    );
+  });
+
+  test('gives that day’s year if it is longer than a year', async () => {
+    expect(await reportOf({ entries }, dates('2025-01-01', '2026-08-31'))).toContain(
+      'Office attendance: 33.3% since 27 Aug 2026.',
     );
   });
 

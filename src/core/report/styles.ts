@@ -5,6 +5,7 @@ export const STYLES = markup`
   * { box-sizing: border-box; margin: 0; }
   body { font: 0.825rem/1.05rem -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #111; padding: 0 1px;
     overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
+  /* The ending ties the footer to the last table, so that it is never alone on a page. */
   section, tbody, .ending { break-inside: avoid; }
   .quiet { color: #555; }
   .remark { margin-top: 0.4rem; }

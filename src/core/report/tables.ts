@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { shareText } from './figures';
 import { rangeTitle } from './period';
 import type { Report } from './types';
 import type { JudgedPeriod, TargetResult } from '../targets/judge';
@@ -8,8 +9,8 @@ import type { Summary } from '../targets/summary';
 import { isMonthly, type Target } from '../targets/types';
 import { monthOf, yearOf } from '../time/days';
 import type { Locale } from '../time/locale';
-import { monthRange, isInRange, type DayRange } from '../time/ranges';
-import { countOf, percentText, shareQualifier } from '../wording/amounts';
+import { isInRange, monthRange, type DayRange } from '../time/ranges';
+import { countOf } from '../wording/amounts';
 import { fullRangeText, monthName } from '../wording/dates';
 import { targetText, verdictText } from '../wording/targets';
 
@@ -81,10 +82,6 @@ function monthTable(report: Report, locale: Locale): FigureTable {
   const { summary, months } = report;
   const hasTargets = isMonthByMonth(report) && summary.periods.length > 0;
   const countsOtherwise = summary.total?.done !== summary.counts.office;
-  const shareCell = ({ share }: Summary): string =>
-    [percentText(share.percent), share.percent !== null && shareQualifier(share, locale)]
-      .filter(Boolean)
-      .join(' ');
   const targetCell = (row: Summary): string =>
     row !== summary && row.periods[0] ? targetText(row.periods[0].target) : '–';
 
@@ -99,7 +96,7 @@ function monthTable(report: Report, locale: Locale): FigureTable {
       ['Not logged', ({ counts }) => counts.unlogged],
       report.showsHomeDays && ['Home days', ({ counts }) => counts.homeDays],
       summary.counts.homeHours > 0 && ['Home hours', ({ counts }) => counts.homeHours],
-      ['Office %', shareCell],
+      ['Office %', (row) => shareText(row, locale)],
       hasTargets && ['Target', targetCell],
       hasTargets && countsOtherwise && ['Counted', ({ total }) => total?.done ?? '–'],
       hasTargets && ['Required', ({ total }) => total?.required ?? '–'],
