@@ -2,6 +2,7 @@ import { longHistory } from '../../dev/sample/longHistory';
 import { missedWeek } from '../../dev/sample/missedWeek';
 import { store } from '../../dev/sample/store';
 import { createPhone } from '../../dev/standIns';
+import { buildReportHtml } from '../../src/actions/report';
 import { kill, launch, openApp } from '../helpers/app';
 import { planOn } from '../helpers/records';
 import { swipeMonth, tap } from '../helpers/user';
@@ -45,4 +46,15 @@ test('logging a planned day under a prompt runs at most 20 statements', async ()
 
   expect(phone.sqlite.statements).toContain('commit');
   expect(phone.sqlite.statements.length).toBeLessThanOrEqual(20);
+});
+
+test('a year’s report reads as many rows with ten years as with one', async () => {
+  async function rowsRead(months: number) {
+    const phone = await createPhone();
+    store(phone, longHistory(phone, months));
+    buildReportHtml(phone, { type: 'year', first: '2025-10' });
+    return phone.sqlite.rowsRead;
+  }
+
+  expect(await rowsRead(120)).toBe(await rowsRead(12));
 });

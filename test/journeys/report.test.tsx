@@ -28,6 +28,14 @@ test('Report opens on the period that Insights shows', async () => {
   expect(text('Q2 2026')).toBeOnTheScreen();
 });
 
+test('from Today it opens on the target’s running period', async () => {
+  await openApp(DETAILED);
+
+  await tap('PDF');
+
+  expect(text('14 to 20 Sep 2026')).toBeOnTheScreen();
+});
+
 test('the preview shows the result, the totals, the percentages and the days', async () => {
   await openReport();
 
