@@ -1,3 +1,4 @@
+// Answers "what would the app show for this file?" with the app's own code.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -22,7 +23,6 @@ import { parsePeriodKey } from '../src/core/time/periods';
 import type { DayRange } from '../src/core/time/ranges';
 import { prepareDatabase } from '../src/db/database';
 
-// Answers "what would the app show for this file?" with the app's own code.
 const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- standing|export FILE [--today YYYY-MM-DD]
        npm run -s inspect -- days FILE [--order dmy|mdy] [--as office|leave|holiday] [--today YYYY-MM-DD]
