@@ -1,7 +1,9 @@
-import { between } from 'drizzle-orm/sql';
+import { between, sql, type SQL } from 'drizzle-orm/sql';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
 import { readDaysOffPatterns } from './daysOff';
+import { prepareOnce } from './prepared';
 import { entries, holidays, pastWeekends, plans } from './schema';
 import { readSettings } from './settings';
 import { calendarDays, type CalendarDay } from '../core/attendance/calendar';
@@ -9,6 +11,23 @@ import { UserError } from '../core/input/errors';
 import type { Settings } from '../core/settings/settings';
 import { monthOf, type Day } from '../core/time/days';
 import { rangeAround, type DayRange } from '../core/time/ranges';
+
+function inRange(key: SQLiteColumn): SQL {
+  return between(key, sql.placeholder('first'), sql.placeholder('last'));
+}
+
+const weekendsQuery = prepareOnce((db) =>
+  db.select().from(pastWeekends).where(inRange(pastWeekends.month)).prepare(),
+);
+const entriesQuery = prepareOnce((db) =>
+  db.select().from(entries).where(inRange(entries.date)).prepare(),
+);
+const plansQuery = prepareOnce((db) =>
+  db.select().from(plans).where(inRange(plans.date)).prepare(),
+);
+const holidaysQuery = prepareOnce((db) =>
+  db.select().from(holidays).where(inRange(holidays.date)).prepare(),
+);
 
 /** Every query is a range on a primary key, so its cost ignores the rest of the history. */
 export function readDays(
@@ -18,27 +37,15 @@ export function readDays(
   settings: Settings = readSettings(db),
 ): CalendarDay[] {
   const { first, last } = range;
-  const months = between(pastWeekends.month, monthOf(first), monthOf(last));
+  const months = { first: monthOf(first), last: monthOf(last) };
   return calendarDays(
     {
       range,
       weekendDays: settings.weekendDays,
-      pastWeekends: db.select().from(pastWeekends).where(months).all(),
-      entries: db
-        .select()
-        .from(entries)
-        .where(between(entries.date, first, last))
-        .all(),
-      plans: db
-        .select()
-        .from(plans)
-        .where(between(plans.date, first, last))
-        .all(),
-      holidays: db
-        .select()
-        .from(holidays)
-        .where(between(holidays.date, first, last))
-        .all(),
+      pastWeekends: weekendsQuery(db).all(months),
+      entries: entriesQuery(db).all(range),
+      plans: plansQuery(db).all(range),
+      holidays: holidaysQuery(db).all(range),
       daysOff: readDaysOffPatterns(db, range),
       repeatedWeekdays: settings.repeatUsualDays ? settings.usualDays : [],
     },

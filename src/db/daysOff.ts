@@ -1,6 +1,7 @@
 import { and, between, eq, lte, max, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
+import { prepareOnce } from './prepared';
 import { daysOff, holidays } from './schema';
 import { readSettings } from './settings';
 import { whyNotDaysOff } from '../core/attendance/dayRules';
@@ -11,8 +12,8 @@ import type { Day } from '../core/time/days';
 import type { DayRange } from '../core/time/ranges';
 import { KIND_NAMES } from '../core/wording/days';
 
-/** The patterns that hold on any day of the range, in order. */
-export function readDaysOffPatterns(db: Database, { first, last }: DayRange): DaysOffPattern[] {
+const patternsQuery = prepareOnce((db) => {
+  const first = sql.placeholder('first');
   const inForce = db
     .select({ from: max(daysOff.from) })
     .from(daysOff)
@@ -20,9 +21,14 @@ export function readDaysOffPatterns(db: Database, { first, last }: DayRange): Da
   return db
     .select()
     .from(daysOff)
-    .where(between(daysOff.from, sql`coalesce((${inForce}), ${first})`, last))
+    .where(between(daysOff.from, sql`coalesce((${inForce}), ${first})`, sql.placeholder('last')))
     .orderBy(daysOff.from)
-    .all();
+    .prepare();
+});
+
+/** The patterns that hold on any day of the range, in order. */
+export function readDaysOffPatterns(db: Database, range: DayRange): DaysOffPattern[] {
+  return patternsQuery(db).all(range);
 }
 
 export function listDaysOffPatterns(db: Database): DaysOffPattern[] {

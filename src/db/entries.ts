@@ -1,6 +1,7 @@
-import { inArray } from 'drizzle-orm/sql';
+import { inArray, min } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
+import { prepareOnce } from './prepared';
 import { entries, plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
 import { assertAllowed, whyNotLog } from '../core/attendance/dayRules';
@@ -11,9 +12,15 @@ import { monthOf, type Day, type Month } from '../core/time/days';
 export type EntryFields = Pick<DayEntry, 'status' | 'source'> &
   Partial<Omit<DayEntry, 'date' | 'createdAt' | 'updatedAt' | 'recordedOn'>>;
 
+const firstDateQuery = prepareOnce((db) =>
+  db
+    .select({ date: min(entries.date) })
+    .from(entries)
+    .prepare(),
+);
+
 export function firstEntryDate(db: Database): Day | null {
-  const dates = db.select({ date: entries.date }).from(entries);
-  return dates.orderBy(entries.date).limit(1).get()?.date ?? null;
+  return firstDateQuery(db).get()?.date ?? null;
 }
 
 export function hasEntriesBefore(db: Database, month: Month): boolean {

@@ -1,6 +1,7 @@
 import { eq, max } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
+import { prepareOnce } from './prepared';
 import { plans } from './schema';
 import type { CalendarDay } from '../core/attendance/calendar';
 import { assertAllowed, whyNotPlan } from '../core/attendance/dayRules';
@@ -30,11 +31,13 @@ export function upsertPlans(
     .run();
 }
 
+const lastDateQuery = prepareOnce((db) =>
+  db
+    .select({ date: max(plans.date) })
+    .from(plans)
+    .prepare(),
+);
+
 export function lastPlanDate(db: Database): Day | null {
-  return (
-    db
-      .select({ date: max(plans.date) })
-      .from(plans)
-      .get()?.date ?? null
-  );
+  return lastDateQuery(db).get()?.date ?? null;
 }

@@ -1,15 +1,18 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from './database';
+import { prepareOnce } from './prepared';
 import { changedSettings, settings } from './schema';
 import { DEFAULT_SETTINGS, type Settings } from '../core/settings/settings';
 
+const settingsQuery = prepareOnce((db) => db.select().from(settings).prepare());
+
 export function hasSettings(db: Database): boolean {
-  return db.select({ id: settings.id }).from(settings).get() !== undefined;
+  return settingsQuery(db).get() !== undefined;
 }
 
 export function readSettings(db: Database): Settings {
-  const row = db.select().from(settings).get();
+  const row = settingsQuery(db).get();
   if (!row) return DEFAULT_SETTINGS;
   const { id, ...stored } = row;
   return stored;

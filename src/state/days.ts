@@ -1,4 +1,6 @@
-import { useSave } from './mutation';
+import { useMemo } from 'react';
+
+import { useSave, type Save } from './mutation';
 import { useServices } from './services';
 import { readStanding } from '../actions/attendance';
 import {
@@ -18,7 +20,7 @@ import type { EntryDetails } from '../core/attendance/details';
 import type { DayEntry, DayStatus, Status } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
 import { tripVerdict } from '../core/targets/advice';
-import { readClock } from '../core/time/clock';
+import { readClock, type Clock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
 import { countOf } from '../core/wording/amounts';
 import { dayTitle } from '../core/wording/dates';
@@ -67,10 +69,7 @@ function detailsOutcome({ note, kind, homeHours }: EntryDetails): string {
   return outcomes.filter(Boolean).join(' and ');
 }
 
-export function useDayActions(): DayActions {
-  const { clock } = useServices();
-  const save = useSave();
-
+function createDayActions(save: Save, clock: Clock): DayActions {
   function edit(outcome: string, action: (services: Services) => Edit, isTrip = false): boolean {
     return save((services) => {
       const { changed, skipped, overLimit, undo } = action(services);
@@ -114,4 +113,10 @@ export function useDayActions(): DayActions {
       edit('planned', (services) => planDays(services, readDatesToPlan(services), 'office')),
     clear: (dates) => edit('cleared', (services) => clearDays(services, dates)),
   };
+}
+
+export function useDayActions(): DayActions {
+  const { clock } = useServices();
+  const save = useSave();
+  return useMemo(() => createDayActions(save, clock), [save, clock]);
 }

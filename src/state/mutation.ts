@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useServices } from './services';
 import { useSnackbarStore } from './stores';
@@ -8,27 +8,32 @@ export const NOT_SAVED = 'Couldn’t save. Nothing was changed.';
 
 type Success = { message: string; warning?: string; undo?: () => void };
 
+export type Save = (write: (services: Services) => Success | void) => boolean;
+
 /** Runs a write, and returns whether it was saved. Its message or its failure gets a snackbar. */
-export function useSave(): (write: (services: Services) => Success | void) => boolean {
+export function useSave(): Save {
   const services = useServices();
   const show = useSnackbarStore((state) => state.show);
   const showError = useSnackbarStore((state) => state.showError);
 
-  return function save(write) {
-    try {
-      const { message, warning, undo } = write(services) ?? {};
-      if (message)
-        show({
-          message: warning ? `${message}. ${warning}` : message,
-          tone: warning ? 'warning' : 'done',
-          undo: undo && (() => save(undo)),
-        });
-      return true;
-    } catch (error) {
-      showError(error, NOT_SAVED);
-      return false;
-    }
-  };
+  return useCallback<Save>(
+    function save(write) {
+      try {
+        const { message, warning, undo } = write(services) ?? {};
+        if (message)
+          show({
+            message: warning ? `${message}. ${warning}` : message,
+            tone: warning ? 'warning' : 'done',
+            undo: undo && (() => save(undo)),
+          });
+        return true;
+      } catch (error) {
+        showError(error, NOT_SAVED);
+        return false;
+      }
+    },
+    [services, show, showError],
+  );
 }
 
 type Run = (failure: string, work: (services: Services) => Promise<unknown>) => Promise<boolean>;

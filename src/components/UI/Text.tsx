@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { inkOf, type Tone } from '../../theme/palette';
@@ -14,7 +14,7 @@ type Props = TextProps & {
   tight?: boolean;
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   strong,
@@ -37,7 +37,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   strong: { fontWeight: '600' },

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +23,7 @@ type Props = {
   onPress: (day: CalendarDay) => void;
 };
 
+// Each read makes new day objects, so they are compared by value.
 export const DayCell = memo(function DayCell({
   day,
   isToday,
@@ -72,7 +74,7 @@ export const DayCell = memo(function DayCell({
       </View>
     </Touchable>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   slot: { flex: 1 },

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { statusIcon, STATUS_LOOKS } from './dayLooks';
+import { STATUS_LOOKS, statusIcon } from './dayLooks';
 import { hasStatus } from '../../core/attendance/details';
 import { STATUSES, type DayEntry, type Status } from '../../core/attendance/types';
 import { KIND_NAMES } from '../../core/wording/days';
@@ -22,48 +22,66 @@ type Props = {
   disabled?: boolean;
 };
 
-export function StatusButtons({ entry, onPick, tinted, compact, disabled }: Props): ReactElement {
-  const palette = usePalette();
+type ButtonProps = Props & { status: Status };
 
-  function lookOf(hue: Hue, selected: boolean): { backgroundColor: string; tone: Tone } {
+/** Its entry is the day's only if that has this status. */
+const StatusButton = memo(function StatusButton({
+  status,
+  entry,
+  onPick,
+  tinted,
+  compact,
+  disabled,
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  const selected = entry !== undefined;
+  const isHalf = selected && entry.otherHalf !== null;
+
+  function lookOf(hue: Hue): { backgroundColor: string; tone: Tone } {
     if (disabled) return { backgroundColor: palette.sunken, tone: 'muted' };
     if (selected) return { backgroundColor: palette[hue].ink, tone: 'onFill' };
     return { backgroundColor: tinted ? palette[hue].tint : palette.surface, tone: hue };
   }
+  const { backgroundColor, tone } = lookOf(STATUS_LOOKS[status].hue);
 
   return (
-    <View style={[styles.row, disabled && styles.faded]}>
-      {STATUSES.map((status) => {
-        const selected = entry !== undefined && hasStatus(entry, status);
-        const isHalf = selected && entry.otherHalf !== null;
-        const { backgroundColor, tone } = lookOf(STATUS_LOOKS[status].hue, selected);
-        return (
-          <Touchable
-            key={status}
-            aria-label={isHalf ? `${KIND_NAMES[status]}, half day` : KIND_NAMES[status]}
-            accessibilityHint={isHalf ? 'Makes it the whole day' : undefined}
-            aria-selected={selected}
-            disabled={disabled}
-            onPress={() => onPick(status)}
-            style={[
-              styles.button,
-              compact && styles.compact,
-              { backgroundColor },
-              !tinted && !disabled && { boxShadow: palette.shadow },
-            ]}
-          >
-            <Icon name={statusIcon(status, entry)} size={compact ? 24 : 30} tone={tone} />
-            <Text variant="row" tone={tone} strong tight>
-              {isHalf ? `½ ${KIND_NAMES[status]}` : KIND_NAMES[status]}
-            </Text>
-            {selected && (
-              <View style={styles.tick}>
-                <Icon name={isHalf ? 'contrast' : 'checkmark-circle'} tone={tone} />
-              </View>
-            )}
-          </Touchable>
-        );
-      })}
+    <Touchable
+      aria-label={isHalf ? `${KIND_NAMES[status]}, half day` : KIND_NAMES[status]}
+      accessibilityHint={isHalf ? 'Makes it the whole day' : undefined}
+      aria-selected={selected}
+      disabled={disabled}
+      onPress={() => onPick(status)}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        { backgroundColor },
+        !tinted && !disabled && { boxShadow: palette.shadow },
+      ]}
+    >
+      <Icon name={statusIcon(status, entry)} size={compact ? 24 : 30} tone={tone} />
+      <Text variant="row" tone={tone} strong tight>
+        {isHalf ? `½ ${KIND_NAMES[status]}` : KIND_NAMES[status]}
+      </Text>
+      {selected && (
+        <View style={styles.tick}>
+          <Icon name={isHalf ? 'contrast' : 'checkmark-circle'} tone={tone} />
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+export function StatusButtons({ entry, ...button }: Props): ReactElement {
+  return (
+    <View style={[styles.row, button.disabled && styles.faded]}>
+      {STATUSES.map((status) => (
+        <StatusButton
+          key={status}
+          {...button}
+          status={status}
+          entry={entry && hasStatus(entry, status) ? entry : undefined}
+        />
+      ))}
     </View>
   );
 }

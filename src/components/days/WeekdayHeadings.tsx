@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Weekday } from '../../core/time/days';
@@ -8,7 +8,7 @@ import { useLocale } from '../../state/stores';
 import { Touchable } from '../UI/buttons/Touchable';
 import { Text } from '../UI/Text';
 
-export function WeekdayHeadings({
+export const WeekdayHeadings = memo(function WeekdayHeadings({
   onSelect,
 }: {
   onSelect?: (weekday: Weekday) => void;
@@ -40,7 +40,7 @@ export function WeekdayHeadings({
   }
 
   return <View style={styles.row}>{weekOrder(firstWeekday).map(heading)}</View>;
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -21,7 +21,7 @@ export default function TodayScreen(): ReactElement {
   const prompt = usePrompt(query.data);
   if (!query.data) return <Screen title="Today" query={query} />;
 
-  const { today, week, standing } = query.data;
+  const { today, week, standing, catchUp, earlierDates } = query.data;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
@@ -30,7 +30,7 @@ export default function TodayScreen(): ReactElement {
     >
       <View style={[styles.cards, isShort && styles.close]}>
         <StatusBanner today={today} />
-        {prompt && <TodayPrompt prompt={prompt} data={query.data} />}
+        {prompt && <TodayPrompt prompt={prompt} catchUp={catchUp} earlierDates={earlierDates} />}
         <BadgeCard standing={standing} advice={adviceUnder(prompt, standing, locale)} />
         <HomeDaysLine />
         <WeekCard week={week} today={today.date} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NextStepButton } from './NextStepButton';
@@ -20,6 +20,20 @@ import { RADIUS } from '../../../theme/tokens';
 import { useIsShortScreen } from '../useIsShortScreen';
 
 type Props = { standing: Standing; advice: Advice };
+
+const PdfButton = memo(function PdfButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="PDF"
+      icon="share-outline"
+      look="plain"
+      small
+      onPress={() => navigation.navigate('Report')}
+      style={styles.share}
+    />
+  );
+});
 
 /** The running period at a glance, drawn as an office badge. A short screen lays it on its side. */
 export function BadgeCard({ standing, advice }: Props): ReactElement {
@@ -68,14 +82,7 @@ export function BadgeCard({ standing, advice }: Props): ReactElement {
           </View>
         </View>
       </Touchable>
-      <Button
-        label="PDF"
-        icon="share-outline"
-        look="plain"
-        small
-        onPress={() => navigation.navigate('Report')}
-        style={styles.share}
-      />
+      <PdfButton />
       {advice.nextStep && <NextStepButton step={advice.nextStep} today={today} />}
     </Card>
   );

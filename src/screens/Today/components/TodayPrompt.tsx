@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 
 import { AutoNoticeBanner } from './AutoNoticeBanner';
 import { BackupOffer } from './BackupOffer';
@@ -8,19 +9,23 @@ import { HolidayOffer } from '../../../components/HolidayOffer';
 import type { Prompt } from '../../../core/today/prompts';
 import type { TodayData } from '../../../state/today';
 
-type Props = { prompt: Prompt; data: TodayData };
+type Props = { prompt: Prompt } & Pick<TodayData, 'catchUp' | 'earlierDates'>;
 
-export function TodayPrompt({ prompt, data }: Props): ReactElement | null {
+export const TodayPrompt = memo(function TodayPrompt({
+  prompt,
+  catchUp,
+  earlierDates,
+}: Props): ReactElement | null {
   switch (prompt) {
     case 'autoNotice':
       return <AutoNoticeBanner />;
     case 'catchUp':
-      return data.catchUp && <CatchUp {...data.catchUp} />;
+      return catchUp && <CatchUp {...catchUp} />;
     case 'fill':
-      return <FillOffer dates={data.earlierDates} />;
+      return <FillOffer dates={earlierDates} />;
     case 'holidays':
       return <HolidayOffer />;
     case 'backup':
       return <BackupOffer />;
   }
-}
+}, isEqual);
