@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-
 import { Touchable } from '../components/UI/buttons/Touchable';
 import { Icon, type IconName } from '../components/UI/Icon';
 import { Text } from '../components/UI/Text';

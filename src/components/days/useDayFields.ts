@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import type { CalendarDay } from '../../core/attendance/calendar';
 import { parseDayNote } from '../../core/attendance/dayRules';
 import { hasStatus, type EntryDetails } from '../../core/attendance/details';

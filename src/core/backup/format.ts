@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-
 import * as field from './fields';
 import * as schema from './schemas';
 import { target, version1Target } from './targetSchemas';

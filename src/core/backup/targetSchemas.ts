@@ -4,7 +4,6 @@ import * as field from './fields';
 import { MAX_DAYS_IN, MAX_LENGTH, MONTHLY, type StoredTarget } from '../targets/types';
 import { dayIn, dayOfMonth } from '../time/days';
 
-
 const NOT_A_TYPE = 'is not one of days, percent, none';
 
 const percent = v.pipe(

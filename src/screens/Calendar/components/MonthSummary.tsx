@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-
 import { statusCounts } from '../../../components/days/statusCounts';
 import { TargetPips } from '../../../components/targets/TargetPips';
 import { Counts } from '../../../components/UI/Counts';

@@ -12,7 +12,6 @@ import { weekOrder } from '../../../core/time/weeks';
 import { dayTitle, weekdayName } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';
 
-
 type Props = {
   pattern: DaysOffPattern;
   weekendDays: Weekday[];

@@ -16,7 +16,6 @@ import { valid } from '../../../core/input/parsed';
 import type { Settings } from '../../../core/settings/settings';
 import { useSaveSettings } from '../../../state/settings';
 
-
 /** Each is what is typed in its field, or null while its switch is off. */
 type Draft = { hours: string | null; limit: string | null };
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-
 import { IconButton } from '../../../components/UI/buttons/IconButton';
 import { FieldError } from '../../../components/UI/forms/FieldError';
 import { RadioGroup } from '../../../components/UI/forms/RadioGroup';

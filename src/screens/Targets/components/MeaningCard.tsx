@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-
 import { TargetPips } from '../../../components/targets/TargetPips';
 import { IconText } from '../../../components/UI/IconText';
 import { LabeledValue } from '../../../components/UI/LabeledValue';
