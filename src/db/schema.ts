@@ -167,7 +167,7 @@ export const changedSettings = sqliteTable('changedSettings', { name: text().pri
 
 /**
  * When each record was last deleted, so that a merge doesn't bring it back. Triggers fill it: see
- * drizzle/0003_track_changes.sql. A new or rebuilt table needs a trigger of its own.
+ * drizzle/0001_version_2.sql. A new or rebuilt table needs a trigger of its own.
  */
 export const deletions = sqliteTable(
   'deletions',

@@ -1,3 +1,66 @@
+CREATE TABLE `changedSettings` (
+	`name` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `deletions` (
+	`part` text NOT NULL,
+	`key` text NOT NULL,
+	`deletedAt` text NOT NULL,
+	PRIMARY KEY(`part`, `key`)
+);
+--> statement-breakpoint
+CREATE TABLE `daysOff` (
+	`from` text PRIMARY KEY NOT NULL,
+	`weekdays` text NOT NULL,
+	`everyOtherWeek` text
+);
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `officeName` text;
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `arrivedAt` text;
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `leftAt` text;
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `kind` text;
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `otherHalf` text;
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `homeHours` real;
+--> statement-breakpoint
+ALTER TABLE `entries` ADD `recordedOn` text;
+--> statement-breakpoint
+ALTER TABLE `focusSessions` ADD `endedWhileClosed` integer DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE `holidays` ADD `dayOff` integer DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE `settings` ADD `repeatUsualDays` integer DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE `settings` ADD `usualHomeHours` real;
+--> statement-breakpoint
+ALTER TABLE `settings` ADD `homeDayLimit` integer;
+--> statement-breakpoint
+-- A target of version 1 is a plain monthly one that starts on its month's first day.
+CREATE TABLE `__new_targets` (
+	`from` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`value` real,
+	`unit` text,
+	`length` integer,
+	`rolling` integer,
+	`best` integer,
+	`timeOffCounts` integer,
+	`oneOff` integer NOT NULL
+);
+--> statement-breakpoint
+INSERT INTO `__new_targets`
+SELECT `month` || '-01', `type`, `value`, 'month', 1, false, NULL, false, false FROM `targets` WHERE `type` <> 'none'
+UNION SELECT `month` || '-01', `type`, NULL, NULL, NULL, NULL, NULL, NULL, false FROM `targets` WHERE `type` = 'none';
+--> statement-breakpoint
+DROP TABLE `targets`;
+--> statement-breakpoint
+ALTER TABLE `__new_targets` RENAME TO `targets`;
+--> statement-breakpoint
+-- Each table of the backup notes what is deleted from it, so that a merge doesn't bring it back.
 CREATE TRIGGER `entriesDeleted` AFTER DELETE ON `entries` BEGIN
 	INSERT OR REPLACE INTO `deletions` VALUES ('entries', old.`date`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
 END;
@@ -7,11 +70,15 @@ CREATE TRIGGER `plansDeleted` AFTER DELETE ON `plans` BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER `targetsDeleted` AFTER DELETE ON `targets` BEGIN
-	INSERT OR REPLACE INTO `deletions` VALUES ('targets', old.`month`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
+	INSERT OR REPLACE INTO `deletions` VALUES ('targets', old.`from`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
 END;
 --> statement-breakpoint
 CREATE TRIGGER `holidaysDeleted` AFTER DELETE ON `holidays` BEGIN
-	INSERT OR REPLACE INTO `deletions` VALUES ('holidays', old.`date`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
+	INSERT OR REPLACE INTO `deletions` VALUES (iif(old.`dayOff`, 'singleDaysOff', 'holidays'), old.`date`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
+END;
+--> statement-breakpoint
+CREATE TRIGGER `daysOffDeleted` AFTER DELETE ON `daysOff` BEGIN
+	INSERT OR REPLACE INTO `deletions` VALUES ('daysOff', old.`from`, strftime('%Y-%m-%dT%H:%M:%fZ', unixepoch('subsec'), 'unixepoch'));
 END;
 --> statement-breakpoint
 CREATE TRIGGER `pastWeekendsDeleted` AFTER DELETE ON `pastWeekends` BEGIN
