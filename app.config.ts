@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 // Both stores want a higher number with each upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const ICONS = './src/assets/icons';
 
@@ -18,7 +18,7 @@ const API_REASONS = {
 const config: ExpoConfig = {
   name: 'Lanyard',
   slug: 'lanyard',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
