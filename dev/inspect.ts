@@ -1,10 +1,10 @@
-// Answers "what would the app show for this file?" with the app's own code.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { is } from 'valibot';
 
 import { inspectDays } from './inspectDays';
+import { parsePeriodKey } from './periodKey';
 import { createPhone, type Phone } from './standIns';
 import { readAttendance, readStanding } from '../src/actions/attendance';
 import { buildBackup, importBackup } from '../src/actions/backup';
@@ -19,10 +19,10 @@ import { UserError } from '../src/core/input/errors';
 import { checkPeriod, reportRange, type ReportPeriod } from '../src/core/report/period';
 import { summarize } from '../src/core/targets/summary';
 import { readClock } from '../src/core/time/clock';
-import { parsePeriodKey } from '../src/core/time/periods';
 import type { DayRange } from '../src/core/time/ranges';
 import { prepareDatabase } from '../src/db/database';
 
+// Answers "what would the app show for this file?" with the app's own code.
 const USAGE = `Usage: npm run -s inspect -- figures|report|csv|ics FILE PERIOD [--today YYYY-MM-DD]
        npm run -s inspect -- standing|export FILE [--today YYYY-MM-DD]
        npm run -s inspect -- days FILE [--order dmy|mdy] [--as office|leave|holiday] [--today YYYY-MM-DD]

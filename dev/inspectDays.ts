@@ -1,7 +1,7 @@
 import type { Phone } from './standIns';
 import { importDays } from '../src/actions/importDays';
 import { decodeText } from '../src/core/files/decode';
-import { DEFAULT_CHOICES } from '../src/core/files/preview';
+import { DEFAULT_IMPORT_CHOICES } from '../src/core/files/preview';
 import type { Answers, Question } from '../src/core/files/questions';
 import { parseSource, readSource, type Reading } from '../src/core/files/source';
 import { UserError } from '../src/core/input/errors';
@@ -43,7 +43,7 @@ export function inspectDays(
   const { file, open, refusal } = read(answers);
   if (!file) throw new UserError(refusal ?? open.map(questionText).join('\n'));
 
-  for (const row of importDays(phone, file, DEFAULT_CHOICES).imported.skipped)
+  for (const row of importDays(phone, file, DEFAULT_IMPORT_CHOICES).imported.skipped)
     console.error(`Skipped: ${skippedPlace(row, locale)}: ${SKIP_REASONS[row.cause]}`);
   return storedDays(phone).join('\n');
 }

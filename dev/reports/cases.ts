@@ -1,5 +1,5 @@
+import type { ReportChoices } from '../../src/core/report/choices';
 import type { ReportPeriod } from '../../src/core/report/period';
-import type { ReportChoices } from '../../src/core/report/types';
 import { SAMPLE } from '../sample';
 import { DETAILED } from '../sample/detailed';
 import type { Stored } from '../sample/store';

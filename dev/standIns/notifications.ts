@@ -3,7 +3,7 @@ import type {
   DeliveredNotification,
   Trigger,
 } from '../../src/core/notifications/types';
-import { minutesIntoDay, wallClockAt, type Clock } from '../../src/core/time/clock';
+import { wallClockAt, type Time, type Clock } from '../../src/core/time/clock';
 import { weekdayOf } from '../../src/core/time/days';
 import type { NotificationResponse, Notifier } from '../../src/device/notifications';
 
@@ -21,6 +21,10 @@ export type NotifierStandIn = Notifier & {
   /** Taps a notification or one of its buttons. A closed app gets it at launch. */
   respond: (notification: AppNotification, button?: string) => void;
 };
+
+function minutesIntoDay(time: Time): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
 
 /**
  * Watches the wall clock as a phone does, and shares no date rules with the app's planner. A time

@@ -1,5 +1,5 @@
 import { commit } from './commit';
-import { restoreListedHoliday } from './holidays';
+import { restoreListedHoliday } from './holidayList';
 import type { Services } from './services';
 import type { DaysOffPattern } from '../core/attendance/types';
 import type { Day } from '../core/time/days';

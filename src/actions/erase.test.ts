@@ -1,7 +1,7 @@
 import { syncGeofence } from './autoMode';
 import { buildBackup, importBackup, shareBackup } from './backup';
-import { answerCheckIn } from './editDays';
 import { eraseAll } from './erase';
+import { answerCheckIn } from './logDays';
 import { syncNotifications } from './notifications';
 import { copySecret } from './secrets/clipboard';
 import { readPinStatus, setPin } from './secrets/pin';

@@ -1,17 +1,16 @@
 import * as fc from 'fast-check';
 
-import { logDays } from './editDays';
+import { earlierHolidays, extendHolidayList } from './earlierHolidays';
 import {
   chooseHolidayList,
-  earlierHolidays,
-  extendHolidayList,
   holidayData,
   holidayListStart,
   holidayListUpdates,
   readHolidayList,
   removeHolidayList,
   reviewHolidayList,
-} from './holidays';
+} from './holidayList';
+import { logDays } from './logDays';
 import { phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn } from '../../test/helpers/records';
 import { DEFAULT_TICKS } from '../core/holidays/lists';

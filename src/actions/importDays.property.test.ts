@@ -9,13 +9,13 @@ import { entryOn, planOn, weekdaysOf } from '../../test/helpers/records';
 import { withFittingDetails } from '../core/attendance/details';
 import { ENTRY_KINDS, STATUSES } from '../core/attendance/types';
 import { parseBackup } from '../core/backup/parse';
-import { DEFAULT_CHOICES } from '../core/files/preview';
+import { DEFAULT_IMPORT_CHOICES } from '../core/files/preview';
 import { Refusal } from '../core/files/refusals';
 import { csvText } from '../core/files/write/csv';
 import { monthRange } from '../core/time/ranges';
 import { readDays } from '../db/days';
 
-const OVERWRITE = { ...DEFAULT_CHOICES, overwrites: true };
+const OVERWRITE = { ...DEFAULT_IMPORT_CHOICES, overwrites: true };
 
 const oneOf = (list: string) => fc.constantFrom(...list.split('|'));
 
@@ -197,7 +197,7 @@ test('Lanyard’s own CSV comes back with every status, kind, half, hour and not
         importDays(
           phone,
           readFile(csvText(days, choices, phone.readLocale())).file,
-          DEFAULT_CHOICES,
+          DEFAULT_IMPORT_CHOICES,
         );
 
         expect(rowsOf(phone, 'entries')).toMatchObject(details);
@@ -210,7 +210,7 @@ test('more days than SQLite can bind in one statement are stored, and undone', a
   const phone = await phoneWith();
   const { file } = readFile(regularSheet({ first: '1900-01-01', last: '2026-08-31' }));
 
-  const { undo } = importDays(phone, file, DEFAULT_CHOICES);
+  const { undo } = importDays(phone, file, DEFAULT_IMPORT_CHOICES);
   expect(rowsOf(phone, 'entries').length).toBeGreaterThan(32_766);
 
   undo();

@@ -1,5 +1,5 @@
 import { commit } from './commit';
-import { earlierHolidays, extendHolidayList } from './holidays';
+import { earlierHolidays, extendHolidayList } from './earlierHolidays';
 import type { Services } from './services';
 import {
   previewImport,

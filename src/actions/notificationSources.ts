@@ -1,8 +1,9 @@
 import type { Services } from './services';
 import type { NotificationSources } from '../core/notifications/firings';
 import { ZONE_GAP_DAYS } from '../core/notifications/travel';
-import { readClock, wallTime } from '../core/time/clock';
+import { readClock } from '../core/time/clock';
 import { shiftDay, type Day } from '../core/time/days';
+import { wallTime } from '../core/time/wallTime';
 import { readDays } from '../db/days';
 import { latestFocusSessions, readOpenFocusSession } from '../db/focus';
 import { remindersAfter, type StoredReminder } from '../db/reminders';

@@ -1,11 +1,12 @@
 import { tryBookkeeping } from './bookkeeping';
 import {
-  readNotificationSources,
   readCheckInSources,
+  readNotificationSources,
   type StoredSources,
 } from './notificationSources';
 import { enqueue } from './queue';
 import type { Services } from './services';
+import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER } from '../core/notifications/ids';
 import {
   includesNotification,
   mayBeDelayed,
@@ -18,13 +19,7 @@ import {
   repeatsAfterTravel,
   type FiringTimes,
 } from '../core/notifications/travel';
-import {
-  CHECK_IN_OWNER,
-  reminderOwner,
-  SALARY_OWNER,
-  type AppNotification,
-  type DeliveredNotification,
-} from '../core/notifications/types';
+import type { AppNotification, DeliveredNotification } from '../core/notifications/types';
 import { stoppedClock } from '../core/time/clock';
 import { loggedAmong } from '../db/loggedDays';
 import { readMetadata, writeMetadata } from '../db/metadata';

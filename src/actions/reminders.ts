@@ -1,17 +1,10 @@
 import { commit } from './commit';
 import type { Services } from './services';
+import { datedId, reminderOwner } from '../core/notifications/ids';
 import { recentlyFired, ZONE_GAP_DAYS } from '../core/notifications/travel';
-import { datedId, reminderOwner } from '../core/notifications/types';
-import {
-  compareWallTimes,
-  firstDayAhead,
-  readClock,
-  splitWallTime,
-  wallTime,
-  type Clock,
-  type WallTime,
-} from '../core/time/clock';
-import { shiftDay } from '../core/time/days';
+import { readClock, type Clock } from '../core/time/clock';
+import { compareDates, shiftDay } from '../core/time/days';
+import { firstDayAhead, splitWallTime, wallTime, type WallTime } from '../core/time/wallTime';
 import { nextFirings } from '../core/tools/reminders';
 import type { Reminder } from '../core/tools/types';
 import type { Database } from '../db/database';
@@ -52,8 +45,8 @@ export function listReminders(
     else passed.push(reminder);
   }
 
-  upcoming.sort((a, b) => compareWallTimes(a.next, b.next));
-  passed.sort((a, b) => compareWallTimes(b.at, a.at));
+  upcoming.sort((a, b) => compareDates(a.next, b.next));
+  passed.sort((a, b) => compareDates(b.at, a.at));
   return [...upcoming, ...passed.map((reminder) => ({ reminder, next: null }))];
 }
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { NotificationBanner } from './NotificationBanner';
-import { CHECK_IN_OWNER, NOT_SCHEDULED } from '../core/notifications/types';
-import type { Settings } from '../core/settings/settings';
-import { useSaveSettings } from '../state/settings';
-import { useNotificationStore } from '../state/stores';
 import { PickerRow } from './UI/forms/PickerRow';
 import { Group } from './UI/layout/Group';
 import { SwitchRow } from './UI/layout/Row';
+import { CHECK_IN_OWNER } from '../core/notifications/ids';
+import { NOT_SCHEDULED } from '../core/notifications/types';
+import type { Settings } from '../core/settings/settings';
+import { useSaveSettings } from '../state/settings';
+import { useNotificationStore } from '../state/stores';
 
 type Props = { caption: string; settings: Settings };
 

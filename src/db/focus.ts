@@ -2,7 +2,8 @@ import { and, desc, eq, gte, inArray, not, sum } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { focusSessions } from './schema';
-import { instantOf, readClock, wallTime, type Clock } from '../core/time/clock';
+import { readClock, type Clock } from '../core/time/clock';
+import { wallTime, instantOf } from '../core/time/wallTime';
 import type { FocusSession } from '../core/tools/types';
 
 const IS_OPEN = inArray(focusSessions.state, ['running', 'paused']);

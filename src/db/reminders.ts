@@ -2,7 +2,7 @@ import { and, desc, eq, gt, inArray, lte, or } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { reminders } from './schema';
-import { type WallTime } from '../core/time/clock';
+import type { WallTime } from '../core/time/wallTime';
 import type { Reminder } from '../core/tools/types';
 
 /** The id is that of its next notification, or null when none is scheduled. */

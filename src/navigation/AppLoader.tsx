@@ -3,9 +3,9 @@ import { useEffect, type ReactElement } from 'react';
 
 import { AppThemeProvider } from './AppThemeProvider';
 import { RootNavigator } from './RootNavigator';
+import { useAppFonts } from './useAppFonts';
 import { ErrorScreen } from '../components/ErrorScreen';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
-import { useAppFonts } from '../hooks/useAppFonts';
 import { useServices } from '../state/services';
 import { useSessionStore } from '../state/stores';
 import { PaletteContext, usePaletteFor } from '../theme/useTheme';

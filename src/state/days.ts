@@ -3,17 +3,10 @@ import { useMemo } from 'react';
 import { useSave, type Save } from './mutation';
 import { useServices } from './services';
 import { readStanding } from '../actions/attendance';
-import {
-  answerCheckIn,
-  clearDays,
-  fillDays,
-  logDays,
-  planDays,
-  setEntryDetails,
-  setOtherHalf,
-  takeLeave,
-  type Edit,
-} from '../actions/editDays';
+import { clearDays, type Edit } from '../actions/editDays';
+import { setEntryDetails, setOtherHalf } from '../actions/entryDetails';
+import { answerCheckIn, fillDays, logDays, takeLeave } from '../actions/logDays';
+import { planDays } from '../actions/planDays';
 import type { Services } from '../actions/services';
 import { readDatesToPlan } from '../actions/targets';
 import type { EntryDetails } from '../core/attendance/details';

@@ -1,15 +1,14 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import {
-  addHoliday,
   chooseHolidayList,
   holidayData,
   holidayListUpdates,
   readHolidayList,
-  removeHoliday,
   removeHolidayList,
   reviewHolidayList,
-} from '../actions/holidays';
+} from '../actions/holidayList';
+import { addHoliday, removeHoliday } from '../actions/holidays';
 import { areaName } from '../core/holidays/areas';
 import type { HolidayData } from '../core/holidays/data';
 import type { Holiday, HolidayChoice, HolidayList } from '../core/holidays/types';

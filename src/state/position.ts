@@ -3,13 +3,9 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from './services';
 import { useSnackbarStore } from './stores';
-import type { Services } from '../actions/services';
-import { withTimeout } from '../actions/timeout';
+import { askForPosition, POSITION_NOT_FOUND } from '../actions/position';
 import type { Position } from '../core/auto/detection';
 import { UserError } from '../core/input/errors';
-
-const POSITION_WAIT_MS = 20_000;
-const NOT_FOUND = 'Couldn’t find your position. Check that location is on.';
 
 type PositionRequest = {
   isLocating: boolean;
@@ -17,15 +13,6 @@ type PositionRequest = {
   /** Drops the request that is under way, whether it ends in a position or an error. */
   stopLocating: () => void;
 };
-
-async function askForPosition({ locator }: Services): Promise<Position> {
-  if (!(await locator.isSwitchedOn())) throw new UserError(NOT_FOUND);
-  if (!(await locator.requestWhileInUse()))
-    throw new UserError('Allow location for Lanyard in the phone’s settings.');
-  const position = await withTimeout(POSITION_WAIT_MS, locator.position('high'));
-  if (!position) throw new UserError(NOT_FOUND);
-  return position;
-}
 
 export function usePositionRequest(): PositionRequest {
   const services = useServices();
@@ -47,7 +34,7 @@ export function usePositionRequest(): PositionRequest {
       const position = await request;
       if (request === awaited.current) onFound(position);
     } catch (error) {
-      if (request === awaited.current) showError(error, NOT_FOUND);
+      if (request === awaited.current) showError(error, POSITION_NOT_FOUND);
       else if (!(error instanceof UserError)) services.logError(error);
     }
     if (request === awaited.current) stopLocating();

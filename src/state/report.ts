@@ -1,8 +1,8 @@
 import { useBusyTask } from './mutation';
 import { createQueryHook } from './query';
 import { readReport, shareReportCsv, shareReportPdf } from '../actions/report';
+import type { ReportChoices } from '../core/report/choices';
 import type { ReportPeriod, TargetHistory } from '../core/report/period';
-import type { ReportChoices } from '../core/report/types';
 import { readClock } from '../core/time/clock';
 import { firstEntryDate } from '../db/entries';
 import { readMetadata } from '../db/metadata';

@@ -1,8 +1,8 @@
 import { phoneWith } from './phone';
 import { wordsOf } from './report';
+import { parsePeriodKey } from '../../dev/periodKey';
 import { buildReportHtml } from '../../src/actions/report';
-import { DEFAULT_CHOICES } from '../../src/core/report/types';
-import { parsePeriodKey } from '../../src/core/time/periods';
+import { DEFAULT_CHOICES } from '../../src/core/report/choices';
 
 export const dates = (first: string, last: string) => ({ type: 'dates', first, last });
 

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
-import { logDays } from '../../src/actions/editDays';
+import { logDays } from '../../src/actions/logDays';
 import { eachMonth } from '../../src/core/time/days';
-import { wait, awayUntil, openApp, relaunch } from '../helpers/app';
+import { awayUntil, openApp, relaunch, wait } from '../helpers/app';
 import { chooseFile, exportData, tapAndFinish } from '../helpers/backup';
 import { fileWith } from '../helpers/backupFile';
 import { expectLoggedErrors } from '../helpers/phone';

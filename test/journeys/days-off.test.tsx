@@ -4,7 +4,7 @@ import { OFFICE } from '../../dev/sample';
 import { targetFrom } from '../../dev/sample/targets';
 import { reminderAt } from '../../dev/sample/tools';
 import { buildBackup, importBackup } from '../../src/actions/backup';
-import { chooseHolidayList } from '../../src/actions/holidays';
+import { chooseHolidayList } from '../../src/actions/holidayList';
 import { parseBackup } from '../../src/core/backup/parse';
 import { launch, openApp } from '../helpers/app';
 import { bytesOf } from '../helpers/backupFile';

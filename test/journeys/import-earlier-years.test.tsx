@@ -1,6 +1,6 @@
 import { storedDays } from '../../dev/inspectDays';
 import { QUARTERLY, targetFrom } from '../../dev/sample/targets';
-import { chooseHolidayList } from '../../src/actions/holidays';
+import { chooseHolidayList } from '../../src/actions/holidayList';
 import { install, launch } from '../helpers/app';
 import { chooseFile, tapAndFinish } from '../helpers/backup';
 import { phoneWith, rowsOf } from '../helpers/phone';

@@ -1,14 +1,15 @@
 import { act } from '@testing-library/react-native';
 
+import { parsePeriodKey } from '../../dev/periodKey';
 import { OFFICE } from '../../dev/sample';
 import { noteOn, reminderAt } from '../../dev/sample/tools';
 import { buildBackup } from '../../src/actions/backup';
-import { clearDays, logDays } from '../../src/actions/editDays';
-import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidays';
+import { clearDays } from '../../src/actions/editDays';
+import { chooseHolidayList, removeHolidayList } from '../../src/actions/holidayList';
+import { logDays } from '../../src/actions/logDays';
 import { readReport } from '../../src/actions/report';
 import { removeSecret } from '../../src/actions/secrets/vault';
 import { DEFAULT_TICKS } from '../../src/core/holidays/lists';
-import { parsePeriodKey } from '../../src/core/time/periods';
 import { monthRange } from '../../src/core/time/ranges';
 import { holidaysIn, setHoliday } from '../../src/db/holidays';
 import { deleteNote } from '../../src/db/notes';

@@ -1,7 +1,7 @@
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useCardWidth } from '../../hooks/useCardWidth';
+import { useCardWidth } from './useCardWidth';
 import { TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../UI/Text';

@@ -42,7 +42,7 @@ export const month = shaped(MONTH, 'is not a month');
 export const day = shaped(DAY, 'is not a date', dayExists);
 export const time = shaped(TIME, 'is not a time of day');
 
-export const wallTime = v.pipe(
+export const localTime = v.pipe(
   shaped(String.raw`${DAY}[T ]${TIME}(:00(\.0+)?)?`, 'is not a local time with no zone', dayExists),
   v.transform((at) => at.slice(0, 16).replace(' ', 'T')),
 );

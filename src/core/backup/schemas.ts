@@ -131,7 +131,7 @@ export const note = v.object({
 export const reminder = v.object({
   id: field.line,
   title: field.line,
-  at: field.wallTime,
+  at: field.localTime,
   repeat: field.oneOf(...REPEAT_TYPES),
   enabled: field.flag,
 });

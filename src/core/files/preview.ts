@@ -43,7 +43,7 @@ export type ImportChoices = {
 };
 
 // An earlier year had its holidays for certain, but may have had another target, or none.
-export const DEFAULT_CHOICES: ImportChoices = {
+export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
   overwrites: false,
   extendsTarget: false,
   extendsHolidays: true,

@@ -1,10 +1,10 @@
-import { baseName, coversYear, listedDays } from './data';
+import { baseName, coversYear, areaHolidays } from './data';
 import data from '../../assets/data/holidays.json';
 import { LINE_LIMIT } from '../input/parsed';
 
 function listedOn(code, day) {
   const [country, region = null] = code.split('-');
-  return listedDays(data, { country, region }, { first: day, last: day });
+  return areaHolidays(data, { country, region }, { first: day, last: day });
 }
 
 test.each([
@@ -61,7 +61,7 @@ test('India’s list ends with the source’s Hindu calendar', () => {
 test('no yearly public holiday stops before its list does', () => {
   const stopped = Object.entries(data.countries).flatMap(([country, { years }]) => {
     const namesIn = (first, last = first) =>
-      listedDays(
+      areaHolidays(
         data,
         { country, region: null },
         { first: `${first}-01-01`, last: `${last}-12-31` },

@@ -26,7 +26,7 @@ function daysSinceEpoch(series: string | undefined): number[] {
 }
 
 /** An area's public and optional days, in order. Two of them may share a date. */
-export function listedDays(data: HolidayData, area: Area, range: DayRange): ListedDay[] {
+export function areaHolidays(data: HolidayData, area: Area, range: DayRange): ListedDay[] {
   const country = data.countries[area.country];
   const region = country?.regions[area.region ?? ''];
   const [first, last] = [daysBetween(EPOCH, range.first), daysBetween(EPOCH, range.last)];

@@ -1,4 +1,4 @@
-import { baseName, groupByHoliday, listedDays, type HolidayData, type ListedDay } from './data';
+import { baseName, groupByHoliday, areaHolidays, type HolidayData, type ListedDay } from './data';
 import type { HolidayChoice, NamedDay } from './types';
 import { dayIn, monthOf, yearOf, type Day } from '../time/days';
 import type { ChangeScope } from '../time/periods';
@@ -23,13 +23,16 @@ function isChosen(choice: HolidayChoice, name: string, isPublic: boolean): boole
 
 /** The days that the choice makes holidays. */
 export function chosenDays(data: HolidayData, choice: HolidayChoice, range: DayRange): ListedDay[] {
-  return listedDays(data, choice, range).filter(
+  return areaHolidays(data, choice, range).filter(
     (day) => isChosen(choice, baseName(day), day.isPublic) && !choice.unmarked.includes(day.date),
   );
 }
 
 export function ticksFor(data: HolidayData, choice: HolidayChoice, today: Day): Tick[] {
-  const listed = listedDays(data, choice, { first: yearStart(today), last: lastStoredDay(today) });
+  const listed = areaHolidays(data, choice, {
+    first: yearStart(today),
+    last: lastStoredDay(today),
+  });
   return [true, false].flatMap((isPublic) =>
     groupByHoliday(listed.filter((day) => day.isPublic === isPublic)).map(({ name, days }) => {
       const removed = days.map(({ date }) => date).filter((date) => choice.unmarked.includes(date));

@@ -1,5 +1,5 @@
 // Version 1 took its lists from another source, whose names and region codes differ.
-import { baseName, groupByHoliday, isEstimated, listedDays, type HolidayData } from './data';
+import { baseName, groupByHoliday, isEstimated, areaHolidays, type HolidayData } from './data';
 import { yearStart } from './lists';
 import type { Area, HolidayList, NamedDay, StoredHolidayList, Version1List } from './types';
 import { daysBetween } from '../time/days';
@@ -50,7 +50,7 @@ export function upgradeList(
   const { country, region } = currentArea(list);
   const area = { country, region: data.countries[country]?.regions[region ?? ''] ? region : null };
 
-  const listed = listedDays(data, area, { first: yearStart(filledTo), last: filledTo });
+  const listed = areaHolidays(data, area, { first: yearStart(filledTo), last: filledTo });
   const tickedDates = [...stored.map(({ date }) => date), ...unmarked];
   const unmatched = tickedDates.filter((date) => !listed.some((day) => day.date === date));
 

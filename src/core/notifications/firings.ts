@@ -1,9 +1,11 @@
-import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER, type AppNotification } from './types';
+import { CHECK_IN_OWNER, reminderOwner, SALARY_OWNER } from './ids';
+import type { AppNotification, RepeatingTrigger } from './types';
 import type { CalendarDay } from '../attendance/calendar';
 import type { Weekends } from '../attendance/weekends';
-import { splitWallTime, wallTime, type Time, type WallTime } from '../time/clock';
-import type { Day } from '../time/days';
+import type { Time } from '../time/clock';
+import { consecutiveDays, shiftDay, weekdayOf, type Day } from '../time/days';
 import type { Locale } from '../time/locale';
+import { splitWallTime, wallTime, type WallTime } from '../time/wallTime';
 import { nextPaydays } from '../tools/payday';
 import { nextFirings } from '../tools/reminders';
 import type { FocusSession, Reminder, SalaryReminder } from '../tools/types';
@@ -86,4 +88,15 @@ export function firingAt(
     ? reminderFirings(reminder, sources.weekends, firstDay, 1)
     : [...salaryFirings(sources, firstDay), ...checkInFirings(sources, firstDay)];
   return firings.find((firing) => firing.owner === owner && firing.at === at);
+}
+
+/** The trigger's firings, from that many days before the day to that many after it. */
+export function repeatsAround(
+  trigger: RepeatingTrigger,
+  day: Day,
+  daysEachWay: number,
+): WallTime[] {
+  return consecutiveDays(shiftDay(day, -daysEachWay), 2 * daysEachWay + 1)
+    .filter((each) => trigger.type === 'daily' || weekdayOf(each) === trigger.weekday)
+    .map((each) => wallTime(each, trigger.time));
 }

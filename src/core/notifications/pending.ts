@@ -1,9 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { firingAt, type NotificationSources } from './firings';
+import { repeatsAround, firingAt, type NotificationSources } from './firings';
+import { FOCUS_OWNER, wallTimeOf } from './ids';
 import { datedNotification, focusNotification } from './plan';
-import { FOCUS_OWNER, repeatsAround, wallTimeOf, type AppNotification } from './types';
-import { instantOf, readClock, splitWallTime, type Clock } from '../time/clock';
+import type { AppNotification } from './types';
+import { readClock, type Clock } from '../time/clock';
+import { instantOf, splitWallTime } from '../time/wallTime';
 
 /** The phone takes no date that is too near, so this is what "at once" means. */
 export const AT_ONCE_MS = 5000;

@@ -5,16 +5,11 @@ import {
   type Firing,
   type NotificationSources,
 } from './firings';
-import { datedId, FOCUS_OWNER, type AppNotification, type Trigger } from './types';
-import {
-  compareWallTimes,
-  firstDayAhead,
-  instantOf,
-  splitWallTime,
-  type Clock,
-  type Time,
-} from '../time/clock';
-import { weekdayOf, type Day } from '../time/days';
+import { datedId, FOCUS_OWNER } from './ids';
+import type { AppNotification, Trigger } from './types';
+import type { Clock, Time } from '../time/clock';
+import { compareDates, weekdayOf, type Day } from '../time/days';
+import { firstDayAhead, instantOf, splitWallTime } from '../time/wallTime';
 import { endsAt } from '../tools/focus';
 import { repeatingTriggerCount } from '../tools/reminders';
 import type { FocusSession, Reminder } from '../tools/types';
@@ -97,7 +92,7 @@ export function plannedNotifications(
       (index === 0 || firing.repeats ? essential : later).push(firing);
   }
 
-  const bySoonest = (a: Firing, b: Firing): number => compareWallTimes(a.at, b.at);
+  const bySoonest = (a: Firing, b: Firing): number => compareDates(a.at, b.at);
   const toNotification = (firing: PlannedFiring): AppNotification => notificationFor(firing, zone);
   const focus =
     latestFocus && endsAt(latestFocus) > now.getTime() ? focusNotification(latestFocus) : null;

@@ -1,13 +1,15 @@
-// A change of zone skips some hours of the wall clock, or repeats them. A firing in those hours
-// must still come exactly once.
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
-import { firingAt, type NotificationSources } from './firings';
+import { repeatsAround, firingAt, type NotificationSources } from './firings';
+import { datedId } from './ids';
 import { AT_ONCE_MS } from './pending';
 import { datedNotification } from './plan';
-import { datedId, repeatsAround, type AppNotification, type DeliveredNotification } from './types';
-import { instantOf, readClock, type Clock } from '../time/clock';
+import type { AppNotification, DeliveredNotification } from './types';
+import { readClock, type Clock } from '../time/clock';
+import { instantOf } from '../time/wallTime';
 
+// A change of zone skips some hours of the wall clock, or repeats them. A firing in those hours
+// must still come exactly once.
 /** The dates of two zones are never further apart. */
 export const ZONE_GAP_DAYS = 2;
 

@@ -1,7 +1,7 @@
-import { wallTime, type Time, type WallTime } from '../time/clock';
-import { consecutiveDays, shiftDay, weekdayOf, type Day, type Weekday } from '../time/days';
+import type { Time } from '../time/clock';
+import type { Day, Weekday } from '../time/days';
 
-type RepeatingTrigger =
+export type RepeatingTrigger =
   { type: 'daily'; time: Time } | { type: 'weekly'; weekday: Weekday; time: Time };
 
 export type Trigger = { type: 'date'; at: number } | RepeatingTrigger;
@@ -27,31 +27,3 @@ export type AppNotification = {
 export type DeliveredNotification = { notification: AppNotification; at: Date };
 
 export const NOT_SCHEDULED = 'not scheduled';
-
-export const SALARY_OWNER = 'salary';
-export const FOCUS_OWNER = 'focus';
-export const CHECK_IN_OWNER = 'checkIn';
-
-export function reminderOwner(id: string): string {
-  return `reminder:${id}`;
-}
-
-export function datedId(owner: string, at: WallTime): string {
-  return `${owner}:${at}`;
-}
-
-/** The time that a notification with a dated id is for, whichever zone it was set in. */
-export function wallTimeOf({ id, owner }: AppNotification): WallTime {
-  return id.slice(owner.length + 1);
-}
-
-/** The trigger's firings, from that many days before the day to that many after it. */
-export function repeatsAround(
-  trigger: RepeatingTrigger,
-  day: Day,
-  daysEachWay: number,
-): WallTime[] {
-  return consecutiveDays(shiftDay(day, -daysEachWay), 2 * daysEachWay + 1)
-    .filter((each) => trigger.type === 'daily' || weekdayOf(each) === trigger.weekday)
-    .map((each) => wallTime(each, trigger.time));
-}

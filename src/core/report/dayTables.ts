@@ -1,8 +1,9 @@
-import { chosenNote, statusText, subtotalText, type ReportWeek } from './days';
+import { chosenNote, type ReportChoices } from './choices';
+import { statusText, subtotalText, type ReportWeek } from './days';
 import { markup, type Markup } from './markup';
 import { recordedWithVisitText } from './recorded';
 import { cutIntoParts } from './sections';
-import type { Report, ReportChoices } from './types';
+import type { Report } from './types';
 import { shareOf, type CalendarDay } from '../attendance/calendar';
 import { hoursText } from '../attendance/homeHours';
 import type { Locale } from '../time/locale';

@@ -1,5 +1,6 @@
+import type { ReportChoices } from './choices';
 import { partsText, planCounts } from './figures';
-import type { Report, ReportChoices } from './types';
+import type { Report } from './types';
 import type { CalendarDay, DayKind } from '../attendance/calendar';
 import { countDays } from '../attendance/counts';
 import { entryKindFor } from '../attendance/details';
@@ -99,9 +100,4 @@ function entryStatusText(entry: DayEntry, { showsLeaveKinds }: ReportChoices): s
 export function statusText(day: CalendarDay, choices: ReportChoices): string {
   const status = day.entry ? entryStatusText(day.entry, choices) : KIND_WORDS[day.kind];
   return [status, holidayName(day)].filter(Boolean).join(' · ');
-}
-
-/** The day's note, if the user ticked it. */
-export function chosenNote({ date, entry }: CalendarDay, choices: ReportChoices): string | null {
-  return entry?.note && choices.noteDates.includes(date) ? entry.note : null;
 }

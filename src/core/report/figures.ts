@@ -1,4 +1,5 @@
-import type { Report, ReportChoices } from './types';
+import type { ReportChoices } from './choices';
+import type { Report } from './types';
 import type { CalendarDay } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
 import { entryShare } from '../attendance/details';

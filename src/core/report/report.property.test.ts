@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { buildReport } from './build';
+import { DEFAULT_CHOICES } from './choices';
 import { reportWeeks } from './days';
 import { totals } from './figures';
 import { reportHtml } from './html';
-import { DEFAULT_CHOICES } from './types';
 import { wordsOf } from '../../../test/helpers/report';
 import { anySituation, attendanceOf } from '../../../test/helpers/targets';
 import { countDays } from '../attendance/counts';

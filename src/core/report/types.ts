@@ -20,12 +20,3 @@ export type Report = {
   isPlan: boolean;
   showsHomeDays: boolean;
 };
-
-/** The private details that one export includes. */
-export type ReportChoices = {
-  /** The days whose notes are included. */
-  noteDates: Day[];
-  showsLeaveKinds: boolean;
-};
-
-export const DEFAULT_CHOICES: ReportChoices = { noteDates: [], showsLeaveKinds: false };

@@ -1,8 +1,8 @@
-// Days come in halves, which floating point holds exactly. Percentages are turned into whole numbers.
 import type { Target } from './types';
 import type { DayCounts } from '../attendance/counts';
 import type { DayRange } from '../time/ranges';
 
+// Days come in halves, which floating point holds exactly. Percentages are turned into whole numbers.
 export type CountedInterval = DayRange & { counts: DayCounts };
 
 type IntervalScore = {
@@ -21,6 +21,14 @@ type Score = {
 
 /** For asking "what if?": how many more of an interval's days to take as office days. */
 export type ExtraOfficeDays = (interval: CountedInterval) => number;
+
+/** One of the counts, added up over a period's weeks or months. */
+export function periodCount(
+  { intervals }: { intervals: CountedInterval[] },
+  name: 'workingDays' | 'countedDays' | 'office' | 'leave' | 'holidays' | 'daysLeft',
+): number {
+  return intervals.reduce((sum, { counts }) => sum + counts[name], 0);
+}
 
 function scoreInterval(target: Target, interval: CountedInterval, extra: number): IntervalScore {
   const { leave, holidays, workingDays } = interval.counts;

@@ -1,4 +1,5 @@
-import { instantOf, wallClockAt } from './clock';
+import { wallClockAt } from './clock';
+import { instantOf } from './wallTime';
 
 test.each([
   ['2023-03-26T22:30Z', 'Europe/Berlin', '2023-03-27', '00:30'],

@@ -90,3 +90,9 @@ export function daysBetween(from: Day, to: Day): number {
 export function consecutiveDays(first: Day, count: number): Day[] {
   return Array.from({ length: count }, (_, index) => shiftDay(first, index));
 }
+
+/** Sorts days, months or wall times, earliest first. */
+export function compareDates(a: string, b: string): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}

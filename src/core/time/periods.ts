@@ -42,11 +42,3 @@ export function periodKey({ type, first }: Period): string {
   if (type === 'month') return first;
   return type === 'year' ? yearOf(first) : `${yearOf(first)}-Q${quarterOf(first)}`;
 }
-
-export function parsePeriodKey(key: string): Period | null {
-  if (/^\d{4}-(0[1-9]|1[0-2])$/.test(key)) return { type: 'month', first: key };
-  const first = `${yearOf(key)}-01`;
-  if (/^\d{4}-Q[1-4]$/.test(key))
-    return shiftPeriod({ type: 'quarter', first }, Number(key.at(-1)) - 1);
-  return /^\d{4}$/.test(key) ? { type: 'year', first } : null;
-}

@@ -54,3 +54,7 @@ export function nearestDayIn({ first, last }: DayRange, day: Day): Day {
   if (day < first) return first;
   return day > last ? last : day;
 }
+
+export function isWithin({ first, last }: DayRange, outer: DayRange): boolean {
+  return isInRange(first, outer) && isInRange(last, outer);
+}

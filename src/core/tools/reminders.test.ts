@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { nextFirings, nextFullHour, REPEATS } from './reminders';
-import { firstDayAhead } from '../time/clock';
 import { consecutiveDays, shiftDay } from '../time/days';
+import { firstDayAhead } from '../time/wallTime';
 
 const NOW = { today: '2026-09-16', time: '09:41' };
 const COMING_DAYS = consecutiveDays(NOW.today, 300);

@@ -1,6 +1,6 @@
 import type { Reminder } from './types';
 import { isWeekend, weekendChangesAfter, type Weekends } from '../attendance/weekends';
-import { splitWallTime, wallTime, type Moment, type WallTime } from '../time/clock';
+import type { Moment } from '../time/clock';
 import {
   dayOfMonth,
   dayOrLastIn,
@@ -10,6 +10,7 @@ import {
   weekdayOf,
   type Day,
 } from '../time/days';
+import { splitWallTime, wallTime, type WallTime } from '../time/wallTime';
 
 type Schedule = Pick<Reminder, 'at' | 'repeat'>;
 

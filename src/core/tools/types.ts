@@ -1,5 +1,6 @@
-import type { Time, WallTime } from '../time/clock';
+import type { Time } from '../time/clock';
 import type { Day } from '../time/days';
+import type { WallTime } from '../time/wallTime';
 
 export type Note = {
   id: string;

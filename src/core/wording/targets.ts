@@ -96,3 +96,9 @@ export function periodsMetText(periods: JudgedPeriod[]): { count: string; words:
     words: `${others.length > 0 ? 'period' : noun}${decided.length > 1 ? 's' : ''} met`,
   };
 }
+
+/** The verdict, or why there is none. */
+export function resultText(result: (TargetResult & { isCutShort?: boolean }) | null): string {
+  if (!result || result.verdict) return verdictText(result);
+  return result.isCutShort ? 'Cut short' : 'Not begun';
+}

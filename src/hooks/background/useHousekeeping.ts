@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import { tryBookkeeping } from '../../actions/bookkeeping';
 import type { Topic } from '../../actions/changes';
-import { fillLaterHolidays } from '../../actions/holidays';
+import { fillLaterHolidays } from '../../actions/holidayList';
 import { clearSharedFilesWhenDue } from '../../actions/sharing';
 import { emptyJournal } from '../../db/database';
 import { useRunAsync } from '../../state/mutation';

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 
 import { MonthBars } from './components/MonthBars';
 import { Patterns } from './components/Patterns';
+import { PeriodPicker } from './components/PeriodPicker';
 import { StatTiles } from './components/StatTiles';
 import { StatusPie } from './components/StatusPie';
 import { TargetPeriods } from './components/TargetPeriods';
 import { Trend } from './components/Trend';
 import { WeekBars } from './components/WeekBars';
-import { PeriodPicker } from '../../components/PeriodPicker';
 import { Button } from '../../components/UI/buttons/Button';
 import { EmptyState } from '../../components/UI/feedback/EmptyState';
 import { Screen } from '../../components/UI/layout/Screen';

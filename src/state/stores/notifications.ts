@@ -8,7 +8,7 @@ import {
   type SyncMode,
 } from '../../actions/notifications';
 import type { Services } from '../../actions/services';
-import { CHECK_IN_OWNER } from '../../core/notifications/types';
+import { CHECK_IN_OWNER } from '../../core/notifications/ids';
 
 const NOT_UPDATED = 'Couldn’t update your notifications.';
 

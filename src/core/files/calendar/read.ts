@@ -1,6 +1,5 @@
 import type { Calendar } from './occurrences';
-import { compareWallTimes } from '../../time/clock';
-import { daysBetween, type Day } from '../../time/days';
+import { compareDates, daysBetween, type Day } from '../../time/days';
 import { STATUS_OPTIONS, type Ask } from '../questions';
 import type { FileRows } from '../types';
 
@@ -37,5 +36,5 @@ export function listTitles({ occurrences }: Calendar): EventTitle[] {
       dayCount: dayCount + daysBetween(range.first, range.last) + 1,
     });
   }
-  return [...titles.values()].sort((a, b) => compareWallTimes(a.first, b.first));
+  return [...titles.values()].sort((a, b) => compareDates(a.first, b.first));
 }

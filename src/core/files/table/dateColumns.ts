@@ -1,16 +1,16 @@
 import isEqual from 'fast-deep-equal';
 
+import { cellOf, columnName, columnWith, type Column, type Table } from './columns';
+import { settleOrder, type WrittenDate } from './dateOrder';
+import { readMark } from './marks';
+import type { Row } from './rows';
+import { shiftDay } from '../../time/days';
 import type { Locale } from '../../time/locale';
 import type { DayRange } from '../../time/ranges';
 import type { DateOrder } from '../dates';
 import type { Ask } from '../questions';
 import { assertDayCount } from '../refusals';
 import type { Skipped } from '../types';
-import { settleOrder, type WrittenDate } from './dateOrder';
-import { cellOf, columnName, columnWith, type Column, type Table } from './layout';
-import { readMark } from './marks';
-import type { Row } from './rows';
-import { shiftDay } from '../../time/days';
 
 type DateColumns = { from: Column; to?: Column };
 

@@ -1,6 +1,5 @@
-// The columns beside the date and the status.
+import { cellOf, columnWith, type Column, type Table } from './columns';
 import type { RowResult } from './halves';
-import { cellOf, columnWith, type Column, type Table } from './layout';
 import { readHours, readMark } from './marks';
 import type { Row } from './rows';
 import { holdsApprovals } from './shapes';
@@ -10,6 +9,7 @@ import { ENTRY_KIND_NAMES } from '../../wording/days';
 import { unescapeFormula } from '../formulas';
 import { isStatus, type DayContent } from '../types';
 
+// The columns beside the date and the status.
 const kindOf = dictionary(ENTRY_KINDS.map((kind) => [kind, ENTRY_KIND_NAMES[kind]]));
 
 const MOST_HOURS_IN_HALF_DAY = 5;

@@ -1,61 +1,15 @@
-import { roleOf, type Role } from './headings';
+import { cellOf, type Column, type Table } from './columns';
+import { roleOf } from './headings';
 import { hasDate, type Row } from './rows';
 import { isStatusWord } from './words';
 import { isWeekdayName } from '../dates';
 import { Refusal } from '../refusals';
 import { quote } from '../text';
-import type { Skipped } from '../types';
 
 const MAX_COLUMNS = 100;
 // A header further down than this is one that repeats, as above each month.
 const HEADER_SEARCH_ROWS = 20;
 const WEEK_OR_MONTH = /^(week|month|w\/[ce])\b/i;
-
-export type Column = {
-  index: number;
-  /** Empty if it has none. */
-  heading: string;
-  role: Role | undefined;
-  /** How often each text stands in it, in the rows that have a date. */
-  tally: Map<string, number>;
-  filled: number;
-  dateCount: number;
-};
-
-export type Table = {
-  header: Row | undefined;
-  /** Those that have a heading or hold anything. */
-  columns: Column[];
-  dateColumns: [Column, ...Column[]];
-  /** The rows below the header. */
-  body: Row[];
-  skipped: Skipped[];
-};
-
-export function cellOf(row: Row, column: Column | undefined): string {
-  return column ? (row.cells[column.index] ?? '') : '';
-}
-
-export function columnWith({ columns }: Table, role: Role): Column | undefined {
-  return columns.find((column) => column.role === role);
-}
-
-export function countCells({ tally }: Column, holds: (cell: string) => boolean): number {
-  let count = 0;
-  for (const [cell, times] of tally) if (holds(cell)) count += times;
-  return count;
-}
-
-/** Whether it holds for at least half of the cells that are filled. */
-export function isMostly(column: Column, holds: (cell: string) => boolean): boolean {
-  return column.filled > 0 && countCells(column, holds) * 2 >= column.filled;
-}
-
-/** “Where” (column 3). With no heading, its first cell stands in. */
-export function columnName({ index, heading, tally }: Column): string {
-  const [firstCell = ''] = tally.keys();
-  return `${quote(heading || firstCell)} (column ${index + 1})`;
-}
 
 function isDateHeading(cell = ''): boolean {
   const role = roleOf(cell);

@@ -1,11 +1,11 @@
-// A column for each status, marked by x, 1, TRUE or hours.
+import { cellOf, countCells, isMostly, type Column, type Table } from './columns';
 import { joinHalves, type RowResult } from './halves';
-import { cellOf, countCells, isMostly, type Column, type Table } from './layout';
 import type { Row } from './rows';
 import { askMeaning, dictionary, isStatusWord, knownMeaning, wordKey } from './words';
 import { MAX_HOME_HOURS, sumHours } from '../../attendance/homeHours';
 import type { Ask } from '../questions';
 
+// A column for each status, marked by x, 1, TRUE or hours.
 const UNITS = /\b(hours?|hrs?|h|days?)\b|[()?]/gi;
 
 const isTick = dictionary([

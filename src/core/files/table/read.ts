@@ -1,6 +1,6 @@
+import type { Table } from './columns';
 import { dateRows } from './dateColumns';
 import { detailsReader } from './details';
-import type { Table } from './layout';
 import { chooseStatusReader } from './shapes';
 import type { Locale } from '../../time/locale';
 import type { Ask } from '../questions';

@@ -1,5 +1,3 @@
-// Finds where a table keeps its statuses: in a column of words, in columns of marks, or nowhere.
-import { joinHalves, type RowResult } from './halves';
 import {
   cellOf,
   columnName,
@@ -8,13 +6,15 @@ import {
   isMostly,
   type Column,
   type Table,
-} from './layout';
+} from './columns';
+import { joinHalves, type RowResult } from './halves';
 import { allMarkColumns, markedRows, namedMarkColumns, readByMarks } from './marks';
 import type { Row } from './rows';
 import { askMeaning, isApproval, isStatusWord, knownMeaning, type Meaning } from './words';
 import { isWeekdayName } from '../dates';
 import { STATUS_OPTIONS, type Ask } from '../questions';
 
+// Finds where a table keeps its statuses: in a column of words, in columns of marks, or nowhere.
 type StatusReader = (row: Row) => RowResult;
 
 // A column with more different words than this holds names or notes.

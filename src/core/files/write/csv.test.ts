@@ -1,7 +1,7 @@
 import { csvText } from './csv';
 import { entryOn, planOn } from '../../../../test/helpers/records';
 import { summaryOf } from '../../../../test/helpers/targets';
-import { DEFAULT_CHOICES } from '../../report/types';
+import { DEFAULT_CHOICES } from '../../report/choices';
 
 const DAY = '2026-09-14';
 

@@ -1,7 +1,7 @@
 import type { CalendarDay, DayKind } from '../../attendance/calendar';
 import { STATUS_OF_ENTRY_KIND } from '../../attendance/details';
+import type { ReportChoices } from '../../report/choices';
 import { recordedText } from '../../report/recorded';
-import type { ReportChoices } from '../../report/types';
 import type { Locale } from '../../time/locale';
 import { weekdayName } from '../../wording/dates';
 import { ENTRY_KIND_NAMES, holidayName, KIND_NAMES } from '../../wording/days';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { AreaRow } from './AreaRow';
+import { ChangeScopeDialog } from './ChangeScopeDialog';
 import { RemoveListButton } from './RemoveListButton';
 import { TickList } from './TickList';
-import { ChangeScopeDialog } from '../../../components/ChangeScopeDialog';
 import { Button } from '../../../components/UI/buttons/Button';
 import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
 import { IconText } from '../../../components/UI/IconText';

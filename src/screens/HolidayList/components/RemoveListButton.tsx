@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ChangeScopeDialog } from '../../../components/ChangeScopeDialog';
+import { ChangeScopeDialog } from './ChangeScopeDialog';
 import { Button } from '../../../components/UI/buttons/Button';
 import { ConfirmedButton } from '../../../components/UI/buttons/ConfirmedButton';
 import type { ChangeScope } from '../../../core/time/periods';

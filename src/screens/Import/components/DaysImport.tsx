@@ -8,7 +8,7 @@ import { SkippedRows } from './SkippedRows';
 import { Button } from '../../../components/UI/buttons/Button';
 import { EmptyState } from '../../../components/UI/feedback/EmptyState';
 import { Screen } from '../../../components/UI/layout/Screen';
-import { DEFAULT_CHOICES, previewImport, reachOf } from '../../../core/files/preview';
+import { DEFAULT_IMPORT_CHOICES, previewImport, reachOf } from '../../../core/files/preview';
 import type { Answers } from '../../../core/files/questions';
 import { readSource, type DaySource } from '../../../core/files/source';
 import { countOf } from '../../../core/wording/amounts';
@@ -23,7 +23,7 @@ export function DaysImport({ source, onBack, onDone }: Props): ReactElement {
   const { isBusy, store } = useImportDays();
   const [answers, setAnswers] = useState<Answers>({});
   const [untickedTitles, setUntickedTitles] = useState<string[]>([]);
-  const [choices, setChoices] = useState(DEFAULT_CHOICES);
+  const [choices, setChoices] = useState(DEFAULT_IMPORT_CHOICES);
 
   const { questions, open, file, refusal } = useMemo(
     () => readSource(source, { answers, untickedTitles }, locale),

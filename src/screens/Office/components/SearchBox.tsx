@@ -8,8 +8,8 @@ import { LinkRow } from '../../../components/UI/layout/Row';
 import { parseCoordinates, pointText, type Point } from '../../../core/auto/coordinates';
 import { findLink, parseMapLink } from '../../../core/auto/mapLinks';
 import type { Place } from '../../../core/auto/places';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../state/services';
+import { useIsOnline } from '../useIsOnline';
 
 const NO_PLACE =
   'No match. Addresses aren’t searched: type your city, or paste a Maps link or coordinates such as 53.481, -2.237.';

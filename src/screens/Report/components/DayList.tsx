@@ -8,15 +8,10 @@ import { Heading } from '../../../components/UI/layout/Heading';
 import { Row } from '../../../components/UI/layout/Row';
 import { Text } from '../../../components/UI/Text';
 import type { CalendarDay } from '../../../core/attendance/calendar';
-import {
-  chosenNote,
-  reportWeeks,
-  statusText,
-  subtotalText,
-  toComeText,
-} from '../../../core/report/days';
+import { chosenNote, type ReportChoices } from '../../../core/report/choices';
+import { reportWeeks, statusText, subtotalText, toComeText } from '../../../core/report/days';
 import { recordedWithVisitText } from '../../../core/report/recorded';
-import type { Report, ReportChoices } from '../../../core/report/types';
+import type { Report } from '../../../core/report/types';
 import { dayRangeText, dayTitle } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';
 import { usePalette } from '../../../theme/useTheme';

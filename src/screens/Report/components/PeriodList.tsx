@@ -5,9 +5,9 @@ import { LongGroup } from './LongGroup';
 import { Row } from '../../../components/UI/layout/Row';
 import { Text } from '../../../components/UI/Text';
 import { rangeTitle } from '../../../core/report/period';
-import { resultText } from '../../../core/report/tables';
 import type { Report } from '../../../core/report/types';
 import type { JudgedPeriod } from '../../../core/targets/judge';
+import { resultText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
 function PeriodRow({ period, isPlan }: { period: JudgedPeriod; isPlan: boolean }): ReactElement {

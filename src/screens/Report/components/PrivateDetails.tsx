@@ -5,7 +5,7 @@ import { Group } from '../../../components/UI/layout/Group';
 import { CheckRow, SwitchRow } from '../../../components/UI/layout/Row';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { entryKindFor } from '../../../core/attendance/details';
-import type { ReportChoices } from '../../../core/report/types';
+import type { ReportChoices } from '../../../core/report/choices';
 import type { Day } from '../../../core/time/days';
 import { fullDate } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';

@@ -12,8 +12,8 @@ import { Field } from '../../../components/UI/forms/Field';
 import { Divider } from '../../../components/UI/layout/Divider';
 import { Screen } from '../../../components/UI/layout/Screen';
 import { parseOptionalText } from '../../../core/input/parsed';
+import { DEFAULT_CHOICES } from '../../../core/report/choices';
 import { checkPeriod, reportFileName, type ReportPeriod } from '../../../core/report/period';
-import { DEFAULT_CHOICES } from '../../../core/report/types';
 import { useReport, useShareReport, type ReportSetup } from '../../../state/report';
 import { useSaveSettings } from '../../../state/settings';
 

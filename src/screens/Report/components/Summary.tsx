@@ -8,9 +8,11 @@ import { LabeledValue } from '../../../components/UI/LabeledValue';
 import { Card } from '../../../components/UI/layout/Card';
 import { Divider } from '../../../components/UI/layout/Divider';
 import { Text } from '../../../components/UI/Text';
+import type { ReportChoices } from '../../../core/report/choices';
 import { details, percentages, planCounts, recordsBeginText } from '../../../core/report/figures';
-import { headline, headlineRemarks } from '../../../core/report/headline';
-import type { Report, ReportChoices } from '../../../core/report/types';
+import { headline } from '../../../core/report/headline';
+import { headlineRemarks } from '../../../core/report/remarks';
+import type { Report } from '../../../core/report/types';
 import { countOf } from '../../../core/wording/amounts';
 import { useLocale } from '../../../state/stores';
 

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RadioGroup } from './UI/forms/RadioGroup';
-import { Pager } from './UI/layout/Pager';
-import { monthOf, type Day } from '../core/time/days';
-import { lastMonthOf, changePeriodType, shiftPeriod, type Period } from '../core/time/periods';
-import { periodTitle } from '../core/wording/periods';
+import { RadioGroup } from '../../../components/UI/forms/RadioGroup';
+import { Pager } from '../../../components/UI/layout/Pager';
+import { monthOf, type Day } from '../../../core/time/days';
+import {
+  lastMonthOf,
+  changePeriodType,
+  shiftPeriod,
+  type Period,
+} from '../../../core/time/periods';
+import { periodTitle } from '../../../core/wording/periods';
 
 const TYPES = [
   { value: 'month', label: 'Month' },

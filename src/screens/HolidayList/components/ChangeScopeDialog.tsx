@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from './UI/overlays/Dialog';
-import type { ChangeScope } from '../core/time/periods';
+import { Dialog } from '../../../components/UI/overlays/Dialog';
+import type { ChangeScope } from '../../../core/time/periods';
 
 /** Asked before a change that could alter a month that has been reported already. */
 export function ChangeScopeDialog({

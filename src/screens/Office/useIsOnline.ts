@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../state/services';
+import { useServices } from '../../state/services';
 
 export function useIsOnline(): boolean {
   const { network, logError } = useServices();

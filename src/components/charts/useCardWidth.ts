@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { CARD_PADDING, GUTTER } from '../theme/tokens';
+import { CARD_PADDING, GUTTER } from '../../theme/tokens';
 
 /** The room inside a full-width card. Charts need it before their first layout. */
 export function useCardWidth(): number {
