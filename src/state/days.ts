@@ -48,9 +48,8 @@ function subjectText({ clock, readLocale }: Services, dates: Day[]): string {
   return first === readClock(clock).today ? 'Today' : dayTitle(first, readLocale(), 'abbreviated');
 }
 
-function tripText({ db, clock, readLocale }: Services): string {
-  const verdict = tripVerdict(readStanding(db, readClock(clock).today), readLocale());
-  return verdict ? `. ${verdict}` : '';
+function tripRemark({ db, clock, readLocale }: Services): string | null {
+  return tripVerdict(readStanding(db, readClock(clock).today), readLocale());
 }
 
 function detailsOutcome({ note, kind, homeHours }: EntryDetails): string {
@@ -63,16 +62,24 @@ function detailsOutcome({ note, kind, homeHours }: EntryDetails): string {
 }
 
 function createDayActions(save: Save, clock: Clock): DayActions {
-  function edit(outcome: string, action: (services: Services) => Edit, isTrip = false): boolean {
+  /** `readRemark` runs after the action, and adds a sentence to the snackbar. */
+  function edit(
+    outcome: string,
+    action: (services: Services) => Edit,
+    readRemark?: (services: Services) => string | null,
+  ): boolean {
     return save((services) => {
       const { changed, skipped, overLimit, undo } = action(services);
       services.haptics.tick().catch(services.logError);
-      if (changed.length > 0)
+      if (changed.length > 0) {
+        const summary = `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}`;
+        const remark = readRemark?.(services);
         return {
-          message: `${subjectText(services, changed)} ${outcome}${skippedText(skipped)}${isTrip ? tripText(services) : ''}`,
+          message: remark ? `${summary}. ${remark}` : summary,
           warning: overLimit && overLimitText(overLimit),
           undo,
         };
+      }
       // With nothing skipped either, it was a double tap, and the first tap's Undo stays.
       if (skipped.length > 0) throw new UserError(`Nothing changed${skippedText(skipped)}`);
     });
@@ -87,7 +94,7 @@ function createDayActions(save: Save, clock: Clock): DayActions {
     fill: (statuses) =>
       edit(`logged as ${tallyText(statuses)}`, (services) => fillDays(services, statuses)),
     takeLeave: (dates, entries) =>
-      edit('set as leave', (services) => takeLeave(services, dates, entries), true),
+      edit('set as leave', (services) => takeLeave(services, dates, entries), tripRemark),
     answerCheckIn: (date, status) =>
       edit(`logged as ${KIND_NAMES[status]}`, (services) => answerCheckIn(services, date, status)),
     saveOtherHalf: ({ date, status }, otherHalf) =>
@@ -100,7 +107,7 @@ function createDayActions(save: Save, clock: Clock): DayActions {
       edit(
         PLAN_OUTCOMES[plannedStatus],
         (services) => planDays(services, dates, plannedStatus),
-        plannedStatus !== 'office',
+        plannedStatus === 'office' ? undefined : tripRemark,
       ),
     planForTarget: () =>
       edit('planned', (services) => planDays(services, readDatesToPlan(services), 'office')),
