@@ -2,7 +2,7 @@ import { commit } from './commit';
 import type { Services } from './services';
 import { shareOf, toDates, type CalendarDay } from '../core/attendance/calendar';
 import { assertAllowed, type SkipReason } from '../core/attendance/dayRules';
-import { passesLimit, type HomeDayUse } from '../core/attendance/homeDayLimit';
+import type { HomeDayUse } from '../core/attendance/homeDayLimit';
 import type { Status } from '../core/attendance/types';
 import type { Settings } from '../core/settings/settings';
 import { readClock, type Moment } from '../core/time/clock';
@@ -10,7 +10,7 @@ import { yearOf, type Day } from '../core/time/days';
 import type { Database } from '../db/database';
 import { deleteDays, restoreDays } from '../db/dayRows';
 import { readDates } from '../db/days';
-import { readHomeDayUse } from '../db/homeDays';
+import { readOverLimit } from '../db/homeDays';
 import { markOverruled } from '../db/overruledDays';
 import { readSettings } from '../db/settings';
 
@@ -39,7 +39,7 @@ function findOverLimit(
   if (limit === null) return undefined;
   const added = homeDays.filter((day) => shareOf(day, 'wfh') === 0);
   const years = [...new Set(toDates(added).map(yearOf))];
-  return years.map((year) => readHomeDayUse(db, year, limit, today)).find(passesLimit);
+  return years.map((year) => readOverLimit(db, year, limit, today)).find(Boolean);
 }
 
 /** One transaction with one undo. It skips forbidden days, and refuses if that is all of them. */

@@ -9,14 +9,16 @@ import type { Services } from '../actions/services';
 import { saveSettings } from '../actions/settings';
 import { toDates, type CalendarDay } from '../core/attendance/calendar';
 import { daysBeforeFirstEntry, missedDays } from '../core/attendance/catchUp';
+import { homeDayUse, type HomeDayUse } from '../core/attendance/homeDayLimit';
 import type { DayStatus } from '../core/attendance/types';
 import { usualStatuses, workedUsualDays } from '../core/attendance/usualDays';
 import type { Standing } from '../core/targets/standing';
 import { readClock } from '../core/time/clock';
-import { monthOf, shiftDay, shiftMonth, type Day } from '../core/time/days';
+import { monthOf, shiftDay, shiftMonth, yearOf, type Day } from '../core/time/days';
 import { joinRanges, monthRange, rangeAround, sliceDays } from '../core/time/ranges';
 import { weekAround } from '../core/time/weeks';
 import { choosePrompt, type Prompt } from '../core/today/prompts';
+import { readHomeDays } from '../db/homeDays';
 import { readSettings } from '../db/settings';
 
 export type CatchUpData = {
@@ -34,6 +36,8 @@ export type TodayData = {
   catchUp: CatchUpData | null;
   /** The running period's unlogged days from before the first entry. */
   earlierDates: Day[];
+  /** This year's. Null while there is no limit. */
+  homeDays: HomeDayUse | null;
 };
 
 function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null): TodayData {
@@ -42,7 +46,10 @@ function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null):
   const week = rangeAround(weekAround(date, readLocale().firstWeekday));
   // Last month is read too, for catching up.
   const months = monthRange(shiftMonth(monthOf(date), -1), monthOf(date));
-  const standing = readStanding(db, date, joinRanges([months, week]), settings);
+  const limit = settings.homeDayLimit;
+  const homeDays = limit === null ? null : readHomeDays(db, yearOf(date), limit, date);
+  const homePlans = rangeAround([date, ...(homeDays?.planDates ?? [])]);
+  const standing = readStanding(db, date, joinRanges([months, week, homePlans]), settings);
   const { days, firstEntry } = standing;
 
   const today = days.find((day) => day.date === date);
@@ -61,6 +68,7 @@ function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null):
     week: sliceDays(days, week),
     catchUp: asked ? { date: asked.date, missed: toDates(missed), asUsual } : null,
     earlierDates: toDates(daysBeforeFirstEntry(sliceDays(days, standing.range), bounds)),
+    homeDays: homeDays && homeDayUse(homeDays, days),
   };
 }
 

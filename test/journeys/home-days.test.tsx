@@ -54,6 +54,12 @@ test('a plan that passes the limit is saved, with a warning', async () => {
   expect(rowsOf(phone, 'plans')).toHaveLength(2);
 });
 
+test('Today counts a WFH plan that is months ahead', async () => {
+  await openApp({ ...limitedWith(29), plans: [planOn('2026-12-31', 'wfh')] });
+
+  expect(text('29 of 34 home days used · 1 planned')).toBeOnTheScreen();
+});
+
 test('half a day at home warns too', async () => {
   await openApp(limitedWith(34));
 

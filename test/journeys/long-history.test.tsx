@@ -48,6 +48,21 @@ test('logging a planned day under a prompt runs at most 20 statements', async ()
   expect(phone.sqlite.statements.length).toBeLessThanOrEqual(20);
 });
 
+test('a limit on home days adds two statements to a WFH tap: its warning and its line', async () => {
+  async function statementsWith(homeDayLimit: number | null) {
+    const phone = await openApp({
+      settings: { homeDayLimit },
+      plans: [planOn('2026-12-01', 'wfh')],
+    });
+    phone.sqlite.statements = [];
+    await tap('WFH');
+    await kill(phone);
+    return phone.sqlite.statements.length;
+  }
+
+  expect(await statementsWith(34)).toBe((await statementsWith(null)) + 2);
+});
+
 test('a year’s report reads as many rows with ten years as with one', async () => {
   async function rowsRead(months: number) {
     const phone = await createPhone();

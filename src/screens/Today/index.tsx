@@ -21,7 +21,7 @@ export default function TodayScreen(): ReactElement {
   const prompt = usePrompt(query.data);
   if (!query.data) return <Screen title="Today" query={query} />;
 
-  const { today, week, standing, catchUp, earlierDates } = query.data;
+  const { today, week, standing, catchUp, earlierDates, homeDays } = query.data;
   return (
     <Screen
       title={dayTitle(today.date, locale)}
@@ -32,7 +32,7 @@ export default function TodayScreen(): ReactElement {
         <StatusBanner today={today} />
         {prompt && <TodayPrompt prompt={prompt} catchUp={catchUp} earlierDates={earlierDates} />}
         <BadgeCard standing={standing} advice={adviceUnder(prompt, standing, locale)} />
-        <HomeDaysLine />
+        {homeDays && <HomeDaysLine homeDays={homeDays} />}
         <WeekCard week={week} today={today.date} />
       </View>
     </Screen>
