@@ -5,7 +5,13 @@ import { isBlocked, WEEKEND_MESSAGE } from '../core/attendance/dayRules';
 import type { Day } from '../core/time/days';
 import { useSnackbarStore } from '../state/stores';
 
-type OpenDay = { day: CalendarDay | null; open: (day: CalendarDay) => void; close: () => void };
+type OpenDay = {
+  day: CalendarDay | null;
+  /** The first of the days after it that was missed. */
+  nextUnlogged: CalendarDay | null;
+  open: (day: CalendarDay) => void;
+  close: () => void;
+};
 
 /** Which of the days has its sheet open. A weekend with no note to show only gets a message. */
 export function useOpenDay(days: CalendarDay[], datesWithNotes: Day[] | null): OpenDay {
@@ -22,5 +28,7 @@ export function useOpenDay(days: CalendarDay[], datesWithNotes: Day[] | null): O
   );
   // The sheet stays, with what was typed in it, even if midnight takes its day off the screen.
   const day = days.find(({ date }) => date === opened?.date) ?? opened;
-  return { day, open, close: () => setOpened(null) };
+  const nextUnlogged =
+    (day && days.find(({ date, kind }) => date > day.date && kind === 'unlogged')) ?? null;
+  return { day, nextUnlogged, open, close: () => setOpened(null) };
 }

@@ -23,6 +23,16 @@ test('a status, a kind and a note take one opening of the sheet', async () => {
   expect(control('Monday 14 September, Office (Travel), has a note')).toBeOnTheScreen();
 });
 
+test('a typed note stays with its day when the sheet moves on', async () => {
+  const phone = await openApp(mondayAs('office'));
+  await tap(MONDAY);
+  await type('Note', 'Leeds');
+
+  await tap('Next: Tue 15 Sep', 'WFH');
+
+  expect(rowsOf(phone, 'entries')).toMatchObject([{ note: 'Leeds' }, { note: null }]);
+});
+
 test('a kind can be tapped off again', async () => {
   const phone = await openApp(mondayAs('leave', { kind: 'sick' }));
 

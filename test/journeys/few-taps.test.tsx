@@ -49,6 +49,14 @@ test('filling five missed days of mixed status takes 5 taps', async () => {
   ]);
 });
 
+test('logging missed days from their sheet takes 2 taps a day', async () => {
+  const phone = await openApp();
+
+  await tap(/^Monday 14 September/, 'WFH', 'Next: Tue 15 Sep', 'Office');
+
+  expect(loggedDays(phone)).toEqual(['09-14 wfh', '09-15 office']);
+});
+
 test('once usual days are chosen, planning each new month takes 0 taps', async () => {
   const phone = await openApp({ targets: [targetFrom('2026-09-01', 'days', 12)] });
   await tap('Calendar', 'Set your usual office days', 'Tuesday', 'Wednesday', 'Thursday', 'Back');

@@ -17,6 +17,7 @@ import { isPlanOffered, whyNotSetStatus } from '../../core/attendance/dayRules';
 import type { Day } from '../../core/time/days';
 import { dayTitle } from '../../core/wording/dates';
 import { dayStatusText } from '../../core/wording/days';
+import { useAnnouncedChange } from '../../hooks/useAnnouncement';
 import { useReturnOnNewDay } from '../../hooks/useReturnOnNewDay';
 import { useDayActions } from '../../state/days';
 import { useLocale } from '../../state/stores';
@@ -26,15 +27,25 @@ import { Field } from '../UI/forms/Field';
 import { IconText } from '../UI/IconText';
 import { Sheet } from '../UI/overlays/Sheet';
 
-type Props = { day: CalendarDay; today: Day; onClose: () => void };
+type Props = {
+  day: CalendarDay;
+  today: Day;
+  /** A missed day that the sheet can move on to. */
+  next: CalendarDay | null;
+  onOpen: (day: CalendarDay) => void;
+  onClose: () => void;
+};
 
-export function DaySheet({ day, today, onClose }: Props): ReactElement {
+export function DaySheet({ day, today, next, onOpen, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
   const edits = useDayActions();
   const fields = useDayFields(day);
   const holidayName = useHolidayName();
   const [isNamingHoliday, setNamingHoliday] = useState(false);
+
+  const title = dayTitle(day.date, locale);
+  useAnnouncedChange(title);
 
   const status = dayStatusText(day, day.date === today);
   const canLog = whyNotSetStatus(day, today) === null;
@@ -60,6 +71,12 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
     closeIf(day.entry !== undefined || fields.save());
   }
 
+  function handleMoveTo(other: CalendarDay): void {
+    if (!fields.save()) return;
+    fields.reset();
+    onOpen(other);
+  }
+
   function handleHolidayDone(): void {
     setNamingHoliday(false);
     if (fields.save()) onClose();
@@ -71,7 +88,7 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
 
   return (
     <Sheet
-      title={dayTitle(day.date, locale)}
+      title={title}
       subtitle={day.entry?.source === 'auto' ? `${status} · detected automatically` : status}
       onClose={handleClose}
     >
@@ -97,7 +114,19 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
           onPress={() => closeIf(fields.discardUnsaved())}
         />
       )}
-      {day.entry && <Button label="Done" onPress={handleClose} />}
+      {day.entry && (
+        <View style={styles.finish}>
+          {next && !isNamingHoliday && (
+            <Button
+              label={`Next: ${dayTitle(next.date, locale, 'abbreviated')}`}
+              look="dashed"
+              onPress={() => handleMoveTo(next)}
+              style={styles.finishButton}
+            />
+          )}
+          <Button label="Done" onPress={handleClose} style={styles.finishButton} />
+        </View>
+      )}
       {day.kind === 'dayOff' && !canLog && (
         <IconText icon="moon" text="If you work this day after all, log it when it comes." />
       )}
@@ -156,6 +185,8 @@ export function DaySheet({ day, today, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  finish: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  finishButton: { flexGrow: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -68,7 +68,15 @@ export function MonthCard({
         ))}
       </Swipeable>
       <Legend days={days} />
-      {sheet.day && <DaySheet day={sheet.day} today={today} onClose={sheet.close} />}
+      {sheet.day && (
+        <DaySheet
+          day={sheet.day}
+          today={today}
+          next={sheet.nextUnlogged}
+          onOpen={sheet.open}
+          onClose={sheet.close}
+        />
+      )}
     </Card>
   );
 }

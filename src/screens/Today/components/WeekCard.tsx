@@ -23,7 +23,15 @@ export function WeekCard({ week, today }: { week: CalendarDay[]; today: Day }): 
     <Card style={styles.card}>
       <WeekdayHeadings />
       <WeekRow days={week} today={today} datesWithNotes={datesWithNotes} onPress={sheet.open} />
-      {sheet.day && <LazyDaySheet day={sheet.day} today={today} onClose={sheet.close} />}
+      {sheet.day && (
+        <LazyDaySheet
+          day={sheet.day}
+          today={today}
+          next={sheet.nextUnlogged}
+          onOpen={sheet.open}
+          onClose={sheet.close}
+        />
+      )}
     </Card>
   );
 }
