@@ -22,6 +22,16 @@ test('3 days a week is not met by 3 days earlier in the month', async () => {
   expect(text('You can stay home 1 more day')).toBeOnTheScreen();
 });
 
+test('a week of leave that counts is not called office days', async () => {
+  await openApp({
+    targets: [targetFrom('2026-09-14', 'days', 3, { ...WEEKLY, timeOffCounts: true })],
+    plans: plansFor('2026-09-14', '2026-09-18', 'leave'),
+  });
+
+  expect(control(/^This week: 5 of 3 counted days/)).toBeOnTheScreen();
+  expect(text('counted days')).toBeOnTheScreen();
+});
+
 test('39 days a quarter from February is met by 40 from August to October', async () => {
   const entries = [...threeAWeek('2026-08-01', '2026-10-29'), entryOn('2026-10-30', 'office')];
   await openApp({ entries }, { now: '2026-10-30T17:00Z' });
@@ -76,7 +86,7 @@ describe('3 a week over the best 8 of 12', () => {
 
     await tap(/^January: /, COUNTED_OVER, 'Rolling', '3', 'Count only the best', 'Save target');
 
-    expect(control(/^Best 8 of 12: 24 of 24 office days/)).toBeOnTheScreen();
+    expect(control(/^Best 8 of 12: 24 of 24 counted days/)).toBeOnTheScreen();
     expect(text('Target met')).toBeOnTheScreen();
     expect(text('Be back by Wed 3 Feb at the latest')).toBeOnTheScreen();
   });

@@ -4,22 +4,21 @@ import { shareText } from './figures';
 import { rangeTitle } from './period';
 import type { Report } from './types';
 import { isOnTrack, type JudgedPeriod, type TargetResult } from '../targets/judge';
-import { periodCount } from '../targets/score';
 import type { Locale } from '../time/locale';
 import { countOf } from '../wording/amounts';
-import { intervalNoun, periodsMetText, ruleText, verdictText } from '../wording/targets';
+import {
+  countedNoun,
+  intervalNoun,
+  periodsMetText,
+  ruleText,
+  verdictText,
+} from '../wording/targets';
 
 function rulesText(periods: JudgedPeriod[]): string {
   const rules = periods
     .map(({ target }) => ruleText(target))
     .filter((rule, index, all) => rule !== all[index - 1]);
   return rules.length > 2 ? 'Under a target that changed' : rules.join(', then ');
-}
-
-/** What a target counts, which may be more or fewer than the office days. */
-export function countedNoun(periods: JudgedPeriod[]): string {
-  const differs = periods.some((period) => period.done !== periodCount(period, 'office'));
-  return differs ? 'counted day' : 'office day';
 }
 
 /** "met, with 9 office days against 8 required" */

@@ -1,18 +1,19 @@
-import { countedNoun, scoreText } from './headline';
+import { scoreText } from './headline';
 import { isMonthByMonth } from './monthTable';
 import { rangeTitle } from './period';
 import type { Report } from './types';
 import { leaveShortfall } from '../targets/advice';
-import type { JudgedPeriod } from '../targets/judge';
+import { officeDaysNeeded, type JudgedPeriod } from '../targets/judge';
 import { periodCount } from '../targets/score';
 import { shiftDay } from '../time/days';
 import type { Locale } from '../time/locale';
 import type { DayRange } from '../time/ranges';
 import { countOf, listText } from '../wording/amounts';
+import { countedNoun } from '../wording/targets';
 
 /** How one period's requirement comes about, and what is left to do. */
 function oneResultRemarks(period: JudgedPeriod): (string | false)[] {
-  const { target, required, counted, verdict, stillNeeded } = period;
+  const { target, required, counted, verdict } = period;
   if (period.isCutShort) return [];
   const days = countOf(periodCount(period, 'countedDays'), 'working day');
   const daysLeft = countOf(periodCount(period, 'daysLeft'), 'working day');
@@ -20,7 +21,7 @@ function oneResultRemarks(period: JudgedPeriod): (string | false)[] {
   return [
     target.type === 'percent' && `Required: ${target.value}% of ${days} not on leave, rounded up.`,
     isCapped && 'The target is capped at the working days.',
-    verdict === 'inProgress' && `${stillNeeded} more needed, ${daysLeft} left.`,
+    verdict === 'inProgress' && `${officeDaysNeeded(period)} more needed, ${daysLeft} left.`,
   ];
 }
 

@@ -1,4 +1,4 @@
-import { adviceFor } from './advice';
+import { adviceFor, tripVerdict } from './advice';
 import { BEST_8_OF_12, targetFrom, WEEKLY } from '../../../dev/sample/targets';
 import { entriesOn, entryOn, planOn, weekdaysOf } from '../../../test/helpers/records';
 import { plansFor, standingWith } from '../../../test/helpers/targets';
@@ -109,4 +109,42 @@ test('a period that is cut short gets no advice', () => {
     'Your target changes on 21 Sep',
     undefined,
   ]);
+});
+
+describe('best 2 of 3 weeks at 3, after a week of 3 and a week of 2', () => {
+  // This week counts only once it has more than 2, so 5 of 6 takes 3 office days.
+  const records = {
+    targets: [targetFrom('2026-08-31', 'days', 3, { ...BEST_8_OF_12, length: 3, best: 2 })],
+    entries: [
+      entryOn('2026-08-31', 'wfh'),
+      ...entriesOn('2026-09', [1, 2, 3, 8, 9], 'office'),
+      ...entriesOn('2026-09', [4, 7, 10, 11], 'wfh'),
+    ],
+  };
+
+  test('asks for the office days that would really meet it', () => {
+    expect(advise('2026-09-14', null, records)).toEqual([
+      '3 more office days needed',
+      'Be back by Wed 16 Sep at the latest',
+      'Plan 3 days to be on track.',
+    ]);
+  });
+
+  test('counts a plan that adds nothing yet', () => {
+    expect(advise('2026-09-14', null, { ...records, plans: [planOn('2026-09-15')] })).toContain(
+      '1 planned. Plan 2 more to be on track.',
+    );
+  });
+});
+
+test.each([
+  ['2026-09-22', 'Your target holds again from 21 Sep'],
+  ['2026-09-23', 'These plans fall short in the week to 27 Sep'],
+])('with this week already lost, a trip from Monday to %s is still judged', (last, verdict) => {
+  const targets = [targetFrom('2026-09-14', 'days', 3, WEEKLY)];
+  const plans = plansFor('2026-09-21', last, 'wfh');
+
+  expect(tripVerdict(standingWith({ targets, plans }, '2026-09-18'), { dayFirst: true })).toBe(
+    verdict,
+  );
 });

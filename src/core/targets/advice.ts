@@ -1,4 +1,4 @@
-import { isOnTrack, wouldBeMet, type JudgedPeriod } from './judge';
+import { canBeMet, officeDaysNeeded, wouldBeMet, type JudgedPeriod } from './judge';
 import type { Standing } from './standing';
 import type { DayCounts } from '../attendance/counts';
 import { shiftDay, type Day } from '../time/days';
@@ -33,17 +33,19 @@ function daysLeftText({ daysLeft }: DayCounts): string {
   return `${countOf(daysLeft, 'working day')} left`;
 }
 
-function neededText({ stillNeeded }: JudgedPeriod): string {
-  return stillNeeded === 0 ? 'Target met' : `${countOf(stillNeeded, 'more office day')} needed`;
+function neededText(period: JudgedPeriod): string {
+  const needed = officeDaysNeeded(period);
+  return needed === 0 ? 'Target met' : `${countOf(needed, 'more office day')} needed`;
 }
 
-function planningStep(period: JudgedPeriod, today: Day): NextStep | null {
-  const { planned, stillNeeded } = period;
-  if (stillNeeded === 0) return null;
+function planningStep({ today, counts }: Standing, period: JudgedPeriod): NextStep | null {
+  if (period.verdict === 'met') return null;
+  const planned = counts.plannedOffice;
+  const toPlan = Math.ceil(officeDaysNeeded(period, (each) => each.counts.plannedOffice));
 
-  let label = `${planned} planned. Plan ${Math.ceil(stillNeeded - planned)} more to be on track.`;
-  if (planned === 0) label = `Plan ${countOf(Math.ceil(stillNeeded), 'day')} to be on track.`;
-  if (isOnTrack(period)) label = `On track with ${planned} planned.`;
+  let label = `${planned} planned. Plan ${toPlan} more to be on track.`;
+  if (planned === 0) label = `Plan ${countOf(toPlan, 'day')} to be on track.`;
+  if (toPlan === 0) label = `On track with ${planned} planned.`;
   return { label, leadsTo: 'calendar', day: today };
 }
 
@@ -92,7 +94,8 @@ function shortfallAdvice(
   }
   return {
     headline: 'Target out of reach',
-    detail: leaveShortfall(period) ?? `${period.stillNeeded} more needed, ${daysLeftText(counts)}`,
+    detail:
+      leaveShortfall(period) ?? `${officeDaysNeeded(period)} more needed, ${daysLeftText(counts)}`,
     nextStep: {
       label: `Change this ${intervalNoun(period.target)}’s target`,
       leadsTo: 'targets',
@@ -122,7 +125,7 @@ export function adviceFor(standing: Standing, locale: Locale): Advice {
   return {
     headline: neededText(period),
     detail: timeAtHomeText(standing, period, locale),
-    nextStep: planningStep(period, today),
+    nextStep: planningStep(standing, period),
   };
 }
 
@@ -135,13 +138,18 @@ export function provisionalAdvice(period: JudgedPeriod): Advice {
   };
 }
 
-/** What to say when time away from the office has just been planned. Null with no target. */
-export function tripVerdict(standing: Standing, locale: Locale): string | null {
-  const { period, firstShortfall } = standing;
-  if (!firstShortfall) return period && 'Your target still holds';
-  // A running period that no plan could save is not the trip's doing.
-  const isLostAnyway =
-    firstShortfall === period &&
+/** What to say when time away from the office has just been planned. Null if nothing is at stake. */
+export function tripVerdict({ checkedPeriods }: Standing, locale: Locale): string | null {
+  // A period that no plan could save is not the trip's doing.
+  const isLostAnyway = (period: JudgedPeriod): boolean =>
     !wouldBeMet(period, ({ counts }) => counts.daysLeft + counts.bookedLeave);
-  return isLostAnyway ? null : shortfallText(firstShortfall, locale);
+
+  const failed = checkedPeriods.find((period) => !canBeMet(period) && !isLostAnyway(period));
+  if (failed) return shortfallText(failed, locale);
+
+  const firstSafe = checkedPeriods[checkedPeriods.findLastIndex(isLostAnyway) + 1];
+  if (!firstSafe) return null;
+  return firstSafe === checkedPeriods[0]
+    ? 'Your target still holds'
+    : `Your target holds again from ${dayAndMonth(firstSafe.interval.first, locale, 'abbreviated')}`;
 }

@@ -75,3 +75,17 @@ export function canBeMet(period: JudgedPeriod): boolean {
 export function isOnTrack(period: JudgedPeriod): boolean {
   return wouldBeMet(period, ({ counts }) => counts.plannedOffice);
 }
+
+/**
+ * How many more office days its last week or month needs, on top of the extra ones. That is more
+ * than is missing if the week must first outrank another, or if time off has already lifted it.
+ */
+export function officeDaysNeeded(period: JudgedPeriod, extra: ExtraOfficeDays = () => 0): number {
+  const isEnough = (days: number): boolean =>
+    wouldBeMet(period, (each) => extra(each) + (each.last === period.range.last ? days : 0));
+
+  const { done, required } = scorePeriod(period, extra);
+  let needed = Math.max(0, required - done);
+  while (!isEnough(needed)) needed += 0.5;
+  return needed;
+}

@@ -18,7 +18,9 @@ export type Standing = {
   /** The days of the running period or, with no target, of this month. */
   range: DayRange;
   counts: DayCounts;
-  /** The first period, up to the last plan, that fails even if every available day is an office day. */
+  /** The periods that get a verdict, from today's to the first that holds the last plan. */
+  checkedPeriods: JudgedPeriod[];
+  /** The first of those that fails even if every available day is an office day. */
   firstShortfall: JudgedPeriod | null;
   /** Under a rolling target, the first available day that can't be spent at home. */
   backBy: Day | null;
@@ -61,10 +63,10 @@ export function standingOf({ today, days, periods }: Attendance, lastPlan: Day |
   const range = period?.range ?? monthRange(monthOf(today));
 
   const checkedUntil = lastPlan !== null && lastPlan > today ? lastPlan : today;
-  const firstShortfall =
-    coming.find(
-      (each) => each.interval.first <= checkedUntil && !each.isCutShort && !canBeMet(each),
-    ) ?? null;
+  const checkedPeriods = coming.filter(
+    ({ interval, isCutShort }) => interval.first <= checkedUntil && !isCutShort,
+  );
+  const firstShortfall = checkedPeriods.find((each) => !canBeMet(each)) ?? null;
 
   const backBy =
     period?.target.rolling && !firstShortfall
@@ -79,6 +81,7 @@ export function standingOf({ today, days, periods }: Attendance, lastPlan: Day |
     period,
     range,
     counts: countDays(sliceDays(days, range)),
+    checkedPeriods,
     firstShortfall,
     backBy,
   };

@@ -1,6 +1,5 @@
 import { dayAndMonth } from './dates';
 import type { OfficeShare } from '../attendance/share';
-import type { Summary } from '../targets/summary';
 import type { Locale } from '../time/locale';
 
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
@@ -15,13 +14,6 @@ export function percentText(percent: number | null): string {
 export function shareQualifier({ isPartial, since }: OfficeShare, locale: Locale): string | null {
   if (since) return `since ${dayAndMonth(since, locale, 'abbreviated')}`;
   return isPartial ? 'so far' : null;
-}
-
-/** "6 of 10 office days", or "6 office days" with no target. */
-export function officeDaysText({ counts, total }: Pick<Summary, 'counts' | 'total'>): string {
-  return total
-    ? `${total.done} of ${countOf(total.required, 'office day')}`
-    : countOf(counts.office, 'office day');
 }
 
 /** "a, b and c" */

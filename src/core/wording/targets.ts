@@ -1,7 +1,9 @@
 import { countOf } from './amounts';
 import { dayAndMonth, dayRangeText, fullRangeText, monthName, monthTitle } from './dates';
+import type { DayCounts } from '../attendance/counts';
 import type { JudgedPeriod, TargetResult } from '../targets/judge';
 import type { TargetPeriod } from '../targets/periods';
+import { periodCount } from '../targets/score';
 import type { Target, TargetAmount, TargetRule, TargetSchedule } from '../targets/types';
 import { monthOf, yearOf, type Day } from '../time/days';
 import type { Locale } from '../time/locale';
@@ -101,4 +103,17 @@ export function periodsMetText(periods: JudgedPeriod[]): { count: string; words:
 export function resultText(result: (TargetResult & { isCutShort?: boolean }) | null): string {
   if (!result || result.verdict) return verdictText(result);
   return result.isCutShort ? 'Cut short' : 'Not begun';
+}
+
+/** What a target counts, which may be more or fewer than the office days. */
+export function countedNoun(periods: JudgedPeriod[]): string {
+  const differs = periods.some((period) => period.done !== periodCount(period, 'office'));
+  return differs ? 'counted day' : 'office day';
+}
+
+/** "6 of 10 office days", "5 of 3 counted days", or "6 office days" with no target. */
+export function progressText(period: JudgedPeriod | null, { office }: DayCounts): string {
+  return period
+    ? `${period.done} of ${countOf(period.required, countedNoun([period]))}`
+    : countOf(office, 'office day');
 }

@@ -9,9 +9,8 @@ import type { MonthOverview } from '../../../core/targets/monthOverview';
 import { progressOf } from '../../../core/targets/progress';
 import { isMonthly } from '../../../core/targets/types';
 import { monthOf } from '../../../core/time/days';
-import { officeDaysText } from '../../../core/wording/amounts';
 import { dayAndMonth, monthName } from '../../../core/wording/dates';
-import { periodName } from '../../../core/wording/targets';
+import { progressText, periodName } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
 export function MonthSummary({ overview }: { overview: MonthOverview }): ReactElement {
@@ -20,7 +19,7 @@ export function MonthSummary({ overview }: { overview: MonthOverview }): ReactEl
   const monthText = month === monthOf(today) ? 'Month so far' : monthName(month);
   const title = period && !isMonthly(period.target) ? periodName(period, today, locale) : monthText;
   return (
-    <Card title={title} aside={officeDaysText({ counts, total: period })}>
+    <Card title={title} aside={progressText(period, counts)}>
       {period && <TargetPips progress={progressOf(period)} />}
       <Counts
         counts={[

@@ -12,9 +12,8 @@ import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Advice } from '../../../core/targets/advice';
 import type { Standing } from '../../../core/targets/standing';
-import { officeDaysText } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
-import { periodName, targetText } from '../../../core/wording/targets';
+import { progressText, periodName, targetText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 import { RADIUS } from '../../../theme/tokens';
 import { useIsShortScreen } from '../useIsShortScreen';
@@ -46,9 +45,8 @@ export function BadgeCard({ standing, advice }: Props): ReactElement {
   const fullRing = height < 900 ? 148 : 192;
 
   const name = period ? periodName(period, today, locale) : monthName(today);
-  const planned = period?.planned ?? counts.plannedOffice;
   const targetLine = period ? `Target ${targetText(period.target)}` : 'No target';
-  const spoken = `${name}: ${officeDaysText({ counts, total: period })}, ${planned} planned. ${targetLine}`;
+  const spoken = `${name}: ${progressText(period, counts)}, ${counts.plannedOffice} planned. ${targetLine}`;
 
   return (
     <Card style={styles.card}>

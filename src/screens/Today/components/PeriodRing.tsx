@@ -5,6 +5,7 @@ import { ProgressRing } from '../../../components/UI/feedback/ProgressRing';
 import { Text } from '../../../components/UI/Text';
 import { ringShares } from '../../../core/targets/progress';
 import type { Standing } from '../../../core/targets/standing';
+import { countedNoun } from '../../../core/wording/targets';
 import { TYPE } from '../../../theme/tokens';
 
 /** A smaller ring has no room for the goal beside the number. */
@@ -13,7 +14,7 @@ const FULL_SIZE = 148;
 export function PeriodRing({ standing, size }: { standing: Standing; size: number }): ReactElement {
   const { period, counts } = standing;
   const done = period?.done ?? counts.office;
-  const noun = (period?.required ?? done) === 1 ? 'day' : 'days';
+  const plural = (period?.required ?? done) === 1 ? '' : 's';
   const ring = {
     ...ringShares(period, counts),
     size,
@@ -27,7 +28,7 @@ export function PeriodRing({ standing, size }: { standing: Standing; size: numbe
           {done}
         </Text>
         <Text variant="caption" tone="muted" strong tight>
-          {period ? `of ${period.required}` : noun}
+          {period ? `of ${period.required}` : `day${plural}`}
         </Text>
       </ProgressRing>
     );
@@ -43,7 +44,7 @@ export function PeriodRing({ standing, size }: { standing: Standing; size: numbe
         )}
       </Text>
       <Text variant="caption" tone="muted" tight>
-        office {noun}
+        {countedNoun(period ? [period] : []) + plural}
       </Text>
     </ProgressRing>
   );
