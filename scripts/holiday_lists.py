@@ -18,6 +18,9 @@ LINE_LIMIT = 120  # The longest name that a backup takes.
 # The package's Hindu calendar ends here, and part of Nepal's sooner. Later years lack those days.
 LAST_YEAR = 2035
 LAST_FULL_YEAR = {"NP": 2032}
+# The package has none of Bangladesh's lunar holidays, not even Eid. A list that looks whole and
+# isn't would give wrong targets, so the country gets none.
+NOT_COVERED = {"BD"}
 # The package computes these festivals for the years after its release, and doesn't say so. A
 # government may announce another day.
 LAST_ANNOUNCED_YEAR = 2026
@@ -25,6 +28,9 @@ COMPUTED_FESTIVAL = re.compile(r"\b(Deepavali|Di[vw]ali|Holi|Thaipusam)\b")
 
 # Swedish law treats its three "de facto" eves as public holidays.
 PUBLIC_CATEGORIES = {"public", "de_facto"}
+# Offices there close on the general holidays, which the package files as optional. Its public days
+# are only the legal minimum among them.
+GENERAL_HOLIDAYS = {"HK": {"optional"}, "MO": {"optional"}}
 NOT_OFFERED = {"armed_forces", "half_day", "school", "unofficial", "workday"}
 # Holi is a gazetted holiday, which the package files as optional.
 ALSO_PUBLIC = {("IN", "Holi"), ("IN", "Holi (estimated)")}
@@ -89,7 +95,8 @@ def lists_of(country, region, years):
     offered = days_in(country, region, years, categories)
     # Few employers observe a US state's own days, so only the federal ones count as public.
     public_region = None if country == "US" else region
-    public = days_in(country, public_region, years, categories & PUBLIC_CATEGORIES)
+    public_categories = GENERAL_HOLIDAYS.get(country, categories & PUBLIC_CATEGORIES)
+    public = days_in(country, public_region, years, public_categories)
     public |= {(day, name) for day, name in offered if (country, name) in ALSO_PUBLIC}
     taken = {day for day, _ in public}
     optional = {(day, name) for day, name in offered if day not in taken}
@@ -118,6 +125,11 @@ def without_empty(fields):
 
 def country_of(code, class_name):
     source = getattr(holidays, class_name)()
+    name = re.match(r"(.*) holidays", source.__doc__)[1]
+    country_names = names_of(code, [name, *NAMES["countryAliases"].get(code, [])])
+    if code in NOT_COVERED:
+        return {**without_empty(country_names), "regions": {}}
+
     last_year = min(source.end_year, LAST_FULL_YEAR.get(code, LAST_YEAR))
     years = [max(source.start_year, EPOCH.year), last_year]
     national = lists_of(code, None, years)
@@ -130,17 +142,16 @@ def country_of(code, class_name):
         regions[region_code(region)] = without_empty(names_of(f"{code}-{region}", names) | changes)
     regions_differ = any(kind in region for region in regions.values() for kind in national)
 
-    name = re.match(r"(.*) holidays", source.__doc__)[1]
     return {
-        **without_empty(names_of(code, [name, *NAMES["countryAliases"].get(code, [])]) | national),
+        **without_empty(country_names | national),
         "years": years,
         "regions": regions if regions_differ else {},
     }
 
 
 countries = {code: country_of(code, class_name) for class_name, code, *_ in COUNTRIES.values()}
-with_holidays = {code: country for code, country in countries.items() if "public" in country}
-data = {"countries": with_holidays, "series": list(series)}
+offered = {code: each for code, each in countries.items() if "public" in each or code in NOT_COVERED}
+data = {"countries": offered, "series": list(series)}
 
 folder = Path("src/assets/data")
 text = json.dumps(data, ensure_ascii=False, separators=(",", ":"))

@@ -27,6 +27,8 @@ test.each([
   ['US-CA', '2027-10-11', 'Columbus Day'],
   ['KR', '2027-08-16', 'Liberation Day (observed)'],
   ['SE', '2027-06-25', 'Midsummer Eve'],
+  ['HK', '2027-03-26', 'Good Friday'],
+  ['MO', '2026-12-25', 'Christmas Day'],
 ])('in %s, %s is the public holiday %s', (code, date, name) => {
   expect(listedOn(code, date)).toEqual([{ date, name, isPublic: true }]);
 });
@@ -58,8 +60,14 @@ test('India’s list ends with the source’s Hindu calendar', () => {
   expect(listedOn('IN', '2036-01-26')).toEqual([]);
 });
 
+test('Bangladesh, whose Eid the source lacks, has no list', () => {
+  expect(coversYear(data, { country: 'BD', region: null }, '2027')).toBe(false);
+  expect(listedOn('BD', '2027-03-26')).toEqual([]);
+});
+
 test('no yearly public holiday stops before its list does', () => {
   const stopped = Object.entries(data.countries).flatMap(([country, { years }]) => {
+    if (!years) return [];
     const namesIn = (first, last = first) =>
       areaHolidays(
         data,

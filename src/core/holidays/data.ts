@@ -10,7 +10,8 @@ type SeriesByName = Record<string, number | null>;
 
 /** A region holds only its differences from its country. */
 type Region = { name: string; aliases?: string[]; public?: SeriesByName; optional?: SeriesByName };
-type Country = Region & { years: [first: number, last: number]; regions: Record<string, Region> };
+/** A country that the source covers in no year has no `years`. */
+type Country = Region & { years?: [first: number, last: number]; regions: Record<string, Region> };
 
 export type HolidayData = {
   countries: Record<string, Country>;
