@@ -35,7 +35,8 @@ function mergeRows(days: FileDay[]): FileDay | null {
 
   const statuses = distinct(days, ({ status, otherHalf }) => [status, otherHalf].sort().join());
   const hours = distinct(days, ({ homeHours }) => homeHours);
-  if (statuses.length > 1 || hours.length > 1) return null;
+  const signs = distinct(days, ({ isNegative }) => (isNegative ? '-' : '+'));
+  if (statuses.length > 1 || hours.length > 1 || signs.length > 1) return null;
   return {
     ...first,
     isRun: days.every(({ isRun }) => isRun),

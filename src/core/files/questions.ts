@@ -4,7 +4,7 @@ export type Option<Value extends string = string> = { value: Value; label: strin
 
 /** Something that the file leaves open. */
 export type Question<Value extends string = string> = {
-  id: 'order' | 'dateColumn' | 'statusColumn' | 'status' | `word:${string}`;
+  id: 'person' | 'order' | 'dateColumn' | 'statusColumn' | 'status' | `word:${string}`;
   text: string;
   options: Option<Value>[];
 };

@@ -23,6 +23,16 @@ test.each([
     calendarOf(`SUMMARY${';a=b'.repeat(1e6)}:Closed`),
     'it is a calendar file that is damaged',
   ],
+  [
+    'two months side by side',
+    'Date,Status,,Date,Status\n2026-03-16,Office,,2026-04-16,WFH',
+    'it has several tables side by side',
+  ],
+  [
+    'a whole company’s days',
+    lines('Employee,Date', ...Array.from({ length: 51 }, (_, id) => `E${id},2026-03-16`)),
+    'it has the days of over 50 people',
+  ],
   ['dates across the top', 'Name,2026-03-16,2026-03-17\nMe,Office,WFH', NO_DATES],
   ['dates as serial numbers', 'Date,Status\n46097,Office', `${NO_DATES} (“46097” is not a date)`],
   ['dates with no year', 'Date,Status\n16 Mar,Office', `${NO_DATES} (“16 Mar” is not a date)`],

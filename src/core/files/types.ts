@@ -12,6 +12,8 @@ export type DayContent = Partial<Pick<DayEntry, 'kind' | 'otherHalf' | 'homeHour
   note?: string;
   /** The file calls it a plan, so it never becomes an entry. */
   isPlan?: boolean;
+  /** Its days or hours are below 0. Beside a row whose are not, it takes that one back. */
+  isNegative?: boolean;
 };
 
 /** A row of a table, or one occurrence of an event. */

@@ -1,4 +1,5 @@
-import { cellOf, columnWith, type Column, type Table } from './columns';
+import { amountsReader, isPartDay } from './amounts';
+import { cellOf, columnWith, type Table } from './columns';
 import type { RowResult } from './halves';
 import { readHours, readMark } from './marks';
 import type { Row } from './rows';
@@ -12,22 +13,9 @@ import { isStatus, type DayContent } from '../types';
 // The columns beside the date and the status.
 const kindOf = dictionary(ENTRY_KINDS.map((kind) => [kind, ENTRY_KIND_NAMES[kind]]));
 
-const MOST_HOURS_IN_HALF_DAY = 5;
-
-/** "Half day", 0.5 or 2.5 days, or 4 hours. */
-function isPartDay(row: Row, amount: Column): boolean {
-  const cell = cellOf(row, amount);
-  if (/half|½/i.test(cell)) return true;
-  if (/half/i.test(amount.heading)) return readMark(cell) !== false;
-
-  const number = parseFloat(cell.replace(',', '.'));
-  const isHours = /hour|hrs|\dh/i.test(`${amount.heading} ${cell}`);
-  return isHours ? number > 0 && number <= MOST_HOURS_IN_HALF_DAY : number % 1 > 0;
-}
-
 export function detailsReader(table: Table): (row: Row, content: DayContent) => RowResult {
   const approval = table.columns.find(holdsApprovals);
-  const amount = columnWith(table, 'amount');
+  const amountsOf = amountsReader(table);
   const type = columnWith(table, 'type');
   const hours = columnWith(table, 'homeHours');
   const notes = columnWith(table, 'note');
@@ -52,9 +40,11 @@ export function detailsReader(table: Table): (row: Row, content: DayContent) => 
   return (row, content) => {
     if (cellOf(row, approval) !== '' && !isApproval(cellOf(row, approval)))
       return { cause: 'notApproved', text: cellOf(row, approval) };
-    if (amount && content.status === 'leave' && !content.otherHalf && isPartDay(row, amount))
-      return { cause: 'partDay', text: cellOf(row, amount) };
     if (!isStatus(content.status)) return { ...content, note: holidayName(row) };
+
+    const amounts = amountsOf(row);
+    const part = amounts.find((amount) => isPartDay(amount, content));
+    if (part) return { cause: 'partDay', text: part.text };
 
     const isAtHome = content.status === 'wfh' || content.otherHalf === 'wfh';
     const hoursCell = isAtHome ? cellOf(row, hours) : '';
@@ -65,6 +55,7 @@ export function detailsReader(table: Table): (row: Row, content: DayContent) => 
       kind: content.kind ?? kindOf(cellOf(row, type)),
       homeHours: content.homeHours ?? readHours(hoursCell),
       note: unescapeFormula(noteOf(row)) || undefined,
+      isNegative: amounts.some(({ value }) => value < 0) || undefined,
     };
   };
 }

@@ -121,6 +121,8 @@ export function layOut(rows: Row[]): Table {
   const [first, ...others] = dateColumns;
   if (!first) throw noDateColumn(cellMeantAsDate(top));
   if (isGrid(body, columns, dateColumns)) throw noDateColumn();
+  if (dateColumns.filter(({ heading }) => heading && heading === first.heading).length > 1)
+    throw new Refusal('it has several tables side by side', 'Paste them one at a time');
   return {
     header,
     body,

@@ -41,11 +41,11 @@ function countsDays(column: Column): boolean {
   return /\bdays\b/i.test(column.heading) && countCells(column, (cell) => Number(cell) > 1) > 0;
 }
 
-function isNamedForStatus(column: Column): boolean {
+export function isNamedForStatus(column: Column): boolean {
   if (countsDays(column)) return false;
   const word = wordKey(statusWord(column));
   // On a timesheet, "In" holds the time at which work began, wherever that was.
-  if (word === 'in' && countCells(column, (cell) => cell.includes(':')) > 0) return false;
+  if (word === 'in' && countCells(column, (cell) => /[:.]\d\d/.test(cell)) > 0) return false;
   return word === 'holiday' || isStatusWord(word);
 }
 

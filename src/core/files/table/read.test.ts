@@ -283,6 +283,12 @@ describe('dates alone', () => {
     expect(questionsOn('Date,In,Out\n2026-03-16,08:52,17:10')).toEqual(['What are these days?']);
   });
 
+  test('nor is one whose times are written with a full stop', () => {
+    const text = 'Date,In,Out,Location\n2026-03-16,9.00,17.30,Home\n2026-03-17,9.00,17.00,';
+
+    expect(daysIn(text)).toEqual(['2026-03-16 wfh']);
+  });
+
   test('a column of unknown words can be chosen as the status', () => {
     expect(questionsOn('Datum;Ort\n16.03.2026;Büro\n17.03.2026;Zuhause', { status: '1' })).toEqual([
       'What does “Büro” mean?',

@@ -1,13 +1,17 @@
 import type { Table } from './columns';
 import { dateRows } from './dateColumns';
 import { detailsReader } from './details';
+import { ownRows } from './people';
 import { chooseStatusReader } from './shapes';
 import type { Locale } from '../../time/locale';
 import type { Ask } from '../questions';
 import type { FileRow, FileRows } from '../types';
 
-/** Undefined while a question about the table's dates or columns is open. */
-export function readTable(table: Table, ask: Ask, locale: Locale): FileRows | undefined {
+/** Undefined while a question about the table's people, dates or columns is open. */
+export function readTable(whole: Table, ask: Ask, locale: Locale): FileRows | undefined {
+  const table = ownRows(whole, ask);
+  if (!table) return undefined;
+
   const dates = dateRows(table, ask, locale);
   const readStatus =
     dates &&
