@@ -67,3 +67,11 @@ test('a year that the source does not cover says so', async () => {
 
   expect(text(/^This list covers 2020 to 2026/)).toBeOnTheScreen();
 });
+
+test('a country that the source does not cover says so', async () => {
+  await openListOf('Bangladesh', 'Bangladesh');
+
+  await tap('Save holidays');
+
+  expect(text(/^Lanyard has no list for this country/)).toBeOnTheScreen();
+});

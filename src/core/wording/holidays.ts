@@ -28,10 +28,15 @@ export function tickHint({ days, removed }: Tick, locale: Locale): string | unde
   return `Removed: ${removed.map((date) => fullDate(date, locale)).join(', ')}`;
 }
 
-/** What to do about a year with no holidays. `covered` is the chosen list's first and last year. */
-export function emptyYearHint(year: string, today: Day, covered?: [number, number]): string {
-  if (!covered) return 'Choose your country’s list, or add days yourself.';
-  const [first, last] = covered;
+/** What to do about a year with no holidays. `years` are the list's first and last. */
+export function emptyYearHint(
+  year: string,
+  today: Day,
+  list: { years?: [number, number] } | null | undefined,
+): string {
+  if (!list) return 'Choose your country’s list, or add days yourself.';
+  if (!list.years) return 'Lanyard has no list for this country. Add days yourself.';
+  const [first, last] = list.years;
   if (Number(year) < first || Number(year) > last)
     return `This list covers ${first} to ${last}. Add other years’ days yourself.`;
   if (year > yearOf(lastStoredDay(today)))

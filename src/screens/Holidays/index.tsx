@@ -49,7 +49,7 @@ export default function HolidaysScreen({ navigation }: StackProps<'Holidays'>): 
         <EmptyState
           icon="flag-outline"
           message={`No holidays in ${year}`}
-          detail={emptyYearHint(year, today, chosen?.years)}
+          detail={emptyYearHint(year, today, chosen)}
         />
       ) : (
         <Group>

@@ -1,6 +1,6 @@
 // The columns in which HR tools say how much of a day a row covers.
-import { isAmountHeading } from './headings';
 import { cellOf, columnWith, type Column, type Table } from './columns';
+import { isAmountHeading } from './headings';
 import { isNamedForStatus, readMark } from './marks';
 import type { Row } from './rows';
 import type { DayContent } from '../types';
