@@ -1,6 +1,7 @@
 import { useSave } from './mutation';
 import { createQueryHook } from './query';
 import { readStanding } from '../actions/attendance';
+import type { Services } from '../actions/services';
 import { changeTarget } from '../actions/targets';
 import type { CalendarDay } from '../core/attendance/calendar';
 import type { TargetChange } from '../core/targets/changes';
@@ -9,6 +10,7 @@ import { shownPeriod, type ShownPeriod } from '../core/targets/shownPeriod';
 import type { TargetSchedule } from '../core/targets/types';
 import { readClock } from '../core/time/clock';
 import type { Day } from '../core/time/days';
+import { fullDate } from '../core/wording/dates';
 import { readDays } from '../db/days';
 import { firstEntryDate } from '../db/entries';
 import { readTargets } from '../db/targets';
@@ -45,11 +47,22 @@ export const useStanding = createQueryHook(['attendance', 'settings'], ({ db, cl
   readStanding(db, readClock(clock).today),
 );
 
+/** Today shows no sign of a target that starts later, so the message names its first day. */
+function savedText(
+  { clock, readLocale }: Services,
+  { schedule: { from }, amount }: TargetChange,
+): string {
+  if (!amount) return 'Target removed';
+  return from > readClock(clock).today
+    ? `Target saved. It starts on ${fullDate(from, readLocale(), 'abbreviated')}`
+    : 'Target saved';
+}
+
 export function useSaveTarget(): (change: TargetChange) => boolean {
   const save = useSave();
   return (change) =>
     save((services) => ({
       undo: changeTarget(services, change),
-      message: change.amount ? 'Target saved' : 'Target removed',
+      message: savedText(services, change),
     }));
 }

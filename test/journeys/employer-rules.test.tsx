@@ -139,6 +139,18 @@ describe('the Calendar', () => {
     expect(text('19 of 39 office days')).toBeOnTheScreen();
   });
 
+  test('counts an office plan in a week that leave has already lifted to the target', async () => {
+    await openApp({
+      entries,
+      plans: [...plansFor('2026-09-21', '2026-09-23', 'leave'), planOn('2026-09-24')],
+      targets: [targetFrom('2026-08-03', 'days', 3, { ...BEST_8_OF_12, timeOffCounts: true })],
+    });
+
+    await tap('Calendar');
+
+    expect(text('21 to 27 Sep: 3 of 3, 1 planned')).toBeOnTheScreen();
+  });
+
   test('counts each week under a target in weeks', async () => {
     await openApp({
       entries,

@@ -183,7 +183,7 @@ describe('changing how a target is counted', () => {
 
     await tap(RING, COUNTED_OVER, 'Week', '5', 'Save target');
 
-    expect(control(/^This week: 1 of 5 office days/)).toBeOnTheScreen();
+    expect(control(/^This week: 1 of 5 counted days/)).toBeOnTheScreen();
   });
 
   test('weeks can start on any day', async () => {

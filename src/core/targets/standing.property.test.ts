@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { autoPlanRange, datesToPlan } from './autoPlan';
+import { canBeMet, officeDaysNeeded } from './judge';
 import { rangeAhead } from './standing';
 import { entryOn } from '../../../test/helpers/records';
 import { anySituation, attendanceOf, standingWith } from '../../../test/helpers/targets';
@@ -30,6 +31,16 @@ test('spending an available day in the office never unmeets a period', () =>
       const after = metAfter(available.slice(0, count + 1), range, situation);
 
       expect(after.filter((isMet, index) => before[index] && !isMet)).toEqual([]);
+    }),
+    RUNS,
+  ));
+
+test('the office days that a period needs fit into its available days only if it can be met', () =>
+  fc.assert(
+    fc.property(anySituation, ({ records, today }) => {
+      const { period, counts } = standingWith(records, today);
+
+      expect(officeDaysNeeded(period) <= counts.available).toBe(canBeMet(period));
     }),
     RUNS,
   ));

@@ -8,8 +8,10 @@ import { sliceDays, type DayRange } from '../time/ranges';
 export type TargetWeek = {
   range: DayRange;
   office: number;
+  plannedOffice: number;
   /** With time off, where the target counts that. */
   done: number;
+  /** How much the office plans would add to `done`. */
   planned: number;
   /** The week's part of the target. In a longer period, other weeks can make up for it. */
   goal: number;
@@ -37,6 +39,7 @@ export function weeksOf({ days }: Attendance, period: JudgedPeriod, range: DayRa
     const share =
       target.type === 'days' ? daysAWeek : shareOfDays(target.value, counts.countedDays);
     const goal = target.length === 1 ? required : Math.round(share * 10) / 10;
-    return { range: interval, office: counts.office, done, planned, goal };
+    const { office, plannedOffice } = counts;
+    return { range: interval, office, plannedOffice, done, planned, goal };
   });
 }

@@ -105,15 +105,24 @@ export function resultText(result: (TargetResult & { isCutShort?: boolean }) | n
   return result.isCutShort ? 'Cut short' : 'Not begun';
 }
 
+/** "6 of 10", or just "6" for a period that was cut short, which requires nothing. */
+export function doneText({
+  done,
+  required,
+  isCutShort,
+}: TargetResult & { isCutShort?: boolean }): string {
+  return isCutShort ? `${done}` : `${done} of ${required}`;
+}
+
 /** What a target counts, which may be more or fewer than the office days. */
 export function countedNoun(periods: JudgedPeriod[]): string {
   const differs = periods.some((period) => period.done !== periodCount(period, 'office'));
   return differs ? 'counted day' : 'office day';
 }
 
-/** "6 of 10 office days", "5 of 3 counted days", or "6 office days" with no target. */
+/** "6 of 10 office days", "5 of 3 counted days", or "6 office days" if none are required. */
 export function progressText(period: JudgedPeriod | null, { office }: DayCounts): string {
-  return period
+  return period && !period.isCutShort
     ? `${period.done} of ${countOf(period.required, countedNoun([period]))}`
     : countOf(office, 'office day');
 }

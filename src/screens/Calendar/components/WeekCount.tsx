@@ -27,9 +27,9 @@ export function WeekCount(props: Props): ReactElement {
   const week = weekOfRow(props);
   if (!week) return <View style={styles.line} />;
 
-  const { range, done, planned, goal } = week;
+  const { range, done, plannedOffice, goal } = week;
   const isMet = done >= goal;
-  const plans = planned > 0 ? `, ${planned} planned` : '';
+  const plans = plannedOffice > 0 ? `, ${plannedOffice} planned` : '';
   return (
     <View style={styles.line}>
       {isMet && <Icon name="checkmark-circle" size={13} tone="success" />}

@@ -9,17 +9,17 @@ import type { TargetResult } from '../../../core/targets/judge';
 import type { Summary } from '../../../core/targets/summary';
 import { monthsBetween } from '../../../core/time/days';
 import type { PeriodType } from '../../../core/time/periods';
-import { listText, shareQualifier, percentText } from '../../../core/wording/amounts';
+import { listText, percentText, shareQualifier } from '../../../core/wording/amounts';
 import { monthName } from '../../../core/wording/dates';
-import { periodsMetText, verdictText } from '../../../core/wording/targets';
+import { doneText, resultText, periodsMetText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 import { RADIUS } from '../../../theme/tokens';
 
 type Tile = { value: string; caption: string };
 
 function resultTile(result: TargetResult): Tile {
-  const caption = result.verdict === 'met' ? 'Target met' : verdictText(result);
-  return { value: `${result.done} of ${result.required}`, caption };
+  const caption = result.verdict === 'met' ? 'Target met' : resultText(result);
+  return { value: doneText(result), caption };
 }
 
 function targetTile({ summary: { total }, periods }: Insights): Tile {

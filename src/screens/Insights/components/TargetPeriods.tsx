@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/UI/buttons/Button';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
+import { rangeTitle } from '../../../core/report/period';
 import type { JudgedPeriod } from '../../../core/targets/judge';
 import type { Day } from '../../../core/time/days';
-import { intervalTitle, ruleText, verdictText } from '../../../core/wording/targets';
+import { doneText, resultText, ruleText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
 const FIRST_SHOWN = 5;
@@ -30,13 +31,13 @@ export function TargetPeriods({
     <Card title="Target" style={styles.card}>
       <Text tone="muted">{[...rules].join('; ')}</Text>
       {begun.slice(0, showsAll ? undefined : FIRST_SHOWN).map((period) => {
-        const title = intervalTitle(period.target.unit, period.range, locale);
-        const count = `${period.done} of ${period.required}`;
+        const title = rangeTitle(period.range, locale);
+        const count = doneText(period);
         return (
           <View
             key={period.interval.first}
             accessible
-            aria-label={`${title}: ${count}, ${verdictText(period)}`}
+            aria-label={`${title}: ${count}, ${resultText(period)}`}
             style={styles.row}
           >
             <Text style={styles.title}>{title}</Text>
@@ -45,7 +46,7 @@ export function TargetPeriods({
               <Text
                 tone={period.verdict ? TONES[period.verdict] : 'muted'}
                 strong
-              >{`  ${verdictText(period)}`}</Text>
+              >{`  ${resultText(period)}`}</Text>
             </Text>
           </View>
         );

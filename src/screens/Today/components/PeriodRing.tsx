@@ -12,7 +12,9 @@ import { TYPE } from '../../../theme/tokens';
 const FULL_SIZE = 148;
 
 export function PeriodRing({ standing, size }: { standing: Standing; size: number }): ReactElement {
-  const { period, counts } = standing;
+  const { counts } = standing;
+  // A period that is cut short requires nothing, so it is drawn like a month with no target.
+  const period = standing.period?.isCutShort ? null : standing.period;
   const done = period?.done ?? counts.office;
   const plural = (period?.required ?? done) === 1 ? '' : 's';
   const ring = {
