@@ -11,3 +11,6 @@ export function commit(
   db.transaction(writes);
   changes.announce(topic);
 }
+
+/** What an action returns if the snackbar should offer to take it back. */
+export type Undoable = { undo: () => void };

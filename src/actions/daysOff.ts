@@ -1,4 +1,4 @@
-import { commit } from './commit';
+import { commit, type Undoable } from './commit';
 import { restoreListedHoliday } from './holidayList';
 import type { Services } from './services';
 import type { DaysOffPattern } from '../core/attendance/types';
@@ -14,15 +14,12 @@ export function saveDaysOffPattern(services: Services, pattern: DaysOffPattern):
   commit(services, 'settings', (tx) => upsertDaysOffPattern(tx, pattern));
 }
 
-export function removeDaysOffPattern(
-  services: Services,
-  pattern: DaysOffPattern,
-): { undo: () => void } {
+export function removeDaysOffPattern(services: Services, pattern: DaysOffPattern): Undoable {
   commit(services, 'settings', (tx) => deleteDaysOffPattern(tx, pattern.from));
   return { undo: () => saveDaysOffPattern(services, pattern) };
 }
 
-export function markDayOff(services: Services, date: Day, isOff: boolean): { undo: () => void } {
+export function markDayOff(services: Services, date: Day, isOff: boolean): Undoable {
   commit(services, 'settings', (tx) => {
     if (isOff) return insertSingleDayOff(tx, date);
     deleteSingleDayOff(tx, date);

@@ -1,10 +1,10 @@
 import { commit } from './commit';
 import { holidayData, holidayListStart, readHolidayList } from './holidayList';
 import type { Services } from './services';
-import { chosenDays, yearStart } from '../core/holidays/lists';
+import { chosenDays } from '../core/holidays/lists';
 import type { NamedDay } from '../core/holidays/types';
 import { readClock } from '../core/time/clock';
-import { monthOf, shiftDay, shiftMonth, yearOf, type Day } from '../core/time/days';
+import { monthOf, shiftDay, shiftMonth, yearOf, yearStart, type Day } from '../core/time/days';
 import type { Database } from '../db/database';
 import { hasEntriesBefore } from '../db/entries';
 import { deleteListedHolidays, insertListedHolidays } from '../db/holidays';

@@ -1,4 +1,4 @@
-import { commit } from './commit';
+import { commit, type Undoable } from './commit';
 import type { Services } from './services';
 import { shareOf, toDates, type CalendarDay } from '../core/attendance/calendar';
 import { assertAllowed, type SkipReason } from '../core/attendance/dayRules';
@@ -14,12 +14,11 @@ import { readOverLimit } from '../db/homeDays';
 import { markOverruled } from '../db/overruledDays';
 import { readSettings } from '../db/settings';
 
-export type Edit = {
+export type Edit = Undoable & {
   changed: Day[];
   skipped: SkipReason[];
   /** Set if the edit added a home day to a year that is now over the user's limit. */
   overLimit: HomeDayUse | undefined;
-  undo: () => void;
 };
 
 export type EditSteps = {

@@ -1,12 +1,12 @@
 import { commit } from './commit';
 import type { Services } from './services';
 import { EPOCH, type HolidayData } from '../core/holidays/data';
-import { chosenDays, lastStoredDay, listStart } from '../core/holidays/lists';
+import { chosenDays, listStart } from '../core/holidays/lists';
 import type { HolidayChoice, HolidayList, StoredHolidayList } from '../core/holidays/types';
 import { daysTo, findUpdates, reviewedList, type ListUpdate } from '../core/holidays/updates';
 import { isVersion1, upgradeList } from '../core/holidays/version1';
 import { readClock } from '../core/time/clock';
-import { dayIn, monthOf, shiftDay, yearOf, type Day } from '../core/time/days';
+import { endOfNextYear, monthStart, shiftDay, yearOf, type Day } from '../core/time/days';
 import type { ChangeScope } from '../core/time/periods';
 import { isInRange } from '../core/time/ranges';
 import type { Database } from '../db/database';
@@ -46,12 +46,12 @@ export function chooseHolidayList(
 ): void {
   const { db, clock } = services;
   const { today } = readClock(clock);
-  const range = { first: listStart(scope, today, firstEntryDate(db)), last: lastStoredDay(today) };
+  const range = { first: listStart(scope, today, firstEntryDate(db)), last: endOfNextYear(today) };
   const earlier = readHolidayList(db);
   const isSameArea = earlier?.country === choice.country && earlier.region === choice.region;
-  // An earlier day is not put back, so it must go on showing as removed.
-  const outOfReach = isSameArea ? earlier.unmarked.filter((date) => date < range.first) : [];
-  const unmarked = [...new Set([...outOfReach, ...choice.unmarked])];
+  // Days removed before the range stay removed, since this save doesn't rewrite those months.
+  const removedEarlier = isSameArea ? earlier.unmarked.filter((date) => date < range.first) : [];
+  const unmarked = [...new Set([...removedEarlier, ...choice.unmarked])];
   const list = { ...choice, unmarked, filledTo: range.last };
 
   commit(services, 'settings', (tx) => {
@@ -74,7 +74,7 @@ export function removeHolidayList(services: Services, scope: ChangeScope): void 
 export function fillLaterHolidays(services: Services): void {
   const { db, clock } = services;
   const earlier = readSettings(db).holidayList;
-  const filledTo = lastStoredDay(readClock(clock).today);
+  const filledTo = endOfNextYear(readClock(clock).today);
   if (!earlier || earlier.filledTo >= filledTo) return;
 
   const list = { ...inCurrentForm(db, earlier), filledTo };
@@ -88,10 +88,10 @@ export function fillLaterHolidays(services: Services): void {
 /** The chosen list applies from the month of its first stored day. Null if there is no list. */
 export function holidayListStart(db: Database): Day | null {
   const first = readSettings(db).holidayList && firstListedHoliday(db);
-  return first && dayIn(monthOf(first), 1);
+  return first && monthStart(first);
 }
 
-/** Stores the chosen list's holiday on that date, if it has one that a day off was hiding. */
+/** A single day off replaces the list's holiday on its date. This puts the holiday back. */
 export function restoreListedHoliday(tx: Database, date: Day): void {
   const start = holidayListStart(tx);
   const list = readHolidayList(tx);

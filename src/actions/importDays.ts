@@ -1,4 +1,4 @@
-import { commit } from './commit';
+import { commit, type Undoable } from './commit';
 import { earlierHolidays, extendHolidayList } from './earlierHolidays';
 import type { Services } from './services';
 import {
@@ -43,7 +43,7 @@ export function importDays(
   services: Services,
   file: FileDays,
   choices: ImportChoices,
-): { imported: ImportPreview; undo: () => void } {
+): Undoable & { imported: ImportPreview } {
   // Read again, since the day or the records may have changed since the preview.
   const context = readImportContext(services, reachOf(file));
   const preview = previewImport(file, context, choices);

@@ -19,8 +19,8 @@ export type StoredSources = Omit<NotificationSources, 'reminders' | 'salary'> & 
   salary: StoredSalary | null;
 };
 
-/** A firing of the last days may still be owed. */
-function firstDayOwed(today: Day): Day {
+/** Starts before today, since a flight east may have skipped a firing on an earlier date. */
+function firstDayToCheck(today: Day): Day {
   return shiftDay(today, -ZONE_GAP_DAYS);
 }
 
@@ -28,7 +28,7 @@ function firstDayOwed(today: Day): Day {
 export function readCheckInSources({ db, clock, readLocale }: Services): StoredSources {
   const { weekendDays, checkIn, checkInTime } = readSettings(db);
   const { today } = readClock(clock);
-  const range = { first: firstDayOwed(today), last: shiftDay(today, CHECK_IN_DAYS - 1) };
+  const range = { first: firstDayToCheck(today), last: shiftDay(today, CHECK_IN_DAYS - 1) };
   return {
     weekends: { weekendDays, pastWeekends: [] },
     checkIn: checkIn
@@ -42,7 +42,7 @@ export function readCheckInSources({ db, clock, readLocale }: Services): StoredS
 
 export function readNotificationSources(services: Services): StoredSources {
   const { db, clock } = services;
-  const from = firstDayOwed(readClock(clock).today);
+  const from = firstDayToCheck(readClock(clock).today);
   return {
     ...readCheckInSources(services),
     weekends: readWeekends(db, from),

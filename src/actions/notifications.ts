@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { tryBookkeeping } from './bookkeeping';
 import {
   readCheckInSources,
@@ -44,7 +46,7 @@ function storeIds(
 }
 
 function storeFiringTimes(services: Services, stored: FiringTimes, times: FiringTimes): void {
-  if (Object.keys({ ...stored, ...times }).every((id) => stored[id] === times[id])) return;
+  if (isEqual(stored, times)) return;
   tryBookkeeping(services, () => writeMetadata(services.db, 'firingTimes', times));
 }
 
@@ -113,7 +115,7 @@ async function reconcilePending(
   const others = allPending.filter((notification) => !isCovered(notification));
   const delivered = tray.concat(notifier.lastTapped() ?? []);
   const phone = { pending, delivered, repeatsFollowZone: notifier.repeatsFollowZone };
-  // One reading, or a firing could fall between the overdue and the planned.
+  // The clock is read once. If it moved on, a firing could be neither overdue nor still to come.
   const clock = stoppedClock(services.clock);
   const times = readMetadata(db, 'firingTimes') ?? {};
 
@@ -125,7 +127,7 @@ async function reconcilePending(
   const { essential, later } = plannedNotifications(sources, clock, Object.keys(fired));
   const all = [
     ...overdueNotifications(pending, sources, clock),
-    ...travel.owed,
+    ...travel.skipped,
     ...essential,
     ...later,
   ];
@@ -157,7 +159,7 @@ export function syncNotifications(
   );
 }
 
-/** The part of the sync that attendance bears on. Null while the check-in is off. */
+/** Syncs only the check-in, since nothing else depends on attendance. Null while it is off. */
 export function syncCheckIn(services: Services): Promise<Outcome | null> {
   return enqueue(services.notifier, async () => {
     const sources = readCheckInSources(services);

@@ -13,10 +13,8 @@ export function saveSettings(services: Services, change: Partial<Settings>): voi
 
 export function saveWeekend(services: Services, weekendDays: Weekday[], scope: WeekendScope): void {
   const month = currentMonth(services.clock);
-  const from = { allMonths: null, fromThisMonth: month, fromNextMonth: shiftMonth(month, 1) }[
-    scope
-  ];
-  commit(services, 'settings', (tx) => changeWeekend(tx, weekendDays, from));
+  const firstMonth = { allMonths: null, fromThisMonth: month, fromNextMonth: shiftMonth(month, 1) };
+  commit(services, 'settings', (tx) => changeWeekend(tx, weekendDays, firstMonth[scope]));
 }
 
 /** The first choice also turns on "Repeat every week". Later ones leave that as it is. */

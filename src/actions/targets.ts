@@ -1,5 +1,5 @@
 import { readAttendance } from './attendance';
-import { commit } from './commit';
+import { commit, type Undoable } from './commit';
 import type { Services } from './services';
 import { autoPlanRange, datesToPlan } from '../core/targets/autoPlan';
 import { applyTargetChange, type TargetChange } from '../core/targets/changes';
@@ -9,13 +9,12 @@ import type { Day } from '../core/time/days';
 import { readSettings } from '../db/settings';
 import { readTargets, replaceTargets } from '../db/targets';
 
-/** Returns the undo. */
-export function changeTarget(services: Services, change: TargetChange): () => void {
+export function changeTarget(services: Services, change: TargetChange): Undoable {
   const before = readTargets(services.db);
   const store = (targets: StoredTarget[]): void =>
     commit(services, 'attendance', (tx) => replaceTargets(tx, targets));
   store(applyTargetChange(before, change));
-  return () => store(before);
+  return { undo: () => store(before) };
 }
 
 /** The office days that "Plan it for me" would add. */

@@ -2,7 +2,7 @@ import { inArray } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { entries, plans } from './schema';
-import type { CalendarDay } from '../core/attendance/calendar';
+import { toDates, type CalendarDay } from '../core/attendance/calendar';
 import type { Day } from '../core/time/days';
 
 export function deleteDays(db: Database, dates: Day[]): void {
@@ -12,10 +12,7 @@ export function deleteDays(db: Database, dates: Day[]): void {
 
 /** For undo. It skips the date checks, because the rows were legal when they were stored. */
 export function restoreDays(tx: Database, days: CalendarDay[]): void {
-  deleteDays(
-    tx,
-    days.map(({ date }) => date),
-  );
+  deleteDays(tx, toDates(days));
   for (const { entry, plan } of days) {
     if (entry) tx.insert(entries).values(entry).run();
     if (plan) tx.insert(plans).values(plan).run();

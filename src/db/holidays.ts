@@ -6,9 +6,9 @@ import { readSettings, updateSettings } from './settings';
 import type { Holiday, NamedDay } from '../core/holidays/types';
 import { UserError } from '../core/input/errors';
 import type { Day } from '../core/time/days';
-import type { DayRange } from '../core/time/ranges';
+import { yearRange, type DayRange } from '../core/time/ranges';
 
-/** Single days off are among them. */
+/** Includes the single days off, which share this table. */
 export function holidaysIn(db: Database, { first, last }: DayRange): Holiday[] {
   return db
     .select()
@@ -19,8 +19,7 @@ export function holidaysIn(db: Database, { first, last }: DayRange): Holiday[] {
 }
 
 export function holidaysInYear(db: Database, year: string): Holiday[] {
-  const range = { first: `${year}-01-01`, last: `${year}-12-31` };
-  return holidaysIn(db, range).filter(({ dayOff }) => !dayOff);
+  return holidaysIn(db, yearRange(year)).filter(({ dayOff }) => !dayOff);
 }
 
 export function firstListedHoliday(db: Database): Day | null {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import type { CalendarDay } from '../core/attendance/calendar';
-import { isBlocked, WEEKEND_MESSAGE } from '../core/attendance/dayRules';
+import { WEEKEND_MESSAGE } from '../core/attendance/dayRules';
 import type { Day } from '../core/time/days';
 import { useSnackbarStore } from '../state/stores';
 
@@ -20,7 +20,7 @@ export function useOpenDay(days: CalendarDay[], datesWithNotes: Day[] | null): O
 
   const open = useCallback(
     (day: CalendarDay) => {
-      if (isBlocked(day) && !datesWithNotes?.includes(day.date))
+      if (day.kind === 'weekend' && !datesWithNotes?.includes(day.date))
         show({ message: WEEKEND_MESSAGE, tone: 'problem' });
       else setOpened(day);
     },

@@ -62,7 +62,7 @@ export function useSaveTarget(): (change: TargetChange) => boolean {
   const save = useSave();
   return (change) =>
     save((services) => ({
-      undo: changeTarget(services, change),
+      ...changeTarget(services, change),
       message: savedText(services, change),
     }));
 }

@@ -1,3 +1,5 @@
+import { hashOf, matchesHash, type SaltedHash } from './hash';
+import { readJson } from './readJson';
 import { enqueue } from '../queue';
 import type { Services } from '../services';
 
@@ -6,30 +8,26 @@ const COPY_KEY = 'clipboard';
 const EXPIRY_KEY = 'clipboard.expiry';
 
 /** Kept in the secure store, because a timer dies with the app and a hash can give a value away. */
-type Copy = { expiresAt: number; salt: string; hash: string };
+type Copy = SaltedHash & { expiresAt: number };
 
-async function readCopy({ clipboard, secureStore }: Services): Promise<Copy | null> {
-  if (clipboard.expiresByItself) return null;
-  const stored = await secureStore.get(COPY_KEY);
-  return stored === null ? null : (JSON.parse(stored) as Copy);
+async function readCopy(services: Services): Promise<Copy | null> {
+  return services.clipboard.expiresByItself ? null : readJson<Copy>(services, COPY_KEY);
 }
 
 async function clearIfHeld(services: Services, copy: Copy, clipboardText: string): Promise<void> {
-  const { clipboard, crypto, secureStore } = services;
-  const isHeld = (await crypto.sha256(`${copy.salt}:${clipboardText}`)) === copy.hash;
-  if (isHeld) await clipboard.clear();
+  const { clipboard, secureStore } = services;
+  if (await matchesHash(services, clipboardText, copy)) await clipboard.clear();
   await secureStore.remove(COPY_KEY);
 }
 
 export function copySecret(services: Services, value: string): Promise<void> {
-  const { clipboard, clock, crypto, secureStore } = services;
+  const { clipboard, clock, secureStore } = services;
   return enqueue(clipboard, async () => {
     const expiresAt = clock.now().getTime() + KEPT_MS;
     if (clipboard.expiresByItself) {
       await secureStore.set(EXPIRY_KEY, String(expiresAt));
     } else {
-      const salt = crypto.newSalt();
-      const copy: Copy = { expiresAt, salt, hash: await crypto.sha256(`${salt}:${value}`) };
+      const copy: Copy = { expiresAt, ...(await hashOf(services, value)) };
       await secureStore.set(COPY_KEY, JSON.stringify(copy));
     }
     await clipboard.copySecret(value, new Date(expiresAt));

@@ -1,4 +1,4 @@
-import { isOffUnder } from './daysOff';
+import { createDayOffCheck } from './daysOff';
 import { entryShare } from './details';
 import type { DayEntry, DaysOffPattern, Plan, Status } from './types';
 import type { Holiday } from '../holidays/types';
@@ -56,8 +56,8 @@ function kindOfWorkingDay(date: Day, plan: Plan | undefined, today: Day): DayKin
   return plan ? PLAN_KINDS[plan.plannedStatus] : 'open';
 }
 
-export function toDates(days: CalendarDay[]): Day[] {
-  return days.map(({ date }) => date);
+export function toDates(rows: { date: Day }[]): Day[] {
+  return rows.map(({ date }) => date);
 }
 
 /** A day that could still be spent in the office. */
@@ -76,7 +76,7 @@ export function calendarDays(records: DayRecords, today: Day): CalendarDay[] {
   const plans = byDate(records.plans);
   const holidays = byDate(records.holidays);
   const pastWeekends = new Map(records.pastWeekends.map((row) => [row.month, row.weekendDays]));
-  const isOff = isOffUnder(records.daysOff);
+  const isOff = createDayOffCheck(records.daysOff);
 
   function dayOffOn(date: Day, weekday: Weekday): CalendarDay['dayOff'] {
     if (holidays.get(date)?.dayOff) return 'single';

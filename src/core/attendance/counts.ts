@@ -28,7 +28,6 @@ export type DayCounts = {
   countedDays: number;
   officePct: number | null;
   daysWorked: number;
-  workedPct: number | null;
   /** Entries with any WFH. A half is a whole day here, as cross-border tax rules count it. */
   homeDays: number;
   homeHours: number;
@@ -89,7 +88,6 @@ export function countDays(days: CalendarDay[]): DayCounts {
     countedDays,
     officePct: percentOf(office, countedDays),
     daysWorked,
-    workedPct: percentOf(office, daysWorked),
     homeDays: hoursOfHomeDays.length,
     homeHours: sumHours(hoursOfHomeDays),
   };

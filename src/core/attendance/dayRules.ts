@@ -23,18 +23,13 @@ export type SkipReason = keyof typeof REFUSALS;
 /** Why the day can't take a new entry, or null when it can. */
 export function whyNotLog(day: CalendarDay, today: Day): SkipReason | null {
   if (day.entry) return 'already logged';
-  if (isBlocked(day)) return 'weekend';
+  if (day.kind === 'weekend') return 'weekend';
   return day.date > today ? 'in the future' : null;
 }
 
 /** An entry can always be corrected, even on what is now a weekend or a future day. */
 export function whyNotSetStatus(day: CalendarDay, today: Day): SkipReason | null {
   return day.entry ? null : whyNotLog(day, today);
-}
-
-/** A weekend, unless it has an entry: that makes any day a working day. */
-export function isBlocked({ kind }: CalendarDay): boolean {
-  return kind === 'weekend';
 }
 
 /** Why the date is no working day, or null when it is one. */

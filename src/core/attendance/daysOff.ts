@@ -1,13 +1,22 @@
 import type { DaysOffPattern } from './types';
-import { daysBetween, shiftDay, weekdayOf, type Day, type Weekday } from '../time/days';
+import {
+  daysBetween,
+  shiftDay,
+  weekdayOf,
+  weekdayOnOrAfter,
+  type Day,
+  type Weekday,
+} from '../time/days';
 
 export function areFortnightsApart(a: Day, b: Day): boolean {
   return daysBetween(a, b) % 14 === 0;
 }
 
-/** Makes a test of whether a date is off. The patterns must be in order. */
-export function isOffUnder(patterns: DaysOffPattern[]): (date: Day, weekday: Weekday) => boolean {
-  // Knowing the weekday spares the date arithmetic on six days in seven.
+/** Returns a function that says whether a date is off. The patterns must be in order. */
+export function createDayOffCheck(
+  patterns: DaysOffPattern[],
+): (date: Day, weekday: Weekday) => boolean {
+  // Comparing weekdays first skips the slower date arithmetic for most dates.
   const prepared = patterns.map((pattern) => ({
     ...pattern,
     alternateWeekday: pattern.everyOtherWeek && weekdayOf(pattern.everyOtherWeek),
@@ -40,6 +49,6 @@ export function hasDaysOff({ weekdays, everyOtherWeek }: DaysOffPattern): boolea
 
 /** The weekday's first two dates from a day on. Every other week starts with one of them. */
 export function firstTwoDates(weekday: Weekday, from: Day): [Day, Day] {
-  const first = shiftDay(from, (weekday - weekdayOf(from) + 7) % 7);
+  const first = weekdayOnOrAfter(from, weekday);
   return [first, shiftDay(first, 7)];
 }

@@ -45,7 +45,7 @@ export function stampedHours(statuses: Statuses, usualHours: number | null): num
   return usualHours === null || share === 0 ? null : usualHours * share;
 }
 
-/** Drops each detail that the day's statuses leave no room for. */
+/** Drops the details that don't apply to the day's statuses, such as home hours with no WFH. */
 export function withFittingDetails(entry: DayEntry): DayEntry {
   return {
     ...entry,
@@ -56,7 +56,7 @@ export function withFittingDetails(entry: DayEntry): DayEntry {
   };
 }
 
-/** The entry once the user has changed a status. More or less WFH stamps the hours anew. */
+/** Applies the user's change of status. Its hours are reset if its share of WFH changed. */
 export function withStatuses(
   entry: DayEntry,
   change: Partial<Statuses>,

@@ -11,7 +11,7 @@ export type OfficeShare = {
   since: Day | null;
 };
 
-/** Days still to come, and days before the records begin, would read as days away from the office. */
+/** Leaves out days to come and days before the first entry, which would count against the user. */
 export function officeShare(days: CalendarDay[], firstEntry: Day | null, today: Day): OfficeShare {
   const beganEarlier = days.some(
     ({ date, kind }) => kind === 'unlogged' && date < (firstEntry ?? today),

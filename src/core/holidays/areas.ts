@@ -24,15 +24,23 @@ export function areaName({ countries }: HolidayData, { country, region }: Area):
 export function findAreas(areas: Areas, query: string): AreaMatch[] {
   const wanted = normalizeForSearch(query);
 
-  const ranked = Object.entries(areas).flatMap(([code, { name, aliases = [], regions = {} }]) => {
-    const keys = [name, ...aliases].map(normalizeForSearch);
-    if ([...keys, code.toLowerCase()].includes(wanted))
-      return { order: `0${keys[0]}`, match: { code, name } };
-    if (keys.some((key) => key.includes(wanted)))
-      return { order: `1${keys[0]}`, match: { code, name } };
+  const sorted = Object.entries(areas)
+    .map(([code, area]) => ({ ...area, code, key: normalizeForSearch(area.name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
 
-    const [region] = wanted.length < SHORTEST_REGION_QUERY ? [] : findAreas(regions, query);
-    return region ? { order: `2${keys[0]}`, match: { code, name, region } } : [];
-  });
-  return ranked.sort((a, b) => (a.order < b.order ? -1 : 1)).map(({ match }) => match);
+  const exact: AreaMatch[] = [];
+  const partial: AreaMatch[] = [];
+  const byRegion: AreaMatch[] = [];
+  for (const { code, name, key, aliases = [], regions = {} } of sorted) {
+    const keys = [key, ...aliases.map(normalizeForSearch)];
+    if (keys.includes(wanted) || code.toLowerCase() === wanted) {
+      exact.push({ code, name });
+    } else if (keys.some((each) => each.includes(wanted))) {
+      partial.push({ code, name });
+    } else if (wanted.length >= SHORTEST_REGION_QUERY) {
+      const [region] = findAreas(regions, query);
+      if (region) byRegion.push({ code, name, region });
+    }
+  }
+  return [...exact, ...partial, ...byRegion];
 }

@@ -1,8 +1,8 @@
-// The shape of the bundled lists, which scripts/holiday_lists.py writes.
 import type { Area, NamedDay } from './types';
-import { daysBetween, shiftDay, type Day } from '../time/days';
+import { compareDates, daysBetween, shiftDay, type Day } from '../time/days';
 import type { DayRange } from '../time/ranges';
 
+// The shape of the bundled lists, which scripts/holiday_lists.py writes.
 export const EPOCH: Day = '2020-01-01';
 
 /** For each holiday's name, the index of its dates in `series`. Null where a region lacks it. */
@@ -22,8 +22,9 @@ export type HolidayData = {
 export type ListedDay = NamedDay & { isPublic: boolean };
 
 function daysSinceEpoch(series: string | undefined): number[] {
-  let day = 0;
-  return series?.split(' ').map((gap) => (day += parseInt(gap, 36))) ?? [];
+  const days: number[] = [];
+  for (const gap of series?.split(' ') ?? []) days.push((days.at(-1) ?? 0) + parseInt(gap, 36));
+  return days;
 }
 
 /** An area's public and optional days, in order. Two of them may share a date. */
@@ -39,9 +40,7 @@ export function areaHolidays(data: HolidayData, area: Area, range: DayRange): Li
         .map((day) => ({ date: shiftDay(EPOCH, day), name, isPublic: kind === 'public' })),
     );
 
-  return [...daysOf('public'), ...daysOf('optional')].sort(
-    (a, b) => Number(a.date > b.date) - Number(a.date < b.date),
-  );
+  return [...daysOf('public'), ...daysOf('optional')].sort((a, b) => compareDates(a.date, b.date));
 }
 
 /** Whether the source has the country's whole list for that year. */
@@ -50,7 +49,7 @@ export function coversYear(data: HolidayData, { country }: Area, year: string): 
   return years !== undefined && Number(year) >= years[0] && Number(year) <= years[1];
 }
 
-/** The name that a holiday shares with its substitute day, which version 1 worded differently. */
+/** The name without "(observed)", "(estimated)" or version 1's "(substitute day)". */
 export function baseName({ name }: NamedDay): string {
   return name.replace(/ \((observed|estimated|observed, estimated|substitute day)\)$/, '');
 }

@@ -1,6 +1,7 @@
-import { baseName, groupByHoliday, areaHolidays, type HolidayData, type ListedDay } from './data';
+import { areaHolidays, baseName, groupByHoliday, type HolidayData, type ListedDay } from './data';
 import type { HolidayChoice, NamedDay } from './types';
-import { dayIn, monthOf, yearOf, type Day } from '../time/days';
+import { toggleItem } from '../input/toggle';
+import { endOfNextYear, monthStart, yearOf, yearStart, type Day } from '../time/days';
 import type { ChangeScope } from '../time/periods';
 import type { DayRange } from '../time/ranges';
 
@@ -31,7 +32,7 @@ export function chosenDays(data: HolidayData, choice: HolidayChoice, range: DayR
 export function ticksFor(data: HolidayData, choice: HolidayChoice, today: Day): Tick[] {
   const listed = areaHolidays(data, choice, {
     first: yearStart(today),
-    last: lastStoredDay(today),
+    last: endOfNextYear(today),
   });
   return [true, false].flatMap((isPublic) =>
     groupByHoliday(listed.filter((day) => day.isPublic === isPublic)).map(({ name, days }) => {
@@ -44,28 +45,16 @@ export function ticksFor(data: HolidayData, choice: HolidayChoice, today: Day): 
 
 /** Ticking a holiday also puts back its removed dates. */
 export function toggleTick(choice: HolidayChoice, tick: Tick): HolidayChoice {
-  const key = tick.isPublic ? 'unticked' : 'extras';
-  const others = choice[key].filter((name) => name !== tick.name);
-  const wasDefault = tick.isTicked === tick.isPublic;
-  return {
-    ...choice,
-    [key]: wasDefault ? [...others, tick.name] : others,
-    unmarked: choice.unmarked.filter((date) => !tick.removed.includes(date)),
-  };
-}
-
-export function yearStart(day: Day): Day {
-  return `${yearOf(day)}-01-01`;
+  const { name, isPublic, isTicked, removed } = tick;
+  const unmarked = choice.unmarked.filter((date) => !removed.includes(date));
+  return isPublic
+    ? { ...choice, unmarked, unticked: toggleItem(choice.unticked, name, isTicked) }
+    : { ...choice, unmarked, extras: toggleItem(choice.extras, name, !isTicked) };
 }
 
 /** The first day of a newly chosen list. All months include last year, which may yet be logged. */
 export function listStart(scope: ChangeScope, today: Day, firstEntry: Day | null): Day {
-  if (scope === 'fromThisMonth') return dayIn(monthOf(today), 1);
+  if (scope === 'fromThisMonth') return monthStart(today);
   const lastYear = `${Number(yearOf(today)) - 1}-01-01`;
   return firstEntry !== null && firstEntry < lastYear ? yearStart(firstEntry) : lastYear;
-}
-
-/** Holidays are stored up to the end of next year. */
-export function lastStoredDay(today: Day): Day {
-  return `${Number(yearOf(today)) + 1}-12-31`;
 }

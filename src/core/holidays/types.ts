@@ -6,7 +6,7 @@ export type NamedDay = Pick<Holiday, 'date' | 'name'>;
 
 export type Area = { country: string; region: string | null };
 
-/** Only departures from the list are kept, so another year's one-off holiday needs no tick. */
+/** Only the user's changes to the list are stored, so a holiday that is new next year is ticked. */
 export type HolidayChoice = Area & {
   /** The names of the public holidays that the user unticked. */
   unticked: string[];

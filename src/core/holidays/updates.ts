@@ -14,7 +14,8 @@ export function findUpdates(
   stored: Holiday[],
   today: Day,
 ): ListUpdate[] {
-  // A day that version 1 lacked looks the same as one that was unticked, so both are offered once.
+  // After an upgrade, a holiday that version 1's list lacked can't be told from one that the user
+  // unticked. So the first review offers all the unticked ones.
   const choice = list.needsReview ? { ...list, unticked: [] } : list;
   const listed = chosenDays(data, choice, { first: today, last: list.filledTo });
   const storedDates = new Set(stored.map(({ date }) => date));
@@ -43,7 +44,7 @@ export function reviewedList(
 ): HolidayList {
   const added = accepted.filter(({ action }) => action === 'add').map(({ name }) => name);
   const stillTicked = declined.filter(({ name }) => !list.unticked.includes(name));
-  // Two holidays can share a date.
+  // A declined holiday's date stays if an accepted holiday falls on it too.
   const addedDates = daysTo('add', accepted).map(({ date }) => date);
   const declinedDates = daysTo('add', stillTicked).map(({ date }) => date);
   return {

@@ -1,9 +1,9 @@
-// Version 1 took its lists from another source, whose names and region codes differ.
-import { baseName, groupByHoliday, isEstimated, areaHolidays, type HolidayData } from './data';
-import { yearStart } from './lists';
+import { areaHolidays, baseName, groupByHoliday, isEstimated, type HolidayData } from './data';
+import type { Tick } from './lists';
 import type { Area, HolidayList, NamedDay, StoredHolidayList, Version1List } from './types';
-import { daysBetween } from '../time/days';
+import { yearStart, daysBetween } from '../time/days';
 
+// Version 1 took its lists from another source, whose names and region codes differ.
 const RENAMED_AREAS: Record<string, [country: string, region: string | null]> = {
   'BQ-BO': ['BQ', 'BON'],
   'BQ-SA': ['BQ', 'SAB'],
@@ -60,15 +60,15 @@ export function upgradeList(
     // Two sources' estimates of a lunar date can be a day apart.
     (isEstimated(day) && unmatched.some((date) => Math.abs(daysBetween(date, day.date)) === 1));
 
-  const namesOf = (isPublic: boolean, ticked: boolean): string[] =>
+  const namesOf = ({ isPublic, isTicked }: Pick<Tick, 'isPublic' | 'isTicked'>): string[] =>
     groupByHoliday(listed.filter((day) => day.isPublic === isPublic))
-      .filter(({ days }) => days.some(wasTicked) === ticked)
+      .filter(({ days }) => days.some(wasTicked) === isTicked)
       .map(({ name }) => name);
 
   return {
     ...area,
-    unticked: namesOf(true, false),
-    extras: namesOf(false, true),
+    unticked: namesOf({ isPublic: true, isTicked: false }),
+    extras: namesOf({ isPublic: false, isTicked: true }),
     unmarked,
     filledTo,
     needsReview: true,

@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import isEqual from 'fast-deep-equal';
 
 import { repeatsAround, firingAt, type NotificationSources } from './firings';
 import { FOCUS_OWNER, wallTimeOf } from './ids';
@@ -7,15 +8,13 @@ import type { AppNotification } from './types';
 import { readClock, type Clock } from '../time/clock';
 import { instantOf, splitWallTime } from '../time/wallTime';
 
-/** The phone takes no date that is too near, so this is what "at once" means. */
-export const AT_ONCE_MS = 5000;
+/** The delay for a notification that is due now. The phone rejects a time that is any nearer. */
+export const MIN_DELAY_MS = 5000;
 // How late Android may deliver an alarm that is not exact.
-const LATEST_MS = millisecondsInHour;
+const MAX_ALARM_DELAY_MS = millisecondsInHour;
 
 function isSameNotification(a: AppNotification, b: AppNotification): boolean {
-  const textOf = ({ setAt, ...notification }: AppNotification): string =>
-    JSON.stringify(notification);
-  return a.id === b.id && textOf(a) === textOf(b);
+  return a.id === b.id && isEqual({ ...a, setAt: undefined }, { ...b, setAt: undefined });
 }
 
 export function includesNotification(
@@ -49,15 +48,15 @@ export function overdueNotifications(
     const at = wallTimeOf(notification);
     const isSkipped = splitWallTime(at).day <= today && instantOf(at, clock.timeZone()) <= now;
     const firing = (isLate || isSkipped) && firingAt(sources, owner, at);
-    return firing ? datedNotification(firing, Math.min(trigger.at, now + AT_ONCE_MS)) : [];
+    return firing ? datedNotification(firing, Math.min(trigger.at, now + MIN_DELAY_MS)) : [];
   });
 }
 
-/** Scheduling such a notification again could drop its firing, or double it. */
+/** Whether it is due, but may not have fired yet. Rescheduling it could lose it or fire it twice. */
 export function mayBeDelayed({ trigger }: AppNotification, clock: Clock): boolean {
   const now = clock.now().getTime();
-  if (trigger.type === 'date') return trigger.at <= now + AT_ONCE_MS;
+  if (trigger.type === 'date') return trigger.at <= now + MIN_DELAY_MS;
   return repeatsAround(trigger, readClock(clock).today, 1)
     .map((at) => instantOf(at, clock.timeZone()))
-    .some((due) => due > now - LATEST_MS && due <= now + AT_ONCE_MS);
+    .some((due) => due > now - MAX_ALARM_DELAY_MS && due <= now + MIN_DELAY_MS);
 }

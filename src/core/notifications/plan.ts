@@ -74,7 +74,7 @@ export function plannedNotifications(
     const from = firstDay(splitWallTime(reminder.at).time);
     const triggers = repeatingTriggerCount(reminder, weekends, from);
     const next = reminderFirings(reminder, weekends, () => from, triggers);
-    // A repeating trigger can't skip a firing that has come.
+    // After a flight west, a repeating trigger would fire again. Dated ones can leave that day out.
     if (triggers > 0 && next.every(isToCome))
       return next.map((firing) => ({ ...firing, repeats: repeatingTrigger(firing, reminder) }));
     return reminderFirings(reminder, weekends, () => from);

@@ -9,7 +9,7 @@ export type Trigger = { type: 'date'; at: number } | RepeatingTrigger;
 /** One pending notification. The same one always gets the same id. */
 export type AppNotification = {
   id: string;
-  /** The record that it is for. */
+  /** The record that it is for: `reminder:<id>`, `salary`, `focus` or `checkIn`. */
   owner: string;
   title: string;
   body: string;

@@ -3,15 +3,11 @@ import type { Report } from './types';
 import type { Settings } from '../settings/settings';
 import { summarize, type Attendance } from '../targets/summary';
 import { eachMonth, monthOf } from '../time/days';
-import { monthRange, type DayRange } from '../time/ranges';
+import { clampRange, monthRange, type DayRange } from '../time/ranges';
 
-function monthsOf({ first, last }: DayRange): DayRange[] {
-  return eachMonth(monthOf(first), monthOf(last))
-    .map((month) => monthRange(month))
-    .map((month) => ({
-      first: month.first > first ? month.first : first,
-      last: month.last < last ? month.last : last,
-    }));
+function monthsOf(range: DayRange): DayRange[] {
+  const months = eachMonth(monthOf(range.first), monthOf(range.last));
+  return months.map((month) => clampRange(monthRange(month), range));
 }
 
 export function buildReport(
@@ -21,7 +17,7 @@ export function buildReport(
 ): Report {
   const { today, firstEntry } = attendance;
   const range = reportRange(period);
-  // A rolling period holds the ends of the ones before it, which its own report is not about.
+  // Earlier rolling periods end inside this one's dates. A report on one period leaves them out.
   const periods = attendance.periods.filter(
     (each) => period.type !== 'target' || each.range.last === range.last,
   );

@@ -1,4 +1,4 @@
-import type { ReportChoices } from './choices';
+import { isKindShown, type ReportChoices } from './choices';
 import { partsText, planCounts } from './figures';
 import type { Report } from './types';
 import type { CalendarDay, DayKind } from '../attendance/calendar';
@@ -22,7 +22,7 @@ const KIND_WORDS: Record<DayKind, string> = {
   planned: 'Planned office',
 };
 
-const UNSETTLED: DayKind[] = ['open', 'planned', 'plannedWfh'];
+const NOT_YET_LOGGED: DayKind[] = ['open', 'planned', 'plannedWfh'];
 const RECORDED: DayKind[] = ['office', 'wfh', 'leave', 'bookedLeave', 'planned', 'plannedWfh'];
 
 /** Each holiday and recorded day, and the other weekdays since the records begin. */
@@ -34,9 +34,9 @@ export function listedDays({ summary, firstEntry, today }: Report): CalendarDay[
   });
 }
 
-/** A plan gives these a row each. Any other report gives them one line in all. */
+/** Whether the day goes into the "Still to come" line, in place of a row of its own. */
 function isToCome({ date, kind, entry }: CalendarDay, { today, isPlan }: Report): boolean {
-  return !isPlan && !entry && (date > today || UNSETTLED.includes(kind));
+  return !isPlan && !entry && (date > today || NOT_YET_LOGGED.includes(kind));
 }
 
 /** The days that get a row. Under a target in weeks, the weeks are the target's. */
@@ -87,11 +87,11 @@ export function toComeText(report: Report, locale: Locale): string | null {
   return `Still to come, ${dates}: ${listText(parts)}.`;
 }
 
-function entryStatusText(entry: DayEntry, { showsLeaveKinds }: ReportChoices): string {
+function entryStatusText(entry: DayEntry, choices: ReportChoices): string {
   function nameOf(status: Status): string {
-    const kind = (showsLeaveKinds || status !== 'leave') && entryKindFor(entry, status);
+    const kind = entryKindFor(entry, status);
     const name = entry.otherHalf ? `½ ${KIND_NAMES[status]}` : KIND_WORDS[status];
-    return kind ? `${name} (${ENTRY_KIND_NAMES[kind]})` : name;
+    return kind && isKindShown(kind, choices) ? `${name} (${ENTRY_KIND_NAMES[kind]})` : name;
   }
   return [entry.status, ...(entry.otherHalf ? [entry.otherHalf] : [])].map(nameOf).join(', ');
 }

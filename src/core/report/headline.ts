@@ -7,6 +7,7 @@ import { isOnTrack, type JudgedPeriod, type TargetResult } from '../targets/judg
 import type { Locale } from '../time/locale';
 import { countOf } from '../wording/amounts';
 import {
+  commonNoun,
   countedNoun,
   intervalNoun,
   periodsMetText,
@@ -48,9 +49,9 @@ function manyResultsText(periods: JudgedPeriod[]): string {
 
 function manyPlansText(periods: JudgedPeriod[]): string {
   const whole = periods.filter(({ isCutShort }) => !isCutShort);
-  const [noun, ...others] = new Set(whole.map(({ target }) => intervalNoun(target)));
+  const noun = commonNoun(whole);
   if (!noun) return 'not judged';
-  const all = countOf(whole.length, others.length > 0 ? 'period' : noun);
+  const all = countOf(whole.length, noun);
   return `these plans would meet ${whole.filter(isOnTrack).length} of ${all}`;
 }
 

@@ -1,8 +1,8 @@
 import type { CalendarDay } from '../attendance/calendar';
 import type { DayEntry } from '../attendance/types';
-import { shiftDay, yearOf, type Day } from '../time/days';
+import { shiftDay, yearOf } from '../time/days';
 import type { Locale } from '../time/locale';
-import { dayAndMonth, fullDate, timeText } from '../wording/dates';
+import { shortDate, timeText } from '../wording/dates';
 
 const MEANINGS = {
   Auto: 'the phone detected the saved office.',
@@ -13,14 +13,14 @@ const MEANINGS = {
   Booked: 'leave entered in advance.',
 };
 
-type Way = keyof typeof MEANINGS;
+type Method = keyof typeof MEANINGS;
 
 /** By noon UTC on the next day, a date has ended in every time zone. */
 function wasCreatedLater({ date, createdAt }: DayEntry): boolean {
   return !createdAt.startsWith(date) && createdAt >= `${shiftDay(date, 1)}T12:00`;
 }
 
-function wayOf({ kind, entry }: CalendarDay): Way | null {
+function methodOf({ kind, entry }: CalendarDay): Method | null {
   if (!entry) return kind === 'leave' || kind === 'bookedLeave' ? 'Booked' : null;
   if (entry.source === 'auto') return 'Auto';
   if (entry.source === 'import') return 'Imported';
@@ -31,15 +31,14 @@ function wayOf({ kind, entry }: CalendarDay): Way | null {
 }
 
 function addedText({ date, recordedOn, createdAt }: DayEntry, locale: Locale): string {
-  const dateText = (day: Day): string =>
-    (yearOf(day) === yearOf(date) ? dayAndMonth : fullDate)(day, locale, 'abbreviated');
-  return `Added ${recordedOn ? dateText(recordedOn) : `${dateText(createdAt.slice(0, 10))} (UTC)`}`;
+  if (recordedOn) return `Added ${shortDate(recordedOn, yearOf(date), locale)}`;
+  return `Added ${shortDate(createdAt.slice(0, 10), yearOf(date), locale)} (UTC)`;
 }
 
 /** How a day got its status: "Auto", "Same day", "Added 16 Sep". Empty if it has none. */
 export function recordedText(day: CalendarDay, locale: Locale): string {
-  const way = wayOf(day);
-  return day.entry && way === 'Added' ? addedText(day.entry, locale) : (way ?? '');
+  const method = methodOf(day);
+  return day.entry && method === 'Added' ? addedText(day.entry, locale) : (method ?? '');
 }
 
 function timesText({ arrivedAt, leftAt }: DayEntry, locale: Locale): string | null {
@@ -60,9 +59,9 @@ export function recordedWithVisitText(day: CalendarDay, locale: Locale): string 
 
 /** Explains the words that these days use. */
 export function recordedLegend(days: CalendarDay[]): string {
-  const used = new Set<string | null>(days.map(wayOf));
+  const used = new Set<string | null>(days.map(methodOf));
   return Object.entries(MEANINGS)
-    .filter(([way]) => used.has(way))
-    .map(([way, meaning]) => `${way}: ${meaning}`)
+    .filter(([method]) => used.has(method))
+    .map(([method, meaning]) => `${method}: ${meaning}`)
     .join(' ');
 }

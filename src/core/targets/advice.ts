@@ -1,4 +1,5 @@
 import { canBeMet, officeDaysNeeded, wouldBeMet, type JudgedPeriod } from './judge';
+import { periodCount } from './score';
 import type { Standing } from './standing';
 import type { DayCounts } from '../attendance/counts';
 import { shiftDay, type Day } from '../time/days';
@@ -25,8 +26,7 @@ export type Advice = {
 /** Leave never lowers a days target, so it can put the target beyond the days that remain. */
 export function leaveShortfall(period: JudgedPeriod): string | null {
   if (wouldBeMet(period, ({ counts }) => counts.countedDays - counts.office)) return null;
-  const days = period.intervals.reduce((sum, { counts }) => sum + counts.countedDays, 0);
-  return `Only ${countOf(days, 'working day')} outside leave`;
+  return `Only ${countOf(periodCount(period, 'countedDays'), 'working day')} outside leave`;
 }
 
 function daysLeftText({ daysLeft }: DayCounts): string {
@@ -140,7 +140,7 @@ export function provisionalAdvice(period: JudgedPeriod): Advice {
 
 /** What to say when time away from the office has just been planned. Null if nothing is at stake. */
 export function tripVerdict({ checkedPeriods }: Standing, locale: Locale): string | null {
-  // A period that no plan could save is not the trip's doing.
+  // The new plans are not blamed for a period that was out of reach without them.
   const isLostAnyway = (period: JudgedPeriod): boolean =>
     !wouldBeMet(period, ({ counts }) => counts.daysLeft + counts.bookedLeave);
 

@@ -23,13 +23,13 @@ export type AmountLimits = { schedule: TargetSchedule; maxDays: number };
 
 /** A rule in weeks, or an average, isn't limited by the holidays of the week that it is set in. */
 export function maxDaysIn({ unit, rolling }: TargetSchedule, days: CalendarDay[]): number {
-  const isNominal = unit === 'week' || rolling;
-  return isNominal
+  const ignoresHolidays = unit === 'week' || rolling;
+  return ignoresHolidays
     ? days.filter(({ kind }) => kind !== 'weekend').length
     : countDays(days).workingDays;
 }
 
-/** A form's starting point. A carried days target starts as what it comes to in this period. */
+/** The form's first values. A target in days is capped at this period's working days. */
 export function amountDraftOf(
   target: Target | null,
   { schedule, maxDays }: AmountLimits,

@@ -11,7 +11,10 @@ export function autoPlanRange(today: Day): DayRange {
   return { first: today, last: shiftDay(today, DAYS_IN_A_MONTH) };
 }
 
-/** Those that can be met but lack plans: today's, and a month's more if they are in weeks or roll. */
+/**
+ * The periods that can be met but lack plans. That is today's period and, under a weekly or
+ * rolling target, those that start within a month.
+ */
 export function periodsToPlan({ today, periods }: Attendance): JudgedPeriod[] {
   const { last } = autoPlanRange(today);
   return periods
@@ -61,7 +64,7 @@ export function datesToPlan(attendance: Attendance, usualDays: Weekday[]): Day[]
   }
 
   for (const period of periodsToPlan(attendance)) {
-    // A rolling period draws on its earlier weeks only if its own week is not enough.
+    // A rolling period gets plans in its earlier weeks only if its last week is not enough.
     added.push(
       ...(fewestDatesIn(period.interval, period) ?? fewestDatesIn(period.range, period) ?? []),
     );

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { applyTargetChange, firstFreeDay } from './changes';
+import { applyTargetChange, newScheduleStart } from './changes';
 import { targetOn } from './periods';
 import { MONTHLY } from './types';
 import { noTargetFrom, QUARTERLY, targetFrom, WEEKLY } from '../../../dev/sample/targets';
@@ -86,6 +86,6 @@ describe('on 16 September, a new way of counting starts', () => {
       '2026-09-14',
     ],
   ])('%s', (_when, targets, schedule, day) => {
-    expect(firstFreeDay(targets, schedule, '2026-09-16')).toBe(day);
+    expect(newScheduleStart(targets, schedule, '2026-09-16')).toBe(day);
   });
 });

@@ -7,7 +7,7 @@ export type TargetChange = {
   schedule: TargetSchedule;
   /** Null removes the target. */
   amount: TargetAmount | null;
-  /** `untilNext` stops at the next target that the user set to carry on. */
+  /** `untilNext` replaces later one-period changes, and stops at the next lasting target. */
   scope: 'onePeriod' | 'untilNext' | 'replaceLater';
 };
 
@@ -20,7 +20,8 @@ export function isSameSchedule(a: TargetSchedule, b: TargetSchedule): boolean {
   return isSameShape(a, b) && intervalAround(a, b.from).first === b.from;
 }
 
-export function nextCarriedTarget(targets: StoredTarget[], after: Day): StoredTarget | null {
+/** The next target that was set for good, not for one period. */
+export function nextLastingTarget(targets: StoredTarget[], after: Day): StoredTarget | null {
   return targets.find(({ from, oneOff }) => from > after && !oneOff) ?? null;
 }
 
@@ -34,7 +35,7 @@ export function applyTargetChange(
   const saved = amount ? { ...schedule, ...amount } : ({ from, type: 'none' } as const);
 
   if (scope !== 'onePeriod') {
-    const next = scope === 'untilNext' ? nextCarriedTarget(targets, from) : null;
+    const next = scope === 'untilNext' ? nextLastingTarget(targets, from) : null;
     const kept = later.filter((target) => next !== null && target.from >= next.from);
     return [...earlier, { ...saved, oneOff: false }, ...kept];
   }
@@ -43,7 +44,7 @@ export function applyTargetChange(
   const { last } = intervalAround(schedule, from);
   const resumeOn = intervalAround(targetOn(targets, from) ?? schedule, last, 1).first;
   const resumed: StoredTarget = { ...(inForce ?? { type: 'none' }), from: resumeOn, oneOff: true };
-  // Changing a carried target's first period leaves it a carried target.
+  // A lasting target stays one when its first period is changed, so `untilNext` still stops at it.
   const oneOff = inForce?.from === from ? inForce.oneOff : true;
   const needsResuming = later.every((target) => target.from > resumeOn);
   return [...earlier, { ...saved, oneOff }, ...(needsResuming ? [resumed] : []), ...later];
@@ -62,13 +63,17 @@ function lastFinishedDay(targets: StoredTarget[], today: Day): Day | null {
 }
 
 /** Where a new schedule starts: its first period that cuts into no finished one. */
-export function firstFreeDay(targets: StoredTarget[], schedule: TargetSchedule, today: Day): Day {
+export function newScheduleStart(
+  targets: StoredTarget[],
+  schedule: TargetSchedule,
+  today: Day,
+): Day {
   const running = intervalAround(schedule, today).first;
   const finished = lastFinishedDay(targets, today);
   if (finished === null) return running;
 
   const free = intervalAround(schedule, finished, 1).first;
-  // After a time with no target, it doesn't reach back to fill that gap.
+  // If no target has held since, the new one starts with today's period and leaves that gap.
   const followsOn = targetOn(targets, shiftDay(finished, 1)) !== null;
   return followsOn || free > running ? free : running;
 }

@@ -69,7 +69,9 @@ export function periodOn<Schedule extends TargetSchedule>(
   day: Day,
   trackedFrom: Day,
 ): TargetPeriod<Schedule> {
-  return periodsOf(target, { first: day, last: day }, trackedFrom)[0] as TargetPeriod<Schedule>;
+  const [period] = periodsOf(target, { first: day, last: day }, trackedFrom);
+  if (!period) throw new Error(`No period holds ${day}.`);
+  return period;
 }
 
 function cutShortAt(period: TargetPeriod, last: Day): TargetPeriod {

@@ -1,5 +1,5 @@
 import { MONTHLY, type Target, type TargetRule } from './types';
-import { dayIn, monthOf, type Day, type Weekday } from '../time/days';
+import { monthStart, type Day, type Weekday } from '../time/days';
 import { weekStart } from '../time/weeks';
 
 function daysAWeek(value: number): TargetRule {
@@ -25,6 +25,6 @@ export const COMMON_RULES = [...[2, 3].map(daysAWeek), ...[40, 50, 60].map(perce
 export function startingNow(rule: TargetRule, today: Day, firstWeekday: Weekday): Target {
   return {
     ...rule,
-    from: rule.unit === 'week' ? weekStart(today, firstWeekday) : dayIn(monthOf(today), 1),
+    from: rule.unit === 'week' ? weekStart(today, firstWeekday) : monthStart(today),
   };
 }

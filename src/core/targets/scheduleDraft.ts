@@ -1,6 +1,14 @@
 import { MAX_LENGTH, type TargetSchedule } from './types';
 import { parseWholeNumber, type Parsed } from '../input/parsed';
-import { monthOf, shiftMonth, yearOf, type Day, type Month, type Weekday } from '../time/days';
+import {
+  monthOf,
+  shiftMonth,
+  yearOf,
+  yearStart,
+  type Day,
+  type Month,
+  type Weekday,
+} from '../time/days';
 import { weekStart } from '../time/weeks';
 
 // The "Counted over" part of the target form.
@@ -47,7 +55,7 @@ export function scheduleDraftOf(
     length: String(length),
     startsOn: {
       week: weekStart(today, firstWeekday),
-      month: `${yearOf(today)}-01-01`,
+      month: yearStart(today),
       [unit]: from,
     },
   };
@@ -61,7 +69,7 @@ export function withCountedOver(
   if (countedOver === draft.countedOver) return draft;
   const { unit, length } = CHOICES[countedOver];
   // The month in which an earlier target began says nothing about when a quarter starts.
-  const startsOn = { ...draft.startsOn, month: `${yearOf(today)}-01-01` };
+  const startsOn = { ...draft.startsOn, month: yearStart(today) };
   return { countedOver, unit, length: String(length), startsOn };
 }
 

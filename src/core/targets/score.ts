@@ -35,12 +35,14 @@ function scoreInterval(target: Target, interval: CountedInterval, extra: number)
   const office = interval.counts.office + extra;
   if (!target.timeOffCounts) return { interval, done: office, capacity: workingDays };
 
-  // In an average, time off lifts its own week or month to the value, and no other.
+  // In a rolling average, time off counts only up to its own week's or month's target. Otherwise
+  // a week of leave would make up for other weeks.
   const room = target.rolling ? Math.max(0, target.value - office) : Infinity;
   const done = office + Math.min(leave + holidays, room);
   return { interval, done, capacity: workingDays + holidays };
 }
 
+/** To a whole day, or to a half day if a half has been done. */
 function roundUp(required: number, done: number): number {
   return Number.isInteger(done) ? Math.ceil(required) : Math.ceil(required * 2) / 2;
 }
@@ -53,12 +55,12 @@ function addUp(target: Target, scores: IntervalScore[]): Score {
 }
 
 function addUpBest(target: Target, scores: IntervalScore[], best: number): Score {
-  // Of two equal weeks the shorter one is the better, and then the later.
+  // A tie goes to the week with fewer working days, which requires less, and then to the later one.
   const ranked = [...scores].reverse().sort((a, b) => b.done - a.done || a.capacity - b.capacity);
   const top = addUp(target, ranked.slice(0, best));
   if (top.done >= top.required) return top;
 
-  // Weeks with no room for more meet any target, even when a longer week outranks one of them.
+  // Short weeks spent wholly in the office can rank low, yet enough of them meet the capped target.
   const full = ranked.filter(({ done, capacity }) => done >= capacity);
   return full.length >= best ? addUp(target, full.slice(0, best)) : top;
 }
@@ -77,6 +79,6 @@ export function scorePeriod(
     return target.best === null ? addUp(target, scores) : addUpBest(target, scores, target.best);
 
   const done = scores.reduce((sum, score) => sum + score.done, 0);
-  const days = intervals.reduce((sum, { counts }) => sum + counts.countedDays, 0);
+  const days = periodCount({ intervals }, 'countedDays');
   return { done, required: roundUp(shareOfDays(target.value, days), done), counted: intervals };
 }

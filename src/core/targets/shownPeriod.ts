@@ -1,21 +1,21 @@
-import { firstFreeDay, isSameSchedule, nextCarriedTarget } from './changes';
+import { isSameSchedule, newScheduleStart, nextLastingTarget } from './changes';
 import { intervalAround, periodsIn, targetOn, type TargetPeriod } from './periods';
 import { MONTHLY, type StoredTarget, type Target, type TargetSchedule } from './types';
-import { dayIn, monthOf, shiftDay, type Day } from '../time/days';
+import { monthStart, shiftDay, type Day } from '../time/days';
 import type { DayRange } from '../time/ranges';
 
-/** The period that the target form shows, and what a save from it would run into. */
+/** The period that the target form shows, and the stored targets that a save would affect. */
 export type ShownPeriod = {
   /** Its `from` is the period's first day. */
   schedule: TargetSchedule;
   interval: DayRange;
   /** The target that holds there now. */
   stored: Target | null;
-  /** A save counts time in a new way, so it holds from then on and replaces the later targets. */
+  /** The user changed "Counted over", so a save holds from here on and replaces later targets. */
   isNewSchedule: boolean;
   laterTargets: Target[];
-  /** Where a save that carries on would stop. */
-  nextCarried: StoredTarget | null;
+  /** The target that would take over from one saved for later periods too. */
+  nextLasting: StoredTarget | null;
   /** The period of an earlier target that a save would cut into. */
   cutsInto: TargetPeriod | null;
   /** A day in the period before, and one in the period after. */
@@ -27,11 +27,11 @@ function isSet(target: StoredTarget): target is StoredTarget & Target {
   return target.type !== 'none';
 }
 
-/** Where no target holds, the form counts as the nearest one does. */
+/** Where no target holds, the form uses the nearest target's schedule. */
 function scheduleNear(targets: StoredTarget[], day: Day): TargetSchedule {
   const set = targets.filter(isSet);
   const nearest = targetOn(targets, day) ?? set.find(({ from }) => from > day) ?? set.at(-1);
-  return nearest ?? { ...MONTHLY, from: dayIn(monthOf(day), 1) };
+  return nearest ?? { ...MONTHLY, from: monthStart(day) };
 }
 
 /** `day` is null until the user steps to a period, and `chosen` until they change how it is counted. */
@@ -44,7 +44,7 @@ export function shownPeriod(
   const usual = scheduleNear(targets, day ?? today);
   const counted = chosen ?? usual;
   const differs = (other: TargetSchedule): boolean => !isSameSchedule(other, counted);
-  const start = day ?? (differs(usual) ? firstFreeDay(targets, counted, today) : today);
+  const start = day ?? (differs(usual) ? newScheduleStart(targets, counted, today) : today);
   const interval = intervalAround(counted, start);
   const from = interval.first;
 
@@ -62,7 +62,7 @@ export function shownPeriod(
     stored: targetOn(targets, start),
     isNewSchedule,
     laterTargets: later.filter(isSet),
-    nextCarried: nextCarriedTarget(targets, from),
+    nextLasting: nextLastingTarget(targets, from),
     cutsInto: atStart && atStart.interval.first < from ? atStart : null,
     previous: shiftDay(from, -1),
     next: cutAt?.from ?? shiftDay(interval.last, 1),

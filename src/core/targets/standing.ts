@@ -3,7 +3,7 @@ import { intervalAround } from './periods';
 import type { CountedInterval } from './score';
 import type { Attendance } from './summary';
 import type { Target } from './types';
-import { isAvailable } from '../attendance/calendar';
+import { isAvailable, toDates } from '../attendance/calendar';
 import { countDays, type DayCounts } from '../attendance/counts';
 import { monthOf, shiftDay, type Day } from '../time/days';
 import { isInRange, monthRange, rangeAround, sliceDays, type DayRange } from '../time/ranges';
@@ -48,10 +48,12 @@ function findBackBy(periods: JudgedPeriod[], available: Day[]): Day | null {
   }
 
   // A binary search: once a day is too late, so is every day after it.
-  let [low, high] = [0, available.length];
+  let low = 0;
+  let high = available.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (canStayHomeUntil(available[middle] as Day)) low = middle + 1;
+    const day = available[middle];
+    if (day && canStayHomeUntil(day)) low = middle + 1;
     else high = middle;
   }
   return available[low] ?? null;
@@ -70,10 +72,7 @@ export function standingOf({ today, days, periods }: Attendance, lastPlan: Day |
 
   const backBy =
     period?.target.rolling && !firstShortfall
-      ? findBackBy(
-          coming.slice(0, period.target.length + 1),
-          days.filter(isAvailable).map(({ date }) => date),
-        )
+      ? findBackBy(coming.slice(0, period.target.length + 1), toDates(days.filter(isAvailable)))
       : null;
 
   return {

@@ -45,7 +45,6 @@ describe('worked cases', () => {
       plannedOffice: 2,
       daysLeft: 10,
       officePct: 30,
-      workedPct: 66.7,
       result: { required: 10, stillNeeded: 4, verdict: 'inProgress' },
     });
   });

@@ -26,7 +26,7 @@ export type Summary = {
   total: TargetResult | null;
 };
 
-/** Other periods don't add up: they overlap each other, or reach out of the range. */
+/** Only monthly targets are added up. Other periods overlap, or run outside the range. */
 function addUpMonths(periods: JudgedPeriod[], today: Day): TargetResult | null {
   const months = periods.filter(({ target, isCutShort }) => isMonthly(target) && !isCutShort);
   if (months.length === 0) return null;

@@ -36,6 +36,18 @@ export function dayIn(month: Month, number: number): Day {
   return `${month}-${TWO_DIGITS[number - 1]}`;
 }
 
+export function monthStart(day: Day): Day {
+  return dayIn(monthOf(day), 1);
+}
+
+export function yearStart(day: Day): Day {
+  return `${yearOf(day)}-01-01`;
+}
+
+export function endOfNextYear(day: Day): Day {
+  return `${Number(yearOf(day)) + 1}-12-31`;
+}
+
 // For date-fns, which counts on local Dates. The format is fixed, so parseISO's cost buys nothing.
 function localDate(dayOrMonth: Day | Month): Date {
   return new Date(
@@ -51,6 +63,11 @@ export function weekdayOf(day: Day): Weekday {
 
 export function shiftDay(day: Day, count: number): Day {
   return lightFormat(addDays(localDate(day), count), 'yyyy-MM-dd');
+}
+
+/** The first date, from the given one on, that falls on the weekday. */
+export function weekdayOnOrAfter(day: Day, weekday: Weekday): Day {
+  return shiftDay(day, (weekday - weekdayOf(day) + 7) % 7);
 }
 
 export function shiftMonth(month: Month, count: number): Month {

@@ -17,6 +17,10 @@ export function monthRange(first: Month, last = first): DayRange {
   return { first: dayIn(first, 1), last: dayOrLastIn(last, 31) };
 }
 
+export function yearRange(year: string): DayRange {
+  return { first: `${year}-01-01`, last: `${year}-12-31` };
+}
+
 /** The shortest range that holds all the dates. There must be at least one. */
 export function rangeAround(dates: Day[]): DayRange {
   return {
@@ -32,6 +36,11 @@ export function joinRanges(ranges: DayRange[]): DayRange {
 
 export function isInRange(date: Day, { first, last }: DayRange): boolean {
   return date >= first && date <= last;
+}
+
+/** The part of the range that lies within the bounds. The two must overlap. */
+export function clampRange({ first, last }: DayRange, bounds: DayRange): DayRange {
+  return { first: nearestDayIn(bounds, first), last: nearestDayIn(bounds, last) };
 }
 
 export function datesIn({ first, last }: DayRange): { date: Day; weekday: Weekday }[] {

@@ -1,4 +1,5 @@
 import { consecutiveDays, shiftDay, weekdayOf, type Day, type Weekday } from './days';
+import { toggleItem } from '../input/toggle';
 
 /** The seven weekdays in the order that the phone's locale shows them. */
 export function weekOrder(firstWeekday: Weekday): Weekday[] {
@@ -26,9 +27,7 @@ export function inWeeks<Cell extends { weekday: Weekday }>(
 }
 
 export function toggleWeekday(chosen: Weekday[], weekday: Weekday): Weekday[] {
-  return chosen.includes(weekday)
-    ? chosen.filter((other) => other !== weekday)
-    : [...chosen, weekday].sort();
+  return toggleItem(chosen, weekday).sort();
 }
 
 export function sameWeekdays(a: Weekday[], b: Weekday[]): boolean {

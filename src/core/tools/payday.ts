@@ -31,7 +31,8 @@ export function nextPaydays(rule: PayRule, weekends: Weekends, today: Day, count
 
 export function countdownText(payday: Day, today: Day): string {
   const days = daysBetween(today, payday);
-  return `Payday ${['is today', 'is tomorrow'][days] ?? `in ${days} days`}`;
+  if (days === 0) return 'Payday is today';
+  return days === 1 ? 'Payday is tomorrow' : `Payday in ${days} days`;
 }
 
 export function parsePayday(text: string): Parsed<number> {

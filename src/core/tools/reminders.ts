@@ -8,6 +8,7 @@ import {
   shiftDay,
   shiftMonth,
   weekdayOf,
+  weekdayOnOrAfter,
   type Day,
 } from '../time/days';
 import { splitWallTime, wallTime, type WallTime } from '../time/wallTime';
@@ -37,7 +38,7 @@ function firingDayFrom(from: Day, { at, repeat }: Schedule, weekends: Weekends):
     case 'weekdays':
       return workdayFrom(from, weekends);
     case 'weekly':
-      return shiftDay(from, (weekdayOf(start) - weekdayOf(from) + 7) % 7);
+      return weekdayOnOrAfter(from, weekdayOf(start));
     case 'monthly': {
       const inMonth = dayOrLastIn(monthOf(from), dayOfMonth(start));
       return inMonth >= from

@@ -55,6 +55,13 @@ export function fullDate(day: Day, locale: Locale, width: Width = 'wide'): strin
   return dayAndMonth(day, locale, width) + (locale.dayFirst ? ' ' : ', ') + yearOf(day);
 }
 
+/** "16 Sep" in the given year, and "16 Sep 2027" in any other. */
+export function shortDate(day: Day, year: string, locale: Locale): string {
+  return yearOf(day) === year
+    ? dayAndMonth(day, locale, 'abbreviated')
+    : fullDate(day, locale, 'abbreviated');
+}
+
 /** "16:05" or "4:05 PM" */
 export function timeText(time: Time, locale: Locale): string {
   if (locale.uses24HourClock) return time;
@@ -68,7 +75,7 @@ function nearDayText(day: Day, today: Day, locale: Locale): string {
   const word = ['yesterday', 'today', 'tomorrow'][ahead + 1];
   if (word) return word;
   if (ahead > 0 && ahead < 7) return weekdayName(weekdayOf(day), 'abbreviated');
-  return (yearOf(day) === yearOf(today) ? dayAndMonth : fullDate)(day, locale, 'abbreviated');
+  return shortDate(day, yearOf(today), locale);
 }
 
 /** "Fri 16:00" */

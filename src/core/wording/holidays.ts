@@ -1,8 +1,8 @@
 import { dayTitle, fullDate } from './dates';
 import { isEstimated } from '../holidays/data';
-import { lastStoredDay, type Tick } from '../holidays/lists';
+import type { Tick } from '../holidays/lists';
 import type { NamedDay } from '../holidays/types';
-import { yearOf, type Day } from '../time/days';
+import { endOfNextYear, yearOf, type Day } from '../time/days';
 import type { Locale } from '../time/locale';
 
 /** "Sat 25 Dec, Mon 27 Dec 2027" or "Tue 9 Mar 2027 (estimated)", for each year that has a day. */
@@ -39,7 +39,7 @@ export function emptyYearHint(
   const [first, last] = list.years;
   if (Number(year) < first || Number(year) > last)
     return `This list covers ${first} to ${last}. Add other years’ days yourself.`;
-  if (year > yearOf(lastStoredDay(today)))
+  if (year > yearOf(endOfNextYear(today)))
     return `The list’s days will be added in January ${Number(year) - 1}.`;
   return 'Add days yourself, or check your country’s list.';
 }

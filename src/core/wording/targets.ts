@@ -23,6 +23,12 @@ export function intervalNoun(schedule: Shape): string {
   return periodNoun(schedule) ?? 'period';
 }
 
+/** The noun that all the periods share, or "period" if they differ. Null if there are none. */
+export function commonNoun(periods: TargetPeriod[]): string | null {
+  const nouns = [...new Set(periods.map(({ target }) => intervalNoun(target)))];
+  return nouns.length > 1 ? 'period' : (nouns[0] ?? null);
+}
+
 function amountText({ type, value }: TargetAmount): string {
   return type === 'percent' ? `${value}%` : countOf(value, 'day');
 }
@@ -91,11 +97,11 @@ export function verdictText(result: TargetResult | null): string {
 /** "11 of 12" and "weeks met", over the periods that are met or missed. Null if there are none. */
 export function periodsMetText(periods: JudgedPeriod[]): { count: string; words: string } | null {
   const decided = periods.filter(({ verdict }) => verdict === 'met' || verdict === 'notMet');
-  const [noun, ...others] = new Set(decided.map(({ target }) => intervalNoun(target)));
+  const noun = commonNoun(decided);
   if (!noun) return null;
   return {
     count: `${decided.filter(({ verdict }) => verdict === 'met').length} of ${decided.length}`,
-    words: `${others.length > 0 ? 'period' : noun}${decided.length > 1 ? 's' : ''} met`,
+    words: `${noun}${decided.length > 1 ? 's' : ''} met`,
   };
 }
 

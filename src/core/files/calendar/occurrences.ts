@@ -3,13 +3,13 @@ import { secondsInDay } from 'date-fns/constants';
 import type { CalendarEvent } from './events';
 import { expandRule, isKnownRule } from './repeats';
 import { wallClockAt } from '../../time/clock';
-import { daysBetween, shiftDay, yearOf, type Day } from '../../time/days';
+import { endOfNextYear, daysBetween, shiftDay, type Day } from '../../time/days';
 import type { DayRange } from '../../time/ranges';
 import { dayFromParts } from '../dates';
 import { MAX_DAYS, tooManyDays } from '../refusals';
 import type { SkipCause, Skipped } from '../types';
 
-// Rules that no day fits never reach the limit on days, so the search has a limit of its own.
+// A rule that matches no date, such as 30 February, adds no days. So the months are limited too.
 const MAX_MONTHS_SEARCHED = 20_000;
 const LAST_DAY = '2999-12-31';
 
@@ -22,8 +22,8 @@ function writtenDay(time: string): Day | null {
   return dayFromParts(time.slice(0, 4), time.slice(5, 7), time.slice(8, 10));
 }
 
-/** A time in UTC, on the phone's wall clock. */
-function onPhone(time: string, zone: string): { day: Day; time: string } | null {
+/** Converts a UTC time to the phone's zone. Null for a time that is not in UTC. */
+function inPhoneZone(time: string, zone: string): { day: Day; time: string } | null {
   const instant = time.endsWith('Z') && writtenDay(time) ? Date.parse(time) : NaN;
   return Number.isNaN(instant) ? null : wallClockAt(new Date(instant), zone);
 }
@@ -31,7 +31,7 @@ function onPhone(time: string, zone: string): { day: Day; time: string } | null 
 /** The day that begins at that time, as written or on this phone. Null if none does. */
 function dayBeginningAt(time: string, zone: string): Day | null {
   if (time.length === 10 || time.slice(11, 19) === '00:00:00') return writtenDay(time);
-  const local = onPhone(time, zone);
+  const local = inPhoneZone(time, zone);
   return local?.time === '00:00' ? local.day : null;
 }
 
@@ -57,7 +57,7 @@ function wholeDays(event: CalendarEvent, zone: string): WholeDays | SkipCause {
 
 /** The days of every event, with repeats to the end of next year. */
 export function listOccurrences(events: CalendarEvent[], today: Day, zone: string): Calendar {
-  const endOfNextYear = `${Number(yearOf(today)) + 1}-12-31`;
+  const repeatsEnd = endOfNextYear(today);
   const dayOf = (time: string): Day | null => dayBeginningAt(time, zone) ?? writtenDay(time);
   const replaced = new Set(
     events.flatMap(({ uid, replaces }) => (replaces ? `${dayOf(replaces)} ${uid}` : [])),
@@ -73,10 +73,10 @@ export function listOccurrences(events: CalendarEvent[], today: Day, zone: strin
 
   function firstDaysOf(event: CalendarEvent, first: Day): Day[] {
     const repeats = event.rules.flatMap((rule) => {
-      const until = rule.until?.toString() ?? endOfNextYear;
+      const until = rule.until?.toString() ?? repeatsEnd;
       // A timed event's rule ends at an instant, which may be on another date here.
-      const last = (event.start.length > 10 && onPhone(until, zone)?.day) || until.slice(0, 10);
-      return expandRule(rule, first, last < endOfNextYear ? last : endOfNextYear, countMonth);
+      const last = (event.start.length > 10 && inPhoneZone(until, zone)?.day) || until.slice(0, 10);
+      return expandRule(rule, first, last < repeatsEnd ? last : repeatsEnd, countMonth);
     });
     const extras = event.extraStarts.flatMap((time) => dayOf(time) ?? []);
     const exceptions = new Set(event.exceptions.map(dayOf));

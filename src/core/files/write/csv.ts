@@ -1,6 +1,5 @@
 import type { CalendarDay, DayKind } from '../../attendance/calendar';
-import { STATUS_OF_ENTRY_KIND } from '../../attendance/details';
-import type { ReportChoices } from '../../report/choices';
+import { chosenNote, isKindShown, type ReportChoices } from '../../report/choices';
 import { recordedText } from '../../report/recorded';
 import type { Locale } from '../../time/locale';
 import { weekdayName } from '../../wording/dates';
@@ -22,7 +21,7 @@ const HEADER = [
   'Note',
 ];
 
-// Import knows each of these. It would have to ask about "Holiday" and "Day off".
+// These words import again with no question, which "Holiday" and "Day off" would raise.
 const STATUS_WORDS: Record<DayKind, string> = {
   ...KIND_NAMES,
   planned: 'Planned office',
@@ -31,16 +30,14 @@ const STATUS_WORDS: Record<DayKind, string> = {
   dayOff: 'Non-working day',
 };
 
-function kindText(day: CalendarDay, showsLeaveKinds: boolean): string | null {
+function kindText(day: CalendarDay, choices: ReportChoices): string | null {
   if (day.kind === 'holiday') return holidayName(day);
   const kind = day.entry?.kind;
-  const isShown = kind && (showsLeaveKinds || STATUS_OF_ENTRY_KIND[kind] !== 'leave');
-  return isShown ? ENTRY_KIND_NAMES[kind] : null;
+  return kind && isKindShown(kind, choices) ? ENTRY_KIND_NAMES[kind] : null;
 }
 
 /** A row for each of the days. The byte order mark and CRLF make Excel open it rightly. */
 export function csvText(days: CalendarDay[], choices: ReportChoices, locale: Locale): string {
-  const noteDates = new Set(choices.noteDates);
   const rows = days.map((day) => {
     const { date, weekday, kind, entry } = day;
     return [
@@ -48,13 +45,13 @@ export function csvText(days: CalendarDay[], choices: ReportChoices, locale: Loc
       weekdayName(weekday),
       STATUS_WORDS[kind],
       entry?.otherHalf && STATUS_WORDS[entry.otherHalf],
-      kindText(day, choices.showsLeaveKinds),
+      kindText(day, choices),
       entry?.homeHours,
       entry?.officeName,
       entry?.arrivedAt,
       entry?.leftAt,
       recordedText(day, locale),
-      noteDates.has(date) ? entry?.note : null,
+      chosenNote(day, choices),
     ];
   });
   const table = loadPapa().unparse([HEADER, ...rows], { newline: '\r\n', escapeFormulae: FORMULA });

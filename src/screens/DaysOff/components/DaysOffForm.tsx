@@ -14,7 +14,7 @@ import { Text } from '../../../components/UI/Text';
 import { whyNotDaysOff } from '../../../core/attendance/dayRules';
 import { patternOn } from '../../../core/attendance/daysOff';
 import type { DaysOffPattern } from '../../../core/attendance/types';
-import { dayIn, monthOf, weekdayOf, type Weekday } from '../../../core/time/days';
+import { monthStart, weekdayOf, type Weekday } from '../../../core/time/days';
 import { useDaysOffActions, type DaysOffData } from '../../../state/daysOff';
 
 export function DaysOffForm({ data }: { data: DaysOffData }): ReactElement {
@@ -25,7 +25,7 @@ export function DaysOffForm({ data }: { data: DaysOffData }): ReactElement {
   const edit = (change: Partial<DaysOffPattern>): void => setEdits({ ...edits, ...change });
 
   // A first pattern most likely held all month, and this month's target should know it.
-  const from = patterns.length === 0 ? dayIn(monthOf(today), 1) : today;
+  const from = patterns.length === 0 ? monthStart(today) : today;
   const draft = { ...patternOn(patterns, from), ...edits };
   const hasChanges = !isEqual(draft, patternOn(patterns, draft.from));
   const error = whyNotDaysOff(draft, weekendDays);

@@ -31,7 +31,7 @@ export function LaterPeriodsSwitch({ shown, carries, onChange }: Props): ReactEl
       <SwitchRow
         icon="repeat"
         label={`Use for later ${intervalNoun(shown.schedule)}s`}
-        hint={shown.nextCarried && carries ? untilText(shown.nextCarried, locale) : undefined}
+        hint={shown.nextLasting && carries ? untilText(shown.nextLasting, locale) : undefined}
         value={carries}
         onChange={onChange}
       />
