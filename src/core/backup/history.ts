@@ -24,7 +24,7 @@ export function keysDeletedSince(
 }
 
 /** Whether the phone has any such record, or ever had. */
-export function everHeld(
+export function hasEverHad(
   phone: PhoneData,
   part: 'pastWeekends' | 'holidays' | 'singleDaysOff' | 'daysOff' | 'targets',
 ): boolean {
@@ -32,7 +32,7 @@ export function everHeld(
   return rows.length > 0 || phone.deletions.some((row) => row.part === part);
 }
 
-/** The file, with each record deleted since it was made giving way to what took its place. */
+/** The file without the records deleted since its export. One made again is the phone's version. */
 export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
   const deletedIn = (part: DeletedPart): Set<string> =>
     keysDeletedSince(phone.deletions, part, file.exportedAt);
@@ -51,7 +51,7 @@ export function withoutDeleted(file: Backup, phone: PhoneData): UserData {
 
   return {
     settings: file.settings,
-    // These stay whole, because the file's months can't be counted without them.
+    // All of these are kept, because the file's months can't be counted without them.
     pastWeekends: file.pastWeekends,
     entries: remaining('entries', 'date', (side) => side.entries),
     plans: remaining('plans', 'date', (side) => side.plans),

@@ -21,7 +21,9 @@ function endOfString(bytes: Uint8Array, start: number): number {
  */
 export function measureJson(bytes: Uint8Array): { depth: number; values: number } {
   const { length } = bytes;
-  let [level, depth, values] = [0, 0, 0];
+  let level = 0;
+  let depth = 0;
+  let values = 0;
   for (let at = 0; at < length; at += 1) {
     const byte = bytes[at];
     if (byte === QUOTE) {

@@ -1,8 +1,8 @@
-import { fileMonths, type FileMonths } from './fileMonths';
 import type { Backup, UserData } from './format';
 import { keysDeletedSince, withoutDeleted, type DeletedPart, type PhoneData } from './history';
-import { mergedDaysOff, mergedTargets } from './mergeCarried';
 import { mergedHolidays, singleDaysOffToTake, withHolidaysRestored } from './mergeHolidays';
+import { mergeMonths, type MergeMonths } from './mergeMonths';
+import { mergedDaysOff, mergedTargets } from './mergeTimelines';
 import { mergedWeekends } from './mergeWeekends';
 import { byKey, union } from './rows';
 import type { DayEntry, Plan } from '../attendance/types';
@@ -17,16 +17,16 @@ function later<Row extends { updatedAt: string }>(onPhone: Row, inFile: Row): Ro
 }
 
 function mergedEntry(onPhone: DayEntry, inFile: DayEntry): DayEntry {
-  // An imported entry is the user's own word, as a manual one is.
+  // An imported entry came from the user too, so it counts as a manual one.
   const isAuto = ({ source }: DayEntry): boolean => source === 'auto';
   const manual = isAuto(inFile) ? onPhone : inFile;
   const winner = isAuto(onPhone) === isAuto(inFile) ? later(onPhone, inFile) : manual;
   return { ...winner, note: winner.note || onPhone.note };
 }
 
-/** Booked leave counts in a month's figures, so a settled month gets none back unless asked. */
-function plansToTake(file: UserData, months: FileMonths, restored: Set<Day>): Plan[] {
-  return file.plans.filter(({ date }) => !months.isSettled(monthOf(date)) || restored.has(date));
+/** Booked leave counts in a month's figures, so a phone-only month takes only restored plans. */
+function plansToTake(file: UserData, months: MergeMonths, restored: Set<Day>): Plan[] {
+  return file.plans.filter(({ date }) => !months.isPhoneOnly(monthOf(date)) || restored.has(date));
 }
 
 function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Settings> {
@@ -36,7 +36,7 @@ function settingsChangedOn({ settings, changedSettings }: PhoneData): Partial<Se
 /** Adds what the phone never had, and undoes nothing that the user did since the file was made. */
 export function merged(phone: PhoneData, backup: Backup, options: MergeOptions): UserData {
   const file = options.restoresDeleted ? backup : withoutDeleted(backup, phone);
-  const months = fileMonths(phone, file, options.thisMonth);
+  const months = mergeMonths(phone, file, options.thisMonth);
   const restored = (part: DeletedPart): Set<string> =>
     keysDeletedSince(options.restoresDeleted ? phone.deletions : [], part, backup.exportedAt);
 
@@ -69,7 +69,7 @@ export function merged(phone: PhoneData, backup: Backup, options: MergeOptions):
   };
 }
 
-/** The file's secrets that a merge adds. They go apart, because the secure store keeps them. */
+/** The file's secrets that a merge adds. They are separate because the secure store holds them. */
 export function secretsToAdd(
   phone: Pick<PhoneData, 'secrets' | 'deletions'>,
   file: Backup,

@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
-import type { FileMonths } from './fileMonths';
 import type { UserData } from './format';
-import { everHeld, type PhoneData } from './history';
-import { splitHolidays, byKey, union } from './rows';
+import { hasEverHad, type PhoneData } from './history';
+import type { MergeMonths } from './mergeMonths';
+import { byKey, splitHolidays, union } from './rows';
+import { toDates } from '../attendance/calendar';
 import type { Holiday, StoredHolidayList } from '../holidays/types';
 import { currentArea, isVersion1 } from '../holidays/version1';
 import { monthOf, yearOf, type Day } from '../time/days';
@@ -23,14 +24,15 @@ function coveredByList(holidays: Holiday[]): (date: Day) => boolean {
   return (date) => monthOf(date) >= monthOf(first) && yearOf(date) <= yearOf(last);
 }
 
-export function mergedHolidays(phone: PhoneData, file: UserData, months: FileMonths): Holidays {
-  const isSet = phone.changedSettings.has('holidayList') || everHeld(phone, 'holidays');
-  const isFromFile = isSet
-    ? months.ifSet(phone.holidays.filter(isListed).map(({ date }) => monthOf(date)))
-    : months.ifUnset;
+export function mergedHolidays(phone: PhoneData, file: UserData, months: MergeMonths): Holidays {
+  const isSet = phone.changedSettings.has('holidayList') || hasEverHad(phone, 'holidays');
+  const isFromFile = months.takenFromFile({
+    isSet,
+    dates: toDates(phone.holidays.filter(isListed)),
+  });
   const taken = splitHolidays(file).holidays.filter(({ date }) => isFromFile(monthOf(date)));
 
-  // Where the file's list applies, the phone's gives way. Days marked by hand always stay.
+  // Where the file's list applies, it replaces the phone's. Days marked by hand always stay.
   const isCovered = coveredByList(file.holidays);
   const kept = phone.holidays.filter(
     ({ date, fromList }) => !(fromList && isCovered(date) && isFromFile(monthOf(date))),
@@ -43,7 +45,7 @@ export function mergedHolidays(phone: PhoneData, file: UserData, months: FileMon
 }
 
 /** Ticks whatever either list has ticked. Version 1's names don't compare with today's. */
-function withTicksOf(list: StoredHolidayList, other: StoredHolidayList): StoredHolidayList {
+function combineTicks(list: StoredHolidayList, other: StoredHolidayList): StoredHolidayList {
   if (isVersion1(list) || isVersion1(other)) return list;
   return {
     ...list,
@@ -52,7 +54,7 @@ function withTicksOf(list: StoredHolidayList, other: StoredHolidayList): StoredH
   };
 }
 
-/** The list that lets the file's listed days return, or null if that would mix two lists. */
+/** The list to store with the restored holidays. Null if they are from another area's list. */
 function listRestoring(
   { holidays, holidayList }: Holidays,
   file: UserData,
@@ -64,7 +66,7 @@ function listRestoring(
   if (!fileList || !isEqual(currentArea(holidayList), currentArea(fileList))) return null;
 
   return {
-    ...withTicksOf(holidayList, fileList),
+    ...combineTicks(holidayList, fileList),
     unmarked: holidayList.unmarked.filter((date) => !inFile.has(date)),
   };
 }
@@ -88,10 +90,10 @@ export function withHolidaysRestored(
 export function singleDaysOffToTake(
   phone: PhoneData,
   file: UserData,
-  months: FileMonths,
+  months: MergeMonths,
   restored: Set<Day>,
 ): Holiday[] {
-  const isFromFile = everHeld(phone, 'singleDaysOff') ? months.ifSet([]) : months.ifUnset;
+  const isFromFile = months.takenFromFile({ isSet: hasEverHad(phone, 'singleDaysOff'), dates: [] });
   return splitHolidays(file).singleDaysOff.filter(
     ({ date }) => isFromFile(monthOf(date)) || restored.has(date),
   );

@@ -1,6 +1,6 @@
-import type { FileMonths } from './fileMonths';
 import type { UserData } from './format';
-import { everHeld, type PhoneData } from './history';
+import { hasEverHad, type PhoneData } from './history';
+import type { MergeMonths } from './mergeMonths';
 import { union } from './rows';
 import type { Month, Weekday } from '../time/days';
 import { sameWeekdays } from '../time/weeks';
@@ -8,18 +8,19 @@ import { sameWeekdays } from '../time/weeks';
 export function mergedWeekends(
   phone: PhoneData,
   file: UserData,
-  months: FileMonths,
+  months: MergeMonths,
 ): { weekendDays: Weekday[]; pastWeekends: UserData['pastWeekends'] } {
-  const isSet = phone.changedSettings.has('weekendDays') || everHeld(phone, 'pastWeekends');
-  const isFromFile = isSet ? (month: Month) => months.earlier.includes(month) : months.ifUnset;
+  const isSet = phone.changedSettings.has('weekendDays') || hasEverHad(phone, 'pastWeekends');
+  const isFromFile = (month: Month): boolean =>
+    isSet ? months.beforePhone.includes(month) : !months.isPhoneOnly(month);
   const { weekendDays } = (isSet ? phone : file).settings;
 
   const kept = [
     ...phone.pastWeekends.filter(({ month }) => !isFromFile(month)),
     ...file.pastWeekends.filter(({ month }) => isFromFile(month)),
   ];
-  // A month that followed its side's current weekend needs a row where the other side's won.
-  const differing = months.span
+  // A month with no row follows the weekend setting. If the merge changes that, it needs a row.
+  const differing = months.all
     .map((month) => ({
       month,
       weekendDays: (isFromFile(month) ? file : phone).settings.weekendDays,

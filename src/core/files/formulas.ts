@@ -1,6 +1,6 @@
 /**
- * Text that a spreadsheet would run, which is written with an apostrophe in front. So is such text
- * behind apostrophes of its own, so that reading always takes exactly one off.
+ * Text that a spreadsheet would run as a formula. Export puts an apostrophe in front, and import
+ * takes one off. It matches behind apostrophes too, so that a user's own `'=` comes back whole.
  */
 export const FORMULA = /^'*[=+\-@\t\r]/;
 

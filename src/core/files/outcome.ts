@@ -12,7 +12,7 @@ import { LINE_LIMIT } from '../input/parsed';
 import type { Moment } from '../time/clock';
 import { KIND_NAMES } from '../wording/days';
 
-/** The one row to store. It `overwrites` if the phone says something else of that day. */
+/** The one row to store. It `overwrites` if the phone holds something different for that day. */
 export type Write = { entry?: DayEntry; plan?: Plan; holiday?: Holiday; overwrites: boolean };
 
 function holidayOutcome({ status, note }: DayContent, day: CalendarDay): Write | 'unchanged' {

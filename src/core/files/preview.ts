@@ -25,14 +25,14 @@ export type ImportPreview = {
   before: CalendarDay[];
   /** Of the days that change. A half counts as 0.5. */
   counts: Record<FileStatus, number>;
-  /** Days that the phone already has just as the file does. */
+  /** Days that are the same on the phone and in the file. */
   unchanged: number;
-  /** Days that the phone has otherwise than the file. */
+  /** Days on which the phone and the file disagree. */
   differing: number;
   shortenedNotes: number;
   /** A plan holds no note. */
   droppedNotes: number;
-  /** What needs a look comes first. */
+  /** In the order of SKIP_CAUSES. */
   skipped: Skipped[];
 };
 

@@ -27,7 +27,7 @@ export type FileRow = {
 
 export type FileDay = Omit<FileRow, 'range'> & { date: Day };
 
-/** From what most needs a look to what is routine. */
+/** Likely mistakes come first, and routine causes last. */
 export const SKIP_CAUSES = [
   'notADate',
   'noDate',

@@ -30,11 +30,11 @@ export function isCalendar(text: string): boolean {
   return BEGIN.test(text.slice(0, 200));
 }
 
-// As written: ical.js's own times turn 30 February into March, and work out zones, which is slow.
+// Reads the raw text. ical.js's Time turns 30 February into March, and resolves zones slowly.
 function valuesOf(event: ICAL.Component, name: string): string[] {
   return event.getAllProperties(name).flatMap((property) => {
-    const [, , , ...values] = property.toJSON() as unknown[];
-    return values.map(String);
+    // The values follow the property's name, parameters and type.
+    return property.toJSON().slice(3).map(String);
   });
 }
 

@@ -1,5 +1,5 @@
-// ical.js parses a rule, but its iterator is not used. That never returns from a rule that no day
-// fits, and moves a yearly 29 February to 1 March. Here each day of a month is tested instead.
+// ical.js's own iterator hangs on a rule that matches no date, and moves a yearly 29 February to
+// 1 March. So ical.js only parses the rule, and this file tests each day against it.
 import type ICAL from 'ical.js';
 
 import {
@@ -47,22 +47,22 @@ function matchesIn(year: number, month: number, rule: Rule, start: Day): Day[] {
     wkst,
     parts: { BYDAY, BYMONTHDAY, BYSETPOS },
   } = rule;
-  const yearsOn = year - Number(yearOf(start));
-  const monthsOn = yearsOn * 12 + month - 1 - monthsIntoYear(start);
+  const yearsSinceStart = year - Number(yearOf(start));
+  const monthsSinceStart = yearsSinceStart * 12 + month - 1 - monthsIntoYear(start);
   const monthKey = `${year}-${String(month).padStart(2, '0')}`;
-  const daysOn = daysBetween(start, dayIn(monthKey, 1));
+  const daysSinceStart = daysBetween(start, dayIn(monthKey, 1));
   // ical.js numbers Sunday as 1.
   const daysIntoWeek = (weekdayOf(start) - (wkst - 1) + 7) % 7;
 
-  function periodsOn(index: number): number {
-    if (freq === 'DAILY') return daysOn + index;
-    if (freq === 'WEEKLY') return Math.floor((daysIntoWeek + daysOn + index) / 7);
-    return freq === 'MONTHLY' ? monthsOn : yearsOn;
+  function periodsSinceStart(index: number): number {
+    if (freq === 'DAILY') return daysSinceStart + index;
+    if (freq === 'WEEKLY') return Math.floor((daysIntoWeek + daysSinceStart + index) / 7);
+    return freq === 'MONTHLY' ? monthsSinceStart : yearsSinceStart;
   }
 
   return datesOf(monthKey)
     .filter(({ weekday }, index, { length }) => {
-      if (periodsOn(index) % interval !== 0) return false;
+      if (periodsSinceStart(index) % interval !== 0) return false;
       if (BYMONTHDAY && !hasPosition(BYMONTHDAY, index, length)) return false;
       // Any Monday, the second Monday, or the last but two: MO, 2MO, -3MO.
       const ordinals = ['', Math.ceil((index + 1) / 7), -Math.ceil((length - index) / 7)];

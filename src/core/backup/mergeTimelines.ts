@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
-import type { FileMonths } from './fileMonths';
 import type { UserData } from './format';
-import { everHeld, type PhoneData } from './history';
+import { hasEverHad, type PhoneData } from './history';
+import type { MergeMonths } from './mergeMonths';
 import { union, byKey } from './rows';
 import { patternFrom } from '../attendance/daysOff';
 import type { DaysOffPattern } from '../attendance/types';
@@ -10,21 +10,25 @@ import { intervalAround } from '../targets/periods';
 import type { StoredTarget } from '../targets/types';
 import { dayIn, monthOf, type Day } from '../time/days';
 
-// Targets and days off are lists in which each row holds from its day until the next row.
+// Targets and days off are timelines: each row applies from its date until the next row's.
 type Sides<Row> = { phone: Row[]; file: Row[]; isSetOnPhone: boolean };
 
-/** Takes each month from one side, and adds a row wherever the other side's would carry on. */
-function mergedRows<Row extends { from: Day }>(
+/**
+ * Takes each month's rows from one side. Where the side changes, `restartOn` makes an extra row, or
+ * the first side's last row would go on applying.
+ */
+function mergedTimeline<Row extends { from: Day }>(
   { phone, file, isSetOnPhone }: Sides<Row>,
-  months: FileMonths,
-  carriedTo: (day: Day, row: Row | undefined) => Row,
+  months: MergeMonths,
+  restartOn: (day: Day, row: Row | undefined) => Row,
 ): Row[] {
   const phoneRows = byKey('from', phone);
   const fileRows = byKey('from', file);
-  const isFromFile = isSetOnPhone
-    ? months.ifSet(phone.map(({ from }) => monthOf(from)))
-    : months.ifUnset;
-  const monthStarts = months.span.map((month) => dayIn(month, 1));
+  const isFromFile = months.takenFromFile({
+    isSet: isSetOnPhone,
+    dates: phone.map(({ from }) => from),
+  });
+  const monthStarts = months.all.map((month) => dayIn(month, 1));
   const steps = [...new Set([...monthStarts, ...phoneRows.keys(), ...fileRows.keys()])].sort();
 
   const rows: Row[] = [];
@@ -35,9 +39,9 @@ function mergedRows<Row extends { from: Day }>(
     inFile = fileRows.get(day) ?? inFile;
     const source = isFromFile(monthOf(day)) ? (inFile ?? onPhone) : onPhone;
     const isOwnRow = source?.from === day;
-    const row = isOwnRow ? source : carriedTo(day, source);
-    if (isOwnRow || !isEqual(row, carriedTo(day, rows.at(-1)))) {
-      // A target can start before the day, and then replaces the rows since.
+    const row = isOwnRow ? source : restartOn(day, source);
+    if (isOwnRow || !isEqual(row, restartOn(day, rows.at(-1)))) {
+      // A target restarts with its period, which may have begun earlier. It replaces later rows.
       const earlier = rows.findLastIndex(({ from }) => from < row.from);
       rows.splice(earlier + 1, rows.length, row);
     }
@@ -45,7 +49,7 @@ function mergedRows<Row extends { from: Day }>(
   return rows;
 }
 
-/** The target as it would take over on that day: from the start of its period, which stays whole. */
+/** Restarts the target with the period that holds the day, so that no period is cut in two. */
 function targetFrom(day: Day, target: StoredTarget | undefined): StoredTarget {
   if (!target || target.type === 'none') return { from: day, type: 'none', oneOff: true };
   return { ...target, from: intervalAround(target, day).first };
@@ -54,17 +58,21 @@ function targetFrom(day: Day, target: StoredTarget | undefined): StoredTarget {
 export function mergedTargets(
   phone: PhoneData,
   file: UserData,
-  months: FileMonths,
+  months: MergeMonths,
 ): StoredTarget[] {
-  const isSetOnPhone = everHeld(phone, 'targets');
-  return mergedRows({ phone: phone.targets, file: file.targets, isSetOnPhone }, months, targetFrom);
+  const isSetOnPhone = hasEverHad(phone, 'targets');
+  return mergedTimeline(
+    { phone: phone.targets, file: file.targets, isSetOnPhone },
+    months,
+    targetFrom,
+  );
 }
 
 /** A pattern that is brought back counts as the phone's own again. */
 export function mergedDaysOff(
   phone: PhoneData,
   file: UserData,
-  months: FileMonths,
+  months: MergeMonths,
   restored: Set<Day>,
 ): DaysOffPattern[] {
   const own = union(
@@ -72,6 +80,6 @@ export function mergedDaysOff(
     phone.daysOff,
     file.daysOff.filter(({ from }) => restored.has(from)),
   );
-  const isSetOnPhone = everHeld(phone, 'daysOff');
-  return mergedRows({ phone: own, file: file.daysOff, isSetOnPhone }, months, patternFrom);
+  const isSetOnPhone = hasEverHad(phone, 'daysOff');
+  return mergedTimeline({ phone: own, file: file.daysOff, isSetOnPhone }, months, patternFrom);
 }
