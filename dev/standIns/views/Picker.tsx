@@ -10,7 +10,7 @@ export function Picker({ mode, label, onChange, renderButton }: PickerProps): Re
   const [isOpen, setOpen] = useState(false);
   if (!isOpen) return renderButton(() => setOpen(true));
 
-  function pick(text: string): void {
+  function handleChangeText(text: string): void {
     if (!COMPLETE[mode].test(text)) return;
     onChange(text);
     setOpen(false);
@@ -21,7 +21,7 @@ export function Picker({ mode, label, onChange, renderButton }: PickerProps): Re
       autoFocus
       aria-label={label}
       placeholder={mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'}
-      onChangeText={pick}
+      onChangeText={handleChangeText}
     />
   );
 }

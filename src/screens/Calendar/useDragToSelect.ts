@@ -16,7 +16,7 @@ export function useDragToSelect(
   weeks: (CalendarDay | null)[][],
   selection: Day[],
   onSelect: (dates: Day[]) => void,
-): { gesture: PanGesture; measure: (event: LayoutChangeEvent) => void } {
+): { gesture: PanGesture; onLayout: (event: LayoutChangeEvent) => void } {
   const { haptics, logError } = useServices();
   const [size, setSize] = useState({ width: 1, height: 1 });
   const drag = useRef<Drag | null>(null);
@@ -43,5 +43,5 @@ export function useDragToSelect(
     onUpdate: handleMove,
     onFinalize: handleEnd,
   });
-  return { gesture, measure: ({ nativeEvent }) => setSize(nativeEvent.layout) };
+  return { gesture, onLayout: ({ nativeEvent }) => setSize(nativeEvent.layout) };
 }

@@ -13,13 +13,15 @@ export default function ImportScreen(): ReactElement {
   const [pasted, setPasted] = useState<string | null>(null);
   const [isDone, setDone] = useState(false);
 
+  const handleDone = (): void => setDone(true);
+
   function currentStep(): ReactElement {
-    const exits = { onBack: () => setPicked(null), onDone: () => setDone(true) };
     if (picked?.type === 'backup')
+      return <BackupImport backup={picked.backup} previews={picked.previews} onDone={handleDone} />;
+    if (picked?.type === 'days')
       return (
-        <BackupImport backup={picked.backup} previews={picked.previews} onDone={exits.onDone} />
+        <DaysImport source={picked.source} onBack={() => setPicked(null)} onDone={handleDone} />
       );
-    if (picked?.type === 'days') return <DaysImport source={picked.source} {...exits} />;
     if (pasted !== null)
       return (
         <PasteRows

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { ScreenCaptureGuard } from './components/ScreenCaptureGuard';
 import { Vault, type VaultForm } from './components/Vault';
@@ -20,7 +20,7 @@ export default function SecretsScreen(): ReactElement {
   const [isUnlocked, setUnlocked] = useState(false);
   const [form, setForm] = useState<VaultForm | null>(null);
   const [isAsking, setAsking] = useState(false);
-  const hasChanges = form?.type === 'secret' && !shallow(form.draft, form.opened);
+  const hasChanges = form?.type === 'secret' && !isEqual(form.draft, form.opened);
   const hasNoPin = pinStatus !== 'unreadable' && pinStatus?.state === 'unset';
 
   if (isUnlocked && !isActive) setUnlocked(false);

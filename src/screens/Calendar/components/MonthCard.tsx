@@ -53,7 +53,7 @@ export function MonthCard({
     <Card style={styles.card}>
       <Pager title={monthTitle(month)} unit="month" onStep={handleStep} />
       <WeekdayHeadings onSelect={(weekday) => toggle(datesUnderHeading(days, weekday, today))} />
-      <Swipeable onStep={handleStep} rival={drag.gesture} onLayout={drag.measure}>
+      <Swipeable onStep={handleStep} rival={drag.gesture} onLayout={drag.onLayout}>
         {weeks.map((week, row) => (
           <Fragment key={row}>
             <WeekRow

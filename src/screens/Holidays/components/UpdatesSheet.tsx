@@ -6,6 +6,7 @@ import { Divider } from '../../../components/UI/layout/Divider';
 import { CheckRow } from '../../../components/UI/layout/Row';
 import { Sheet } from '../../../components/UI/overlays/Sheet';
 import type { ListUpdate } from '../../../core/holidays/updates';
+import { toggleItem } from '../../../core/input/toggle';
 import { countOf } from '../../../core/wording/amounts';
 import { datesByYear } from '../../../core/wording/holidays';
 import { useHolidayActions } from '../../../state/holidays';
@@ -23,11 +24,6 @@ export function UpdatesSheet({ updates, onClose }: Props): ReactElement {
   const [ticked, setTicked] = useState<string[]>([]);
   const accepted = updates.filter((update) => ticked.includes(labelOf(update)));
   const declined = updates.filter((update) => !accepted.includes(update));
-
-  function handleToggle(label: string): void {
-    const others = ticked.filter((other) => other !== label);
-    setTicked(ticked.includes(label) ? others : [...others, label]);
-  }
 
   function handleSave(): void {
     if (reviewList(accepted, declined)) onClose();
@@ -58,7 +54,7 @@ export function UpdatesSheet({ updates, onClose }: Props): ReactElement {
             label={labelOf(update)}
             hint={datesByYear(update.days, locale).join('\n')}
             checked={accepted.includes(update)}
-            onPress={() => handleToggle(labelOf(update))}
+            onPress={() => setTicked(toggleItem(ticked, labelOf(update)))}
           />
         ))}
       </View>

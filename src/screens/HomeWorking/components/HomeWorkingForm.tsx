@@ -1,6 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { HoursField } from '../../../components/days/HoursField';
 import { Button } from '../../../components/UI/buttons/Button';
@@ -97,7 +97,7 @@ export function HomeWorkingForm({ settings }: { settings: Settings }): ReactElem
           </View>
         )}
       </Group>
-      <DiscardGuard hasChanges={!shallow(draft, stored)} isDone={isDone} />
+      <DiscardGuard hasChanges={!isEqual(draft, stored)} isDone={isDone} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import type { Calendar } from '../../../core/files/calendar/occurrences';
 import { listTitles } from '../../../core/files/calendar/read';
 import { shorten } from '../../../core/files/text';
 import { LINE_LIMIT } from '../../../core/input/parsed';
+import { toggleItem } from '../../../core/input/toggle';
 import { fullDate } from '../../../core/wording/dates';
 import { useLocale } from '../../../state/stores';
 import { useShowMore } from '../useShowMore';
@@ -20,10 +21,6 @@ export function EventTitles({ calendar, unticked, onChange }: Props): ReactEleme
 
   const handleToggleAll = (): void =>
     onChange(unticked.length > 0 ? [] : titles.map(({ title }) => title));
-  const handleToggle = (title: string): void =>
-    onChange(
-      unticked.includes(title) ? unticked.filter((other) => other !== title) : [...unticked, title],
-    );
 
   return (
     <Group caption="Events">
@@ -44,7 +41,7 @@ export function EventTitles({ calendar, unticked, onChange }: Props): ReactEleme
             (dayCount > 1 ? `${dayCount} days, from ` : '') + fullDate(first, locale, 'abbreviated')
           }
           checked={!unticked.includes(title)}
-          onPress={() => handleToggle(title)}
+          onPress={() => onChange(toggleItem(unticked, title))}
         />
       ))}
       {moreButton}

@@ -5,42 +5,11 @@ import { IconText } from '../../../components/UI/IconText';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
 import type { Insights } from '../../../core/insights/insights';
-import type { TargetResult } from '../../../core/targets/judge';
-import type { Summary } from '../../../core/targets/summary';
-import { monthsBetween } from '../../../core/time/days';
+import { judgedMonthsText, targetTile } from '../../../core/insights/targetTile';
 import type { PeriodType } from '../../../core/time/periods';
-import { listText, percentText, shareQualifier } from '../../../core/wording/amounts';
-import { monthName } from '../../../core/wording/dates';
-import { doneText, resultText, periodsMetText } from '../../../core/wording/targets';
+import { percentText, shareQualifier } from '../../../core/wording/amounts';
 import { useLocale } from '../../../state/stores';
 import { RADIUS } from '../../../theme/tokens';
-
-type Tile = { value: string; caption: string };
-
-function resultTile(result: TargetResult): Tile {
-  const caption = result.verdict === 'met' ? 'Target met' : resultText(result);
-  return { value: doneText(result), caption };
-}
-
-function targetTile({ summary: { total }, periods }: Insights): Tile {
-  if (total) return resultTile(total);
-  const judged = periods.filter(({ verdict }) => verdict !== null);
-  const met = judged.length > 1 && periodsMetText(judged);
-  if (met) return { value: met.count, caption: met.words };
-  const only = judged[0] ?? periods[0];
-  return only ? resultTile(only) : { value: '–', caption: 'No target' };
-}
-
-/** Null unless monthly targets are added up over only some of the months. */
-function judgedMonthsText({ range, periods, total }: Summary): string | null {
-  if (!total || periods.length > monthsBetween(range.first, range.last)) return null;
-  const names = listText(
-    periods.map((month) =>
-      monthName(month.range.first, periods.length > 3 ? 'abbreviated' : 'wide'),
-    ),
-  );
-  return `The target covers only ${names}.`;
-}
 
 export function StatTiles({
   insights,

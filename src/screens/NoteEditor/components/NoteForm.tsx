@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { DateLink } from './DateLink';
 import { RichText } from './RichText';
@@ -67,7 +67,7 @@ export function NoteForm({ opened }: { opened: Note }): ReactElement {
         <FieldError message={errors.body} />
         <RichText initialHtml={opened.bodyHtml} onChange={(bodyHtml) => edit({ bodyHtml })} />
       </View>
-      <DiscardGuard hasChanges={!shallow(note, stored)} isDone={isDeleted} />
+      <DiscardGuard hasChanges={!isEqual(note, stored)} isDone={isDeleted} />
     </Screen>
   );
 }

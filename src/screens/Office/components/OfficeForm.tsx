@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { OfficePicker } from './OfficePicker';
 import { RadiusCard } from './RadiusCard';
@@ -37,7 +37,7 @@ export function OfficeForm({
     lon: pin.lon,
     radiusM,
   };
-  const hasChanges = typed ? !shallow(typed, office) : nameText !== '';
+  const hasChanges = typed ? !isEqual(typed, office) : nameText !== '';
 
   function handleSave(): void {
     setTriedToSave(true);

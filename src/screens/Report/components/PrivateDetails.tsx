@@ -5,6 +5,7 @@ import { Group } from '../../../components/UI/layout/Group';
 import { CheckRow, SwitchRow } from '../../../components/UI/layout/Row';
 import type { CalendarDay } from '../../../core/attendance/calendar';
 import { entryKindFor } from '../../../core/attendance/details';
+import { toggleItem } from '../../../core/input/toggle';
 import type { ReportChoices } from '../../../core/report/choices';
 import type { Day } from '../../../core/time/days';
 import { fullDate } from '../../../core/wording/dates';
@@ -25,8 +26,7 @@ export function PrivateDetails({ days, choices, onChange }: Props): ReactElement
   const hasAllNotes = noteDates.length === notes.length;
 
   function handleToggle(date: Day): void {
-    const others = noteDates.filter((other) => other !== date);
-    onChange({ ...choices, noteDates: noteDates.includes(date) ? others : [...others, date] });
+    onChange({ ...choices, noteDates: toggleItem(noteDates, date) });
   }
 
   function handleToggleAll(): void {

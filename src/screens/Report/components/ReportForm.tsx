@@ -5,7 +5,7 @@ import { DayList } from './DayList';
 import { PeriodChoice } from './PeriodChoice';
 import { PeriodList } from './PeriodList';
 import { PrivateDetails } from './PrivateDetails';
-import { Summary } from './Summary';
+import { SummaryCard } from './SummaryCard';
 import { Button } from '../../../components/UI/buttons/Button';
 import { DiscardGuard } from '../../../components/UI/forms/DiscardGuard';
 import { Field } from '../../../components/UI/forms/Field';
@@ -102,7 +102,7 @@ export function ReportForm({ setup, firstPeriod }: Props): ReactElement {
       />
       {report && (
         <Fragment key={reportFileName(report.period)}>
-          <Summary report={report} choices={choices} />
+          <SummaryCard report={report} choices={choices} />
           {!setup.asksForName && nameField}
           <PrivateDetails days={report.summary.days} choices={choices} onChange={setChoices} />
           <PeriodList report={report} />

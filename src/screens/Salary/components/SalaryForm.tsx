@@ -1,5 +1,5 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { NextPayday } from './NextPayday';
 import { NotificationBanner } from '../../../components/NotificationBanner';
@@ -80,7 +80,7 @@ export function SalaryForm({
           onChange={(time) => edit({ time })}
         />
       </Group>
-      <DiscardGuard hasChanges={!shallow(draft, draftOf(salary))} />
+      <DiscardGuard hasChanges={!isEqual(draft, draftOf(salary))} />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ function shownCounts({ summary: { counts }, isPlan }: Report): Count[] {
 
 type Props = { report: Report; choices: ReportChoices };
 
-export function Summary({ report, choices }: Props): ReactElement {
+export function SummaryCard({ report, choices }: Props): ReactElement {
   const locale = useLocale();
   const remarks = headlineRemarks(report, locale);
   const recordsBegin = recordsBeginText(report, locale);
