@@ -112,6 +112,11 @@ export const SHOTS: Shot[] = [
     steps: [tap('Calendar'), tap(/^Monday 14 September/), tap('Office')],
   },
   {
+    name: 'details-next',
+    query: 'data=missed',
+    steps: [tap('Calendar'), tap(/^Monday 14 September/), tap('Office')],
+  },
+  {
     name: 'details-half',
     query: PART_TIME,
     steps: [tap('Calendar'), tap(/^Tuesday 15 September/), tap('Half day'), tap('Sick')],
