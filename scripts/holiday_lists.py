@@ -30,7 +30,7 @@ COMPUTED_FESTIVAL = re.compile(r"\b(Deepavali|Di[vw]ali|Holi|Thaipusam)\b")
 PUBLIC_CATEGORIES = {"public", "de_facto"}
 # Offices there close on the general holidays, which the package files as optional. Its public days
 # are only the legal minimum among them.
-GENERAL_HOLIDAYS = {"HK": {"optional"}, "MO": {"optional"}}
+CLOSES_ON_OPTIONAL_DAYS = {"HK", "MO"}
 NOT_OFFERED = {"armed_forces", "half_day", "school", "unofficial", "workday"}
 # Holi is a gazetted holiday, which the package files as optional.
 ALSO_PUBLIC = {("IN", "Holi"), ("IN", "Holi (estimated)")}
@@ -91,12 +91,14 @@ def by_name(days):
 
 
 def lists_of(country, region, years):
+    if country in CLOSES_ON_OPTIONAL_DAYS:
+        return {"public": by_name(days_in(country, region, years, {"optional"})), "optional": {}}
+
     categories = set(holidays.country_holidays(country).supported_categories) - NOT_OFFERED
     offered = days_in(country, region, years, categories)
     # Few employers observe a US state's own days, so only the federal ones count as public.
     public_region = None if country == "US" else region
-    public_categories = GENERAL_HOLIDAYS.get(country, categories & PUBLIC_CATEGORIES)
-    public = days_in(country, public_region, years, public_categories)
+    public = days_in(country, public_region, years, categories & PUBLIC_CATEGORIES)
     public |= {(day, name) for day, name in offered if (country, name) in ALSO_PUBLIC}
     taken = {day for day, _ in public}
     optional = {(day, name) for day, name in offered if day not in taken}

@@ -46,6 +46,7 @@ test.each([
 test.each([
   ['AE', 'the first day of Ramadan', '2027-02-08'],
   ['GB-SCT', 'England’s Easter Monday', '2026-04-06'],
+  ['HK', 'a second substitute for National Day', '2028-10-03'],
   ['US', 'Groundhog Day', '2027-02-02'],
   ['SE', 'an afternoon off', '2027-01-05'],
   ['SE', 'an ordinary Sunday', '2027-01-10'],
