@@ -185,6 +185,17 @@ describe('questions', () => {
     expect(storedDays(phone)).toEqual(['2026-08-03 office', '2026-08-04 leave']);
   });
 
+  test('a team’s sheet gives only the chosen person’s days', async () => {
+    const phone = await preview(
+      lines('Employee,Date,Status', 'Sam,2026-09-14,Office', 'Alex,2026-09-15,WFH'),
+    );
+
+    await tap('Alex');
+    await confirm();
+
+    expect(storedDays(phone)).toEqual(['2026-09-15 wfh']);
+  });
+
   test('many unknown words are skipped with one tap', async () => {
     await preview(lines(WEEK, '2026-09-01,Course', '2026-09-02,Trip', '2026-09-03,Off'));
 
