@@ -7,7 +7,7 @@ test('Skip starts in Manual mode with no target and no records', async () => {
 
   await tap('50% a month', 'Skip');
 
-  expect(text('No target this month')).toBeOnTheScreen();
+  expect(text('No target set')).toBeOnTheScreen();
   expect(rowsOf(phone, 'settings')).toMatchObject([{ mode: 'manual' }]);
   expect(rowsOf(phone, 'entries')).toEqual([]);
 });

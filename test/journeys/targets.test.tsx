@@ -57,7 +57,7 @@ test('a target can be removed', async () => {
 
   await tap(RING, 'Remove target');
 
-  expect(text('No target this month')).toBeOnTheScreen();
+  expect(text('No target set')).toBeOnTheScreen();
 });
 
 test('the form names the later month where carrying stops', async () => {

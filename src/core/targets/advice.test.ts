@@ -18,7 +18,7 @@ const firstWeekdays = (count, status) =>
 
 test('with no target, it suggests setting one', () => {
   expect(advise('2026-09-30', null)).toEqual([
-    'No target this month',
+    'No target set',
     '1 working day left',
     'Set a target',
   ]);

@@ -110,7 +110,7 @@ export function adviceFor(standing: Standing, locale: Locale): Advice {
 
   if (!period) {
     const nextStep = { label: 'Set a target', leadsTo: 'targets', thisPeriodOnly: false } as const;
-    return { headline: 'No target this month', detail: daysLeftText(counts), nextStep };
+    return { headline: 'No target set', detail: daysLeftText(counts), nextStep };
   }
   if (period.isCutShort) {
     const changesOn = dayAndMonth(shiftDay(period.range.last, 1), locale, 'abbreviated');
