@@ -2,7 +2,7 @@ import { cellOf, countCells, isMostly, type Column, type Table } from './columns
 import { joinHalves, type RowResult } from './halves';
 import type { Row } from './rows';
 import { askMeaning, dictionary, isStatusWord, knownMeaning, wordKey } from './words';
-import { MAX_HOME_HOURS, sumHours } from '../../attendance/homeHours';
+import { parseHours } from '../../attendance/homeHours';
 import type { Ask } from '../questions';
 
 // A column for each status, marked by x, 1, TRUE or hours.
@@ -13,14 +13,10 @@ const isTick = dictionary([
   [false, '-, n, no, false, n/a, ☐'],
 ]);
 
-/** 7.5, 7,5, 7.5h or 7:30. Null for anything else, and for more than a day has. */
+/** 7.5, 7,5, 7.5h, 7:30 or 7:30:00. Null for anything else, and for more than a day has. */
 export function readHours(cell: string): number | null {
-  if (cell === '') return null;
-  const clock = /^(\d\d?):([0-5]\d)(:00)?$/.exec(cell);
-  const hours = clock
-    ? sumHours([Number(clock[1]), Number(clock[2]) / 60])
-    : Number(cell.replace(',', '.').replace(/(\d) ?(h|hrs?|hours?)$/i, '$1'));
-  return hours >= 0 && hours <= MAX_HOME_HOURS ? hours : null;
+  const bare = cell.replace(/(:\d\d):00$/, '$1').replace(/(\d) ?(h|hrs?|hours?)$/i, '$1');
+  return parseHours(bare).value ?? null;
 }
 
 /** Null if the cell is neither a mark nor the lack of one. */
