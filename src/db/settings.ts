@@ -27,9 +27,10 @@ export function readChangedSettings(db: Database): Set<string> {
 export function updateSettings(db: Database, change: Partial<Settings>): void {
   const current = readSettings(db);
   const next = { ...current, ...change };
-  const changed = (Object.keys(change) as (keyof Settings)[])
-    .filter((name) => !isEqual(next[name], current[name]))
-    .map((name) => ({ name }));
+  const stored: Record<string, unknown> = current;
+  const changed = Object.entries(change)
+    .filter(([name, value]) => !isEqual(value, stored[name]))
+    .map(([name]) => ({ name }));
 
   db.transaction((tx) => {
     tx.insert(settings)

@@ -23,9 +23,9 @@ function groupByDate(rows: FileRow[]): Map<Day, FileDay[]> {
 
 function distinct<Value>(
   days: FileDay[],
-  read: (content: DayContent) => Value,
-): NonNullable<Value>[] {
-  return [...new Set(days.flatMap(({ content }) => read(content) || []))] as NonNullable<Value>[];
+  read: (content: DayContent) => Value | null | undefined,
+): Value[] {
+  return [...new Set(days.flatMap(({ content }) => read(content) || []))];
 }
 
 /** Null if the rows disagree. A detail that only one of them has is kept. */

@@ -66,7 +66,8 @@ function findHeader(top: Row[], dateIndex: number): Row | undefined {
 
 function describeColumn(index: number, heading: string, rows: Row[]): Column {
   const tally = new Map<string, number>();
-  let [filled, dateCount] = [0, 0];
+  let filled = 0;
+  let dateCount = 0;
   for (const { cells, dates } of rows) {
     const cell = cells[index];
     if (!cell) continue;
@@ -77,8 +78,8 @@ function describeColumn(index: number, heading: string, rows: Row[]): Column {
   return { index, heading, role: roleOf(heading), tally, filled, dateCount };
 }
 
-function holdsDates({ role, dateCount, filled }: Column): boolean {
-  const isNamed = role === 'date' || role === 'from' || role === 'to';
+function holdsDates({ heading, role, dateCount, filled }: Column): boolean {
+  const isNamed = isDateHeading(heading);
   return (
     dateCount > 0 && role !== 'note' && role !== 'status' && (isNamed || dateCount * 2 >= filled)
   );
