@@ -1,5 +1,13 @@
 import type { DayEntry, Plan, Status } from '../../src/core/attendance/types';
-import { datesOf, monthOf, eachMonth, shiftMonth, type Day } from '../../src/core/time/days';
+import {
+  datesOf,
+  eachMonth,
+  monthOf,
+  shiftMonth,
+  type Weekday,
+  type Day,
+} from '../../src/core/time/days';
+import { datesIn, type DayRange } from '../../src/core/time/ranges';
 
 export function entryOn(date: Day, status: Status, fields: Partial<DayEntry> = {}): DayEntry {
   const at = `${date}T08:10:00.000Z`;
@@ -19,6 +27,11 @@ export function entryOn(date: Day, status: Status, fields: Partial<DayEntry> = {
 
 export function planOn(date: Day, plannedStatus: Status = 'office'): Plan {
   return { date, plannedStatus, createdAt: '2026-01-01T08:00:00.000Z' };
+}
+
+/** The dates from Monday to Friday. */
+export function weekdaysIn(range: DayRange): { date: Day; weekday: Weekday }[] {
+  return datesIn(range).filter(({ weekday }) => weekday >= 1 && weekday <= 5);
 }
 
 /** The same number from 0 to 1 for the same seed, on every run. */

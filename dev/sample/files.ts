@@ -1,13 +1,12 @@
-import { datesIn, type DayRange } from '../../src/core/time/ranges';
+import { weekdaysIn } from './attendance';
+import type { DayRange } from '../../src/core/time/ranges';
 
 /** A spreadsheet with a row for each weekday: Tuesday to Thursday in the office. */
 export function regularSheet(range: DayRange): string {
-  const rows = datesIn(range)
-    .filter(({ weekday }) => weekday % 6 !== 0)
-    .map(({ date, weekday }) => {
-      const dayFirst = date.split('-').reverse().join('/');
-      return `${dayFirst},${weekday === 1 || weekday === 5 ? 'WFH' : 'Office'}`;
-    });
+  const rows = weekdaysIn(range).map(({ date, weekday }) => {
+    const dayFirst = date.split('-').reverse().join('/');
+    return `${dayFirst},${weekday === 1 || weekday === 5 ? 'WFH' : 'Office'}`;
+  });
   return ['Date,Where', ...rows].join('\r\n');
 }
 

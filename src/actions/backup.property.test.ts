@@ -1,12 +1,11 @@
 import * as fc from 'fast-check';
 
-import { buildBackup, importBackup } from './backup';
+import { importBackup } from './backup';
 import { eraseAll } from './erase';
 import { readPinStatus, setPin } from './secrets/pin';
 import { anyBackup } from '../../test/helpers/anyBackup';
-import { bytesOf } from '../../test/helpers/backupFile';
+import { exportOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
-import { parseBackup } from '../core/backup/parse';
 
 async function importBehindPin(phone, backup) {
   await readPinStatus(phone);
@@ -16,7 +15,6 @@ async function importBehindPin(phone, backup) {
 }
 
 const phoneHolding = async (backup) => importBehindPin(await phoneWith(), backup);
-const exportOf = async (phone) => parseBackup(bytesOf(await buildBackup(phone, true)));
 
 /** The same for two backups that differ only in their order and their time. */
 function contentOf({ exportedAt, ...parts }) {

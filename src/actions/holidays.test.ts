@@ -11,7 +11,7 @@ import {
   reviewHolidayList,
 } from './holidayList';
 import { logDays } from './logDays';
-import { phoneWith, rowsOf } from '../../test/helpers/phone';
+import { storedDates, phoneWith, rowsOf } from '../../test/helpers/phone';
 import { entryOn } from '../../test/helpers/records';
 import { DEFAULT_TICKS } from '../core/holidays/lists';
 import { consecutiveDays } from '../core/time/days';
@@ -20,7 +20,6 @@ const TODAY = '2027-01-08';
 const JANUARY = { now: `${TODAY}T09:00Z` };
 const ENGLAND = { country: 'GB', region: 'ENG', ...DEFAULT_TICKS };
 
-const datesOf = (phone, table) => rowsOf(phone, table).map(({ date }) => date);
 const updatesOn = ({ db }) => holidayListUpdates(db, readHolidayList(db), TODAY);
 
 async function phoneInEngland(stored = {}, scope = 'allMonths', choice = ENGLAND) {
@@ -49,7 +48,7 @@ describe('extending the list back', () => {
 
     extendHolidayList(phone.db, '2024-06-03');
 
-    expect(datesOf(phone, 'holidays').filter((date) => date.startsWith('2024-12'))).toEqual([
+    expect(storedDates(phone, 'holidays').filter((date) => date.startsWith('2024-12'))).toEqual([
       '2024-12-25',
     ]);
   });
@@ -78,7 +77,7 @@ describe('logging a year before the list starts', () => {
 
     logDays(phone, ['2025-12-24', '2025-12-25'], 'wfh');
 
-    expect(datesOf(phone, 'entries').sort()).toEqual(['2025-12-24', '2027-01-04']);
+    expect(storedDates(phone, 'entries').sort()).toEqual(['2025-12-24', '2027-01-04']);
   });
 
   test('adds no holiday to a month that the user chose to leave as it was', async () => {

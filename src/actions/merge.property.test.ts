@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { logArrival, logDeparture, withdrawArrival } from './autoEntries';
 import { removeOffice, setMode } from './autoMode';
-import { buildBackup, importBackup, previewMerge } from './backup';
+import { importBackup, previewMerge } from './backup';
 import { markDayOff, removeDaysOffPattern, saveDaysOffPattern } from './daysOff';
 import { clearDays } from './editDays';
 import { setEntryDetails, setOtherHalf } from './entryDetails';
@@ -15,9 +15,8 @@ import { changeTarget } from './targets';
 import { OFFICE } from '../../dev/sample';
 import { QUARTERLY, WEEKLY } from '../../dev/sample/targets';
 import { focusAt, noteOn, reminderAt } from '../../dev/sample/tools';
-import { bytesOf } from '../../test/helpers/backupFile';
+import { exportOf } from '../../test/helpers/backupFile';
 import { phoneWith } from '../../test/helpers/phone';
-import { parseBackup } from '../core/backup/parse';
 import { DEFAULT_TICKS } from '../core/holidays/lists';
 import { UserError } from '../core/input/errors';
 import { MONTHLY } from '../core/targets/types';
@@ -193,8 +192,6 @@ async function edited(phone, edits) {
   }
   return phone;
 }
-
-const exportOf = async (phone) => parseBackup(bytesOf(await buildBackup(phone, true)));
 
 async function contentOn(phone) {
   const { exportedAt, ...parts } = await exportOf(phone);

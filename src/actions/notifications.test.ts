@@ -1,19 +1,12 @@
 import { syncNotifications } from './notifications';
 import { focusAt, reminderAt } from '../../dev/sample/tools';
-import { firedBy, phoneWith, rowsOf } from '../../test/helpers/phone';
+import { firedBy, phoneWith, rowsOf, syncedPhone } from '../../test/helpers/phone';
 import { consecutiveDays } from '../core/time/days';
 import { deleteReminder } from '../db/reminders';
 
-/** Schedules once. The app then stays closed. */
-async function scheduled(stored, options?) {
-  const phone = await phoneWith(stored, options);
-  await syncNotifications(phone);
-  return phone;
-}
-
 describe('09:00 daily stays 09:00', () => {
   const daily = () =>
-    scheduled(
+    syncedPhone(
       { reminders: [reminderAt('2026-10-01T09:00', 'Plan', 'daily')] },
       { now: '2026-10-23T12:00Z' },
     );
@@ -36,7 +29,7 @@ describe('09:00 daily stays 09:00', () => {
 });
 
 test('a dated reminder follows a change of zone once the app is opened', async () => {
-  const phone = await scheduled({ reminders: [reminderAt('2026-09-20T09:00', 'Call')] });
+  const phone = await syncedPhone({ reminders: [reminderAt('2026-09-20T09:00', 'Call')] });
 
   phone.clock.setZone('America/New_York');
   await syncNotifications(phone);
@@ -45,7 +38,9 @@ test('a dated reminder follows a change of zone once the app is opened', async (
 });
 
 test('monthly from 31 January gives 28 February, then 31 March', async () => {
-  const phone = await scheduled({ reminders: [reminderAt('2027-01-31T09:00', 'Rent', 'monthly')] });
+  const phone = await syncedPhone({
+    reminders: [reminderAt('2027-01-31T09:00', 'Rent', 'monthly')],
+  });
 
   expect(firedBy(phone, '2027-04-01T00:00Z')).toEqual([
     '2027-01-31 09:00 Rent',
@@ -55,7 +50,7 @@ test('monthly from 31 January gives 28 February, then 31 March', async () => {
 });
 
 test('a weekly reminder that starts in three weeks is silent until then', async () => {
-  const phone = await scheduled({
+  const phone = await syncedPhone({
     reminders: [reminderAt('2026-10-07T10:00', 'Review', 'weekly')],
   });
 
@@ -66,7 +61,7 @@ test('a weekly reminder that starts in three weeks is silent until then', async 
 });
 
 test('“Weekdays” follows the weekend setting', async () => {
-  const phone = await scheduled({
+  const phone = await syncedPhone({
     settings: { weekendDays: [5, 6] },
     reminders: [reminderAt('2026-09-01T08:00', 'Desk', 'weekdays')],
   });
@@ -78,14 +73,14 @@ test('“Weekdays” follows the weekend setting', async () => {
 });
 
 test('a daily reminder never runs out', async () => {
-  const phone = await scheduled({ reminders: [reminderAt('2026-09-17T08:00', 'Desk', 'daily')] });
+  const phone = await syncedPhone({ reminders: [reminderAt('2026-09-17T08:00', 'Desk', 'daily')] });
 
   expect(firedBy(phone, '2026-12-26T00:00Z')).toHaveLength(100);
 });
 
 test('more reminders than iOS holds lose neither the focus timer nor the soonest', async () => {
   const days = consecutiveDays('2026-09-17', 80);
-  const phone = await scheduled({
+  const phone = await syncedPhone({
     reminders: days.map((day) => reminderAt(`${day}T09:00`, day, 'monthly')).reverse(),
     focusSessions: [focusAt('2026-09-16T08:40Z', { state: 'running' })],
   });
@@ -97,7 +92,7 @@ test('more reminders than iOS holds lose neither the focus timer nor the soonest
 
 describe('with 13 monthly reminders, payday and the check-in', () => {
   const crowded = () =>
-    scheduled({
+    syncedPhone({
       settings: { checkIn: true },
       salaryReminders: [{ payday: 25, time: '09:00', shiftWeekend: false, enabled: true }],
       reminders: [
@@ -123,7 +118,7 @@ describe('with 13 monthly reminders, payday and the check-in', () => {
 
 describe('a Weekdays reminder with a slot for only some of its days', () => {
   const crowded = () =>
-    scheduled({
+    syncedPhone({
       reminders: [
         ...Array.from({ length: 56 }, (_, index) => reminderAt('2026-09-16T12:00', `${index}`)),
         reminderAt('2026-09-01T08:00', 'Desk', 'weekdays'),
@@ -154,7 +149,7 @@ test('a check-in with no slot is reported as not scheduled', async () => {
 
 describe('an alarm that Android is late to deliver', () => {
   async function runningLate() {
-    const phone = await scheduled({ reminders: [reminderAt('2026-09-16T10:00', 'Call')] });
+    const phone = await syncedPhone({ reminders: [reminderAt('2026-09-16T10:00', 'Call')] });
     const stuck = await phone.notifier.pending();
     jest.spyOn(phone.notifier, 'pending').mockResolvedValue(stuck);
     phone.clock.setTime('2026-09-16T10:05+01:00');
@@ -180,7 +175,7 @@ describe('an alarm that Android is late to deliver', () => {
 });
 
 test('a reminder in the hour that the clocks repeat fires once', async () => {
-  const phone = await scheduled({ reminders: [reminderAt('2026-10-25T01:30', 'Clocks')] });
+  const phone = await syncedPhone({ reminders: [reminderAt('2026-10-25T01:30', 'Clocks')] });
 
   phone.clock.setTime('2026-10-25T01:10Z');
   await syncNotifications(phone, 'renew');
@@ -189,7 +184,7 @@ test('a reminder in the hour that the clocks repeat fires once', async () => {
 });
 
 test('a repeating alarm is not set again just after its time, when it may still be on its way', async () => {
-  const phone = await scheduled({ reminders: [reminderAt('2026-09-01T09:30', 'Plan', 'daily')] });
+  const phone = await syncedPhone({ reminders: [reminderAt('2026-09-01T09:30', 'Plan', 'daily')] });
   const schedule = jest.spyOn(phone.notifier, 'schedule');
 
   await syncNotifications(phone, 'renew');
@@ -198,7 +193,7 @@ test('a repeating alarm is not set again just after its time, when it may still 
 });
 
 test('a change of zone sets a repeating alarm again even just after its time', async () => {
-  const phone = await scheduled({ reminders: [reminderAt('2026-09-01T04:30', 'Plan', 'daily')] });
+  const phone = await syncedPhone({ reminders: [reminderAt('2026-09-01T04:30', 'Plan', 'daily')] });
 
   phone.clock.setZone('America/New_York');
   await syncNotifications(phone, 'renew');

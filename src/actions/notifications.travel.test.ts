@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { syncNotifications } from './notifications';
 import { reminderAt } from '../../dev/sample/tools';
-import { firedBy, phoneWith } from '../../test/helpers/phone';
+import { syncedPhone, firedBy, phoneWith } from '../../test/helpers/phone';
 import { consecutiveDays, shiftDay, weekdayOf } from '../core/time/days';
 import { upsertReminder } from '../db/reminders';
 
@@ -15,12 +15,6 @@ const DAILY = { reminders: [reminderAt('2026-09-01T12:30', 'Call', 'daily')] };
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setTimeout'] }));
 
 const paydayOn = (payday, time) => [{ payday, time, shiftWeekend: false, enabled: true }];
-
-async function scheduled(stored, options?) {
-  const phone = await phoneWith(stored, options);
-  await syncNotifications(phone);
-  return phone;
-}
 
 function land(phone, zone: string, instant: string) {
   firedBy(phone, instant);
@@ -45,7 +39,7 @@ describe.each([
   ['the check-in', { settings: { checkIn: true, checkInTime: '12:30' } }],
 ])('%s at 12:30, set in London,', (_, stored) => {
   test('comes at once when the app is opened at 12:45 in Paris', async () => {
-    const phone = await scheduled(stored);
+    const phone = await syncedPhone(stored);
 
     await openIn(phone, PARIS, '2026-09-16T12:45+02:00');
 
@@ -53,7 +47,7 @@ describe.each([
   });
 
   test('doesn’t come again in New York, though it was swiped away', async () => {
-    const phone = await scheduled(stored);
+    const phone = await syncedPhone(stored);
     phone.clock.setTime('2026-09-16T13:00+01:00');
     await emptyTray(phone);
 
@@ -65,7 +59,7 @@ describe.each([
 });
 
 test('a reminder added after a flight west comes, though its time has passed at home', async () => {
-  const phone = await scheduled(DAILY);
+  const phone = await syncedPhone(DAILY);
   land(phone, NEW_YORK, '2026-09-16T11:00-04:00');
 
   upsertReminder(phone.db, reminderAt('2026-09-16T12:00', 'Taxi'));
@@ -79,7 +73,7 @@ describe('a daily reminder that iOS has moved to the new zone', () => {
     ['is not repeated', PARIS, '2026-09-16T12:45+02:00'],
     ['is not cancelled', NEW_YORK, '2026-09-16T11:00-04:00'],
   ])('%s by opening the app in %s', async (_, zone, openedAt) => {
-    const phone = await scheduled(DAILY);
+    const phone = await syncedPhone(DAILY);
     phone.notifier.repeatsFollowZone = true;
     land(phone, zone, '2026-09-16T10:00+01:00');
 
@@ -96,7 +90,7 @@ describe.each([
   let phone;
 
   beforeEach(async () => {
-    phone = await scheduled(DAILY, { now: '2026-09-13T18:00+01:00' });
+    phone = await syncedPhone(DAILY, { now: '2026-09-13T18:00+01:00' });
     phone.notifier.repeatsFollowZone = repeatsFollowZone;
   });
 
@@ -127,7 +121,7 @@ describe.each([
 });
 
 test('a daily reminder that Android rang at London’s hour in New York is not repeated once the app is opened', async () => {
-  const phone = await scheduled(DAILY);
+  const phone = await syncedPhone(DAILY);
   land(phone, NEW_YORK, '2026-09-16T06:00-04:00');
 
   await openIn(phone, NEW_YORK, '2026-09-16T11:00-04:00');
@@ -138,7 +132,7 @@ test('a daily reminder that Android rang at London’s hour in New York is not r
 test.each(['none', 'daily'] as const)(
   'a reminder in the skipped spring hour outlasts opening the app at 02:10 (repeat: %s)',
   async (repeat) => {
-    const phone = await scheduled(
+    const phone = await syncedPhone(
       { reminders: [reminderAt('2027-03-28T01:30', 'Clocks', repeat)] },
       { now: '2027-03-27T12:00Z' },
     );
@@ -187,7 +181,7 @@ test('each firing comes exactly once, wherever and whenever the app is opened', 
       fc.boolean(),
       async (day, time, openings, repeatsFollowZone) => {
         const repeats = ['none', 'daily', 'weekdays', 'weekly', 'monthly'] as const;
-        const phone = await scheduled(
+        const phone = await syncedPhone(
           {
             settings: { checkIn: true, checkInTime: time, weekendDays: [2] },
             salaryReminders: paydayOn(Number(day.slice(8)), time),

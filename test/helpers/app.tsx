@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { emptyPhone, phoneWith } from './phone';
+import { tap } from './user';
 import App from '../../App';
 import type { Stored } from '../../dev/sample/store';
 import type { Phone, PhoneOptions } from '../../dev/standIns';
@@ -61,4 +62,10 @@ export async function awayUntil(phone: Phone, instant: string) {
   phone.clock.setTime(instant);
   await act(() => phone.lifecycle.comeBack());
   await wait(0);
+}
+
+export async function openCalendar(stored = {}) {
+  const phone = await openApp(stored);
+  await tap('Calendar');
+  return phone;
 }

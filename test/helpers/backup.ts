@@ -21,3 +21,5 @@ export async function chooseFile(phone, text: string | Uint8Array | null) {
 export function eraseAllData() {
   return tapAndFinish('Settings', 'Erase all data', 'Erase');
 }
+
+export const confirmImport = () => tapAndFinish(/^Import \d+ days?$/);

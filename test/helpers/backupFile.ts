@@ -1,3 +1,6 @@
+import { buildBackup } from '../../src/actions/backup';
+import { parseBackup } from '../../src/core/backup/parse';
+
 export function fileWith(parts = {}) {
   return JSON.stringify({
     app: 'lanyard',
@@ -11,3 +14,5 @@ export function fileWith(parts = {}) {
 export function bytesOf(text: string) {
   return new TextEncoder().encode(text);
 }
+
+export const exportOf = async (phone) => parseBackup(bytesOf(await buildBackup(phone, true)));

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { store, type Stored } from '../../dev/sample/store';
 import { createPhone, type Phone, type PhoneOptions } from '../../dev/standIns';
+import { syncNotifications } from '../../src/actions/notifications';
 import { countDays } from '../../src/core/attendance/counts';
 import { readClock, wallClockAt } from '../../src/core/time/clock';
 import { monthRange } from '../../src/core/time/ranges';
@@ -62,4 +63,13 @@ export function databaseHolds(phone: Phone, words: string) {
 
 export function countsOf({ db, clock }: Phone, month: string) {
   return countDays(readDays(db, monthRange(month), readClock(clock).today));
+}
+
+export const storedDates = (phone, table) => rowsOf(phone, table).map(({ date }) => date);
+
+/** A phone whose notifications are scheduled already. */
+export async function syncedPhone(stored, options?) {
+  const phone = await phoneWith(stored, options);
+  await syncNotifications(phone);
+  return phone;
 }

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { entryOn, planOn } from '../../dev/sample/attendance';
+import { weekdaysIn, entryOn, planOn } from '../../dev/sample/attendance';
 import { targetFrom } from '../../dev/sample/targets';
+import { toDates } from '../../src/core/attendance/calendar';
 import type { Status } from '../../src/core/attendance/types';
-import { shiftDay, datesOf, dayIn, shiftMonth } from '../../src/core/time/days';
-import { datesIn } from '../../src/core/time/ranges';
+import { datesOf, dayIn, shiftDay, shiftMonth } from '../../src/core/time/days';
+import { monthRange, datesIn } from '../../src/core/time/ranges';
 
 export { entryOn, planOn };
 
@@ -12,11 +13,8 @@ export function entriesOn(month: string, days: number[], status: Status) {
   return days.map((day) => entryOn(dayIn(month, day), status));
 }
 
-/** Monday to Friday. */
 export function weekdaysOf(month: string) {
-  return datesOf(month)
-    .filter(({ weekday }) => weekday % 6 !== 0)
-    .map(({ date }) => date);
+  return toDates(weekdaysIn(monthRange(month)));
 }
 
 export const anyMonth = fc

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { entryOn, planOn } from '../../dev/sample/attendance';
+import { weekdaysIn, entryOn, planOn } from '../../dev/sample/attendance';
 import { targetFrom } from '../../dev/sample/targets';
 import { calendarDays } from '../../src/core/attendance/calendar';
 import { judgePeriods } from '../../src/core/targets/judge';
@@ -8,7 +8,7 @@ import { periodsIn, targetOn } from '../../src/core/targets/periods';
 import { rangeAhead, standingOf } from '../../src/core/targets/standing';
 import { summarize } from '../../src/core/targets/summary';
 import { consecutiveDays, shiftDay } from '../../src/core/time/days';
-import { joinRanges, datesIn, rangeAround } from '../../src/core/time/ranges';
+import { joinRanges, rangeAround } from '../../src/core/time/ranges';
 
 const NO_RECORDS = {
   weekendDays: [0, 6],
@@ -43,15 +43,13 @@ export function standingWith(records, today) {
 
 /** Office from Tuesday to Thursday, and WFH on Monday and Friday. */
 export function threeAWeek(first: string, last: string) {
-  return datesIn({ first, last })
-    .filter(({ weekday }) => weekday % 6 !== 0)
-    .map(({ date, weekday }) => entryOn(date, [2, 3, 4].includes(weekday) ? 'office' : 'wfh'));
+  return weekdaysIn({ first, last }).map(({ date, weekday }) =>
+    entryOn(date, [2, 3, 4].includes(weekday) ? 'office' : 'wfh'),
+  );
 }
 
 export function plansFor(first: string, last: string, status) {
-  return datesIn({ first, last })
-    .filter(({ weekday }) => weekday % 6 !== 0)
-    .map(({ date }) => planOn(date, status));
+  return weekdaysIn({ first, last }).map(({ date }) => planOn(date, status));
 }
 
 const from = (min, max) => fc.integer({ min, max });

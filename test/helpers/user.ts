@@ -112,3 +112,5 @@ export async function holdAndDrag(from: Name, to: Name) {
     ]),
   );
 }
+
+export const pressMap = () => fireEvent(screen.getByTestId('map'), 'longPress');

@@ -1,13 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { OFFICE } from '../../dev/sample';
 import { install, openApp, relaunch } from '../helpers/app';
 import { firedBy, rowsOf } from '../helpers/phone';
-import { control, tap, text, type } from '../helpers/user';
+import { pressMap, control, tap, text, type } from '../helpers/user';
 
 const UNFINISHED = 'Auto mode isn’t set up yet.';
-const pressMap = () => fireEvent(screen.getByTestId('map'), 'longPress');
 
 async function openSetup() {
   const phone = await openApp({ offices: [OFFICE] });

@@ -1,15 +1,9 @@
 import { SAMPLE } from '../../dev/sample';
 import { noteOn } from '../../dev/sample/tools';
-import { awayUntil, openApp } from '../helpers/app';
+import { awayUntil, openApp, openCalendar } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
 import { control, controls, labelled, swipeMonth, tap, text, type } from '../helpers/user';
-
-async function openCalendar(stored = {}) {
-  const phone = await openApp(stored);
-  await tap('Calendar');
-  return phone;
-}
 
 describe('moving between months', () => {
   test.each([

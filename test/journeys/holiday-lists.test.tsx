@@ -1,8 +1,6 @@
 import { awayUntil, openApp } from '../helpers/app';
-import { rowsOf } from '../helpers/phone';
+import { storedDates } from '../helpers/phone';
 import { control, holdAndDrag, tap, text, type } from '../helpers/user';
-
-const datesOf = (phone, table) => rowsOf(phone, table).map(({ date }) => date);
 
 async function openListOf(search, country) {
   const phone = await openApp({}, { now: '2027-01-08T09:00Z', locale: { region: 'FR' } });
@@ -25,7 +23,7 @@ test('a list chosen in January keeps Christmas Day out of a drag over December',
   await holdAndDrag(/^Thursday 24 December/, /^Tuesday 29 December/);
   await tap('Log the selection as WFH');
 
-  expect(datesOf(phone, 'entries')).toEqual(['2026-12-24', '2026-12-29']);
+  expect(storedDates(phone, 'entries')).toEqual(['2026-12-24', '2026-12-29']);
 });
 
 test('in the US, federal days start ticked and a state’s own do not', async () => {
@@ -41,7 +39,9 @@ test('a federal day can be ticked in Ontario, and then comes each year', async (
 
   await awayUntil(phone, '2029-02-01T09:00Z');
 
-  expect(datesOf(phone, 'holidays')).toEqual(expect.arrayContaining(['2027-11-11', '2030-11-11']));
+  expect(storedDates(phone, 'holidays')).toEqual(
+    expect.arrayContaining(['2027-11-11', '2030-11-11']),
+  );
 });
 
 test('an optional substitute day is told apart from its public holiday', async () => {

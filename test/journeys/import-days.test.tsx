@@ -1,7 +1,7 @@
 import { storedDays } from '../../dev/inspectDays';
 import { regularSheet } from '../../dev/sample/files';
 import { awayUntil, openApp } from '../helpers/app';
-import { chooseFile, tapAndFinish } from '../helpers/backup';
+import { chooseFile, confirmImport, tapAndFinish } from '../helpers/backup';
 import { calendarOf, lines } from '../helpers/dayFiles';
 import { breakStatements, mendStatements, rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
@@ -23,8 +23,6 @@ async function preview(file, stored = {}) {
   await chooseFile(phone, file);
   return phone;
 }
-
-const confirm = () => tapAndFinish(/^Import \d+ days?$/);
 
 test('a clean year takes 4 taps from Today', async () => {
   const phone = await openApp();
@@ -49,7 +47,7 @@ test('the preview gives the dates, the counts and each skipped row, and stores n
 test('days up to today become imported entries, and later ones plans', async () => {
   const phone = await preview(WEEK);
 
-  await confirm();
+  await confirmImport();
 
   expect(rowsOf(phone, 'entries')).toMatchObject([
     { date: '2026-09-15', status: 'wfh', source: 'import' },
@@ -62,7 +60,7 @@ test('a preview left open overnight goes by the new day', async () => {
   const phone = await preview(WEEK);
 
   await awayUntil(phone, '2026-09-17T08:00Z');
-  await confirm();
+  await confirmImport();
 
   expect(rowsOf(phone, 'plans')).toEqual([]);
   expect(rowsOf(phone, 'entries')).toHaveLength(3);
@@ -70,7 +68,7 @@ test('a preview left open overnight goes by the new day', async () => {
 
 test('Undo takes the whole import back, and leaves nothing to hold up a later merge', async () => {
   const phone = await preview(WEEK);
-  await confirm();
+  await confirmImport();
 
   await tap('Undo');
 
@@ -80,7 +78,7 @@ test('Undo takes the whole import back, and leaves nothing to hold up a later me
 
 test('the same file again has nothing to import', async () => {
   const phone = await preview(WEEK);
-  await confirm();
+  await confirmImport();
 
   await tap('Import data');
   await chooseFile(phone, WEEK);
@@ -92,7 +90,7 @@ test('a write that fails halfway stores nothing', async () => {
   const phone = await preview(WEEK);
   breakStatements(phone, /into "plans"/);
 
-  await confirm();
+  await confirmImport();
 
   mendStatements(phone);
   expect(text('Couldn’t import. Nothing was changed.')).toBeOnTheScreen();
@@ -108,7 +106,7 @@ describe('days that the phone has otherwise', () => {
   test('they are kept', async () => {
     const phone = await preview(WEEK, STORED);
 
-    await confirm();
+    await confirmImport();
 
     expect(storedDays(phone)).toEqual([
       '2026-09-15 office',
@@ -121,7 +119,7 @@ describe('days that the phone has otherwise', () => {
     const phone = await preview(WEEK, STORED);
 
     await tap('Replace days that differ');
-    await confirm();
+    await confirmImport();
 
     expect(storedDays(phone)).toEqual(['2026-09-15 wfh', '2026-09-16 office', '2026-09-17 office']);
     expect(rowsOf(phone, 'entries')[0].note).toBe('Demo');
@@ -131,7 +129,7 @@ describe('days that the phone has otherwise', () => {
 test('a run of leave skips the weekend and a holiday', async () => {
   const phone = await preview('From,To,Type\n2026-08-28,2026-09-01,Vacation', HOLIDAY);
 
-  await confirm();
+  await confirmImport();
 
   expect(storedDays(phone)).toEqual(['2026-08-28 leave', '2026-08-31 holiday', '2026-09-01 leave']);
 });
@@ -139,7 +137,7 @@ test('a run of leave skips the weekend and a holiday', async () => {
 test('a row of its own logs a holiday that was worked', async () => {
   const phone = await preview('2026-08-31,Office', HOLIDAY);
 
-  await confirm();
+  await confirmImport();
 
   expect(rowsOf(phone, 'entries')).toMatchObject([{ date: '2026-08-31', status: 'office' }]);
 });
@@ -180,7 +178,7 @@ describe('questions', () => {
     const phone = await preview(UNCLEAR);
 
     await tap('3 August 2026', 'Leave');
-    await confirm();
+    await confirmImport();
 
     expect(storedDays(phone)).toEqual(['2026-08-03 office', '2026-08-04 leave']);
   });
@@ -191,7 +189,7 @@ describe('questions', () => {
     );
 
     await tap('Alex');
-    await confirm();
+    await confirmImport();
 
     expect(storedDays(phone)).toEqual(['2026-09-15 wfh']);
   });
@@ -211,7 +209,7 @@ test('a calendar’s ticked events become named holidays', async () => {
   );
 
   await tap('Public holidays', 'Quiz');
-  await confirm();
+  await confirmImport();
 
   expect(rowsOf(phone, 'holidays')).toMatchObject([{ date: '2026-10-05', name: 'Shutdown' }]);
 });
@@ -234,7 +232,7 @@ describe('pasted rows', () => {
   test('they are imported as a file is', async () => {
     const phone = await paste('14/09/2026\tOffice\n15/09/2026\tHome');
 
-    await confirm();
+    await confirmImport();
 
     expect(storedDays(phone)).toEqual(['2026-09-14 office', '2026-09-15 wfh']);
     expect(control('Import data')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { storedDays } from '../../dev/inspectDays';
 import { QUARTERLY, targetFrom } from '../../dev/sample/targets';
 import { chooseHolidayList } from '../../src/actions/holidayList';
 import { install, launch } from '../helpers/app';
-import { chooseFile, tapAndFinish } from '../helpers/backup';
+import { chooseFile, confirmImport, tapAndFinish } from '../helpers/backup';
 import { phoneWith, rowsOf } from '../helpers/phone';
 import { control, controls, tap } from '../helpers/user';
 
@@ -18,12 +18,10 @@ async function preview(file = CHRISTMAS) {
   return phone;
 }
 
-const confirm = () => tapAndFinish(/^Import \d+ days?$/);
-
 test('the target stays where it is unless the user extends it', async () => {
   const phone = await preview();
 
-  await confirm();
+  await confirmImport();
 
   expect(rowsOf(phone, 'targets')).toMatchObject([{ from: '2026-02-01' }]);
 });
@@ -32,14 +30,14 @@ test('the target is extended by whole periods', async () => {
   const phone = await preview();
 
   await tap('Extend your target back');
-  await confirm();
+  await confirmImport();
 
   expect(rowsOf(phone, 'targets')).toMatchObject([{ from: '2023-11-01', value: 39, length: 3 }]);
 });
 
 test('the same file again still offers to extend the target', async () => {
   const phone = await preview();
-  await confirm();
+  await confirmImport();
 
   await tap('Import data');
   await chooseFile(phone, CHRISTMAS);
@@ -73,7 +71,7 @@ test('one Undo takes back the days and both extensions', async () => {
   const phone = await preview();
   const before = [storedDays(phone), rowsOf(phone, 'targets')];
   await tap('Extend your target back');
-  await confirm();
+  await confirmImport();
 
   await tap('Undo');
 
@@ -91,7 +89,7 @@ describe('from onboarding', () => {
     const phone = await install();
     await tap('Import a spreadsheet or backup');
     await chooseFile(phone, CHRISTMAS);
-    await confirm();
+    await confirmImport();
     return phone;
   }
 

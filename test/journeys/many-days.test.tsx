@@ -1,14 +1,8 @@
 import { targetFrom } from '../../dev/sample/targets';
-import { openApp } from '../helpers/app';
+import { openCalendar } from '../helpers/app';
 import { breakStatements, loggedDays, rowsOf } from '../helpers/phone';
 import { entryOn, planOn } from '../helpers/records';
 import { control, holdAndDrag, tap, text } from '../helpers/user';
-
-async function openCalendar(stored = {}) {
-  const phone = await openApp(stored);
-  await tap('Calendar');
-  return phone;
-}
 
 const plannedDates = (phone) =>
   rowsOf(phone, 'plans')

@@ -1,13 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 
 import { launch, openApp, wait } from '../helpers/app';
 import { AT_THE_OFFICE, AUTO } from '../helpers/auto';
 import { phoneWith, rowsOf } from '../helpers/phone';
 import { fakePlaceSearch } from '../helpers/placeSearch';
-import { control, labelled, tap, text, type } from '../helpers/user';
+import { pressMap, control, labelled, tap, text, type } from '../helpers/user';
 
 const PRESSED = 'Pin at 53.47940, -2.24530';
-const pressMap = () => fireEvent(screen.getByTestId('map'), 'longPress');
 
 async function openOffice({ stored = {}, views = {}, online = true } = {}) {
   const phone = await phoneWith(stored);

@@ -1,5 +1,5 @@
 import { targetFrom } from '../../dev/sample/targets';
-import { awayUntil, openApp } from '../helpers/app';
+import { awayUntil, openApp, openCalendar } from '../helpers/app';
 import { rowsOf } from '../helpers/phone';
 import { planOn } from '../helpers/records';
 import { control, controls, holdAndDrag, tap, text } from '../helpers/user';
@@ -12,11 +12,7 @@ async function openUsualDays(stored = {}) {
   return phone;
 }
 
-async function openCalendar(stored = {}) {
-  const phone = await openApp({ settings: WED_AND_THU, ...stored });
-  await tap('Calendar');
-  return phone;
-}
+const openWithUsualDays = (stored = {}) => openCalendar({ settings: WED_AND_THU, ...stored });
 
 describe('choosing usual days', () => {
   test('the first choice turns on Repeat every week', async () => {
@@ -46,7 +42,7 @@ describe('choosing usual days', () => {
   });
 
   test('one that has become a weekend day is no longer listed or planned', async () => {
-    await openCalendar({ settings: { ...WED_AND_THU, weekendDays: [4, 5] } });
+    await openWithUsualDays({ settings: { ...WED_AND_THU, weekendDays: [4, 5] } });
 
     expect(control('Office every Wed')).toBeOnTheScreen();
     expect(control('Thursday 17 September, Weekend')).toBeOnTheScreen();
@@ -55,7 +51,7 @@ describe('choosing usual days', () => {
 
 describe('with Repeat every week', () => {
   test('usual days from today on are planned, round holidays and leave', async () => {
-    await openCalendar({
+    await openWithUsualDays({
       holidays: [{ date: '2026-09-23', name: 'Closed' }],
       plans: [planOn('2026-09-24', 'leave')],
     });
@@ -83,7 +79,7 @@ describe('with Repeat every week', () => {
   });
 
   test('a WFH plan overrides a usual day, until it is cleared', async () => {
-    await openCalendar();
+    await openWithUsualDays();
 
     await tap(/^Thursday 17 September/, 'Plan WFH');
     await tap('Thursday 17 September, Planned WFH', 'Clear plan');
@@ -92,7 +88,7 @@ describe('with Repeat every week', () => {
   });
 
   test('the day sheet doesn’t offer to clear a plan that would stay', async () => {
-    await openCalendar({ plans: [planOn('2026-09-17')] });
+    await openWithUsualDays({ plans: [planOn('2026-09-17')] });
 
     await tap(/^Thursday 17 September/);
 
@@ -100,7 +96,7 @@ describe('with Repeat every week', () => {
   });
 
   test('clearing only usual days says how to skip one', async () => {
-    await openCalendar();
+    await openWithUsualDays();
 
     await tap('Select', /^Thursday 17 September/, 'Clear');
 
@@ -108,7 +104,7 @@ describe('with Repeat every week', () => {
   });
 
   test('clearing a week says that its usual days stay', async () => {
-    await openCalendar({ plans: [planOn('2026-09-21')] });
+    await openWithUsualDays({ plans: [planOn('2026-09-21')] });
     await holdAndDrag(/^Monday 21 September/, /^Friday 25 September/);
 
     await tap('Clear');
@@ -117,7 +113,7 @@ describe('with Repeat every week', () => {
   });
 
   test('Plan it for me adds only what the usual days leave to do', async () => {
-    const phone = await openCalendar({ targets: [targetFrom('2026-09-01', 'days', 7)] });
+    const phone = await openWithUsualDays({ targets: [targetFrom('2026-09-01', 'days', 7)] });
 
     await tap('Plan it for me');
 
@@ -125,7 +121,7 @@ describe('with Repeat every week', () => {
   });
 
   test('turning it off leaves only the stored plans', async () => {
-    await openCalendar({ plans: [planOn('2026-09-17')] });
+    await openWithUsualDays({ plans: [planOn('2026-09-17')] });
 
     await tap('Office every Wed, Thu', 'Repeat every week', 'Back');
 

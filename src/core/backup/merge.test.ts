@@ -10,12 +10,16 @@ const holding = (parts) => parseBackup(bytesOf(fileWith(parts)));
 const settingsWith = (change) => ({ mode: 'manual', weekendDays: [0, 6], ...change });
 
 /** The phone's user has changed the settings that are given for it. */
-function merge({ settings = {}, ...phone }, file) {
-  const history = { changedSettings: new Set(Object.keys(settings)), deletions: [] };
+function merge(
+  { settings = {}, deletions = [], ...phone },
+  file,
+  { restoresDeleted = false } = {},
+) {
+  const history = { changedSettings: new Set(Object.keys(settings)), deletions };
   return merged(
     { ...holding({ ...phone, settings: settingsWith(settings) }), ...history },
     holding({ ...file, settings: settingsWith(file.settings) }),
-    { thisMonth: '2026-09', restoresDeleted: false },
+    { thisMonth: '2026-09', restoresDeleted },
   );
 }
 
@@ -68,6 +72,14 @@ test('for other records the phone’s copy stays', () => {
 
 test('a day that ends up logged keeps no plan', () => {
   expect(merge({ plans: [planOn(DAY)] }, { entries: [entryOn(DAY, 'wfh')] }).plans).toEqual([]);
+});
+
+test('a past month that only the phone has logged takes no booked leave', () => {
+  const file = { plans: [planOn('2026-08-10', 'leave'), planOn('2026-10-05', 'leave')] };
+
+  const { plans } = merge({ entries: loggedOn('2026-08-03') }, file);
+
+  expect(plans).toMatchObject([{ date: '2026-10-05' }]);
 });
 
 test('a day’s note outlives a later entry that has none', () => {
@@ -219,6 +231,17 @@ describe('days off', () => {
       off('2026-07-01'),
       off('2026-08-01', 5),
     ]);
+  });
+
+  test('a deleted single one returns with “Bring them back”', () => {
+    const dayOff = { date: '2026-09-09', name: 'Day off', dayOff: true };
+    const deletions = [
+      { part: 'singleDaysOff', key: dayOff.date, deletedAt: '2026-09-17T08:00:00.000Z' },
+    ];
+
+    const { holidays } = merge({ deletions }, { holidays: [dayOff] }, { restoresDeleted: true });
+
+    expect(holidays).toMatchObject([dayOff]);
   });
 
   test('a single one on the phone doesn’t keep the file’s holidays out', () => {

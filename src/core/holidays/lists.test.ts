@@ -39,3 +39,9 @@ test('a ticked optional day is a holiday', () => {
 test.each(['King’s Day', 'Liberation Day'])('a second tap on %s undoes the first', (name) => {
   expect(toggled(toggled(NETHERLANDS, name), name)).toEqual(NETHERLANDS);
 });
+
+test('ticking a holiday puts back a date of it that was removed', () => {
+  const choice = { ...ENGLAND, unmarked: ['2027-03-26'] };
+
+  expect(chosenIn(toggled(choice, 'Good Friday'), '2027-03')).toContain('2027-03-26');
+});

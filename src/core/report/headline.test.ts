@@ -6,8 +6,8 @@ import {
   targetFrom,
   WEEKLY,
 } from '../../../dev/sample/targets';
-import { dates, reportOf } from '../../../test/helpers/printedReport';
 import { entryOn, planOn, weekdaysOf } from '../../../test/helpers/records';
+import { dates, reportOf } from '../../../test/helpers/report';
 import { threeAWeek } from '../../../test/helpers/targets';
 
 const entries = threeAWeek('2026-03-02', '2026-09-15');

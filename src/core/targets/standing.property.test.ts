@@ -5,10 +5,9 @@ import { canBeMet, officeDaysNeeded } from './judge';
 import { rangeAhead } from './standing';
 import { entryOn } from '../../../test/helpers/records';
 import { anySituation, attendanceOf, standingWith } from '../../../test/helpers/targets';
-import { isAvailable } from '../attendance/calendar';
+import { toDates, isAvailable } from '../attendance/calendar';
 
 const RUNS = { numRuns: 300 };
-const datesOf = (days) => days.map(({ date }) => date);
 
 /** Logs the dates as office days, and says of each period whether it is then met. */
 function metAfter(dates, range, { records, today }) {
@@ -19,7 +18,7 @@ function metAfter(dates, range, { records, today }) {
 
 function lookAhead({ records, today }, range = rangeAhead(records.targets[0], today, null)) {
   const attendance = attendanceOf(range, records, today);
-  return { range, attendance, available: datesOf(attendance.days.filter(isAvailable)) };
+  return { range, attendance, available: toDates(attendance.days.filter(isAvailable)) };
 }
 
 test('spending an available day in the office never unmeets a period', () =>
@@ -63,7 +62,7 @@ describe('“Plan it for me”', () => {
 
   test('meets every period that can be met, if it is followed', () =>
     forAnyPlan(({ situation, range, attendance, available, added }) => {
-      const planned = datesOf(attendance.days.filter(({ kind }) => kind === 'planned'));
+      const planned = toDates(attendance.days.filter(({ kind }) => kind === 'planned'));
 
       expect(metAfter([...planned, ...added], range, situation)).toEqual(
         metAfter(available, range, situation),
@@ -72,7 +71,7 @@ describe('“Plan it for me”', () => {
 
   test('plans only days that hold nothing yet', () =>
     forAnyPlan(({ attendance, added }) => {
-      const open = datesOf(attendance.days.filter(({ kind }) => kind === 'open'));
+      const open = toDates(attendance.days.filter(({ kind }) => kind === 'open'));
 
       expect(open.filter((date) => added.includes(date))).toEqual(added);
     }));

@@ -55,6 +55,12 @@ describe('the order of day and month', () => {
     ]);
   });
 
+  test('a first date that reads the same both ways doesn’t settle it', () => {
+    const table = 'Date,Status\n03/03/2026,Office\n04/03/2026,Office';
+
+    expect(questionsOn(table)).toEqual(['Which date is “04/03/2026”?']);
+  });
+
   test('the answer holds for every row', () => {
     expect(daysIn(EITHER, { order: 'dmy' })).toEqual(['2026-04-03 office', '2026-05-04 wfh']);
   });

@@ -45,6 +45,12 @@ test('they are written when chosen', () => {
   );
 });
 
+test('ticking another day’s note leaves this one out', () => {
+  const csv = csvOf(entry('leave', { note: 'Migraine' }), { noteDates: ['2026-09-15'] });
+
+  expect(csv).not.toContain('Migraine');
+});
+
 test.each(['=1+1', '+44 20', '-late', '@desk', '=A1\nsecond line'])('%j stays text', (note) => {
   expect(csvOf(entry('office', { note }), { noteDates: [DAY] })).toContain(`,"'${note}"\r\n`);
 });
