@@ -5,6 +5,7 @@ test.each([
   ['Days/Hours Taken', '0.5'],
   ['Quantity', '0.5'],
   ['Days', '-0.5'],
+  ['Days', 'about 0.5'],
   ['Amount', '-4.00 hours'],
   ['Requested,Unit of Time', '4,Hours'],
   ['Half day start,Half day end', 'No,Yes'],

@@ -6,6 +6,7 @@ import type { Row } from './rows';
 import type { DayContent } from '../types';
 
 const MOST_HOURS_IN_HALF_DAY = 5;
+const NUMBER = /-?\d*\.?\d+/;
 
 /** Some tools write leave as a negative number, because it comes off a balance. */
 type Amount = { text: string; value: number; isHours: boolean };
@@ -16,7 +17,7 @@ function amountIn(row: Row, column: Column, unit: Column | undefined): Amount {
   if (/half|½/i.test(text) || (/half/i.test(column.heading) && isMarked))
     return { text, value: 0.5, isHours: false };
 
-  const value = parseFloat(text.replace(',', '.'));
+  const value = Number(NUMBER.exec(text.normalize('NFKC').replace(',', '.'))?.[0]);
   const unitText = /[a-z]/i.test(text) ? text : cellOf(row, unit) || column.heading;
   return { text, value, isHours: /hour|hrs|\d ?h/i.test(unitText) && !/day/i.test(unitText) };
 }

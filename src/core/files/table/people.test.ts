@@ -7,7 +7,7 @@ test('a sheet with several people asks which rows are yours', () => {
 });
 
 test('only the chosen person’s days are read', () => {
-  expect(daysIn(TEAM, { person: 'Alex' })).toEqual(['2026-03-17 wfh']);
+  expect(daysIn(TEAM, { person: 'alex' })).toEqual(['2026-03-17 wfh']);
 });
 
 test('all the rows can be yours', () => {
@@ -15,13 +15,13 @@ test('all the rows can be yours', () => {
 });
 
 test('a row with no name belongs to the person above it', () => {
-  expect(daysIn(lines(TEAM, ',2026-03-18,Leave'), { person: 'Alex' })).toContain(
+  expect(daysIn(lines(TEAM, ',2026-03-18,Leave'), { person: 'alex' })).toContain(
     '2026-03-18 leave',
   );
 });
 
-test('one person’s sheet asks nothing', () => {
-  expect(questionsOn(TEAM.replace('Alex', 'Sam'))).toEqual([]);
+test('one person’s sheet asks nothing, whatever the case of the name', () => {
+  expect(questionsOn(TEAM.replace('Alex', 'SAM'))).toEqual([]);
 });
 
 test('the names of holidays are not people', () => {

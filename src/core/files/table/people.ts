@@ -27,15 +27,17 @@ function isOwnDay(cell: string): boolean {
 /** The table without other people's rows. Undefined while it is open who the user is. */
 export function ownRows(table: Table, ask: Ask): Table | undefined {
   const column = peopleColumn(table);
-  const names = [...(column?.tally.keys() ?? [])];
-  if (names.length < 2) return table;
-  if (names.length > MAX_PEOPLE)
+  // "Sam" and "SAM" are one person.
+  const names = new Map([...(column?.tally.keys() ?? [])].map((name) => [wordKey(name), name]));
+  if (names.size < 2) return table;
+  if (names.size > MAX_PEOPLE)
     throw new Refusal(`it has the days of over ${MAX_PEOPLE} people`, 'Keep only your own rows');
 
+  const people = [...names].map(([value, name]) => ({ value, label: shorten(name, 40) }));
   const answer = ask({
     id: 'person',
     text: 'Which rows are yours?',
-    options: [...names.map((name) => ({ value: name, label: shorten(name, 40) })), EVERYONE],
+    options: [...people, EVERYONE],
   });
   if (answer === undefined) return undefined;
   if (answer === EVERYONE.value) return table;
@@ -43,7 +45,7 @@ export function ownRows(table: Table, ask: Ask): Table | undefined {
   // A report that is grouped by person names each one only on their first row.
   let owner = '';
   const body = table.body.filter((row) => {
-    owner = cellOf(row, column) || owner;
+    owner = wordKey(cellOf(row, column)) || owner;
     return owner === answer;
   });
   return { ...table, body };
