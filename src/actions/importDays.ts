@@ -3,8 +3,8 @@ import { earlierHolidays, extendHolidayList } from './earlierHolidays';
 import type { Services } from './services';
 import {
   previewImport,
-  reachOf,
-  type FileReach,
+  fileDatesOf,
+  type FileDates,
   type ImportChoices,
   type ImportPreview,
   type PhoneSide,
@@ -26,7 +26,7 @@ export type ImportContext = PhoneSide & {
 
 export function readImportContext(
   { db, clock }: Services,
-  { range, firstWorkday }: FileReach,
+  { range, firstWorkday }: FileDates,
 ): ImportContext {
   const now = readClock(clock);
   const reachesBack = firstWorkday !== null && firstWorkday < now.today;
@@ -45,7 +45,7 @@ export function importDays(
   choices: ImportChoices,
 ): Undoable & { imported: ImportPreview } {
   // Read again, since the day or the records may have changed since the preview.
-  const context = readImportContext(services, reachOf(file));
+  const context = readImportContext(services, fileDatesOf(file));
   const preview = previewImport(file, context, choices);
   const extendsHolidays = choices.extendsHolidays && preview.before.length > 0;
   const earliestHoliday = extendsHolidays ? context.earlierHolidays[0] : undefined;

@@ -17,8 +17,8 @@ function manualEntry(status: Status, { usualHomeHours }: Settings): EntryFields 
 }
 
 function loggingSteps(dates: Day[], status: Status, note?: string | null): Required<EditSteps> {
-  // A drag across a holiday or a day off doesn't mean that it was worked, nor across a half day
-  // that it was whole. On its own, such a day takes the status.
+  // Logging several days skips holidays and days off, and keeps half days as they are, since the
+  // user only dragged across them. Logging such a day on its own does change it.
   const isAlone = dates.length === 1;
   const differs = (entry: DayEntry): boolean =>
     entry.status !== status || (isAlone && entry.otherHalf !== null);

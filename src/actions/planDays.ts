@@ -6,7 +6,7 @@ import type { Day } from '../core/time/days';
 import { upsertPlans } from '../db/plans';
 
 export function planDays(services: Services, dates: Day[], plannedStatus: Status): Edit {
-  // Planning a run of days goes round booked leave. On its own, such a day can be planned.
+  // Planning a run of days skips booked leave. On its own, such a day can be planned.
   const keepsLeave = plannedStatus !== 'leave' && dates.length > 1;
   return editDays(services, dates, {
     whyNot: (day, today) =>

@@ -55,7 +55,7 @@ export function toFileDays(file: FileRows): FileDays {
   const days: FileDay[] = [];
   const skipped = [...file.skipped];
   for (const [date, group] of groupByDate(file.rows)) {
-    // A run of leave goes round a holiday that the same file names.
+    // A run of leave skips any holiday that the same file names.
     const hasHoliday = group.some(({ content }) => content.status === 'holiday');
     const givesWay = ({ isRun, content }: FileDay): boolean =>
       hasHoliday && isRun && isStatus(content.status);

@@ -50,9 +50,9 @@ export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
 };
 
 /** The dates that a file covers, and the first that it gives a status. */
-export type FileReach = { range: DayRange | null; firstWorkday: Day | null };
+export type FileDates = { range: DayRange | null; firstWorkday: Day | null };
 
-/** What the phone holds within a file's reach. */
+/** What the phone holds on the dates that a file covers. */
 export type PhoneSide = {
   now: Moment;
   days: CalendarDay[];
@@ -60,7 +60,7 @@ export type PhoneSide = {
   earlierHolidays: Day[];
 };
 
-export function reachOf(file: FileDays | null): FileReach {
+export function fileDatesOf(file: FileDays | null): FileDates {
   const rangeOf = (days: FileDay[] = []): DayRange | null =>
     days.length > 0 ? rangeAround(days.map(({ date }) => date)) : null;
   const workdays = file?.days.filter(({ content }) => isStatus(content.status));

@@ -5,7 +5,7 @@ import { toFileDays } from './fileDays';
 import { collectQuestions, type Answers, type Question } from './questions';
 import { assertSize, Refusal } from './refusals';
 import type { Table } from './table/columns';
-import { layOut } from './table/layout';
+import { findTable } from './table/layout';
 import { readTable } from './table/read';
 import { splitRows } from './table/rows';
 import type { FileDays } from './types';
@@ -31,7 +31,7 @@ export function parseSource(raw: string, clock: Clock): DaySource {
 
   return isCalendar(text)
     ? { calendar: listOccurrences(parseEvents(text), readClock(clock).today, clock.timeZone()) }
-    : { table: layOut(splitRows(text)) };
+    : { table: findTable(splitRows(text)) };
 }
 
 export function readSource(

@@ -77,8 +77,9 @@ export function isOnTrack(period: JudgedPeriod): boolean {
 }
 
 /**
- * How many more office days its last week or month needs, on top of the extra ones. That is more
- * than is missing if the week must first outrank another, or if time off has already lifted it.
+ * How many more office days its last week or month needs, on top of the extra ones. That can be
+ * more than `stillNeeded`: the first days may only bring the week into the best ones, or only
+ * replace time off that counts already.
  */
 export function officeDaysNeeded(period: JudgedPeriod, extra: ExtraOfficeDays = () => 0): number {
   const isEnough = (days: number): boolean =>

@@ -1,12 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ShowError } from './snackbar';
-import {
-  syncCheckIn,
-  syncNotifications,
-  wantsNotifications,
-  type SyncMode,
-} from '../../actions/notifications';
+import { syncCheckIn, syncNotifications, wantsNotifications } from '../../actions/notifications';
+import type { SyncMode } from '../../actions/reconcileNotifications';
 import type { Services } from '../../actions/services';
 import { CHECK_IN_OWNER } from '../../core/notifications/ids';
 

@@ -31,7 +31,10 @@ export function amountsReader(table: Table): (row: Row) => Amount[] {
   return (row) => columns.map((column) => amountIn(row, column, unit));
 }
 
-/** Leave of 0.5 or 2.5 days or of 4 hours. Work only at 0.5 days: a short day is still a day. */
+/**
+ * True for leave such as 0.5 days, 2.5 days or 4 hours. For work it is true only at 0.5 days, since
+ * a short working day still counts as a whole one.
+ */
 export function isPartDay({ value, isHours }: Amount, { status, otherHalf }: DayContent): boolean {
   if (otherHalf) return false;
   const size = Math.abs(value);

@@ -8,7 +8,7 @@ export type Column = {
   /** Empty if it has none. */
   heading: string;
   role: Role | undefined;
-  /** How often each text stands in it, in the rows that have a date. */
+  /** How often each text occurs in it, in the rows that have a date. */
   tally: Map<string, number>;
   filled: number;
   dateCount: number;
@@ -32,15 +32,15 @@ export function columnWith({ columns }: Table, role: Role): Column | undefined {
   return columns.find((column) => column.role === role);
 }
 
-export function countCells({ tally }: Column, holds: (cell: string) => boolean): number {
+export function countCells({ tally }: Column, matches: (cell: string) => boolean): number {
   let count = 0;
-  for (const [cell, times] of tally) if (holds(cell)) count += times;
+  for (const [cell, times] of tally) if (matches(cell)) count += times;
   return count;
 }
 
-/** Whether it holds for at least half of the cells that are filled. */
-export function isMostly(column: Column, holds: (cell: string) => boolean): boolean {
-  return column.filled > 0 && countCells(column, holds) * 2 >= column.filled;
+/** Whether at least half of the filled cells pass the test. */
+export function isMostly(column: Column, matches: (cell: string) => boolean): boolean {
+  return column.filled > 0 && countCells(column, matches) * 2 >= column.filled;
 }
 
 /** “Where” (column 3). With no heading, its first cell stands in. */

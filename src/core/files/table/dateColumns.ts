@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { cellOf, columnName, columnWith, type Column, type Table } from './columns';
-import { settleOrder, type WrittenDate } from './dateOrder';
+import { chooseDateOrder, type WrittenDate } from './dateOrder';
 import { readMark } from './marks';
 import type { Row } from './rows';
 import { shiftDay } from '../../time/days';
@@ -93,7 +93,7 @@ export function dateRows(
   locale: Locale,
 ): { dated: DatedRow[]; skipped: Skipped[] } | undefined {
   const columns = chooseDateColumns(table, ask);
-  const order = columns && settleOrder(writtenDates(table.body, columns), ask, locale);
+  const order = columns && chooseDateOrder(writtenDates(table.body, columns), ask, locale);
   if (!columns || !order) return undefined;
 
   const allDay = columnWith(table, 'allDay');

@@ -35,8 +35,12 @@ function askAboutMixedOrders(dates: WrittenDate[], ask: Ask): DateOrder | undefi
   });
 }
 
-/** One order for the whole file, never one for each row. There must be at least one date. */
-export function settleOrder(dates: WrittenDate[], ask: Ask, locale: Locale): DateOrder | undefined {
+/** Picks day-first or month-first once, for the whole file. There must be at least one date. */
+export function chooseDateOrder(
+  dates: WrittenDate[],
+  ask: Ask,
+  locale: Locale,
+): DateOrder | undefined {
   const orders = possibleOrders(dates);
   const [one, another] = orders;
   if (!one) return askAboutMixedOrders(dates, ask);

@@ -3,7 +3,7 @@ import { cellOf, columnWith, type Table } from './columns';
 import type { RowResult } from './halves';
 import { readHours, readMark } from './marks';
 import type { Row } from './rows';
-import { holdsApprovals } from './shapes';
+import { holdsApprovals } from './statusColumns';
 import { dictionary, isApproval, isStatusWord, wordKey } from './words';
 import { ENTRY_KINDS } from '../../attendance/types';
 import { ENTRY_KIND_NAMES } from '../../wording/days';
@@ -28,7 +28,7 @@ export function detailsReader(table: Table): (row: Row, content: DayContent) => 
   }
 
   function holidayName(row: Row): string | undefined {
-    // A name that stands on every row is the employee's.
+    // A name that repeats on most rows is the employee's, not a holiday's.
     const named = names && names.tally.size * 2 > names.filled ? names : undefined;
     return [named, type, notes]
       .map((column) => unescapeFormula(cellOf(row, column)))

@@ -21,7 +21,7 @@ export type Role =
   | 'allDay'
   | 'note'
   | 'name'
-  // Its cells may read "In" or "Office", and are no status.
+  // A badge log's column. Its cells may read "In" or "Office", but they are not statuses.
   | 'door';
 
 const knownRole = dictionary<Role>([

@@ -7,7 +7,7 @@ import { Refusal } from '../refusals';
 import { quote } from '../text';
 
 const MAX_COLUMNS = 100;
-// A header further down than this is one that repeats, as above each month.
+// A header further down than this is a repeat, such as one above each month's rows.
 const HEADER_SEARCH_ROWS = 20;
 const WEEK_OR_MONTH = /^(week|month|w\/[ce])\b/i;
 
@@ -23,7 +23,7 @@ function noDateColumn(example?: string): Refusal {
   );
 }
 
-/** The cell under a heading such as "Date": a serial number, say, or a date with no year. */
+/** For the error message: the cell under "Date", such as a serial number or a date with no year. */
 function cellMeantAsDate(top: Row[]): string | undefined {
   const at = top.findIndex(({ cells }) => cells.some(isDateHeading));
   const index = top[at]?.cells.findIndex(isDateHeading);
@@ -46,7 +46,7 @@ function mainDateIndex(rows: Row[]): number | undefined {
 
 /** Of the rows above the first day, the one that reads most like headings. */
 function findHeader(top: Row[], dateIndex: number): Row | undefined {
-  // An export's own date may stand above the header, in the same column as the days.
+  // The date of export may be above the header, in the same column as the days.
   const named = top.findIndex((row) => !hasDate(row) && isDateHeading(row.cells[dateIndex]));
   const firstDay = top.find((row, index) => index > named && row.dates[dateIndex]);
 
@@ -97,8 +97,8 @@ function isGrid(body: Row[], columns: Column[], dateColumns: Column[]): boolean 
   );
 }
 
-/** Tells the header from a title above it and the days below it. */
-export function layOut(rows: Row[]): Table {
+/** Finds the header, the columns and the rows of days. Any title above the header is left out. */
+export function findTable(rows: Row[]): Table {
   const width = rows.reduce(
     (most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1),
     0,

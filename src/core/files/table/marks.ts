@@ -19,7 +19,7 @@ export function readHours(cell: string): number | null {
   return parseHours(bare).value ?? null;
 }
 
-/** Null if the cell is neither a mark nor the lack of one. */
+/** True for a mark such as x or 7.5, false for a blank or "no", and null for any other text. */
 export function readMark(cell: string): boolean | null {
   if (cell === '') return false;
   const hours = readHours(cell);

@@ -24,7 +24,7 @@ function isOwnDay(cell: string): boolean {
   return typeof meaning === 'object' && isStatus(meaning.status);
 }
 
-/** The table without other people's rows. Undefined while it is open who the user is. */
+/** The table without other people's rows. Undefined until the user has picked their name. */
 export function ownRows(table: Table, ask: Ask): Table | undefined {
   const column = peopleColumn(table);
   // "Sam" and "SAM" are one person.

@@ -2,7 +2,7 @@ import type { Table } from './columns';
 import { dateRows } from './dateColumns';
 import { detailsReader } from './details';
 import { ownRows } from './people';
-import { chooseStatusReader } from './shapes';
+import { chooseStatusReader } from './statusColumns';
 import type { Locale } from '../../time/locale';
 import type { Ask } from '../questions';
 import type { FileRow, FileRows } from '../types';

@@ -8,7 +8,7 @@ import { SkippedRows } from './SkippedRows';
 import { Button } from '../../../components/UI/buttons/Button';
 import { EmptyState } from '../../../components/UI/feedback/EmptyState';
 import { Screen } from '../../../components/UI/layout/Screen';
-import { DEFAULT_IMPORT_CHOICES, previewImport, reachOf } from '../../../core/files/preview';
+import { DEFAULT_IMPORT_CHOICES, previewImport, fileDatesOf } from '../../../core/files/preview';
 import type { Answers } from '../../../core/files/questions';
 import { readSource, type DaySource } from '../../../core/files/source';
 import { countOf } from '../../../core/wording/amounts';
@@ -29,7 +29,7 @@ export function DaysImport({ source, onBack, onDone }: Props): ReactElement {
     () => readSource(source, { answers, untickedTitles }, locale),
     [source, answers, untickedTitles, locale],
   );
-  const query = useImportContext(reachOf(file));
+  const query = useImportContext(fileDatesOf(file));
   const context = query.readFailed ? null : query.data;
   const preview = useMemo(
     () => file && context && previewImport(file, context, choices),

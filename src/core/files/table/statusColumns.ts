@@ -54,7 +54,7 @@ function holdsStatusWords(column: Column, rowCount: number): boolean {
   return !role && isMostly(column, isStatusWord);
 }
 
-/** The columns that may hold the status as a word. Where one clearly does, only that. */
+/** The columns that may hold the status as a word. A "Status" column of known words wins. */
 function wordColumns(columns: Column[], rowCount: number): Column[] {
   const withWords = columns.filter((column) => holdsStatusWords(column, rowCount));
   if (withWords.length === 0) return [];
@@ -77,7 +77,7 @@ function askWhichColumn(columns: Column[], ask: Ask): Column | undefined {
   return columns.find(({ index }) => String(index) === answer);
 }
 
-/** For dates alone. A column of words that Lanyard doesn't know is offered too. */
+/** For a table with no known statuses. The user may also pick a column of unknown words. */
 function askWhatDaysAre(table: Table, columns: Column[], ask: Ask): StatusReader | undefined {
   const isWord = (cell: string): boolean => !/\d/.test(cell) && !isWeekdayName(cell);
   const offered = columns.filter(
