@@ -4,7 +4,8 @@ import type { Browser } from 'playwright-core';
 import { launchChromium } from '../chromium';
 import { perform } from '../pageActions';
 import { servePreview } from '../previewServer';
-import { SHOTS, type Shot } from './shots';
+import { SHOTS } from './shots';
+import type { Shot } from './shots/common';
 
 const PHONES = [
   { name: 'light', colorScheme: 'light', width: 390, height: 844, top: 47, bottom: 34 },
