@@ -41,7 +41,8 @@ export function BadgeCard({ standing, advice }: Props): ReactElement {
   const navigation = useNavigation();
   const isShort = useIsShortScreen();
   const { width, height } = useWindowDimensions();
-  const smallRing = width < 360 ? 88 : 116;
+  const isNarrow = width < 360;
+  const smallRing = isNarrow ? 88 : 116;
   const fullRing = height < 900 ? 148 : 192;
 
   const name = period ? periodName(period, today, locale) : monthName(today);
@@ -71,7 +72,7 @@ export function BadgeCard({ standing, advice }: Props): ReactElement {
         <View style={[styles.body, isShort && styles.sideBySide]}>
           <PeriodRing standing={standing} size={isShort ? smallRing : fullRing} />
           <View style={isShort && styles.beside}>
-            <Text variant={width < 360 ? 'body' : 'row'} strong centered={!isShort}>
+            <Text variant={isNarrow ? 'body' : 'row'} strong centered={!isShort}>
               {advice.headline}
             </Text>
             <Text tone="muted" centered={!isShort}>
@@ -81,7 +82,9 @@ export function BadgeCard({ standing, advice }: Props): ReactElement {
         </View>
       </Touchable>
       <PdfButton />
-      {advice.nextStep && <NextStepButton step={advice.nextStep} today={today} />}
+      {advice.nextStep && (
+        <NextStepButton step={advice.nextStep} today={today} compact={isNarrow} />
+      )}
     </Card>
   );
 }

@@ -10,7 +10,14 @@ import { monthOf, type Day } from '../../../core/time/days';
 import { dashed, RADIUS } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 
-export function NextStepButton({ step, today }: { step: NextStep; today: Day }): ReactElement {
+type Props = {
+  step: NextStep;
+  today: Day;
+  /** One line with no box, for a screen where the box would run behind the log buttons. */
+  compact: boolean;
+};
+
+export function NextStepButton({ step, today, compact }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -26,13 +33,24 @@ export function NextStepButton({ step, today }: { step: NextStep; today: Day }):
   }
 
   return (
-    <Touchable aria-label={step.label} onPress={handlePress} style={styles.step}>
-      <Icon
-        name={step.leadsTo === 'targets' ? 'disc-outline' : 'calendar-outline'}
-        size={18}
+    <Touchable
+      aria-label={step.label}
+      onPress={handlePress}
+      style={[styles.step, compact ? styles.bare : styles.boxed]}
+    >
+      {!compact && (
+        <Icon
+          name={step.leadsTo === 'targets' ? 'disc-outline' : 'calendar-outline'}
+          size={18}
+          tone="primary"
+        />
+      )}
+      <Text
+        variant={compact ? 'caption' : 'body'}
         tone="primary"
-      />
-      <Text tone="primary" style={styles.label}>
+        strong={compact}
+        style={styles.label}
+      >
         {step.label}
       </Text>
       <Icon name="chevron-forward" size={16} tone="primary" />
@@ -42,11 +60,11 @@ export function NextStepButton({ step, today }: { step: NextStep; today: Day }):
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    step: {
+    step: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    // The empty edges of its tap target stand in for the card's own gap and padding.
+    bare: { marginTop: -8, marginBottom: -12, paddingHorizontal: 4 },
+    boxed: {
       ...dashed(palette.primary.graphic),
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 8,
       paddingHorizontal: 10,
       paddingVertical: 6,
       borderRadius: RADIUS.field,
