@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MonthCard } from './components/MonthCard';
 import { MonthSummary } from './components/MonthSummary';
@@ -65,12 +66,20 @@ export default function CalendarScreen({
         onSelect={select}
         onShowMonth={handleShowMonth}
       />
-      {!selection && needsPlans && (
-        <Button label="Plan it for me" icon="sparkles" small onPress={planForTarget} />
+      {!selection && (
+        <>
+          {needsPlans && <Button label="Plan it for me" icon="sparkles" onPress={planForTarget} />}
+          <MonthSummary overview={query.data} />
+          <View style={styles.links}>
+            <UsualDaysButton days={days} />
+            <SharePlanButton month={month} days={days} />
+          </View>
+        </>
       )}
-      {!selection && <UsualDaysButton days={days} />}
-      {!selection && <MonthSummary overview={query.data} />}
-      {!selection && <SharePlanButton month={month} days={days} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

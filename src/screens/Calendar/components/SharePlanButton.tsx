@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/UI/buttons/Button';
-import { Group } from '../../../components/UI/layout/Group';
 import { LinkRow } from '../../../components/UI/layout/Row';
 import { Sheet } from '../../../components/UI/overlays/Sheet';
 import { Text } from '../../../components/UI/Text';
@@ -49,22 +49,22 @@ export function SharePlanButton({
       />
       {isOpen && (
         <Sheet title="Share plan" subtitle={monthTitle(month)} onClose={() => setOpen(false)}>
-          <Group>
+          <View>
             {text !== null && (
               <LinkRow
-                icon="chatbubble-outline"
+                icon="chatbubble"
                 label="Text for a chat"
                 hint={text}
                 onPress={() => closeAfter(shareText(text))}
               />
             )}
             <LinkRow
-              icon="calendar-outline"
+              icon="calendar"
               label="Calendar file"
               hint={listText(contents)}
               onPress={() => closeAfter(shareCalendar(month))}
             />
-          </Group>
+          </View>
           <Text variant="caption" tone="muted">
             Your notes and kinds of leave are left out.
           </Text>

@@ -18,7 +18,7 @@ export function UsualDaysButton({ days }: { days: CalendarDay[] }): ReactElement
   if (!usualDays || !days.some(isAvailable)) return null;
 
   const { chosen, repeats } = usualDays;
-  const look = { icon: 'repeat', look: 'dashed', small: true } as const;
+  const look = { icon: 'repeat', look: 'plain', small: true } as const;
   const handleEdit = (): void => navigation.navigate('UsualDays');
   if (chosen.length === 0)
     return <Button {...look} label="Set your usual office days" onPress={handleEdit} />;
