@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Hue } from '../../../theme/palette';
-import { RADIUS } from '../../../theme/tokens';
+import { TIGHT_TEXT_SCALE, RADIUS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Link, type Action } from '../buttons/Link';
@@ -30,11 +30,16 @@ export function Banner({
   compact,
 }: BannerProps): ReactElement {
   const { tint, graphic } = usePalette()[hue];
+  // Large text takes the whole line, and the actions go under it.
+  const isLarge = useWindowDimensions().fontScale > TIGHT_TEXT_SCALE;
   const edge = `${graphic}4d`;
   return (
     <View style={[styles.banner, { backgroundColor: tint, borderColor: edge }]}>
       <Icon name={icon} size={18} tone={hue} />
-      <View accessible style={[styles.words, compact && styles.compact]}>
+      <View
+        accessible
+        style={[styles.words, isLarge && styles.wholeLine, compact && styles.compact]}
+      >
         <Text tone={hue} strong>
           {title}
         </Text>
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', marginLeft: 'auto' },
   dismiss: { marginRight: -10 },
   words: { flex: 1, minWidth: '45%', paddingVertical: 9 },
+  wholeLine: { minWidth: '85%' },
   compact: { paddingVertical: 5 },
 });

@@ -48,7 +48,12 @@ export function RadioGroup<Value>({
             style={[styles.option, hasEqualWidths && styles.segment]}
           >
             <View style={[styles.pill, look === 'chips' && styles.chip, chosen && chosenLook]}>
-              <Text tone={chosen ? hue : 'text'} strong={chosen} centered tight>
+              <Text
+                tone={chosen ? hue : 'text'}
+                strong={chosen}
+                centered
+                tight={look === 'segmented'}
+              >
                 {option.label}
               </Text>
             </View>
@@ -70,7 +75,7 @@ const useStyles = themedStyles((palette) =>
       boxShadow: palette.shadow,
     },
     chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-    option: { flexGrow: 1, minWidth: TOUCH_TARGET },
+    option: { flexGrow: 1, minWidth: TOUCH_TARGET, maxWidth: '100%', paddingVertical: 4 },
     segment: { flexBasis: 0 },
     pill: {
       ...dashed('transparent'),

@@ -42,7 +42,7 @@ export function ToggleChip({
     >
       <View style={[styles.pill, look]}>
         {icon && <Icon name={icon} size={15} tone={checked ? hue : 'muted'} />}
-        <Text tone={checked ? hue : 'text'} tight>
+        <Text tone={checked ? hue : 'text'} strong={checked}>
           {label}
         </Text>
       </View>
@@ -51,7 +51,7 @@ export function ToggleChip({
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, minWidth: TOUCH_TARGET },
+  target: { flexGrow: 1, minWidth: TOUCH_TARGET, paddingVertical: 4 },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -24,7 +24,7 @@ export function Pager({ title, unit, onStep, atStart, atEnd }: Props): ReactElem
         disabled={atStart}
         onPress={() => onStep(-1)}
       />
-      <Text variant="cardTitle" role="heading" centered style={styles.title}>
+      <Text variant="cardTitle" tight role="heading" centered style={styles.title}>
         {title}
       </Text>
       <IconButton

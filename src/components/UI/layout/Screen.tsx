@@ -92,6 +92,7 @@ const useStyles = themedStyles((palette) =>
       alignItems: 'center',
       gap: 4,
       paddingHorizontal: GUTTER,
+      paddingVertical: 6,
     },
     back: { marginLeft: -12 },
     readError: { paddingHorizontal: GUTTER, paddingBottom: 8 },

@@ -46,10 +46,14 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={styles.titles}>
-                <Text variant="sheetTitle" role="heading">
+                <Text variant="sheetTitle" tight role="heading">
                   {title}
                 </Text>
-                {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
+                {subtitle !== undefined && (
+                  <Text tone="muted" tight>
+                    {subtitle}
+                  </Text>
+                )}
               </View>
               <IconButton icon="close" label="Close" hue="slate" onPress={onClose} />
             </View>
