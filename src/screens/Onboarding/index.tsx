@@ -40,7 +40,7 @@ export default function OnboardingScreen({ navigation }: StackProps<'Onboarding'
         <Group>
           <SwitchRow
             label="Apply it to your imported days"
-            hint={`They begin on ${fullDate(query.data, locale)}`}
+            hint={`They begin on ${fullDate(query.data, locale)}.`}
             value={coversImport}
             onChange={setCoversImport}
           />

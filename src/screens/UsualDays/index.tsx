@@ -18,7 +18,7 @@ export default function UsualDaysScreen(): ReactElement {
   return (
     <Screen title="Usual office days" query={query}>
       <Text tone="muted">
-        Lanyard plans these round holidays and leave, and can fill in a missed week with one tap.
+        Lanyard plans these around holidays and leave, and can fill in a missed week with one tap.
       </Text>
       <WeekdayChecklist chosen={chosen} hidden={notWorked} onChange={saveUsualDays} />
       {chosen.length > 0 && (

@@ -52,7 +52,7 @@ const MEANINGS: Option<FileStatus | 'skip'>[] = [
   { value: 'wfh', label: 'WFH' },
   { value: 'leave', label: 'Leave' },
   { value: 'holiday', label: 'Public holiday' },
-  { value: 'dayOff', label: 'Non-working day' },
+  { value: 'dayOff', label: 'Day off' },
   { value: 'skip', label: 'Skip' },
 ];
 

@@ -11,7 +11,7 @@ export function UpdatesBanner({ updates }: { updates: ListUpdate[] }): ReactElem
   return (
     <>
       <Banner
-        icon="flag-outline"
+        icon="flag"
         hue="primary"
         title="The list has been updated"
         detail={`It differs from yours on ${countOf(dates.size, 'coming day')}.`}

@@ -40,18 +40,16 @@ export function ChooseSource({ refusal, onPicked, onPaste }: Props): ReactElemen
         <>
           <Group caption="Lanyard can read">
             <Row
-              icon="grid-outline"
-              hue="teal"
+              icon="grid"
               label="A spreadsheet"
               hint="A CSV file or pasted rows, with a column of dates"
             />
             <Row
-              icon="calendar-outline"
-              hue="accent"
+              icon="calendar"
               label="A calendar"
               hint="An ICS file of holidays, leave or office days"
             />
-            <Row icon="archive-outline" label="A Lanyard backup" hint="The file from Export data" />
+            <Row icon="archive" label="A Lanyard backup" hint="The file from Export data" />
           </Group>
           <Text tone="muted">You’ll see what it holds before anything changes.</Text>
         </>

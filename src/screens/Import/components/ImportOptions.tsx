@@ -28,19 +28,19 @@ export function ImportOptions({ preview, context, choices, onChange }: Props): R
     offers.push({
       name: 'overwrites',
       label: 'Replace days that differ',
-      hint: `This phone has ${countOf(preview.differing, 'day')} logged or planned differently`,
+      hint: `This phone has ${countOf(preview.differing, 'day')} logged or planned differently.`,
     });
   if (extendedTargets?.[0])
     offers.push({
       name: 'extendsTarget',
       label: 'Extend your target back',
-      hint: `It will apply from ${fullDate(extendedTargets[0].from, locale)}`,
+      hint: `It will apply from ${fullDate(extendedTargets[0].from, locale)}.`,
     });
   if (preview.before.length > 0 && earlierHolidays[0])
     offers.push({
       name: 'extendsHolidays',
       label: 'Extend your holiday list back',
-      hint: `Adds ${countOf(earlierHolidays.length, 'holiday')}, starting in ${yearOf(earlierHolidays[0])}`,
+      hint: `Adds ${countOf(earlierHolidays.length, 'holiday')}, starting in ${yearOf(earlierHolidays[0])}.`,
     });
   if (offers.length === 0) return null;
 

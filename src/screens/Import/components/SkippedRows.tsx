@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Group } from '../../../components/UI/layout/Group';
-import { Row } from '../../../components/UI/layout/Row';
+import { Text } from '../../../components/UI/Text';
 import type { Skipped } from '../../../core/files/types';
 import { SKIP_REASONS, skippedPlace } from '../../../core/wording/skipped';
 import { useLocale } from '../../../state/stores';
@@ -12,18 +12,30 @@ export function SkippedRows({ skipped }: { skipped: Skipped[] }): ReactElement |
   const locale = useLocale();
   const { shown, moreButton } = useShowMore(skipped, 10, 'Show more skipped rows');
   if (skipped.length === 0) return null;
+  const causes = [...new Set(shown.map(({ cause }) => cause))];
+
+  function renderPlace(row: Skipped, index: number): ReactElement {
+    const place = skippedPlace(row, locale);
+    return (
+      <Text key={index} aria-label={`${place}: ${SKIP_REASONS[row.cause]}`} tone="muted">
+        {place}
+      </Text>
+    );
+  }
 
   return (
     <Group caption={`${skipped.length} skipped`}>
-      {shown.map((row, index) => {
-        const [reason, place] = [SKIP_REASONS[row.cause], skippedPlace(row, locale)];
-        return (
-          <View key={index} accessible aria-label={`${place}: ${reason}`}>
-            <Row label={reason} hint={place} />
-          </View>
-        );
-      })}
+      {causes.map((cause) => (
+        <View key={cause} style={styles.cause}>
+          <Text variant="row" aria-hidden>
+            {SKIP_REASONS[cause]}
+          </Text>
+          {shown.filter((row) => row.cause === cause).map(renderPlace)}
+        </View>
+      ))}
       {moreButton}
     </Group>
   );
 }
+
+const styles = StyleSheet.create({ cause: { gap: 2, padding: 12 } });

@@ -36,16 +36,19 @@ export function StatusPie({ counts }: { counts: DayCounts }): ReactElement {
 
   return (
     <Card accessible role="img" aria-label={summary} style={styles.card}>
-      <PieChart
-        data={total > 0 ? slices : [{ value: 1, color: palette.sunken }]}
-        donut
-        radius={52}
-        innerRadius={35}
-        innerCircleColor={palette.surface}
-        strokeWidth={slices.length > 1 ? 2 : 0}
-        strokeColor={palette.surface}
-        centerLabelComponent={middle}
-      />
+      {/* The library draws the pie inside a button with no name. */}
+      <View aria-hidden>
+        <PieChart
+          data={total > 0 ? slices : [{ value: 1, color: palette.sunken }]}
+          donut
+          radius={52}
+          innerRadius={35}
+          innerCircleColor={palette.surface}
+          strokeWidth={slices.length > 1 ? 2 : 0}
+          strokeColor={palette.surface}
+          centerLabelComponent={middle}
+        />
+      </View>
       <View style={styles.legend}>
         {STATUSES.map((status) => (
           <View key={status} style={styles.line}>

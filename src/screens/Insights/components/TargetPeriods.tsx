@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { verdictTone } from '../../../components/targets/verdictTone';
 import { Button } from '../../../components/UI/buttons/Button';
 import { Card } from '../../../components/UI/layout/Card';
 import { Text } from '../../../components/UI/Text';
@@ -11,7 +12,6 @@ import { doneText, resultText, ruleText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
 const FIRST_SHOWN = 5;
-const TONES = { met: 'success', inProgress: 'primary', notMet: 'danger' } as const;
 
 /** The target's own periods that have begun, the latest first. */
 export function TargetPeriods({
@@ -41,13 +41,10 @@ export function TargetPeriods({
             style={styles.row}
           >
             <Text style={styles.title}>{title}</Text>
-            <Text strong>
-              {count}
-              <Text
-                tone={period.verdict ? TONES[period.verdict] : 'muted'}
-                strong
-              >{`  ${resultText(period)}`}</Text>
+            <Text tone={verdictTone(period)} strong>
+              {resultText(period)}
             </Text>
+            <Text strong>{count}</Text>
           </View>
         );
       })}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { LongGroup } from './LongGroup';
+import { verdictTone } from '../../../components/targets/verdictTone';
 import { Row } from '../../../components/UI/layout/Row';
 import { Text } from '../../../components/UI/Text';
 import { rangeTitle } from '../../../core/report/period';
@@ -11,7 +12,7 @@ import { resultText } from '../../../core/wording/targets';
 import { useLocale } from '../../../state/stores';
 
 function PeriodRow({ period, isPlan }: { period: JudgedPeriod; isPlan: boolean }): ReactElement {
-  const { range, done, planned, required, isCutShort, verdict } = period;
+  const { range, done, planned, required, isCutShort } = period;
   const title = rangeTitle(range, useLocale());
   const counted = isPlan ? `${done + planned} with plans` : `${done} counted`;
   const score = isCutShort ? counted : `${counted}, ${required} required`;
@@ -19,7 +20,7 @@ function PeriodRow({ period, isPlan }: { period: JudgedPeriod; isPlan: boolean }
   return (
     <View accessible aria-label={`${title}, ${score}: ${resultText(period)}`}>
       <Row label={title} hint={score}>
-        <Text tone={verdict === 'met' ? 'success' : 'text'} strong>
+        <Text tone={verdictTone(period)} strong tight>
           {resultText(period)}
         </Text>
       </Row>

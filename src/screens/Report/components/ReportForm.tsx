@@ -55,7 +55,7 @@ export function ReportForm({ setup, firstPeriod }: Props): ReactElement {
   const nameField = (
     <Field
       label={setup.asksForName ? 'What name goes on the report?' : 'Name on the report'}
-      placeholder="Your name, or leave it empty"
+      placeholder="Optional"
       autoComplete="name"
       autoCapitalize="words"
       returnKeyType="done"

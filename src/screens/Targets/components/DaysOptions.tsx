@@ -22,7 +22,7 @@ export function DaysOptions({ draft, schedule, onChange }: Props): ReactElement 
     <Group>
       {rolling && (
         <SwitchRow
-          icon="podium-outline"
+          icon="podium"
           label="Count only the best"
           value={draft.best !== null}
           onChange={(isOn) => onChange({ best: isOn ? suggestedBest : null })}
@@ -42,7 +42,7 @@ export function DaysOptions({ draft, schedule, onChange }: Props): ReactElement 
         </View>
       )}
       <SwitchRow
-        icon="airplane-outline"
+        icon="airplane"
         label="Leave and holidays count as office days"
         value={draft.timeOffCounts}
         onChange={(timeOffCounts) => onChange({ timeOffCounts })}

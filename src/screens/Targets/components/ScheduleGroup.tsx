@@ -44,7 +44,7 @@ export function ScheduleGroup({ draft, today, onChange }: Props): ReactElement {
   return (
     <Group>
       <SelectRow
-        icon="calendar-outline"
+        icon="time"
         label="Counted over"
         options={CHOICES}
         value={draft.countedOver}

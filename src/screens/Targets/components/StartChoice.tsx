@@ -37,7 +37,7 @@ export function StartChoice({ schedule, today, onChange }: Props): ReactElement 
 
   return (
     <SelectRow
-      icon="play-outline"
+      icon="today"
       label={label}
       options={options}
       value={chosen?.value}
