@@ -10,7 +10,12 @@ const PRESSED = { lat: 53.4794, lon: -2.2453 };
 export function OfficeMap({ pin, radiusM, color, onLongPress }: OfficeMapProps): ReactElement {
   const circle = { width: radiusM / 2, borderColor: color, backgroundColor: `${color}33` };
   return (
-    <Pressable testID="map" onLongPress={() => onLongPress(PRESSED)} style={styles.map}>
+    <Pressable
+      testID="map"
+      accessible={false}
+      onLongPress={() => onLongPress(PRESSED)}
+      style={styles.map}
+    >
       {pin && (
         <View style={[styles.circle, circle]}>
           <Icon name="location" size={28} tone="primary" />
