@@ -1,5 +1,5 @@
-import { tap, type, type Step } from '../../pageActions';
 import { EMPTY, type Shot } from './common';
+import { tap, type, type Step } from '../../pageActions';
 
 const RING = /^September: /;
 const countedOver = (choice: string): Step[] => [
@@ -15,5 +15,14 @@ export const TARGET_SHOTS: Shot[] = [
   { name: 'targets-counted-over', steps: [tap(RING), tap(/^Counted over, /)] },
   { name: 'targets-week', steps: [...countedOver('Week'), tap('3')] },
   { name: 'targets-quarter', steps: [...countedOver('Quarter'), tap('39')] },
+  {
+    name: 'targets-replace',
+    steps: [
+      ...[RING, 'Next month', '60%', 'Save target'].map(tap),
+      ...countedOver('Week'),
+      tap('3'),
+      tap('Save target'),
+    ],
+  },
   { name: 'targets-rolling', query: 'target=rolling', steps: [tap(/^Best 8 of 12: /)] },
 ];

@@ -1,5 +1,5 @@
-import { scrollTo, tap, type } from '../../pageActions';
 import { EMPTY, PART_TIME, NEGLECTED, LONG, type Shot } from './common';
+import { scrollTo, tap, type } from '../../pageActions';
 
 const FIRST_LAUNCH = [tap('50% a month'), tap('Get started')];
 
@@ -20,7 +20,7 @@ export const TODAY_SHOTS: Shot[] = [
   },
   { name: 'today-rolling', query: 'target=rolling' },
   { name: 'today-part-time', query: PART_TIME },
-  { name: 'today-no-backup', query: NEGLECTED, steps: [scrollTo('Recent days have no backup.')] },
+  { name: 'today-no-backup', query: NEGLECTED, steps: [tap('Stop asking about missed days')] },
   {
     name: 'today-long-holiday',
     steps: [
