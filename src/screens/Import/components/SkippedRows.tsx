@@ -27,7 +27,7 @@ export function SkippedRows({ skipped }: { skipped: Skipped[] }): ReactElement |
     <Group caption={`${skipped.length} skipped`}>
       {causes.map((cause) => (
         <View key={cause} style={styles.cause}>
-          <Text variant="row" aria-hidden>
+          <Text variant="row" role="heading">
             {SKIP_REASONS[cause]}
           </Text>
           {shown.filter((row) => row.cause === cause).map(renderPlace)}
