@@ -68,7 +68,9 @@ export default function CalendarScreen({
       />
       {!selection && (
         <>
-          {needsPlans && <Button label="Plan it for me" icon="sparkles" onPress={planForTarget} />}
+          {needsPlans && (
+            <Button label="Plan it for me" icon="sparkles" small onPress={planForTarget} />
+          )}
           <MonthSummary overview={query.data} />
           <View style={styles.links}>
             <UsualDaysButton days={days} />
