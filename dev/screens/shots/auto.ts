@@ -26,12 +26,6 @@ export const AUTO_SHOTS: Shot[] = [
   },
   {
     name: 'office-long-name',
-    steps: [
-      tap('Settings'),
-      tap(/^Office location/),
-      type('Name', LONG),
-      tap('Save office'),
-      tap('Not now'),
-    ],
+    steps: [tap('Settings'), tap(/^Office location/), type('Name', LONG), tap('Save office')],
   },
 ];

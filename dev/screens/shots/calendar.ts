@@ -10,6 +10,11 @@ export const CALENDAR_SHOTS: Shot[] = [
   { name: 'calendar', steps: [tap('Calendar')] },
   { name: 'calendar-empty', query: EMPTY, steps: [tap('Calendar'), tap('Previous month')] },
   { name: 'calendar-past-day', steps: [tap('Calendar'), tap(/^Monday 7 September/)] },
+  {
+    name: 'calendar-next-day',
+    query: 'data=missed',
+    steps: [tap('Calendar'), tap(/^Monday 14 September/), tap('Office')],
+  },
   { name: 'calendar-future-day', steps: [tap('Calendar'), tap(/^Wednesday 23 September/)] },
   { name: 'calendar-weekly', query: 'target=weekly', steps: [tap('Calendar')] },
   {
