@@ -158,6 +158,7 @@ export function DaySheet({ day, today, next, onOpen, onClose }: Props): ReactEle
       <LinkedNotes date={day.date} onOpen={handleOpenNote} />
       {isNamingHoliday && (
         <HolidayForm
+          saveLook="dashed"
           date={day.date}
           name={holidayName}
           onSaved={handleHolidayDone}

@@ -8,9 +8,16 @@ import { useHolidayActions } from '../../state/holidays';
 import { Button } from '../UI/buttons/Button';
 import { Field } from '../UI/forms/Field';
 
-type Props = { date: Day; name: HolidayName; onSaved: () => void; onDiscarded: () => void };
+type Props = {
+  date: Day;
+  name: HolidayName;
+  /** Filled where saving the holiday is the sheet's main action. */
+  saveLook: 'filled' | 'dashed';
+  onSaved: () => void;
+  onDiscarded: () => void;
+};
 
-export function HolidayForm({ date, name, onSaved, onDiscarded }: Props): ReactElement {
+export function HolidayForm({ date, name, saveLook, onSaved, onDiscarded }: Props): ReactElement {
   const { markHoliday } = useHolidayActions();
   const parsed = parseOptionalText(name.text, 'name');
 
@@ -36,7 +43,7 @@ export function HolidayForm({ date, name, onSaved, onDiscarded }: Props): ReactE
         onSubmitEditing={handleSave}
         error={parsed.error ?? (name.isAsking ? 'Save the holiday to keep this name.' : null)}
       />
-      <Button label="Save holiday" icon="flag" look="dashed" onPress={handleSave} />
+      <Button label="Save holiday" icon="flag" look={saveLook} onPress={handleSave} />
       {name.isAsking && (
         <Button label="Discard name" look="plain" hue="danger" onPress={handleDiscard} />
       )}

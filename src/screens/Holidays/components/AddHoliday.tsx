@@ -30,6 +30,7 @@ export function AddHoliday({
         <Sheet title="Add a holiday" onClose={() => name.requestClose() && handleClose()}>
           <PickerRow mode="date" label="Date" value={date} onChange={setDate} />
           <HolidayForm
+            saveLook="filled"
             date={date}
             name={name}
             onSaved={() => finish(date)}
