@@ -20,7 +20,11 @@ export const TODAY_SHOTS: Shot[] = [
   },
   { name: 'today-rolling', query: 'target=rolling' },
   { name: 'today-part-time', query: PART_TIME },
-  { name: 'today-no-backup', query: NEGLECTED, steps: [tap('Stop asking about missed days')] },
+  {
+    name: 'today-no-backup',
+    query: NEGLECTED,
+    steps: [tap('Stop asking about missed days'), tap(/^Dismiss: Add your country/)],
+  },
   {
     name: 'today-long-holiday',
     steps: [
