@@ -97,4 +97,13 @@ if (Platform.OS === 'ios') {
     await pressBack();
     expect(text('Salary Reminder')).toBeOnTheScreen();
   });
+
+  test('the Back button ends a selection, and stays in the Calendar', async () => {
+    await openApp();
+    await tap('Calendar', 'Select');
+
+    await pressBack();
+
+    expect(text('Month so far')).toBeOnTheScreen();
+  });
 }

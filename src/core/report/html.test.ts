@@ -1,7 +1,7 @@
 import { SAMPLE } from '../../../dev/sample';
 import { targetFrom, WEEKLY } from '../../../dev/sample/targets';
 import { entryOn, planOn, weekdaysOf } from '../../../test/helpers/records';
-import { dates, htmlOf, reportOf , wordsOf } from '../../../test/helpers/report';
+import { dates, htmlOf, reportOf, wordsOf } from '../../../test/helpers/report';
 
 test.each([
   'Self-recorded with Lanyard Generated 16 September 2026, 09:41',
