@@ -1,5 +1,5 @@
-import { tap, type } from '../../pageActions';
 import { EMPTY, LONG, type Shot } from './common';
+import { tap, type } from '../../pageActions';
 
 export const AUTO_SHOTS: Shot[] = [
   { name: 'auto-arrived', query: 'data=arrived' },

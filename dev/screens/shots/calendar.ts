@@ -1,5 +1,5 @@
-import { holdAndDrag, scrollTo, tap } from '../../pageActions';
 import { EMPTY, PART_TIME, type Shot } from './common';
+import { holdAndDrag, scrollTo, tap } from '../../pageActions';
 
 export const CALENDAR_SHOTS: Shot[] = [
   {

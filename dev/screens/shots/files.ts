@@ -1,5 +1,5 @@
-import { scrollTo, tap, type } from '../../pageActions';
 import { tool, SET_PIN, addSecret, type Shot } from './common';
+import { scrollTo, tap, type } from '../../pageActions';
 
 const IMPORT = [tap('Settings'), tap('Import data')];
 

@@ -1,5 +1,5 @@
-import { scrollTo, tap, type, type Step } from '../../pageActions';
 import { EMPTY, type Shot } from './common';
+import { scrollTo, tap, type, type Step } from '../../pageActions';
 
 const HOLIDAYS = [tap('Settings'), tap(/^Public holidays/)];
 const ENGLAND = [tap(/^Country’s list/), tap(/^Region/), tap('England')];

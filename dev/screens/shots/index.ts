@@ -1,5 +1,6 @@
 import { AUTO_SHOTS } from './auto';
 import { CALENDAR_SHOTS } from './calendar';
+import type { Shot } from './common';
 import { FILE_SHOTS } from './files';
 import { HOLIDAY_SHOTS } from './holidays';
 import { INSIGHTS_SHOTS } from './insights';
@@ -8,7 +9,6 @@ import { SETTINGS_SHOTS } from './settings';
 import { TARGET_SHOTS } from './targets';
 import { TODAY_SHOTS } from './today';
 import { TOOL_SHOTS } from './tools';
-import type { Shot } from './common';
 
 export const SHOTS: Shot[] = [
   ...TODAY_SHOTS,

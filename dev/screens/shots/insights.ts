@@ -1,5 +1,5 @@
-import { scrollTo, tap } from '../../pageActions';
 import { EMPTY, type Shot } from './common';
+import { scrollTo, tap } from '../../pageActions';
 
 export const INSIGHTS_SHOTS: Shot[] = [
   { name: 'insights-weekly', query: 'target=weekly', steps: [tap('Insights'), tap('Year')] },

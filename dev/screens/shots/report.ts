@@ -1,5 +1,5 @@
-import { scrollTo, tap, type } from '../../pageActions';
 import { EMPTY, type Shot } from './common';
+import { scrollTo, tap, type } from '../../pageActions';
 
 const DETAILED = 'data=detailed';
 const REPORT = [tap('Insights'), tap('Export PDF')];

@@ -1,5 +1,5 @@
-import { scrollTo, tap } from '../../pageActions';
 import { EMPTY, PART_TIME, NEGLECTED, type Shot } from './common';
+import { scrollTo, tap } from '../../pageActions';
 
 const NEW_WEEKEND = [tap('Settings'), tap(/^Weekend days/), tap('Friday'), tap('Save weekend')];
 

@@ -1,5 +1,5 @@
-import { scrollTo, tap, type } from '../../pageActions';
 import { EMPTY, NEGLECTED, tool, LONG, SET_PIN, addSecret, type Shot } from './common';
+import { scrollTo, tap, type } from '../../pageActions';
 
 export const TOOL_SHOTS: Shot[] = [
   { name: 'tools', steps: [tap('Tools')] },
