@@ -9,10 +9,17 @@ import { SAMPLE_TARGETS } from '../sample/targets';
 import { focusAt } from '../sample/tools';
 import { createPhone, type Phone } from '../standIns';
 
+async function fetchDatabase(file: string): Promise<Uint8Array> {
+  const start = performance.now();
+  const bytes = await (await fetch(`/${encodeURIComponent(file)}`)).bytes();
+  // A phone never reads the whole file, so the benchmark leaves this out of a launch.
+  performance.measure('download', { start });
+  return bytes;
+}
+
 async function storedPhone(query: URLSearchParams): Promise<Phone> {
   const file = query.get('database');
-  if (file)
-    return createPhone({ database: await (await fetch(`/${encodeURIComponent(file)}`)).bytes() });
+  if (file) return createPhone({ database: await fetchDatabase(file) });
 
   const phone = await createPhone({ now: query.get('now') ?? undefined });
   const data = query.get('data') ?? 'sample';
