@@ -12,7 +12,7 @@ export type Query<Data = unknown> = {
   reload: () => void;
 };
 
-type Result<Data> = { key: string; data: Data | null; readFailed: boolean };
+type Result<Data> = { key: string; version: number; data: Data | null; readFailed: boolean };
 
 /**
  * Makes a hook that reads the database while it renders. It reads again when its arguments or its
@@ -34,19 +34,21 @@ export function createQueryHook<Args extends unknown[], Data>(
       [changes, isFocused],
     );
     const version = useSyncExternalStore(subscribe, () => changes.version(watched));
-    const key = JSON.stringify([version, args]);
+    const key = JSON.stringify(args);
 
     function load(lastData: Data | null): Result<Data> {
       try {
-        return { key, data: read(services, ...args), readFailed: false };
+        return { key, version, data: read(services, ...args), readFailed: false };
       } catch (error) {
         logError(error);
-        return { key, data: lastData, readFailed: true };
+        return { key, version, data: lastData, readFailed: true };
       }
     }
 
     const [stored, setStored] = useState(() => load(null));
-    const result = stored.key === key ? stored : load(stored.data);
+    // Navigation renders hidden screens too. They keep what they have until they are shown.
+    const isCurrent = stored.key === key && (stored.version === version || !isFocused);
+    const result = isCurrent ? stored : load(stored.data);
     if (result !== stored) setStored(result);
 
     const { data, readFailed } = result;

@@ -73,3 +73,18 @@ test('a year’s report reads as many rows with ten years as with one', async ()
 
   expect(await rowsRead(120)).toBe(await rowsRead(12));
 });
+
+test('going back after a save reads nothing for the tabs that stay hidden', async () => {
+  const phone = await openApp();
+  async function statementsOfSave(days) {
+    await tap('Settings', /^Target, /, days);
+    phone.sqlite.statements = [];
+    await tap('Save target');
+    return phone.sqlite.statements.length;
+  }
+  const atFirst = await statementsOfSave('8');
+
+  await tap('Calendar', 'Insights');
+
+  expect(await statementsOfSave('12')).toBe(atFirst);
+});
