@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from './services';
 import type { Topic } from '../actions/changes';
@@ -12,7 +12,26 @@ export type Query<Data = unknown> = {
   reload: () => void;
 };
 
-type Result<Data> = { key: string; version: number; data: Data | null; readFailed: boolean };
+type Result<Data> = { key: string; data: Data | null; readFailed: boolean };
+
+/**
+ * Follows the topics' version while the screen is in view. A hidden screen keeps the version that
+ * it was hidden with, because navigation renders hidden screens too.
+ */
+function useVersion(topics: Topic[]): number {
+  const { changes } = useServices();
+  const isFocused = useIsFocused();
+
+  const { subscribe, getSnapshot } = useMemo(() => {
+    const lastSeen = changes.version(topics);
+    return {
+      subscribe: (onChange: () => void) =>
+        isFocused ? changes.subscribe(topics, onChange) : () => {},
+      getSnapshot: () => (isFocused ? changes.version(topics) : lastSeen),
+    };
+  }, [changes, topics, isFocused]);
+  return useSyncExternalStore(subscribe, getSnapshot);
+}
 
 /**
  * Makes a hook that reads the database while it renders. It reads again when its arguments or its
@@ -26,29 +45,20 @@ export function createQueryHook<Args extends unknown[], Data>(
 
   return function useQuery(...args) {
     const services = useServices();
-    const { changes, logError } = services;
-    const isFocused = useIsFocused();
-
-    const subscribe = useCallback(
-      (onChange: () => void) => (isFocused ? changes.subscribe(watched, onChange) : () => {}),
-      [changes, isFocused],
-    );
-    const version = useSyncExternalStore(subscribe, () => changes.version(watched));
-    const key = JSON.stringify(args);
+    const version = useVersion(watched);
+    const key = JSON.stringify([version, args]);
 
     function load(lastData: Data | null): Result<Data> {
       try {
-        return { key, version, data: read(services, ...args), readFailed: false };
+        return { key, data: read(services, ...args), readFailed: false };
       } catch (error) {
-        logError(error);
-        return { key, version, data: lastData, readFailed: true };
+        services.logError(error);
+        return { key, data: lastData, readFailed: true };
       }
     }
 
     const [stored, setStored] = useState(() => load(null));
-    // Navigation renders hidden screens too. They keep what they have until they are shown.
-    const isCurrent = stored.key === key && (stored.version === version || !isFocused);
-    const result = isCurrent ? stored : load(stored.data);
+    const result = stored.key === key ? stored : load(stored.data);
     if (result !== stored) setStored(result);
 
     const { data, readFailed } = result;
