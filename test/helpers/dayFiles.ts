@@ -37,3 +37,6 @@ export function skippedIn(content: string, answers = {}) {
 export function questionsOn(content: string, answers = {}) {
   return readFile(content, answers).open.map(({ text }) => text);
 }
+
+/** What the file's first day holds. */
+export const contentOf = (text, answers) => readFile(text, answers).file.days[0].content;
