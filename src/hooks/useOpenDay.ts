@@ -5,12 +5,18 @@ import { WEEKEND_MESSAGE } from '../core/attendance/dayRules';
 import type { Day } from '../core/time/days';
 import { useSnackbarStore } from '../state/stores';
 
+type Open = (day: CalendarDay) => void;
+
 type OpenDay = {
-  day: CalendarDay | null;
-  /** The first of the days after it that was missed. */
-  nextUnlogged: CalendarDay | null;
-  open: (day: CalendarDay) => void;
-  close: () => void;
+  open: Open;
+  /** The day sheet's props, or null while it is closed. */
+  sheet: {
+    day: CalendarDay;
+    /** The first of the days after it that was missed. */
+    next: CalendarDay | null;
+    onOpen: Open;
+    onClose: () => void;
+  } | null;
 };
 
 /** Which of the days has its sheet open. A weekend with no note to show only gets a message. */
@@ -28,7 +34,8 @@ export function useOpenDay(days: CalendarDay[], datesWithNotes: Day[] | null): O
   );
   // The sheet stays, with what was typed in it, even if midnight takes its day off the screen.
   const day = days.find(({ date }) => date === opened?.date) ?? opened;
-  const nextUnlogged =
-    (day && days.find(({ date, kind }) => date > day.date && kind === 'unlogged')) ?? null;
-  return { day, nextUnlogged, open, close: () => setOpened(null) };
+  if (!day) return { open, sheet: null };
+
+  const next = days.find(({ date, kind }) => date > day.date && kind === 'unlogged') ?? null;
+  return { open, sheet: { day, next, onOpen: open, onClose: () => setOpened(null) } };
 }

@@ -42,12 +42,12 @@ export function MonthCard({
 }: Props): ReactElement {
   const weeks = inWeeks(days, useLocale().firstWeekday);
   const { data: datesWithNotes } = useDatesWithNotes(monthRange(month));
-  const sheet = useOpenDay(days, datesWithNotes);
+  const { open, sheet } = useOpenDay(days, datesWithNotes);
   const drag = useDragToSelect(weeks, selection ?? [], onSelect);
 
   const handleStep = (direction: number): void => onShowMonth(shiftMonth(month, direction));
   const toggle = (dates: Day[]): void => onSelect(toggleDates(selection ?? [], dates));
-  const handlePress = selection ? (day: CalendarDay) => toggle([day.date]) : sheet.open;
+  const handlePress = selection ? (day: CalendarDay) => toggle([day.date]) : open;
 
   return (
     <Card style={styles.card}>
@@ -68,15 +68,7 @@ export function MonthCard({
         ))}
       </Swipeable>
       <Legend days={days} />
-      {sheet.day && (
-        <DaySheet
-          day={sheet.day}
-          today={today}
-          next={sheet.nextUnlogged}
-          onOpen={sheet.open}
-          onClose={sheet.close}
-        />
-      )}
+      {sheet && <DaySheet {...sheet} today={today} />}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { WeekdayHeadings } from '../../../components/days/WeekdayHeadings';
 import { WeekRow } from '../../../components/days/WeekRow';
 import { lazyComponent } from '../../../components/lazyComponent';
 import { Card } from '../../../components/UI/layout/Card';
-import type { CalendarDay } from '../../../core/attendance/calendar';
+import { toDates, type CalendarDay } from '../../../core/attendance/calendar';
 import type { Day } from '../../../core/time/days';
 import { rangeAround } from '../../../core/time/ranges';
 import { useOpenDay } from '../../../hooks/useOpenDay';
@@ -17,21 +17,13 @@ const LazyDaySheet = lazyComponent<ComponentProps<typeof DaySheet>>(
 );
 
 export function WeekCard({ week, today }: { week: CalendarDay[]; today: Day }): ReactElement {
-  const { data: datesWithNotes } = useDatesWithNotes(rangeAround(week.map(({ date }) => date)));
-  const sheet = useOpenDay(week, datesWithNotes);
+  const { data: datesWithNotes } = useDatesWithNotes(rangeAround(toDates(week)));
+  const { open, sheet } = useOpenDay(week, datesWithNotes);
   return (
     <Card style={styles.card}>
       <WeekdayHeadings />
-      <WeekRow days={week} today={today} datesWithNotes={datesWithNotes} onPress={sheet.open} />
-      {sheet.day && (
-        <LazyDaySheet
-          day={sheet.day}
-          today={today}
-          next={sheet.nextUnlogged}
-          onOpen={sheet.open}
-          onClose={sheet.close}
-        />
-      )}
+      <WeekRow days={week} today={today} datesWithNotes={datesWithNotes} onPress={open} />
+      {sheet && <LazyDaySheet {...sheet} today={today} />}
     </Card>
   );
 }
