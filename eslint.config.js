@@ -41,6 +41,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/'] },
   {
     rules: {
+      'import/no-empty-named-blocks': 'error',
       'import/order': [
         'error',
         {

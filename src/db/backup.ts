@@ -9,7 +9,6 @@ import { readSettings, updateSettings } from './settings';
 import { readTargets } from './targets';
 import type { UserData } from '../core/backup/format';
 import { usableSettings } from '../core/settings/settings';
-import type {} from '../core/targets/types';
 import { indexNote } from '../core/tools/notes';
 
 export type ListName = (keyof UserData & keyof Omit<typeof tables, 'settings'>) | 'secrets';

@@ -5,7 +5,6 @@ import { prepareOnce } from './prepared';
 import { daysOff, holidays } from './schema';
 import { readSettings } from './settings';
 import { whyNotDaysOff } from '../core/attendance/dayRules';
-import type {} from '../core/attendance/daysOff';
 import type { DaysOffPattern } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
 import type { Day } from '../core/time/days';

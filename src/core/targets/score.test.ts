@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { shareOfDays } from './score';
 
-import type {} from './judge';
 
 test.each([
   [28, 7],

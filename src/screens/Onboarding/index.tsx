@@ -10,7 +10,6 @@ import { Heading } from '../../components/UI/layout/Heading';
 import { SwitchRow } from '../../components/UI/layout/Row';
 import { Screen } from '../../components/UI/layout/Screen';
 import type { Settings } from '../../core/settings/settings';
-import type {} from '../../core/targets/amountDraft';
 import { fullDate } from '../../core/wording/dates';
 import type { StackProps } from '../../navigation/routes';
 import {
