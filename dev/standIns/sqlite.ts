@@ -1,5 +1,5 @@
 import { drizzle } from 'drizzle-orm/sql-js';
-import type { Database as Engine, Statement } from 'sql.js';
+import type { Database as Engine, SqlValue, Statement } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { Clock } from '../../src/core/time/clock';
@@ -15,6 +15,12 @@ export type SqliteStandIn = {
   /** The database file as it stands. */
   bytes: () => Uint8Array;
 };
+
+/** The rows that `jsonRows` has packed into the values of this one. */
+function countJsonRows(row: SqlValue[]): number {
+  const lists = row.map(String).filter((value) => value.startsWith('[{'));
+  return lists.reduce((total, list) => total + list.split('},{').length, 0);
+}
 
 /** Real SQLite, compiled to WebAssembly, that counts its reads and can be made to fail. */
 export async function createSqlite(file?: Uint8Array, clock?: Clock): Promise<SqliteStandIn> {
@@ -43,7 +49,7 @@ export async function createSqlite(file?: Uint8Array, clock?: Clock): Promise<Sq
       get(params) {
         if (params) sqlite.statements.push(source);
         const row = statement.get(params);
-        if (row.length > 0) sqlite.rowsRead += 1;
+        if (row.length > 0) sqlite.rowsRead += 1 + countJsonRows(row);
         return row;
       },
       run(params) {

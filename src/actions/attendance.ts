@@ -1,4 +1,3 @@
-import type { Settings } from '../core/settings/settings';
 import { judgePeriods } from '../core/targets/judge';
 import { periodsIn, targetOn } from '../core/targets/periods';
 import { rangeAhead, standingOf, type Standing } from '../core/targets/standing';
@@ -20,16 +19,10 @@ function readAndJudge(
   targets: StoredTarget[],
   { judged, shown }: Ranges,
   today: Day,
-  settings?: Settings,
 ): Attendance {
   const firstEntry = firstEntryDate(db);
   const periods = periodsIn(targets, judged, firstEntry ?? today);
-  const days = readDays(
-    db,
-    joinRanges([shown, ...periods.map(({ range }) => range)]),
-    today,
-    settings,
-  );
+  const days = readDays(db, joinRanges([shown, ...periods.map(({ range }) => range)]), today);
   return { today, firstEntry, days, periods: judgePeriods(periods, days, today) };
 }
 
@@ -48,11 +41,10 @@ export function readStanding(
   db: Database,
   today: Day,
   shown = monthRange(monthOf(today)),
-  settings?: Settings,
 ): Standing & Attendance {
   const targets = readTargetsFrom(db, today);
   const lastPlan = lastPlanDate(db);
   const judged = rangeAhead(targetOn(targets, today), today, lastPlan);
-  const attendance = readAndJudge(db, targets, { judged, shown }, today, settings);
+  const attendance = readAndJudge(db, targets, { judged, shown }, today);
   return { ...attendance, ...standingOf(attendance, lastPlan) };
 }

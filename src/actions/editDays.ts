@@ -47,7 +47,7 @@ export function editDays(services: Services, dates: Day[], steps: EditSteps): Ed
   const { db, clock } = services;
   const now = readClock(clock);
   const settings = readSettings(db);
-  const days = readDates(db, dates, now.today, settings);
+  const days = readDates(db, dates, now.today);
   const skipped = days.flatMap((day) => whyNot?.(day, now.today) ?? []);
   if (skipped.length === days.length) assertAllowed(skipped);
 

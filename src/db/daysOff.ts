@@ -1,34 +1,13 @@
-import { and, between, eq, lte, max, sql } from 'drizzle-orm/sql';
+import { and, eq } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
-import { prepareOnce } from './prepared';
 import { daysOff, holidays } from './schema';
 import { readSettings } from './settings';
 import { whyNotDaysOff } from '../core/attendance/dayRules';
 import type { DaysOffPattern } from '../core/attendance/types';
 import { UserError } from '../core/input/errors';
 import type { Day } from '../core/time/days';
-import type { DayRange } from '../core/time/ranges';
 import { KIND_NAMES } from '../core/wording/days';
-
-const patternsQuery = prepareOnce((db) => {
-  const first = sql.placeholder('first');
-  const inForce = db
-    .select({ from: max(daysOff.from) })
-    .from(daysOff)
-    .where(lte(daysOff.from, first));
-  return db
-    .select()
-    .from(daysOff)
-    .where(between(daysOff.from, sql`coalesce((${inForce}), ${first})`, sql.placeholder('last')))
-    .orderBy(daysOff.from)
-    .prepare();
-});
-
-/** The patterns that hold on any day of the range, in order. */
-export function readDaysOffPatterns(db: Database, range: DayRange): DaysOffPattern[] {
-  return patternsQuery(db).all(range);
-}
 
 export function listDaysOffPatterns(db: Database): DaysOffPattern[] {
   return db.select().from(daysOff).orderBy(daysOff.from).all();

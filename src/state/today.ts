@@ -49,7 +49,7 @@ function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null):
   const limit = settings.homeDayLimit;
   const homeDays = limit === null ? null : readHomeDays(db, yearOf(date), limit, date);
   const homePlans = rangeAround([date, ...(homeDays?.planDates ?? [])]);
-  const standing = readStanding(db, date, joinRanges([months, week, homePlans]), settings);
+  const standing = readStanding(db, date, joinRanges([months, week, homePlans]));
   const { days, firstEntry } = standing;
 
   const today = days.find((day) => day.date === date);

@@ -21,7 +21,7 @@ export type UsualDays = {
 export const useUsualDays = createQueryHook(['settings'], ({ db, clock }): UsualDays => {
   const { today } = readClock(clock);
   const settings = readSettings(db);
-  const days = readDays(db, { first: today, last: shiftDay(today, DAYS_AHEAD) }, today, settings);
+  const days = readDays(db, { first: today, last: shiftDay(today, DAYS_AHEAD) }, today);
   const working = workingWeekdays(days);
   return {
     chosen: workedUsualDays(settings.usualDays, days),

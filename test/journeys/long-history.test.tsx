@@ -1,8 +1,11 @@
+import { getTableName } from 'drizzle-orm/table';
+
 import { longHistory } from '../../dev/sample/longHistory';
 import { missedWeek } from '../../dev/sample/missedWeek';
 import { store } from '../../dev/sample/store';
 import { createPhone } from '../../dev/standIns';
 import { buildReportHtml } from '../../src/actions/report';
+import * as tables from '../../src/db/schema';
 import { kill, launch, openApp } from '../helpers/app';
 import { planOn } from '../helpers/records';
 import { swipeMonth, tap } from '../helpers/user';
@@ -30,16 +33,24 @@ test('none of their searches walks a whole table', async () => {
   const { engine, statements } = await everydayUse(120);
 
   const searches = [...new Set(statements)].filter((source) => source.includes(' where '));
+  const tableScan = new RegExp(`SCAN (${Object.values(tables).map(getTableName).join('|')})`);
   const scans = searches.filter((source) =>
-    /SCAN/.test(JSON.stringify(engine.exec(`EXPLAIN QUERY PLAN ${source}`))),
+    tableScan.test(JSON.stringify(engine.exec(`EXPLAIN QUERY PLAN ${source}`))),
   );
 
   expect(searches).not.toEqual([]);
   expect(scans).toEqual([]);
 });
 
-test('logging a planned day under a prompt runs at most 20 statements', async () => {
-  const phone = await openApp({ ...missedWeek('rolling', false), plans: [planOn('2026-09-16')] });
+test('a log tap runs at most 20 statements, with every option on and every tab visited', async () => {
+  const inAutoMode = missedWeek('rolling', true);
+  const phone = await openApp({
+    ...inAutoMode,
+    settings: { ...inAutoMode.settings, checkIn: true, checkInTime: '11:00', homeDayLimit: 1 },
+    plans: [planOn('2026-09-16'), planOn('2026-12-01', 'wfh')],
+  });
+  await tap('Calendar', 'Insights', 'Tools', 'Settings', 'Today');
+  phone.clock.setTime('2026-09-16T14:00Z');
   phone.sqlite.statements = [];
 
   await tap('WFH');
