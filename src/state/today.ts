@@ -8,13 +8,13 @@ import { readStanding } from '../actions/attendance';
 import type { Services } from '../actions/services';
 import { saveSettings } from '../actions/settings';
 import { toDates, type CalendarDay } from '../core/attendance/calendar';
-import { daysBeforeFirstEntry, missedDays } from '../core/attendance/catchUp';
+import { catchUpStart, daysBeforeFirstEntry, missedDays } from '../core/attendance/catchUp';
 import { homeDayUse, type HomeDayUse } from '../core/attendance/homeDayLimit';
 import type { DayStatus } from '../core/attendance/types';
 import { usualStatuses, workedUsualDays } from '../core/attendance/usualDays';
 import type { Standing } from '../core/targets/standing';
 import { readClock } from '../core/time/clock';
-import { monthOf, shiftDay, shiftMonth, yearOf, type Day } from '../core/time/days';
+import { monthOf, shiftDay, yearOf, type Day } from '../core/time/days';
 import { joinRanges, monthRange, rangeAround, sliceDays } from '../core/time/ranges';
 import { weekAround } from '../core/time/weeks';
 import { choosePrompt, type Prompt } from '../core/today/prompts';
@@ -44,12 +44,12 @@ function readToday({ db, clock, readLocale }: Services, checkInDay: Day | null):
   const { today: date } = readClock(clock);
   const settings = readSettings(db);
   const week = rangeAround(weekAround(date, readLocale().firstWeekday));
-  // Last month is read too, for catching up.
-  const months = monthRange(shiftMonth(monthOf(date), -1), monthOf(date));
   const limit = settings.homeDayLimit;
   const homeDays = limit === null ? null : readHomeDays(db, yearOf(date), limit, date);
   const homePlans = rangeAround([date, ...(homeDays?.planDates ?? [])]);
-  const standing = readStanding(db, date, joinRanges([months, week, homePlans]));
+  const catchUp = rangeAround([catchUpStart(date), checkInDay ?? date]);
+  const month = monthRange(monthOf(date));
+  const standing = readStanding(db, date, joinRanges([month, week, homePlans, catchUp]));
   const { days, firstEntry } = standing;
 
   const today = days.find((day) => day.date === date);

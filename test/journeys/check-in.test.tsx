@@ -92,6 +92,16 @@ test('a tap on yesterday’s check-in asks about yesterday', async () => {
   expect(text('Wed 16 Sep')).toBeOnTheScreen();
 });
 
+test('a tap on a check-in from over a month ago asks about its day', async () => {
+  const phone = await openApp(ON);
+  const question = todaysQuestion(phone);
+  await awayUntil(phone, '2026-10-29T09:00Z');
+
+  await act(() => phone.notifier.respond(question));
+
+  expect(text('Wed 16 Sep')).toBeOnTheScreen();
+});
+
 test('logging in the app takes the delivered check-in out of the tray', async () => {
   const phone = await openApp(ON);
   const question = todaysQuestion(phone);

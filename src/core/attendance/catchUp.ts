@@ -11,6 +11,11 @@ function unloggedDays(days: CalendarDay[], { today, dismissedAt }: Bounds): Cale
   return unlogged.filter(({ date }) => date > dismissedAt);
 }
 
+/** The earliest day that is still asked about: this day of last month. */
+export function catchUpStart(today: Day): Day {
+  return dayOrLastIn(shiftMonth(monthOf(today), -1), dayOfMonth(today));
+}
+
 /**
  * The latest run of missed days in the past month, never from before the first entry. It goes back
  * to the last day that the user logged, past weekends, booked leave and days that Auto logged.
@@ -19,9 +24,9 @@ export function missedDays(days: CalendarDay[], bounds: Bounds): CalendarDay[] {
   const { today, firstEntry } = bounds;
   if (firstEntry === null) return [];
 
-  const monthAgo = dayOrLastIn(shiftMonth(monthOf(today), -1), dayOfMonth(today));
+  const start = catchUpStart(today);
   const missed = unloggedDays(days, bounds).filter(
-    ({ date }) => date > firstEntry && date >= monthAgo,
+    ({ date }) => date > firstEntry && date >= start,
   );
   const latest = missed.at(-1);
   if (!latest) return [];
