@@ -12,7 +12,7 @@ export type Query<Data = unknown> = {
   reload: () => void;
 };
 
-type Result<Data> = { key: string; data: Data | null; readFailed: boolean };
+type Result<Data> = { key: string | null; data: Data | null; readFailed: boolean };
 
 /**
  * Follows the topics' version while the screen is in view. A hidden screen keeps the version that
@@ -43,25 +43,29 @@ export function createQueryHook<Args extends unknown[], Data>(
 ): (...args: Args) => Query<Data> {
   const watched: Topic[] = [...topics, 'today'];
 
+  /** The reader gives its last result again until the key changes. */
+  function createReader(services: Services): (key: string, args: Args) => Result<Data> {
+    let last: Result<Data> = { key: null, data: null, readFailed: false };
+
+    return (key, args) => {
+      if (key === last.key) return last;
+      try {
+        last = { key, data: read(services, ...args), readFailed: false };
+      } catch (error) {
+        services.logError(error);
+        last = { key, data: last.data, readFailed: true };
+      }
+      return last;
+    };
+  }
+
   return function useQuery(...args) {
     const services = useServices();
     const version = useVersion(watched);
-    const key = JSON.stringify([version, args]);
+    const [retries, setRetries] = useState(0);
+    const [readFor] = useState(() => createReader(services));
 
-    function load(lastData: Data | null): Result<Data> {
-      try {
-        return { key, data: read(services, ...args), readFailed: false };
-      } catch (error) {
-        services.logError(error);
-        return { key, data: lastData, readFailed: true };
-      }
-    }
-
-    const [stored, setStored] = useState(() => load(null));
-    const result = stored.key === key ? stored : load(stored.data);
-    if (result !== stored) setStored(result);
-
-    const { data, readFailed } = result;
-    return { data, readFailed, reload: () => setStored(load(data)) };
+    const { data, readFailed } = readFor(JSON.stringify([version, retries, args]), args);
+    return { data, readFailed, reload: () => setRetries(retries + 1) };
   };
 }
