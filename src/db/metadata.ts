@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm/sql';
+import { eq, sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
+import { prepareOnce } from './prepared';
 import { metadata } from './schema';
 import type { FenceState } from '../core/auto/crossing';
 import type { Arrival, AutoNotice, Detection } from '../core/auto/detection';
@@ -25,11 +26,19 @@ type Metadata = {
   reportNameAsked: true;
 };
 
+const valueQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(metadata)
+    .where(eq(metadata.key, sql.placeholder('key')))
+    .prepare(),
+);
+
 export function readMetadata<Key extends keyof Metadata>(
   db: Database,
   key: Key,
 ): Metadata[Key] | null {
-  const row = db.select().from(metadata).where(eq(metadata.key, key)).get();
+  const row = valueQuery(db).get({ key });
   return row ? (row.value as Metadata[Key]) : null;
 }
 
