@@ -77,6 +77,9 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: `${ICONS}/notification.png`, color: '#2a5cd6', enableRemoteNotifications: false },
     ],
+    // These embed the two fonts, so that launch doesn't wait to load them.
+    ['expo-font', { fonts: ['./src/assets/fonts/Fredoka-Medium.ttf'] }],
+    '@react-native-vector-icons/ionicons',
     // Its own backup rules would leave the database behind on a move to a new phone.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withDeviceTransfer',

@@ -5,6 +5,7 @@ import { execSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 
 import { DARK, LIGHT } from '../src/theme/palette';
+import { DISPLAY_FONT, ICON_FONT } from '../src/theme/tokens';
 
 type Tag = { $: Record<string, string>; _?: string };
 type Colors = { resources: { color: Tag[] } };
@@ -54,6 +55,11 @@ const appTheme = named(android.styles.resources.style, 'AppTheme');
 assert.equal(named(appTheme?.item, 'colorAccent')?._, '@color/colorAccent');
 assert.equal(named(android.colors.resources.color, 'colorAccent')?._, LIGHT.primary.ink);
 assert.equal(named(android.colorsNight.resources.color, 'colorAccent')?._, DARK.primary.ink);
+
+assert.deepEqual(
+  new Set(ios.infoPlist.UIAppFonts as string[]),
+  new Set([`${DISPLAY_FONT}.ttf`, `${ICON_FONT}.ttf`]),
+);
 
 const purposes = Object.keys(ios.infoPlist).filter((key) => key.includes('UsageDescription'));
 assert.deepEqual(purposes.sort(), [

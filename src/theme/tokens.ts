@@ -1,6 +1,8 @@
 import type { TextStyle, ViewStyle } from 'react-native';
 
+// Android finds an embedded font by its file's name and iOS by its PostScript name. These are both.
 export const DISPLAY_FONT = 'Fredoka-Medium';
+export const ICON_FONT = 'Ionicons';
 
 export const TYPE = {
   wordmark: { fontFamily: DISPLAY_FONT, fontSize: 42, lineHeight: 50 },

@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import GLYPHS from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { screen } from '@testing-library/react-native';
 
 import { awayUntil, openApp } from '../helpers/app';
@@ -44,7 +44,7 @@ test('a kind can be tapped off again', async () => {
 test('a sick day shows no aeroplane', async () => {
   await openApp({ entries: [entryOn('2026-09-16', 'leave')] });
   const aeroplanes = () =>
-    screen.queryAllByText(String.fromCodePoint(Ionicons.glyphMap.airplane), {
+    screen.queryAllByText(String.fromCodePoint(GLYPHS.airplane), {
       includeHiddenElements: true,
     });
   expect(aeroplanes()).not.toEqual([]);
