@@ -63,9 +63,7 @@ const StatusButton = memo(function StatusButton({
         {isHalf ? `½ ${KIND_NAMES[status]}` : KIND_NAMES[status]}
       </Text>
       {selected && (
-        <View style={styles.tick}>
-          <Icon name={isHalf ? 'contrast' : 'checkmark-circle'} tone={tone} />
-        </View>
+        <Icon name={isHalf ? 'contrast' : 'checkmark-circle'} tone={tone} style={styles.tick} />
       )}
     </Touchable>
   );

@@ -17,16 +17,19 @@ export const WeekdayHeadings = memo(function WeekdayHeadings({
 
   function heading(weekday: Weekday): ReactElement {
     const name = (
-      <Text variant="caption" tone="muted" centered tight>
+      <Text
+        key={weekday}
+        aria-hidden
+        variant="caption"
+        tone="muted"
+        centered
+        tight
+        style={!onSelect && styles.heading}
+      >
         {weekdayName(weekday, 'abbreviated')}
       </Text>
     );
-    if (!onSelect)
-      return (
-        <View key={weekday} aria-hidden style={styles.heading}>
-          {name}
-        </View>
-      );
+    if (!onSelect) return name;
     return (
       <Touchable
         key={weekday}

@@ -49,14 +49,16 @@ export function Banner({
           </Text>
         )}
       </View>
-      <View style={styles.actions}>
-        {action && <Link {...action} tone={hue} />}
-        {onDismiss && (
-          <View style={styles.dismiss}>
-            <IconButton icon="close" label={`Dismiss: ${title}`} onPress={onDismiss} />
-          </View>
-        )}
-      </View>
+      {(action || onDismiss) && (
+        <View style={styles.actions}>
+          {action && <Link {...action} tone={hue} />}
+          {onDismiss && (
+            <View style={styles.dismiss}>
+              <IconButton icon="close" label={`Dismiss: ${title}`} onPress={onDismiss} />
+            </View>
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -16,10 +16,10 @@ export function ProgressRing({ size, thickness = 16, children, ...arcs }: Props)
   const isAfterFirstFrame = useIsAfterFirstFrame();
 
   return (
-    <View style={{ width: size, height: size }}>
+    <View style={[styles.ring, { width: size, height: size, padding: thickness }]}>
       <View style={[styles.track, { borderRadius: size / 2, borderWidth: thickness }]} />
       {isAfterFirstFrame && <RingArcs {...arcs} size={size} thickness={thickness} />}
-      <View style={[styles.middle, { inset: thickness }]}>{children}</View>
+      {children}
     </View>
   );
 }
@@ -27,10 +27,6 @@ export function ProgressRing({ size, thickness = 16, children, ...arcs }: Props)
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     track: { position: 'absolute', inset: 0, borderColor: palette.sunken },
-    middle: {
-      position: 'absolute',
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
+    ring: { alignItems: 'center', justifyContent: 'center' },
   }),
 );

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedProps,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -43,13 +44,17 @@ export type RingArcsProps = {
   hue: Hue;
 };
 
-export function RingArcs({
-  filled,
-  projected = 0,
+type ArcsProps = Omit<RingArcsProps, 'filled'> & { share: SharedValue<number>; isEmpty: boolean };
+
+// The solid arc follows a shared value, so it moves without a render.
+const Arcs = memo(function Arcs({
+  share,
+  isEmpty,
+  projected,
   size,
   thickness,
   hue,
-}: RingArcsProps): ReactElement {
+}: ArcsProps): ReactElement {
   const { graphic, tint } = usePalette()[hue];
   const center = size / 2;
   const circle = {
@@ -60,17 +65,11 @@ export function RingArcs({
     strokeWidth: thickness,
   };
   const length = 2 * Math.PI * circle.r;
-
-  const share = useSharedValue(0);
   const arc = useAnimatedProps(() => ({ strokeDashoffset: length * (1 - share.get()) }));
-  useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
-    share.set(withTiming(filled, { duration: DURATION_MS.progress, easing }));
-  }, [filled, share]);
 
   return (
     <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-      {projected > filled && (
+      {projected !== undefined && (
         <Path
           testID="projected-arc"
           d={outlineTo(projected, size, thickness)}
@@ -80,7 +79,7 @@ export function RingArcs({
           strokeDasharray="4 3"
         />
       )}
-      {filled > 0 && (
+      {!isEmpty && (
         <AnimatedCircle
           {...circle}
           stroke={graphic}
@@ -91,5 +90,22 @@ export function RingArcs({
         />
       )}
     </Svg>
+  );
+});
+
+export function RingArcs({ filled, projected = 0, ...ring }: RingArcsProps): ReactElement {
+  const share = useSharedValue(0);
+  useEffect(() => {
+    const easing = Easing.out(Easing.cubic);
+    share.set(withTiming(filled, { duration: DURATION_MS.progress, easing }));
+  }, [filled, share]);
+
+  return (
+    <Arcs
+      {...ring}
+      share={share}
+      isEmpty={filled === 0}
+      projected={projected > filled ? projected : undefined}
+    />
   );
 }

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { themedStyles } from '../../../theme/useTheme';
 
 /** The punched slot that makes a card an office badge. */
-export function BadgeSlot(): ReactElement {
+export const BadgeSlot = memo(function BadgeSlot(): ReactElement {
   return <View style={useStyles().slot} />;
-}
+});
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({

@@ -34,6 +34,28 @@ const PdfButton = memo(function PdfButton(): ReactElement {
   );
 });
 
+const BadgeHeading = memo(function BadgeHeading({
+  name,
+  targetLine,
+}: {
+  name: string;
+  targetLine: string;
+}): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text variant="cardTitle" tight>
+        {name}
+      </Text>
+      <View style={styles.target}>
+        <Text variant="caption" tone="muted" tight>
+          {targetLine}
+        </Text>
+        <Icon name="chevron-forward" size={12} tone="muted" />
+      </View>
+    </View>
+  );
+});
+
 /** The running period at a glance, drawn as an office badge. A short screen lays it on its side. */
 export function BadgeCard({ standing, advice }: Props): ReactElement {
   const { today, period, counts } = standing;
@@ -58,17 +80,7 @@ export function BadgeCard({ standing, advice }: Props): ReactElement {
         onPress={() => navigation.navigate('Targets')}
         style={styles.face}
       >
-        <View style={styles.heading}>
-          <Text variant="cardTitle" tight>
-            {name}
-          </Text>
-          <View style={styles.target}>
-            <Text variant="caption" tone="muted" tight>
-              {targetLine}
-            </Text>
-            <Icon name="chevron-forward" size={12} tone="muted" />
-          </View>
-        </View>
+        <BadgeHeading name={name} targetLine={targetLine} />
         <View style={[styles.body, isShort && styles.sideBySide]}>
           <PeriodRing standing={standing} size={isShort ? smallRing : fullRing} />
           <View style={isShort && styles.beside}>
