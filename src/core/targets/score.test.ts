@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { shareOfDays } from './score';
 
-
 test.each([
   [28, 7],
   [56, 14],

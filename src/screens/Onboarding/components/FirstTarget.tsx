@@ -8,7 +8,6 @@ import { COMMON_RULES } from '../../../core/targets/presets';
 import { ruleText } from '../../../core/wording/targets';
 import type { FirstTargetChoice } from '../../../state/onboarding';
 
-
 const OPTIONS: { value: FirstTargetChoice; label: string }[] = [
   ...COMMON_RULES.map((rule) => ({ value: rule, label: ruleText(rule) })),
   { value: 'other', label: 'Other' },
