@@ -18,8 +18,8 @@ LINE_LIMIT = 120  # The longest name that a backup takes.
 # The package's Hindu calendar ends here, and part of Nepal's sooner. Later years lack those days.
 LAST_YEAR = 2035
 LAST_FULL_YEAR = {"NP": 2032}
-# The package has none of Bangladesh's lunar holidays, not even Eid. A list that looks whole and
-# isn't would give wrong targets, so the country gets none.
+# The package lacks Bangladesh's Hindu and Buddhist holidays. A list that looks whole and isn't
+# would give wrong targets, so the country gets none.
 NOT_COVERED = {"BD"}
 # The package computes these festivals for the years after its release, and doesn't say so. A
 # government may announce another day.
@@ -32,8 +32,11 @@ PUBLIC_CATEGORIES = {"public", "de_facto"}
 # are only the legal minimum among them.
 CLOSES_ON_OPTIONAL_DAYS = {"HK", "MO"}
 NOT_OFFERED = {"armed_forces", "half_day", "school", "unofficial", "workday"}
-# Holi is a gazetted holiday, which the package files as optional.
-ALSO_PUBLIC = {("IN", "Holi"), ("IN", "Holi (estimated)")}
+# Employers in these states must give the state's own day, which the package leaves out.
+MISSING_DAYS = {
+    "IN-KA": [(11, 1, "Karnataka Rajyotsava")],
+    "IN-TS": [(6, 2, "Telangana Formation Day")],
+}
 # Half days in other categories, and Sweden's 52 Sundays.
 NOT_A_DAY_OFF = re.compile(r"\((from \d+pm|afternoon)\)|^Sunday$", re.IGNORECASE)
 
@@ -99,7 +102,8 @@ def lists_of(country, region, years):
     # Few employers observe a US state's own days, so only the federal ones count as public.
     public_region = None if country == "US" else region
     public = days_in(country, public_region, years, categories & PUBLIC_CATEGORIES)
-    public |= {(day, name) for day, name in offered if (country, name) in ALSO_PUBLIC}
+    for month, day, name in MISSING_DAYS.get(f"{country}-{region}", []):
+        public |= {(date(year, month, day), name) for year in range(years[0], years[1] + 1)}
     taken = {day for day, _ in public}
     optional = {(day, name) for day, name in offered if day not in taken}
     return {"public": by_name(public), "optional": by_name(optional)}

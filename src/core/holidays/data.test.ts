@@ -9,22 +9,28 @@ function listedOn(code, day) {
 
 test.each([
   ['IN', '2027-03-22', 'Holi (estimated)'],
-  ['IN', '2027-10-29', 'Diwali (estimated)'],
-  ['IN-KA', '2027-10-29', 'Diwali (estimated)'],
+  ['IN', '2027-10-29', 'Diwali (Deepavali) (estimated)'],
+  ['IN-KA', '2027-10-29', 'Diwali (Deepavali) (estimated)'],
+  ['IN-KA', '2027-11-01', 'Karnataka Rajyotsava'],
+  ['IN-TS', '2027-06-02', 'Telangana Formation Day'],
+  ['IN', '2027-04-15', 'Ram Navami'],
   ['IN', '2027-05-20', 'Buddha Purnima'],
-  ['IN', '2027-08-25', 'Janmashtami'],
+  ['IN', '2027-08-25', 'Janmashtami (Vaishnava)'],
   ['IN', '2027-03-10', 'Id-ul-Fitr (estimated)'],
-  ['IN', '2027-05-17', 'Bakrid (estimated)'],
+  ['IN', '2027-05-17', 'Id-ul-Zuha (Bakrid) (estimated)'],
   ['IN', '2027-06-16', 'Muharram (estimated)'],
   ['CA-ON', '2027-12-27', 'Christmas Day (observed)'],
   ['CA-ON', '2027-12-28', 'Boxing Day (observed)'],
-  ['SG', '2027-05-17', 'Hari Raya Haji (observed, estimated)'],
-  ['SG', '2027-05-20', 'Vesak Day (estimated)'],
+  ['SG', '2027-03-10', 'Hari Raya Puasa'],
+  ['SG', '2027-05-17', 'Hari Raya Haji'],
+  ['SG', '2027-05-20', 'Vesak Day'],
+  ['SG', '2027-10-28', 'Deepavali (estimated)'],
   ['GB-ENG', '2027-08-30', 'Late Summer Bank Holiday'],
   ['GB-ENG', '2026-12-28', 'Boxing Day (observed)'],
   ['DE-BY', '2026-01-06', 'Epiphany'],
   ['US', '2027-12-31', 'New Year’s Day (observed)'],
   ['US-CA', '2027-10-11', 'Columbus Day'],
+  ['KR', '2027-05-03', 'Labor Day (observed)'],
   ['KR', '2027-08-16', 'Liberation Day (observed)'],
   ['SE', '2027-06-25', 'Midsummer Eve'],
   ['HK', '2027-03-26', 'Good Friday'],
@@ -61,7 +67,7 @@ test('India’s list ends with the source’s Hindu calendar', () => {
   expect(listedOn('IN', '2036-01-26')).toEqual([]);
 });
 
-test('Bangladesh, whose Eid the source lacks, has no list', () => {
+test('Bangladesh, whose Durga Puja the source lacks, has no list', () => {
   expect(coversYear(data, { country: 'BD', region: null }, '2027')).toBe(false);
   expect(listedOn('BD', '2027-03-26')).toEqual([]);
 });

@@ -46,7 +46,8 @@ test('a tick carries over to an estimate that is one day away', () => {
 });
 
 test('a tick carries over to a holiday of the same name on another date', () => {
-  const list = upgraded('IN', null, ['2027-11-01'], { observed: ['Diwali'] });
+  const untickedWith = (observed) => upgraded('SG', null, ['2027-03-09'], { observed }).unticked;
 
-  expect(list.unticked).not.toContain('Diwali');
+  expect(untickedWith([])).toContain('Hari Raya Puasa');
+  expect(untickedWith(['Hari Raya Puasa'])).not.toContain('Hari Raya Puasa');
 });
