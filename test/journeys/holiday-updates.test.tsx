@@ -130,6 +130,12 @@ describe('a holiday that has since been announced for another day', () => {
     expect(storedIn('2027-03')).toEqual(['2027-03-10']);
   });
 
+  test('moves with “All changes”', async () => {
+    await tap('Review', 'All changes', 'Make 11 changes');
+
+    expect(storedIn('2027-03')).toEqual(['2027-03-10', '2027-03-26']);
+  });
+
   test('stays where it was, with no further offer, after “Keep my days”', async () => {
     await tap('Review', 'Keep my days');
 

@@ -1,11 +1,8 @@
-import { getTableName } from 'drizzle-orm/table';
-
 import { longHistory } from '../../dev/sample/longHistory';
 import { missedWeek } from '../../dev/sample/missedWeek';
 import { store } from '../../dev/sample/store';
 import { createPhone } from '../../dev/standIns';
 import { buildReportHtml } from '../../src/actions/report';
-import * as tables from '../../src/db/schema';
 import { kill, launch, openApp } from '../helpers/app';
 import { planOn } from '../helpers/records';
 import { swipeMonth, tap } from '../helpers/user';
@@ -33,7 +30,8 @@ test('none of their searches walks a whole table', async () => {
   const { engine, statements } = await everydayUse(120);
 
   const searches = [...new Set(statements)].filter((source) => source.includes(' where '));
-  const tableScan = new RegExp(`SCAN (${Object.values(tables).map(getTableName).join('|')})`);
+  // SQLite also calls it a scan to read the one row that holds a range's two ends.
+  const tableScan = /SCAN (?!CONSTANT ROW|\(subquery)/;
   const scans = searches.filter((source) =>
     tableScan.test(JSON.stringify(engine.exec(`EXPLAIN QUERY PLAN ${source}`))),
   );
