@@ -82,20 +82,13 @@ test('an arrival while the app is closed cancels today’s', async () => {
   expect(firedBy(phone, TONIGHT)).toEqual([]);
 });
 
-test('a tap on yesterday’s check-in asks about yesterday', async () => {
+test.each([
+  ['yesterday', '2026-09-17T00:20+01:00'],
+  ['over a month ago', '2026-10-29T09:00Z'],
+])('a tap on a check-in from %s asks about its day', async (_age, tappedAt) => {
   const phone = await openApp(ON);
   const question = todaysQuestion(phone);
-  await awayUntil(phone, '2026-09-17T00:20+01:00');
-
-  await act(() => phone.notifier.respond(question));
-
-  expect(text('Wed 16 Sep')).toBeOnTheScreen();
-});
-
-test('a tap on a check-in from over a month ago asks about its day', async () => {
-  const phone = await openApp(ON);
-  const question = todaysQuestion(phone);
-  await awayUntil(phone, '2026-10-29T09:00Z');
+  await awayUntil(phone, tappedAt);
 
   await act(() => phone.notifier.respond(question));
 
